@@ -1,0 +1,10 @@
+// Text limits count Unicode code points.
+export const NOTE_LIMIT = 500;
+export const LONG_TEXT_LIMIT = 4000;
+export const NAME_LIMIT = 100;
+
+export const TEMPLATE_ITEM_LIMIT = 500;
+
+export const PHOTOS_PER_ANSWER = 3;
+export const PHOTOS_PER_SESSION = 6;
+export const PHOTOS_PER_CORRECTION = 3;
