@@ -7,6 +7,8 @@ const isGiven = (value) => value !== undefined && value !== null;
 export const answersByCode = (answers) =>
   new Map(answers.map((answer) => [answer.itemCode, answer]));
 
+export const photoIdsOf = (answers) => answers.flatMap((answer) => answer.photoIds ?? []);
+
 export const isAnswered = (item, answer) => isGiven(answer?.[ANSWER_FIELDS[item.area]]);
 
 export const needsAnswer = (item, answer) => item.area !== 'common' && !isAnswered(item, answer);

@@ -8,3 +8,7 @@ export const TEMPLATE_ITEM_LIMIT = 500;
 export const PHOTOS_PER_ANSWER = 3;
 export const PHOTOS_PER_SESSION = 6;
 export const PHOTOS_PER_CORRECTION = 3;
+export const PHOTO_LONGEST_SIDE = 1600;
+export const PHOTO_MEGABYTE_LIMIT = 20;
+export const PHOTO_MEGAPIXEL_LIMIT = 64;
+export const UNUSED_PHOTO_LIMIT = 500;
