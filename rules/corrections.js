@@ -1,0 +1,24 @@
+// "fixed" is the operator's word and "verified" an officer's. "resolved" is a finding of the
+// operator's own, which a later self-assessment no longer showed.
+export const CORRECTION_STATUSES = ['open', 'fixed', 'verified', 'resolved'];
+
+const MOVES = {
+  operator: { open: ['fixed'] },
+  officer: {
+    open: ['verified'],
+    fixed: ['verified', 'open'],
+    verified: ['open'],
+    resolved: ['open'],
+  },
+};
+
+/** The statuses to which someone in that role may move a correction. */
+export const correctionMoves = (role, status) => MOVES[role][status] ?? [];
+
+export const mayEverMoveTo = (role, status) => Object.values(MOVES[role]).flat().includes(status);
+
+export const isClosed = (status) => status === 'verified' || status === 'resolved';
+
+/** One that is marked as fixed waits for an officer, so it is not held against the operator. */
+export const isOverdue = ({ status, correctBy }, today) =>
+  status === 'open' && Boolean(correctBy) && correctBy < today;
