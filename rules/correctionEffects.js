@@ -48,12 +48,14 @@ const raised = (seen) => ({
 // An officer's words and date stand before the operator's, whichever is the newer.
 function foundAgain(correction, seen) {
   const isLatest = seen.at >= correction.failedAt;
-  const leads = seen.byOfficer === correction.byOfficer ? isLatest : seen.byOfficer;
+  const outranks = seen.byOfficer && !correction.byOfficer;
+  const isPeer = seen.byOfficer === correction.byOfficer;
   const { correctBy } = seen.answer;
+  const setsDate = outranks || (isPeer && (isLatest || !correction.correctBy));
   return {
     ...correction,
-    ...(leads && findingOf(seen)),
-    ...(correctBy && (leads || (seen.byOfficer && !correction.correctBy)) && { correctBy }),
+    ...((outranks || (isPeer && seen.at >= correction.foundAt)) && findingOf(seen)),
+    ...(correctBy && setsDate && { correctBy }),
     ...(isLatest && stateAfterShortfall(seen, correction.fixedAt)),
   };
 }
