@@ -1,0 +1,62 @@
+import fastifyJwt from '@fastify/jwt';
+import Fastify from 'fastify';
+import { authenticate } from './accounts/authenticate.js';
+import accounts from './accounts/routes.js';
+import { loadTokenSecret } from './accounts/signIns.js';
+import admin from './admin/routes.js';
+import appointments from './appointments/routes.js';
+import assessments from './assessments/routes.js';
+import checklists from './checklists/routes.js';
+import consulting from './consulting/routes.js';
+import corrections from './corrections/routes.js';
+import dashboard from './dashboard/routes.js';
+import history from './history/routes.js';
+import { replyWithError } from './http/errorReplies.js';
+import health from './http/health.js';
+import { acceptJson, validatorCompiler } from './http/validation.js';
+import webApp, { WEB_BUILD } from './http/webApp.js';
+import photos from './photos/routes.js';
+import premises from './premises/routes.js';
+import reports from './reports/routes.js';
+
+const SUBJECTS = [
+  health,
+  accounts,
+  admin,
+  checklists,
+  premises,
+  assessments,
+  reports,
+  dashboard,
+  corrections,
+  consulting,
+  history,
+  appointments,
+  photos,
+];
+
+const BODY_LIMIT = 2 * 1024 * 1024;
+
+async function api(app) {
+  app.addHook('onRequest', authenticate);
+  for (const subject of SUBJECTS) app.register(subject);
+}
+
+/** The whole server, on an open database, not yet listening. */
+export async function buildApp({ db, webRoot = WEB_BUILD, logger = false }) {
+  const app = Fastify({ logger, bodyLimit: BODY_LIMIT });
+  app.decorate('db', db);
+  app.decorate('announce', (changed, where) => app.server.emit('announced', { changed, ...where }));
+  app.decorateRequest('signInId', null);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(replyWithError);
+  acceptJson(app);
+  app.addHook('onSend', (request, reply, payload, done) => {
+    reply.header('x-server-time', Date.now());
+    done();
+  });
+  app.register(fastifyJwt, { secret: await loadTokenSecret(db), verify: { cache: 10_000 } });
+  app.register(api);
+  app.register(webApp, { root: webRoot });
+  return app;
+}

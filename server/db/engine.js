@@ -1,0 +1,27 @@
+import { PostgresIntrospector, sql } from 'kysely';
+
+export const isPostgres = (db) => db.introspection instanceof PostgresIntrospector;
+
+/** Column types that hold and sort the same values on both engines. */
+export function columnTypes(db) {
+  return isPostgres(db)
+    ? { text: sql`text collate "C"`, integer: 'integer', real: 'double precision', blob: 'bytea' }
+    : { text: 'text', integer: 'integer', real: 'real', blob: 'blob' };
+}
+
+const UNIQUE_VIOLATIONS = ['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'];
+
+export const isUniqueViolation = (error) => UNIQUE_VIOLATIONS.includes(error.code);
+
+// Lost connections, lack of room, shutdowns, deadlocks and busy files: all worth another try.
+const PASSING_CODES =
+  /^(08|53|57P0|58|40P01|40001|SQLITE_(BUSY|FULL|IOERR|CANTOPEN)|E(CONN|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNREACH))/;
+const PASSING_MESSAGES = /^(Connection terminated|Client has encountered a conn|timeout exceeded)/;
+
+export const isDatabaseUnavailable = (error) =>
+  PASSING_CODES.test(error.code) || PASSING_MESSAGES.test(error.message);
+
+/** Makes other transactions that name the same key wait until this one ends. */
+export async function lockKey(trx, key) {
+  if (isPostgres(trx)) await sql`select pg_advisory_xact_lock(hashtext(${key}))`.execute(trx);
+}

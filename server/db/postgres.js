@@ -1,0 +1,26 @@
+import { PostgresDialect } from 'kysely';
+import pg from 'pg';
+
+const { INT8, NUMERIC } = pg.types.builtins;
+
+// Counts and averages arrive as numbers, as they do from SQLite.
+const types = {
+  getTypeParser: (id, format) =>
+    id === INT8 || id === NUMERIC ? Number : pg.types.getTypeParser(id, format),
+};
+
+export const connectionSettings = (url) => ({
+  connectionString: url,
+  application_name: 'food-hygiene',
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  types,
+});
+
+export function postgresDialect(url, onConnectionLost) {
+  const pool = new pg.Pool({ ...connectionSettings(url), max: 10 });
+  // Unheard, these events would end the process whenever PostgreSQL restarts.
+  pool.on('error', onConnectionLost);
+  pool.on('connect', (client) => client.on('error', onConnectionLost));
+  return new PostgresDialect({ pool });
+}

@@ -1,0 +1,66 @@
+import { randomBytes, randomInt } from 'node:crypto';
+import { hash } from '@node-rs/argon2';
+import { DEFAULT_TIME_ZONE } from '../../../rules/calendar.js';
+import { beginSignIn, signInReply } from '../../accounts/signIns.js';
+import { insertUser } from '../../accounts/users.js';
+import { createGovernment } from '../../governments/create.js';
+import { createPremises } from '../../premises/create.js';
+import { asActor } from './actor.cjs';
+
+export const PASSWORD = 'steamed barley on tuesday';
+const cheapHash = () => hash(PASSWORD, { memoryCost: 8, timeCost: 1 });
+
+export const newLoginId = (prefix) => `${prefix}-${randomBytes(4).toString('hex')}`;
+export const newBizRegNo = () => String(randomInt(1e9, 1e10));
+
+/** Calls the app in this process, through every hook but no socket. */
+export const sendTo = (app) => async (call) => {
+  const { method, url, body, accessToken } = call;
+  const headers = {
+    ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+    ...call.headers,
+  };
+  const reply = await app.inject({ method, url, body, headers });
+  const isJson = reply.headers['content-type']?.includes('json');
+  const content = isJson ? reply.json() : reply.rawPayload;
+  return { status: reply.statusCode, body: content, headers: reply.headers };
+};
+
+/** A new government with a signed-in lead, officer and operator, and a designated premises. */
+export async function buildGovernment(app, options = {}) {
+  const { name = 'Riverside District', timeZone = DEFAULT_TIME_ZONE, items } = options;
+  const { db } = app;
+  const passwordHash = await cheapHash();
+
+  async function signIn({ id, loginId }) {
+    await db.updateTable('users').set({ mustChangePassword: 0 }).where('id', '=', id).execute();
+    const reply = await signInReply(app, await beginSignIn(db, id));
+    return asActor({ ...reply, loginId, password: PASSWORD }, sendTo(app));
+  }
+
+  const { government, template, user } = await createGovernment(db, {
+    ...{ name, level: 'district', timeZone, items },
+    lead: { loginId: newLoginId('lead'), displayName: 'Lead Officer', passwordHash },
+  });
+  const lead = await signIn(user);
+  const addUser = async (account) =>
+    signIn(await insertUser(db, { localGovId: government.id, passwordHash, ...account }));
+
+  const addOfficer = (account) =>
+    addUser({ loginId: newLoginId('officer'), displayName: 'Field Officer', ...account });
+
+  async function addPremises(profile) {
+    const input = { name: 'Sample Kitchen', bizRegNo: newBizRegNo(), category: 'Korean' };
+    const premises = await db
+      .transaction()
+      .execute((trx) =>
+        createPremises(trx, lead.user, { ...input, designation: 'designated', ...profile }),
+      );
+    const account = { loginId: newLoginId('operator'), displayName: premises.name };
+    return { premises, operator: await addUser({ ...account, premisesId: premises.id }) };
+  }
+
+  const officer = await addOfficer();
+  const first = await addPremises(options.premises);
+  return { ...government, template, lead, officer, ...first, addOfficer, addPremises };
+}
