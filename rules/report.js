@@ -4,6 +4,8 @@ import { violationText } from './findings.js';
 import { itemInLanguage } from './itemTexts.js';
 import { scoreAssessment } from './scoring.js';
 
+export const TREND_LENGTH = 5;
+
 export const RESULT_FIELDS = [
   'basicCompliant',
   'basicCorrections',
