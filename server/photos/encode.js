@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { PHOTO_LONGEST_SIDE, PHOTO_MEGAPIXEL_LIMIT } from '../../rules/limits.js';
+import { ApiError } from '../http/errors.js';
 
 const THUMBNAIL_SIDE = 320;
 
@@ -18,14 +19,23 @@ const shrink = (bytes, side) =>
     .jpeg({ quality: 80 })
     .toBuffer();
 
-/** Upright JPEGs without metadata, as `{ image, thumbnail }`, or else `{ problem, cause? }`. */
+const refusal = (code, message) => new ApiError(400, code, message);
+
+function refuseAsUnreadable({ message }) {
+  throw refusal('notAnImage', `This is not a whole JPEG, PNG or WebP image (${message.trim()}).`);
+}
+
+/** Upright JPEGs without metadata: `{ image, thumbnail }`. */
 export async function encodePhoto(bytes) {
-  try {
-    const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata();
-    if (width * height > PHOTO_MEGAPIXEL_LIMIT * 1e6) return { problem: 'photoHasTooManyPixels' };
-    const image = await shrink(bytes, PHOTO_LONGEST_SIDE);
-    return { image, thumbnail: await shrink(image, THUMBNAIL_SIDE) };
-  } catch (cause) {
-    return { problem: 'notAnImage', cause };
+  // Given text, sharp would open it as a path.
+  if (!Buffer.isBuffer(bytes) || bytes.length === 0) {
+    throw refusal('notAnImage', 'Send the bytes of a JPEG, PNG or WebP image.');
   }
+  const header = sharp(bytes, { limitInputPixels: false }).metadata();
+  const { width, height } = await header.catch(refuseAsUnreadable);
+  if (width * height > PHOTO_MEGAPIXEL_LIMIT * 1e6) {
+    throw refusal('tooManyPixels', `A photo may have ${PHOTO_MEGAPIXEL_LIMIT} megapixels at most.`);
+  }
+  const image = await shrink(bytes, PHOTO_LONGEST_SIDE).catch(refuseAsUnreadable);
+  return { image, thumbnail: await shrink(image, THUMBNAIL_SIDE) };
 }
