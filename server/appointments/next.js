@@ -1,14 +1,18 @@
 import { OPEN_STATUSES, upcomingSince } from '../../rules/appointments.js';
 
-/** The next open appointment of each of these premises that has one, by premises id. */
+/** A select of the visits that are still to happen, with no columns chosen yet. */
+export const upcomingAppointments = (db) =>
+  db
+    .selectFrom('appointments')
+    .where('appointments.startsAt', '>=', upcomingSince(Date.now()))
+    .where('appointments.status', 'in', OPEN_STATUSES);
+
+/** The next appointment of each of these premises that has one, by premises id. */
 export async function nextAppointments(db, premisesIds) {
   if (premisesIds.length === 0) return new Map();
-  const latestFirst = await db
-    .selectFrom('appointments')
+  const latestFirst = await upcomingAppointments(db)
     .select(['premisesId', 'id', 'startsAt', 'programme', 'status'])
     .where('premisesId', 'in', premisesIds)
-    .where('startsAt', '>=', upcomingSince(Date.now()))
-    .where('status', 'in', OPEN_STATUSES)
     .orderBy('startsAt', 'desc')
     .orderBy('id', 'desc')
     .execute();

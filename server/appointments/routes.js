@@ -1,1 +1,57 @@
-export default async function appointmentsRoutes() {}
+import { z } from 'zod';
+import {
+  appointmentEditSchema,
+  newAppointmentSchema,
+  statusChangeSchema,
+} from '../../rules/schemas/appointment.js';
+import * as field from '../../rules/schemas/fields.js';
+import { pageQuery } from '../http/paging.js';
+import { idParams } from '../http/validation.js';
+import { findAppointment, listAppointments } from './read.js';
+import { createAppointment, editAppointment, moveAppointment } from './write.js';
+
+const listQuery = pageQuery.extend({
+  premisesId: field.recordId.optional(),
+  month: z
+    .string('invalidMonth')
+    .refine((month) => field.day.safeParse(`${month}-01`).success, 'invalidMonth')
+    .optional(),
+  upcoming: z.stringbool('invalidChoice').optional(),
+});
+
+const officers = { role: 'officer' };
+
+export default async function appointmentRoutes(app) {
+  async function write(change) {
+    const { appointment, premisesIds } = await app.db.transaction().execute(change);
+    const { localGovId } = appointment;
+    for (const premisesId of premisesIds) app.announce('appointments', { localGovId, premisesId });
+    return appointment;
+  }
+
+  app.get('/api/appointments', { schema: { querystring: listQuery } }, ({ user, query }) =>
+    listAppointments(app.db, user, query),
+  );
+
+  app.get('/api/appointments/:id', { schema: { params: idParams } }, ({ user, params }) =>
+    findAppointment(app.db, user, params.id),
+  );
+
+  app.post(
+    '/api/appointments',
+    { config: officers, schema: { body: newAppointmentSchema } },
+    ({ user, body }) => write((trx) => createAppointment(trx, user, body)),
+  );
+
+  app.patch(
+    '/api/appointments/:id',
+    { config: officers, schema: { params: idParams, body: appointmentEditSchema } },
+    ({ user, params, body }) => write((trx) => editAppointment(trx, user, params.id, body)),
+  );
+
+  app.post(
+    '/api/appointments/:id/status',
+    { schema: { params: idParams, body: statusChangeSchema } },
+    ({ user, params, body }) => write((trx) => moveAppointment(trx, user, params.id, body)),
+  );
+}
