@@ -1,1 +1,43 @@
-export default async function correctionsRoutes() {}
+import { correctionMoveSchema } from '../../rules/schemas/correction.js';
+import * as field from '../../rules/schemas/fields.js';
+import { findPremises } from '../access.js';
+import { fetchPage, pageQuery } from '../http/paging.js';
+import { idParams } from '../http/validation.js';
+import { moveCorrection } from './move.js';
+import { presentCorrections } from './present.js';
+import { fromRow } from './store.js';
+
+const listQuery = pageQuery.extend({ state: field.choice(['current', 'closed']).optional() });
+
+export default async function correctionsRoutes(app) {
+  const { db } = app;
+
+  app.get(
+    '/api/premises/:id/corrections',
+    { schema: { params: idParams, querystring: listQuery } },
+    async ({ user, params, query: { state, cursor, limit } }) => {
+      const premises = await findPremises(db, user, params.id);
+      let select = db.selectFrom('corrections').selectAll().where('premisesId', '=', premises.id);
+      if (state) select = select.where('closedAt', state === 'closed' ? 'is not' : 'is', null);
+      const order =
+        state === 'current'
+          ? { by: ['corrections.itemCode', 'corrections.id'] }
+          : { by: ['corrections.openedAt', 'corrections.id'], direction: 'desc' };
+      const page = await fetchPage(select, { ...order, cursor, limit });
+      return { ...page, items: await presentCorrections(db, page.items.map(fromRow)) };
+    },
+  );
+
+  app.post(
+    '/api/corrections/:id/status',
+    { schema: { params: idParams, body: correctionMoveSchema } },
+    async ({ user, params, body }) => {
+      const correction = await db
+        .transaction()
+        .execute((trx) => moveCorrection(trx, user, params.id, body));
+      const { localGovId, premisesId } = correction;
+      app.announce('corrections', { localGovId, premisesId });
+      return (await presentCorrections(db, [correction]))[0];
+    },
+  );
+}

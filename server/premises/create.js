@@ -3,10 +3,19 @@ import { searchKeyOf } from '../../rules/premisesSearch.js';
 import { lockPremises } from '../access.js';
 import { isUniqueViolation } from '../db/engine.js';
 import { conflict } from '../http/errors.js';
+import { registerDesignation } from './designation.js';
 
 function profileColumns({ name, bizRegNo, category, address = '', phone = '' }) {
   const searchKey = searchKeyOf({ name, bizRegNo });
-  return { name, bizRegNo, category, address, phone, searchKey };
+  return {
+    name,
+    bizRegNo,
+    category,
+    address,
+    phone,
+    searchKey,
+    changedAt: new Date().toISOString(),
+  };
 }
 
 function refuseDuplicate(error) {
@@ -17,19 +26,22 @@ function refuseDuplicate(error) {
 }
 
 /** Returns the new row. */
-export const createPremises = (trx, user, input) =>
-  trx
+export async function createPremises(trx, user, input) {
+  const profile = profileColumns(input);
+  const premises = await trx
     .insertInto('premises')
     .values({
       id: randomUUID(),
       localGovId: user.localGovId,
-      ...profileColumns(input),
-      designation: input.designation ?? 'none',
-      createdAt: new Date().toISOString(),
+      ...profile,
+      createdAt: profile.changedAt,
     })
     .returningAll()
     .executeTakeFirstOrThrow()
     .catch(refuseDuplicate);
+  const { designation = 'none' } = input;
+  return designation === 'none' ? premises : registerDesignation(trx, user, premises, designation);
+}
 
 /** Changes any part of the profile, and returns the row. */
 export async function editPremises(trx, user, id, changes) {

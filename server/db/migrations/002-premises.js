@@ -9,7 +9,9 @@ const withResult = (prefix, type) => (table) =>
     .addColumn(`${prefix}Type`, type.text)
     .addColumn(`${prefix}SubmittedAt`, type.text);
 
-export async function up(db, type) {
+const startingAs = (value) => (column) => column.notNull().defaultTo(value);
+
+async function createPremises(db, type) {
   await db.schema
     .createTable('premises')
     .addColumn('id', type.text, primaryKey)
@@ -21,10 +23,15 @@ export async function up(db, type) {
     .addColumn('phone', type.text, required)
     .addColumn('searchKey', type.text, required)
     .addColumn('createdAt', type.text, required)
-    .addColumn('designation', type.text, (column) => column.notNull().defaultTo('none'))
+    .addColumn('changedAt', type.text, startingAs(''))
+    .addColumn('designation', type.text, startingAs('none'))
     .addColumn('designatedFrom', type.text)
     .addColumn('validUntil', type.text)
-    .addColumn('consultingStatus', type.text, (column) => column.notNull().defaultTo('notStarted'))
+    .addColumn('designationDecidedAt', type.text)
+    .addColumn('designationEndedAt', type.text)
+    .addColumn('consultingStatus', type.text, startingAs('notStarted'))
+    .addColumn('openCorrections', type.integer, startingAs(0))
+    .addColumn('correctionsToVerify', type.integer, startingAs(0))
     .addColumn('earliestCorrectionDue', type.text)
     .$call(withResult('last', type))
     .$call(withResult('officer', type))
@@ -34,6 +41,28 @@ export async function up(db, type) {
   await db.schema
     .createIndex('premisesByName')
     .on('premises')
-    .columns(['localGovId', 'name', 'id'])
+    .columns(['localGovId', 'searchKey'])
     .execute();
+}
+
+async function createDesignationActs(db, type) {
+  await db.schema
+    .createTable('designationActs')
+    .addColumn('premisesId', type.text, belongsTo('premises'))
+    .addColumn('number', type.integer, required)
+    .addColumn('act', type.text, required)
+    .addColumn('designation', type.text, required)
+    .addColumn('designatedFrom', type.text)
+    .addColumn('validUntil', type.text)
+    .addColumn('reason', type.text, required)
+    .addColumn('officerId', type.text, required)
+    .addColumn('officerName', type.text, required)
+    .addColumn('decidedAt', type.text, required)
+    .addPrimaryKeyConstraint('designationActsInOrder', ['premisesId', 'number'])
+    .execute();
+}
+
+export async function up(db, type) {
+  await createPremises(db, type);
+  await createDesignationActs(db, type);
 }

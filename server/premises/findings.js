@@ -1,0 +1,39 @@
+import { inScope } from '../access.js';
+
+const latestSelfReportId = (eb) =>
+  eb
+    .selectFrom('reports')
+    .select('reports.id')
+    .whereRef('reports.premisesId', '=', 'premises.id')
+    .where('reports.type', '=', 'self')
+    .orderBy('reports.submittedAt', 'desc')
+    .orderBy('reports.arrival', 'desc')
+    .limit(1)
+    .as('selfReportId');
+
+async function reportsById(db, ids) {
+  if (ids.length === 0) return new Map();
+  const rows = await db
+    .selectFrom('reports')
+    .select(['id as reportId', 'type', 'submittedAt', 'templateVersion', 'answers'])
+    .where('id', 'in', ids)
+    .execute();
+  return new Map(rows.map((row) => [row.reportId, { ...row, answers: JSON.parse(row.answers) }]));
+}
+
+/** The latest officer evaluation and self-assessment of those premises that the user may see. */
+export async function lastFindings(db, user, premisesIds) {
+  const premises = await db
+    .selectFrom('premises')
+    .select((eb) => ['id', 'officerReportId', latestSelfReportId(eb)])
+    .where(inScope(user, 'premises'))
+    .where('id', 'in', premisesIds)
+    .execute();
+  const reportIds = premises.flatMap((row) => [row.officerReportId, row.selfReportId]);
+  const reports = await reportsById(db, reportIds.filter(Boolean));
+  return premises.map(({ id, officerReportId, selfReportId }) => ({
+    premisesId: id,
+    officer: reports.get(officerReportId) ?? null,
+    self: reports.get(selfReportId) ?? null,
+  }));
+}

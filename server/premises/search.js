@@ -1,0 +1,73 @@
+// The SQL twin of rules/premisesViews.js, which filters a device's offline copy.
+import { sql } from 'kysely';
+import { OPEN_STATUSES, upcomingSince } from '../../rules/appointments.js';
+import { searchTermOf } from '../../rules/premisesSearch.js';
+import { dueLines } from '../../rules/premisesViews.js';
+import { inScope } from '../access.js';
+import { fetchPage } from '../http/paging.js';
+
+function isDue(eb, user) {
+  const { today, followUpSince, endingBy } = dueLines(Date.now(), user.government.timeZone);
+  const needsVisit = eb.or([
+    eb('validUntil', '<=', endingBy),
+    eb('lastFollowUpAt', 'is', null),
+    eb('lastFollowUpAt', '<', followUpSince),
+  ]);
+  return eb.or([
+    eb('earliestCorrectionDue', '<', today),
+    eb.and([eb('designation', '=', 'designated'), needsVisit]),
+  ]);
+}
+
+const isScheduled = (eb, user) =>
+  eb(
+    'premises.id',
+    'in',
+    eb
+      .selectFrom('appointments')
+      .select('appointments.premisesId')
+      .where(inScope(user, 'appointments'))
+      .where('appointments.startsAt', '>=', upcomingSince(Date.now()))
+      .where('appointments.status', 'in', OPEN_STATUSES),
+  );
+
+const IN_VIEW = {
+  due: isDue,
+  toVerify: (eb) => eb('correctionsToVerify', '>', 0),
+  ineligible: (eb) => eb.or([eb('lastEligible', '=', 0), eb('officerEligible', '=', 0)]),
+  scheduled: isScheduled,
+};
+
+const contains = (term) =>
+  sql`${sql.ref('searchKey')} like ${`%${term.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+
+/** The user's premises that pass the filters, with no columns selected yet. */
+export function matchingPremises(db, user, filters) {
+  const { q = '', view, designation, consultingStatus, changedSince } = filters;
+  const term = searchTermOf(q);
+  let query = db.selectFrom('premises').where(inScope(user, 'premises'));
+  if (term) query = query.where(contains(term));
+  if (view) query = query.where((eb) => IN_VIEW[view](eb, user));
+  if (designation) query = query.where('designation', '=', designation);
+  if (consultingStatus) query = query.where('consultingStatus', '=', consultingStatus);
+  // An appointment leaves no mark on the row, so scheduled premises always count as changed.
+  if (changedSince) {
+    query = query.where((eb) =>
+      eb.or([eb('changedAt', '>=', changedSince), isScheduled(eb, user)]),
+    );
+  }
+  return query;
+}
+
+async function count(query) {
+  const counted = query.select((eb) => eb.fn.countAll().as('total'));
+  return (await counted.executeTakeFirstOrThrow()).total;
+}
+
+/** A page of rows by name. The first page also says how many there are in all. */
+export async function searchPremises(db, user, { cursor, limit, ...filters }) {
+  const matching = matchingPremises(db, user, filters);
+  const page = await fetchPage(matching.selectAll(), { by: ['premises.searchKey'], cursor, limit });
+  if (cursor) return page;
+  return { ...page, total: page.nextCursor ? await count(matching) : page.items.length };
+}
