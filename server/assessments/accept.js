@@ -1,0 +1,59 @@
+// What saving a draft and submitting have in common.
+import { answerProblems } from '../../rules/answers.js';
+import { allowsFollowUp } from '../../rules/designation.js';
+import { lockPremises } from '../access.js';
+import { loadTemplate } from '../checklists/templates.js';
+import { badInput, conflict, forbidden } from '../http/errors.js';
+import { discarded, findAssessment } from './stored.js';
+
+const TYPES_BY_ROLE = { operator: ['self'], officer: ['followUp', 'consulting'] };
+const FIXED_FIELDS = ['premisesId', 'type', 'templateVersion'];
+
+/** A device's clock may be wrong: past times are taken as sent, and future ones become now. */
+function clampTimes(input, now) {
+  const clamp = (instant) => (instant < now ? instant : now);
+  return {
+    ...input,
+    startedAt: clamp(input.startedAt),
+    updatedAt: clamp(input.updatedAt),
+    submittedAt: clamp(input.submittedAt ?? now),
+  };
+}
+
+function checkStart(premises, { type, startedAt }) {
+  if (type === 'followUp' && !allowsFollowUp(premises, startedAt)) {
+    throw conflict('notDesignated', 'Only a designated premises can have a follow-up evaluation.');
+  }
+}
+
+function checkSequel(stored, input) {
+  if (stored.status === 'discarded') throw discarded();
+  const changed = FIXED_FIELDS.find((field) => stored[field] !== input[field]);
+  if (changed) throw conflict('otherAssessment', `This assessment has another ${changed}.`);
+}
+
+/**
+ * Locks the premises and checks an assessment, which with `complete` must answer every item.
+ * Returns `{premises, template, assessment, stored, now}`: `assessment` is the input with its times
+ * clamped, and `stored` is the draft or submitted assessment that the id already names, if any.
+ */
+export async function acceptAssessment(trx, { user, id, input, complete = false }) {
+  const premises = await lockPremises(trx, user, input.premisesId);
+  const found = await findAssessment(trx, user, id);
+  if (!TYPES_BY_ROLE[user.role].includes(input.type)) {
+    throw forbidden(`An ${user.role} cannot make an assessment of type ${input.type}.`);
+  }
+
+  const template = await loadTemplate(trx, user.localGovId, input.templateVersion);
+  if (!template) throw badInput({ templateVersion: 'unknownTemplateVersion' });
+  const problems = answerProblems(template.items, input.answers, { complete });
+  if (Object.keys(problems).length > 0) throw badInput(problems);
+
+  const now = new Date().toISOString();
+  const assessment = clampTimes(input, now);
+  if (found) checkSequel(found, input);
+  else checkStart(premises, assessment);
+
+  const stored = found && { ...found, premisesName: premises.name };
+  return { premises, template, assessment, stored, now };
+}

@@ -1,0 +1,56 @@
+import { photoIdsOf } from '../../rules/answers.js';
+import { lockPremises } from '../access.js';
+import { notFound } from '../http/errors.js';
+import { clearUnusedPhotos } from '../photos/links.js';
+import { acceptAssessment } from './accept.js';
+import { alreadySubmitted, discarded, findAssessment, staleDraft } from './stored.js';
+
+// The premises' lock does not cover an id that is still unused, so the write itself is guarded.
+async function writeOpenDraft(trx, user, id, columns) {
+  const written = await trx
+    .insertInto('drafts')
+    .values({ id, authorId: user.id, localGovId: user.localGovId, ...columns })
+    .onConflict((conflict) =>
+      conflict
+        .column('id')
+        .doUpdateSet(columns)
+        .where('drafts.authorId', '=', user.id)
+        .where('drafts.status', '=', 'draft'),
+    )
+    .returning('id')
+    .executeTakeFirst();
+  return Boolean(written);
+}
+
+/** Stores the draft unless a later copy, or its report, is stored already. */
+export async function storeDraft(trx, { user, id, input }) {
+  const { premises, assessment, stored } = await acceptAssessment(trx, { user, id, input });
+  if (stored?.status === 'submitted') throw alreadySubmitted(stored);
+  if (stored && stored.updatedAt > assessment.updatedAt) throw staleDraft(stored);
+
+  const { submittedAt, ...draft } = assessment;
+  const columns = { ...draft, answers: JSON.stringify(draft.answers) };
+  if (!(await writeOpenDraft(trx, user, id, columns))) throw discarded();
+  const about = { id, authorId: user.id, premisesName: premises.name };
+  return { ...about, ...draft, status: 'draft', submittedAt: null };
+}
+
+export async function readAssessment(db, user, id) {
+  const stored = await findAssessment(db, user, id);
+  if (!stored || stored.status === 'discarded') throw notFound('assessment');
+  return stored;
+}
+
+/** An unused id is marked too, since a slow save of that draft may still be on its way. */
+export async function discardDraft(trx, { user, id }) {
+  const premisesId = (await findAssessment(trx, user, id))?.premisesId;
+  if (premisesId) await lockPremises(trx, user, premisesId);
+  const stored = await findAssessment(trx, user, id);
+  if (stored?.status === 'submitted') throw alreadySubmitted(stored);
+
+  const updatedAt = new Date().toISOString();
+  const emptied = { status: 'discarded', answers: '[]', attendees: '', updatedAt };
+  await writeOpenDraft(trx, user, id, emptied);
+  await clearUnusedPhotos(trx, { user, photoIds: photoIdsOf(stored?.answers ?? []) });
+  return { id, status: 'discarded' };
+}

@@ -1,0 +1,58 @@
+import { sql } from 'kysely';
+import { conflict, notFound } from '../http/errors.js';
+
+const COLUMNS = [
+  'id',
+  'authorId',
+  'premisesId',
+  'templateVersion',
+  'type',
+  'startedAt',
+  'attendees',
+  'answers',
+];
+
+export const presentAssessment = (row) => ({
+  submittedAt: null,
+  ...row,
+  answers: JSON.parse(row.answers),
+});
+
+/**
+ * The user's assessment of that id, with the `status` 'draft', 'submitted' or 'discarded'; or
+ * undefined if the id is unused. Someone else's is a 404.
+ */
+export async function findAssessment(db, user, id) {
+  const report = db
+    .selectFrom('reports')
+    .select([...COLUMNS, sql.lit('submitted').as('status'), 'submittedAt as updatedAt'])
+    .where('id', '=', id);
+  const draft = db
+    .selectFrom('drafts')
+    .select([...COLUMNS, 'status', 'updatedAt'])
+    .where('id', '=', id);
+  const rows = await report.unionAll(draft).execute();
+  const submitted = rows.find(({ status }) => status === 'submitted');
+  const row = submitted ? { ...submitted, submittedAt: submitted.updatedAt } : rows[0];
+  if (row && row.authorId !== user.id) throw notFound('assessment');
+  return row && presentAssessment(row);
+}
+
+export const selectOpenDrafts = (db, user) =>
+  db
+    .selectFrom('drafts')
+    .innerJoin('premises', 'premises.id', 'drafts.premisesId')
+    .select([...COLUMNS, 'status', 'updatedAt'].map((column) => `drafts.${column}`))
+    .select('premises.name as premisesName')
+    .where('drafts.authorId', '=', user.id)
+    .where('drafts.status', '=', 'draft');
+
+export const staleDraft = (current) =>
+  conflict('staleDraft', 'A later copy of this draft is stored.', { current });
+
+export const alreadySubmitted = (current) =>
+  conflict('alreadySubmitted', 'This assessment has been submitted, and cannot be changed.', {
+    current,
+  });
+
+export const discarded = () => conflict('discarded', 'This draft has been discarded.');
