@@ -1,0 +1,146 @@
+import { createStore } from 'zustand/vanilla';
+import createCourier from './createCourier.js';
+import createShelf from './createShelf.js';
+import { isoTime } from './entry.js';
+import * as steps from './userSteps.js';
+
+const DRAFT_DELAY_MS = 1000;
+
+// Every request is tied to the author, so that whoever signs in next cannot send their work.
+const actingAs = (api, asUser) => ({
+  get: (path, params) => api.get(path, { params, asUser }),
+  put: (path, body) => api.put(path, body, { asUser }),
+  post: (path, body) => api.post(path, body, { asUser }),
+  delete: (path) => api.delete(path, { asUser }),
+  upload: (path, bytes, options) => api.upload(path, bytes, { ...options, asUser }),
+});
+
+/**
+ * One user's drafts and outbox on one device. `storage` is shaped as AsyncStorage and `api` as the
+ * API client; `clock` has `read()` → `{server, device}` in milliseconds, and `after(ms, run)` →
+ * a function that cancels. kinds/assessment.js describes what a kind provides.
+ */
+export default function createWork({ userId, storage, api, clock, kinds: kindList, newId }) {
+  const kinds = Object.fromEntries(kindList.map((kind) => [kind.name, kind]));
+  const store = createStore(() => ({
+    ready: false,
+    // The last comparison with the server's drafts: 'running', 'answered', or why it failed.
+    check: 'running',
+    // The rest are by entry id.
+    entries: {},
+    revisions: {},
+    unstored: {},
+    sending: {},
+    delays: {},
+  }));
+  const listeners = new Set();
+  const emit = (event) => listeners.forEach((listener) => listener(event));
+  const shelf = createShelf({ storage, userId, store, emit });
+  const server = actingAs(api, userId);
+  const courier = createCourier({ shelf, store, server, kinds, clock, emit });
+
+  async function act(id, step, { delayMs = 0, typed, ...details } = {}) {
+    const seen = shelf.get(id);
+    const context = { id, seen, kind: kinds[seen?.kind], time: clock.read(), ...details };
+    const stored = shelf.change(id, (entry) => step(entry, context), { typed });
+    courier.runIn(delayMs);
+    return stored;
+  }
+
+  const isDraft = (id) => shelf.get(id)?.state === 'draft';
+
+  function revise(id, change) {
+    if (isDraft(id)) act(id, steps.edit, { revise: change, typed: true, delayMs: DRAFT_DELAY_MS });
+  }
+
+  const blank = (kind, content) =>
+    kinds[kind].begin?.(content, isoTime(clock.read().server)) ?? content;
+
+  async function letGo(id, step) {
+    const entry = shelf.get(id);
+    if (!entry) return;
+    await act(id, step);
+    emit({ type: 'discarded', entry });
+  }
+
+  return {
+    store,
+    kinds,
+    read: shelf.get,
+
+    /** Reads the device's storage, and so whatever other tabs have written. */
+    load: shelf.refresh,
+
+    start() {
+      courier.setRunning(true);
+      return courier.catchUp();
+    },
+    stop: () => courier.setRunning(false),
+
+    /** Tries all that waits, and looks for drafts from other devices. */
+    sendNow: courier.catchUp,
+
+    /** Hears `{type, entry}`: delivered, refused, delayed, discarded, notStored or fault. */
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    /** Opens a draft and returns its id. Given the id of a saved record, it amends that record. */
+    begin(kind, content, id = newId()) {
+      act(id, steps.begin, { kind, content: blank(kind, content), delayMs: DRAFT_DELAY_MS });
+      return id;
+    },
+
+    /** Takes some fields of the content, or a pure function from the content to such fields. */
+    edit: (id, patch) =>
+      revise(id, (content) => ({
+        ...content,
+        ...(typeof patch === 'function' ? patch(content) : patch),
+      })),
+
+    answer: (id, itemCode, patch) =>
+      revise(id, (content) => kinds.assessment.withAnswer(content, itemCode, patch)),
+
+    /** Submit or Save, as one write. Resolves to whether the device stored it. */
+    async send(id, lastTouches) {
+      if (!isDraft(id)) return false;
+      const draft = shelf.get(id);
+      const seen = { ...draft, content: { ...draft.content, ...lastTouches } };
+      return act(id, steps.send, { seen, shown: draft.content });
+    },
+
+    /** Queues a job that has no draft. Resolves to whether the device stored it. */
+    queue: (kind, content, id = newId()) => act(id, steps.queue, { kind, content }),
+
+    discard: (id) => letGo(id, steps.discard),
+    dropCopy: (id) => letGo(id, steps.dropCopy),
+    restore: (id) => act(id, steps.restore),
+    reopen: (id) => act(id, steps.reopen),
+    sendAgain: (id) => act(id, steps.sendAgain),
+
+    /** Moves what an ended entry holds into a new draft, and returns the new id. */
+    carryOn(id) {
+      const from = shelf.get(id);
+      const next = newId();
+      const details = { kind: from.kind, content: blank(from.kind, from.content), from };
+      // The old entry goes only once the new one is safe.
+      act(next, steps.carryOn, details).then(
+        (stored) => stored && act(id, steps.discard, { seen: from }),
+      );
+      return next;
+    },
+
+    /** The photos that a draft, a losing copy or an unsent record still names. */
+    photoIdsInUse() {
+      const open = shelf.all().filter(({ state }) => state !== 'done' && state !== 'discarding');
+      return new Set(
+        open.flatMap((entry) =>
+          [entry, entry.earlier, ...entry.copies]
+            .filter(Boolean)
+            .flatMap(({ content }) => kinds[entry.kind].photoIds?.(content) ?? []),
+        ),
+      );
+    },
+  };
+}

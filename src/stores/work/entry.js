@@ -1,0 +1,55 @@
+/**
+ * An entry is one piece of unsent work, kept whole under one storage key.
+ *
+ *   draft ──Submit──▶ queued ──▶ done
+ *     ▲                 │
+ *     └──── refused ◀───┘        closed: it ended elsewhere, and holds edits made here
+ *                                discarding: the server has yet to hear of the discard
+ *
+ * `done` entries leave storage, and stay in memory for the screens that are showing them.
+ */
+export const newEntry = (id, kind, content, updatedAt) => ({
+  id,
+  kind,
+  state: 'draft',
+  content,
+  // By the server's clock: the later copy wins.
+  updatedAt,
+  // By the device's clock: when the user last acted on it.
+  deviceTime: 0,
+  sentAt: null,
+  editedHere: false,
+  onServer: false,
+  // The server's {error, message, fields, current}.
+  refusal: null,
+  // Of a closed or done entry: 'sent', 'alreadySubmitted', 'discarded' or 'elsewhere'.
+  ending: null,
+  // Losing copies, newest first, each {content, updatedAt, reason}.
+  copies: [],
+  // A saved record that still waits to be sent while this draft amends it.
+  earlier: null,
+});
+
+export const isoTime = (ms) => new Date(ms).toISOString();
+
+export const keepCopy = (entry, { content, updatedAt }, reason) => ({
+  ...entry,
+  copies: [{ content, updatedAt, reason }, ...entry.copies],
+});
+
+export const finish = (entry, ending) => ({ ...entry, state: 'done', ending, copies: [] });
+
+export const close = (entry, ending) => ({ ...entry, state: 'closed', ending, earlier: null });
+
+/** Ends an entry whose content is safe. A losing copy that nobody has dismissed outlives it. */
+export function finishUnlessCopies(entry, ending) {
+  const [copy, ...copies] = entry.copies;
+  if (!copy) return finish(entry, ending);
+  const closedAs = ending === 'sent' ? 'alreadySubmitted' : ending;
+  return close({ ...entry, content: copy.content, copies }, closedAs);
+}
+
+/** The submission that the entry still owes the server, if any. */
+export const waitingIn = (entry) => (entry.state === 'queued' ? entry : entry.earlier);
+
+export const isInOutbox = ({ state }) => ['queued', 'refused', 'closed'].includes(state);

@@ -1,0 +1,16 @@
+/** A consulting record stays on the device until Save. An amendment is sent under the same id. */
+export default {
+  name: 'consulting',
+  changed: 'consulting-sessions',
+  hasDraft: true,
+
+  photoIds: (content) => content.photoIds ?? [],
+
+  /** The assessment that the record points to must reach the server first. */
+  waitsFor: (content) => content.assessmentId,
+
+  deliver({ id, content, updatedAt }, server) {
+    const { local, premisesName, ...record } = content;
+    return server.put(`/api/consulting-sessions/${id}`, { ...record, updatedAt });
+  },
+};

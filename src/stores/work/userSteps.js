@@ -1,0 +1,107 @@
+// What the user does to an entry. Each step is pure, because it runs again on the stored entry
+// if another tab wrote first; `seen` is then the entry that this tab was showing.
+import { close, finish, isoTime, keepCopy, newEntry } from './entry.js';
+
+const acted = (entry, time) => ({
+  ...entry,
+  deviceTime: Math.max(time.device, entry.deviceTime + 1),
+});
+
+const stamped = (entry, time, after = entry.updatedAt) => ({
+  ...acted(entry, time),
+  updatedAt: isoTime(Math.max(time.server, Date.parse(after) + 1)),
+  onServer: false,
+  refusal: null,
+});
+
+const edited = (entry, content, time) => ({ ...stamped(entry, time), content, editedHere: true });
+
+const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
+
+// `local` is a form's own notepad, such as where the user left off. It is never sent.
+const sameWork = (one, other) => isSame({ ...one, local: null }, { ...other, local: null });
+
+const withoutCopies = (entry, unwanted) => ({
+  ...entry,
+  copies: entry.copies.filter((copy) => !unwanted.some((other) => isSame(copy, other))),
+});
+
+// Another tab has submitted or discarded the draft that this one was still changing.
+function tooLate(entry, content, time) {
+  if (entry.state === 'done' || entry.state === 'discarding') {
+    return close({ ...acted(entry, time), content }, entry.ending);
+  }
+  return keepCopy(acted(entry, time), { content, updatedAt: isoTime(time.server) }, 'tooLate');
+}
+
+export function begin(entry, { id, kind, content, time }) {
+  const fresh = acted(newEntry(id, kind, content, isoTime(time.server)), time);
+  if (!entry) return fresh;
+  if (entry.state === 'done') return stamped(fresh, time, entry.updatedAt);
+  if (entry.state !== 'queued') return entry;
+  return { ...stamped(entry, time), state: 'draft', sentAt: null, earlier: entry };
+}
+
+export function queue(entry, job) {
+  if (entry && entry.state !== 'done') return entry;
+  return { ...begin(undefined, job), state: 'queued', sentAt: isoTime(job.time.server) };
+}
+
+export function edit(entry, { seen, revise, time }) {
+  const isOpen = entry.state === 'draft';
+  const before = isOpen ? entry.content : seen.content;
+  const content = revise(before);
+  if (sameWork(content, before)) return isOpen ? { ...entry, content } : entry;
+  return isOpen ? edited(entry, content, time) : tooLate(entry, content, time);
+}
+
+/** Queues exactly what the user was looking at. */
+export function send(entry, { seen, shown, time, kind }) {
+  const unchanged = [shown, seen.content].some((content) => sameWork(entry.content, content));
+  if (entry.state === 'queued' && unchanged) return entry;
+  if (entry.state !== 'draft') return tooLate(entry, seen.content, time);
+  const kept = withoutCopies(unchanged ? entry : keepCopy(entry, entry, 'tooLate'), seen.copies);
+  return {
+    // The server weighs a submission against its draft by the last edit, not by this moment.
+    ...(kind.serverDrafts ? acted(kept, time) : stamped(kept, time)),
+    state: 'queued',
+    content: seen.content,
+    sentAt: isoTime(time.server),
+    refusal: null,
+    earlier: null,
+  };
+}
+
+export function discard(entry, { seen, time, kind }) {
+  if (entry.state !== seen.state || entry.state === 'done') return entry;
+  if (entry.earlier) return { ...entry.earlier, deviceTime: acted(entry, time).deviceTime };
+  if (entry.state === 'closed') return finish(entry, entry.ending);
+  if (entry.state === 'queued' && kind.hasDraft) return entry;
+  const gone = finish(acted(entry, time), 'discarded');
+  return kind.serverDrafts ? { ...gone, state: 'discarding' } : gone;
+}
+
+/** Swaps the newest losing copy in. What it displaces is kept in turn. */
+export function restore(entry, { seen, time }) {
+  const [copy] = seen.copies;
+  if (entry.state !== 'draft' || !copy) return entry;
+  return edited(keepCopy(withoutCopies(entry, [copy]), entry, 'displaced'), copy.content, time);
+}
+
+export const dropCopy = (entry, { seen, time }) =>
+  withoutCopies(acted(entry, time), seen.copies.slice(0, 1));
+
+/** Makes a refused submission a draft again. If a later draft beat it, that one takes its place. */
+export function reopen(entry, { time }) {
+  if (entry.state !== 'refused') return entry;
+  return { ...acted(entry, time), state: 'draft', sentAt: null, onServer: false, refusal: null };
+}
+
+/** Queues a refused submission again, as later than whatever beat it. */
+export function sendAgain(entry, { time }) {
+  if (entry.state !== 'refused') return entry;
+  return { ...stamped(entry, time, entry.refusal.current?.updatedAt), state: 'queued' };
+}
+
+export const carryOn = (entry, { from, ...draft }) =>
+  entry ?? { ...begin(undefined, draft), editedHere: true, copies: from.copies };
