@@ -1,1 +1,78 @@
-export default async function consultingRoutes() {}
+import { z } from 'zod';
+import { consultingStatus } from '../../rules/consulting.js';
+import { sessionSchema } from '../../rules/schemas/consulting.js';
+import * as field from '../../rules/schemas/fields.js';
+import { findPremises } from '../access.js';
+import { pageQuery } from '../http/paging.js';
+import { idParams } from '../http/validation.js';
+import { overviewPage } from './overview.js';
+import { toSession } from './present.js';
+import { progressWithAdvice } from './progress.js';
+import { saveSession } from './save.js';
+import { findSession, markSessionRead, sessionPage, wholeSession } from './sessions.js';
+
+const sessionsQuery = pageQuery.extend({ premisesId: field.recordId.optional() });
+const overviewQuery = pageQuery.extend({
+  status: field.choice(['inProgress', 'completed']).optional(),
+});
+const readSchema = z.object({ revision: z.int32().min(1) });
+
+export default async function consultingRoutes(app) {
+  const { db } = app;
+  const announce = (changed, { localGovId, premisesId }) =>
+    app.announce(changed, { localGovId, premisesId });
+
+  app.put(
+    '/api/consulting-sessions/:id',
+    { config: { role: 'officer' }, schema: { params: idParams, body: sessionSchema } },
+    async ({ user, params, body }) => {
+      const { row, changed } = await db
+        .transaction()
+        .execute((trx) => saveSession(trx, user, params.id, body));
+      for (const subject of changed) announce(subject, row);
+      return wholeSession(db, row);
+    },
+  );
+
+  app.get(
+    '/api/consulting-sessions',
+    { schema: { querystring: sessionsQuery } },
+    async ({ user, query }) => {
+      const page = await sessionPage(db, user, query);
+      return { ...page, items: page.items.map(toSession) };
+    },
+  );
+
+  app.get(
+    '/api/consulting-sessions/:id',
+    { schema: { params: idParams } },
+    async ({ user, params }) => wholeSession(db, await findSession(db, user, params.id)),
+  );
+
+  app.post(
+    '/api/consulting-sessions/:id/read',
+    { config: { role: 'operator' }, schema: { params: idParams, body: readSchema } },
+    async ({ user, params, body }) => {
+      const row = await findSession(db, user, params.id);
+      const isNews = await markSessionRead(db, { id: row.id, revision: body.revision });
+      if (isNews) announce('consulting-sessions', row);
+      return { ok: true };
+    },
+  );
+
+  app.get(
+    '/api/premises/:id/programmes',
+    { schema: { params: idParams } },
+    async ({ user, params }) => {
+      const premises = await findPremises(db, user, params.id);
+      const programmes = await progressWithAdvice(db, premises.id);
+      return { consultingStatus: consultingStatus(programmes), programmes };
+    },
+  );
+
+  app.get(
+    '/api/consulting-progress',
+    { schema: { querystring: overviewQuery } },
+    ({ user, query }) => overviewPage(db, user, query),
+  );
+}

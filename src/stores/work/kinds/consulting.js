@@ -6,9 +6,6 @@ export default {
 
   photoIds: (content) => content.photoIds ?? [],
 
-  /** The assessment that the record points to must reach the server first. */
-  waitsFor: (content) => content.assessmentId,
-
   deliver({ id, content, updatedAt }, server) {
     const { local, premisesName, ...record } = content;
     return server.put(`/api/consulting-sessions/${id}`, { ...record, updatedAt });

@@ -1,0 +1,32 @@
+import { sessionContent } from '../../rules/consulting.js';
+
+export const contentOf = (row) => ({
+  ...sessionContent(row),
+  final: row.final === 1,
+  photoIds: JSON.parse(row.photoIds),
+});
+
+export const contentColumns = (session) => ({
+  ...sessionContent(session),
+  final: Number(session.final),
+  photoIds: JSON.stringify(session.photoIds),
+});
+
+export const toVersion = (row) => ({
+  ...contentOf(row),
+  revision: row.revision,
+  updatedAt: row.updatedAt,
+});
+
+export const toSession = (row) => ({
+  id: row.id,
+  premisesId: row.premisesId,
+  premisesName: row.premisesName,
+  officerId: row.officerId,
+  officerName: row.officerName,
+  ...toVersion(row),
+  edited: row.revision > 1,
+  recordedAt: row.recordedAt,
+  createdAt: row.createdAt,
+  readAt: row.readAt,
+});

@@ -1,0 +1,42 @@
+import { lastVisit, programmeProgress } from '../../rules/consulting.js';
+
+const VISIT_COLUMNS = ['id', 'programme', 'date', 'step', 'final', 'recordedAt'];
+
+/** Rows that have a `premisesId`, without it, as a Map from each of the ids to its rows. */
+export function byPremises(premisesIds, rows) {
+  const groups = new Map(premisesIds.map((id) => [id, []]));
+  for (const { premisesId, ...row } of rows) groups.get(premisesId).push(row);
+  return groups;
+}
+
+/** The progress of the four programmes, as a Map by premises id. */
+export async function progressOf(db, premisesIds) {
+  const rows = await db
+    .selectFrom('consultingSessions')
+    .select(['premisesId', ...VISIT_COLUMNS])
+    .where('premisesId', 'in', premisesIds)
+    .execute();
+  const visits = rows.map((row) => ({ ...row, final: row.final === 1 }));
+  return new Map(
+    [...byPremises(premisesIds, visits)].map(([id, own]) => [id, programmeProgress(own)]),
+  );
+}
+
+/** One premises' progress, with what each programme's last visit recommended. */
+export async function progressWithAdvice(db, premisesId) {
+  const progress = (await progressOf(db, [premisesId])).get(premisesId);
+  const lastIds = progress.flatMap((entry) => lastVisit(entry)?.id ?? []);
+  const advice =
+    lastIds.length === 0
+      ? []
+      : await db
+          .selectFrom('consultingSessions')
+          .select(['programme', 'recommendations'])
+          .where('id', 'in', lastIds)
+          .execute();
+  return progress.map((entry) => ({
+    ...entry,
+    recommendations:
+      advice.find(({ programme }) => programme === entry.programme)?.recommendations ?? '',
+  }));
+}

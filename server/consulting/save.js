@@ -1,0 +1,131 @@
+import { dayInZone, instantInZone } from '../../rules/calendar.js';
+import { consultingStatus, sameSession, SESSION_FIELDS } from '../../rules/consulting.js';
+import { lockPremises } from '../access.js';
+import { completeAppointment } from '../appointments/complete.js';
+import { badInput, conflict, forbidden } from '../http/errors.js';
+import { linkPhotos } from '../photos/links.js';
+import { contentColumns, contentOf } from './present.js';
+import { progressOf } from './progress.js';
+import { earlierVersions, noSuchSession, wholeSession } from './sessions.js';
+
+// A visit written up on a later day takes its place in the timeline at the end of its own day.
+const occurredAt = (date, recordedAt, timeZone) =>
+  dayInZone(recordedAt, timeZone) === date ? recordedAt : instantInZone(date, '23:59', timeZone);
+
+const versionColumns = (input, now) => ({
+  ...contentColumns(input),
+  updatedAt: input.updatedAt && input.updatedAt < now ? input.updatedAt : now,
+  sentStamp: input.updatedAt ?? null,
+});
+
+function publish(trx, { user, premises, id, input, now }) {
+  const version = versionColumns(input, now);
+  return (
+    trx
+      .insertInto('consultingSessions')
+      .values({
+        id,
+        localGovId: premises.localGovId,
+        premisesId: premises.id,
+        premisesName: premises.name,
+        officerId: user.id,
+        officerName: user.displayName,
+        ...version,
+        revision: 1,
+        recordedAt: version.updatedAt,
+        occurredAt: occurredAt(input.date, version.updatedAt, user.government.timeZone),
+        createdAt: now,
+      })
+      // The id is that of another premises' record.
+      .onConflict((taken) => taken.column('id').doNothing())
+      .returningAll()
+      .executeTakeFirstOrThrow(noSuchSession)
+  );
+}
+
+// A retry with no stamp, or one from a clock that runs ahead, looks new: its text gives it away.
+async function isStale(trx, stored, input) {
+  if (input.updatedAt && input.updatedAt <= stored.updatedAt) return true;
+  return (await earlierVersions(trx, stored)).some(
+    (version) =>
+      sameSession(contentOf(version), input) &&
+      (!input.updatedAt || input.updatedAt === version.sentStamp),
+  );
+}
+
+async function amend(trx, stored, { user, input, now }) {
+  if (await isStale(trx, stored, input)) {
+    const current = await wholeSession(trx, stored);
+    throw conflict('staleRecord', 'A later version of this record is stored.', { current });
+  }
+  const kept = [...SESSION_FIELDS, 'revision', 'updatedAt', 'sentStamp'];
+  await trx
+    .insertInto('consultingVersions')
+    .values({ sessionId: stored.id, ...Object.fromEntries(kept.map((key) => [key, stored[key]])) })
+    .execute();
+  return trx
+    .updateTable('consultingSessions')
+    .set({
+      ...versionColumns(input, now),
+      revision: stored.revision + 1,
+      occurredAt: occurredAt(input.date, stored.recordedAt, user.government.timeZone),
+      readAt: null,
+    })
+    .where('id', '=', stored.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** An assessment that the server has not seen is taken on trust: it may be in the outbox. */
+async function checkAssessment(trx, { assessmentId, premisesId }) {
+  const from = (table) =>
+    trx.selectFrom(table).select(['premisesId', 'type']).where('id', '=', assessmentId);
+  const known = await from('reports').unionAll(from('drafts')).executeTakeFirst();
+  if (!known) return;
+  if (known.premisesId !== premisesId) throw badInput({ assessmentId: 'notOfThisPremises' });
+  if (known.type !== 'consulting') throw badInput({ assessmentId: 'notAConsultingAssessment' });
+}
+
+async function fulfilAppointment(trx, input) {
+  const { found, completed } = await completeAppointment(trx, input);
+  if (!found) throw badInput({ appointmentId: 'notOfThisPremises' });
+  return completed;
+}
+
+async function deriveStatus(trx, premises, now) {
+  const status = consultingStatus((await progressOf(trx, [premises.id])).get(premises.id));
+  if (status === premises.consultingStatus) return;
+  await trx
+    .updateTable('premises')
+    .set({ consultingStatus: status, changedAt: now })
+    .where('id', '=', premises.id)
+    .execute();
+}
+
+/** Publishes or amends. Returns the stored row, and the subjects to announce after commit. */
+export async function saveSession(trx, user, id, input) {
+  const premises = await lockPremises(trx, user, input.premisesId);
+  const now = new Date().toISOString();
+  const stored = await trx
+    .selectFrom('consultingSessions')
+    .selectAll()
+    .where('id', '=', id)
+    .where('premisesId', '=', premises.id)
+    .executeTakeFirst();
+  if (stored && stored.officerId !== user.id) {
+    throw forbidden('Only its author can amend a consulting record.', 'notAuthor');
+  }
+  if (stored && sameSession(contentOf(stored), input)) return { row: stored, changed: [] };
+  if (input.date > dayInZone(now, user.government.timeZone)) {
+    throw badInput({ date: 'dateInFuture' });
+  }
+
+  const write = { user, premises, id, input, now };
+  const row = await (stored ? amend(trx, stored, write) : publish(trx, write));
+  const isNewLink = (name) => input[name] !== null && input[name] !== stored?.[name];
+  if (isNewLink('assessmentId')) await checkAssessment(trx, input);
+  const fulfilled = isNewLink('appointmentId') && (await fulfilAppointment(trx, input));
+  await linkPhotos(trx, { user, premisesId: premises.id, photoIds: input.photoIds });
+  await deriveStatus(trx, premises, now);
+  return { row, changed: ['consulting-sessions', ...(fulfilled ? ['appointments'] : [])] };
+}

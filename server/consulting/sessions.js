@@ -1,0 +1,62 @@
+import { inScope } from '../access.js';
+import { notFound } from '../http/errors.js';
+import { fetchPage } from '../http/paging.js';
+import { toSession, toVersion } from './present.js';
+
+export const noSuchSession = () => notFound('consulting record');
+
+const visibleSessions = (db, user) =>
+  db.selectFrom('consultingSessions').selectAll().where(inScope(user, 'consultingSessions'));
+
+export const findSession = (db, user, id) =>
+  visibleSessions(db, user).where('id', '=', id).executeTakeFirstOrThrow(noSuchSession);
+
+export const sessionPage = (db, user, { premisesId, cursor, limit }) =>
+  fetchPage(
+    visibleSessions(db, user).$if(Boolean(premisesId), (all) =>
+      all.where('premisesId', '=', premisesId),
+    ),
+    { by: ['occurredAt', 'id'], direction: 'desc', cursor, limit },
+  );
+
+export const earlierVersions = async (db, row) =>
+  row.revision === 1
+    ? []
+    : db
+        .selectFrom('consultingVersions')
+        .selectAll()
+        .where('sessionId', '=', row.id)
+        .where('revision', '<', row.revision)
+        .orderBy('revision', 'desc')
+        .execute();
+
+// The link may have been made before the report arrived, so it is checked again at each reading.
+const linkedReport = (db, { assessmentId, premisesId }) =>
+  db
+    .selectFrom('reports')
+    .select(['id', 'total', 'verdict'])
+    .where('id', '=', assessmentId)
+    .where('premisesId', '=', premisesId)
+    .where('type', '=', 'consulting')
+    .executeTakeFirst();
+
+/** A record as it is read by id: with its earlier versions, newest first, and its report. */
+export async function wholeSession(db, row) {
+  const [versions, report] = await Promise.all([
+    earlierVersions(db, row),
+    row.assessmentId && linkedReport(db, row),
+  ]);
+  return { ...toSession(row), versions: versions.map(toVersion), report: report ?? null };
+}
+
+/** Only the version that the operator saw is marked. Returns whether that is news. */
+export async function markSessionRead(db, { id, revision }) {
+  const { numUpdatedRows } = await db
+    .updateTable('consultingSessions')
+    .set({ readAt: new Date().toISOString() })
+    .where('id', '=', id)
+    .where('revision', '=', revision)
+    .where('readAt', 'is', null)
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}

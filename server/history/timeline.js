@@ -1,0 +1,62 @@
+import { dayInZone } from '../../rules/calendar.js';
+import { toSession } from '../consulting/present.js';
+import { sessionPage } from '../consulting/sessions.js';
+import { encodeCursor, fetchPage } from '../http/paging.js';
+import { SUMMARY_COLUMNS, toSummary } from '../reports/summary.js';
+
+const reportsWithReads = (db, premisesId) =>
+  db
+    .selectFrom('reports')
+    .leftJoin('reportReads', 'reportReads.reportId', 'reports.id')
+    .where('premisesId', '=', premisesId);
+
+// A self-assessment is the operator's own work, and so never news to them.
+const reportEntry = (row, timeZone) => ({
+  kind: 'report',
+  id: row.id,
+  at: row.submittedAt,
+  day: dayInZone(row.submittedAt, timeZone),
+  unread: row.type !== 'self' && row.readAt === null,
+  record: toSummary(row),
+});
+
+const sessionEntry = (row) => ({
+  kind: 'consulting',
+  id: row.id,
+  at: row.occurredAt,
+  day: row.date,
+  unread: row.readAt === null,
+  record: toSession(row),
+});
+
+const newestFirst = (one, other) => (one.at + one.id < other.at + other.id ? 1 : -1);
+
+/** Reports and consulting records as one list. Both are paged by time and id, so one cursor serves. */
+export async function timelinePage(db, user, { premisesId, cursor, limit }) {
+  const [reports, sessions] = await Promise.all([
+    fetchPage(reportsWithReads(db, premisesId).select([...SUMMARY_COLUMNS, 'readAt']), {
+      by: ['submittedAt', 'id'],
+      direction: 'desc',
+      cursor,
+      limit,
+    }),
+    sessionPage(db, user, { premisesId, cursor, limit }),
+  ]);
+  const merged = [
+    ...reports.items.map((row) => reportEntry(row, user.government.timeZone)),
+    ...sessions.items.map(sessionEntry),
+  ].sort(newestFirst);
+  const items = merged.slice(0, limit);
+  const hasMore = merged.length > limit || reports.nextCursor || sessions.nextCursor;
+  return { items, nextCursor: hasMore ? encodeCursor([items.at(-1).at, items.at(-1).id]) : null };
+}
+
+export async function unreadCount(db, premisesId) {
+  const unread = (select) =>
+    select.where('readAt', 'is', null).select((eb) => eb.fn.countAll().as('count'));
+  const [reports, sessions] = await unread(reportsWithReads(db, premisesId))
+    .where('type', '!=', 'self')
+    .unionAll(unread(db.selectFrom('consultingSessions').where('premisesId', '=', premisesId)))
+    .execute();
+  return reports.count + sessions.count;
+}
