@@ -1,0 +1,68 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+// What each folder of the app may import, besides itself, utils/, theme.js and rules/.
+const APP_LAYERS = {
+  navigation: ['screens', 'forms', 'components', 'hooks', 'stores'],
+  screens: ['forms', 'components', 'hooks', 'stores'],
+  forms: ['components', 'hooks', 'stores'],
+  components: [],
+  hooks: ['stores', 'api'],
+  stores: ['api'],
+  api: [],
+  utils: [],
+};
+
+const appZones = Object.entries(APP_LAYERS).flatMap(([layer, allowed]) =>
+  Object.keys(APP_LAYERS)
+    .filter((other) => ![layer, 'utils', ...allowed].includes(other))
+    .map((other) => ({ target: `src/${layer}`, from: `src/${other}` })),
+);
+
+const zones = [
+  ...appZones,
+  { target: 'src', from: 'server' },
+  { target: 'server', from: 'src' },
+  { target: 'rules', from: ['src', 'server'] },
+];
+
+const TESTS = ['**/*.test.js', '**/__tests__/**', '**/__mocks__/**', 'src/test/**'];
+
+export default defineConfig([
+  globalIgnores(['dist*/', '**/.expo/', 'src/ios/', 'src/android/', 'test-results/']),
+  expo,
+  {
+    languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
+    linterOptions: { reportUnusedDisableDirectives: 'off' },
+    rules: {
+      'import/named': 'error',
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+      // These parse every imported package, slowly, and find nothing that import/named misses.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      // The resolver does not read packages' export maps.
+      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+      'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      'no-empty': 'error',
+      'max-lines': ['error', 300],
+    },
+  },
+  {
+    files: ['*.js', '{server,scripts,e2e,bench}/**', 'rules/**/*.test.js', 'src/*.config.js'],
+    languageOptions: { globals: globals.node },
+    // Playwright's fixtures have a `use` of their own, and Node reads its settings freely.
+    rules: {
+      'react-hooks/rules-of-hooks': 'off',
+      'no-empty-pattern': 'off',
+      'expo/no-dynamic-env-var': 'off',
+      'expo/no-env-var-destructuring': 'off',
+    },
+  },
+  {
+    files: TESTS,
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    rules: { 'import/no-restricted-paths': 'off' },
+  },
+]);

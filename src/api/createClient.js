@@ -1,0 +1,159 @@
+import ApiError from './ApiError.js';
+import createTransport from './createTransport.js';
+
+const PHOTO_TIMEOUT_MS = 120_000;
+const CLOCK_TOLERANCE_MS = 2000;
+
+function memoryVault() {
+  let kept = null;
+  return {
+    read: async () => kept,
+    write: async (record) => {
+      kept = record;
+    },
+  };
+}
+
+/**
+ * One device's connection to the server. The vault keeps `{user, refreshToken, clockOffset}`
+ * between launches; after signing out it keeps `{unrevoked}` until the server has been told.
+ */
+export default function createClient({ baseUrl, fetch, vault = memoryVault(), now = Date.now }) {
+  const listeners = new Set();
+  let session = null;
+  let clockOffset = 0;
+  let renewal = null;
+  let revocation = Promise.resolve();
+
+  const remember = () => vault.write({ ...session, clockOffset });
+  const announce = (reason) => listeners.forEach((tell) => tell(session?.user ?? null, reason));
+
+  const exchange = createTransport({
+    baseUrl,
+    fetch,
+    onServerTime(serverTime) {
+      const previous = clockOffset;
+      clockOffset = serverTime - now();
+      if (session && Math.abs(clockOffset - previous) > CLOCK_TOLERANCE_MS) remember();
+    },
+  });
+
+  async function begin({ user, accessToken, refreshToken }) {
+    if (!user || !accessToken) throw new ApiError('badReply');
+    session = { user, accessToken, refreshToken };
+    await remember();
+    announce();
+    return user;
+  }
+
+  function forget(reason) {
+    session = null;
+    announce(reason);
+  }
+
+  async function revoke(unrevoked) {
+    try {
+      await exchange('POST', '/auth/logout', { json: unrevoked });
+    } catch (error) {
+      // Still noted in the vault, so the next launch tries again.
+      if (error.transient) return;
+    }
+    if (!(await vault.read())?.user) await vault.write(null);
+  }
+
+  async function renew() {
+    const started = session;
+    const reply = await exchange('POST', '/auth/refresh', {
+      json: { refreshToken: started.refreshToken },
+    }).catch(async (error) => {
+      if (error.kind !== 'refused' || error.status !== 401) throw error;
+      if (session !== started) return;
+      forget(error.code === 'disabled' ? 'disabled' : 'ended');
+      await vault.write(null);
+    });
+    if (session !== started) return;
+    // Tabs share one cookie, and someone else may have signed in through another.
+    if (reply.user && reply.user.id !== started.user.id) forget('ended');
+    else await begin(reply);
+  }
+
+  function renewOnce() {
+    renewal ??= renew().finally(() => {
+      renewal = null;
+    });
+    return renewal;
+  }
+
+  async function tokenFor(userId, rejectedToken) {
+    const isTheirs = () => session !== null && session.user.id === userId;
+    if (isTheirs() && (!session.accessToken || session.accessToken === rejectedToken)) {
+      await renewOnce();
+    }
+    if (!isTheirs()) throw new ApiError('signedOut');
+    return session.accessToken;
+  }
+
+  async function call(method, path, { asUser = session?.user.id, ...options } = {}) {
+    const token = await tokenFor(asUser);
+    try {
+      return await exchange(method, path, { ...options, token });
+    } catch (error) {
+      if (error.kind !== 'refused' || error.status !== 401) throw error;
+      return exchange(method, path, { ...options, token: await tokenFor(asUser, token) });
+    }
+  }
+
+  const withBody = (method) => (path, json, options) => call(method, path, { ...options, json });
+
+  return {
+    baseUrl,
+    get: (path, options) => call('GET', path, options),
+    delete: (path, options) => call('DELETE', path, options),
+    post: withBody('POST'),
+    put: withBody('PUT'),
+    patch: withBody('PATCH'),
+    upload: (path, bytes, options) =>
+      call('PUT', path, { timeout: PHOTO_TIMEOUT_MS, ...options, bytes }),
+    download: (path, options) =>
+      call('GET', path, { timeout: PHOTO_TIMEOUT_MS, ...options, wantsImage: true }),
+    socketUrl: (path) => `${baseUrl || globalThis.location.origin}${path}`.replace(/^http/, 'ws'),
+
+    serverNow: () => now() + clockOffset,
+    user: () => session?.user ?? null,
+    accessToken: ({ renew: wantsNew } = {}) =>
+      tokenFor(session?.user.id, wantsNew ? session?.accessToken : undefined),
+
+    /** Calls back with the user after each sign-in or refresh, or with null and a reason. */
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    /** Takes up the sign-in that the vault holds. Needs no connection. */
+    async resume() {
+      const { clockOffset: keptOffset, unrevoked, ...kept } = (await vault.read()) ?? {};
+      clockOffset = keptOffset ?? clockOffset;
+      if (unrevoked) revocation = revoke(unrevoked);
+      session = kept.user ? kept : null;
+      announce();
+    },
+
+    async signIn(loginId, password) {
+      // A sign-out that arrived later would end the new sign-in.
+      await revocation;
+      return begin(await exchange('POST', '/auth/login', { json: { loginId, password } }));
+    },
+
+    changePassword: async (currentPassword, newPassword) =>
+      begin(await call('POST', '/auth/password', { json: { currentPassword, newPassword } })),
+
+    async signOut() {
+      const unrevoked = { refreshToken: session?.refreshToken };
+      session = null;
+      await vault.write({ unrevoked });
+      revocation = revoke(unrevoked);
+      announce();
+      await revocation;
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import ApiError from './ApiError.js';
+
+const TIMEOUT_MS = 15_000;
+
+function queryString(params = {}) {
+  const pairs = Object.entries(params)
+    .filter(([, value]) => value !== undefined && value !== null && value !== '')
+    .map(([name, value]) => [name, String(value)]);
+  return pairs.length > 0 ? `?${new URLSearchParams(pairs)}` : '';
+}
+
+async function readReply(response, wantsImage) {
+  const { ok, status, headers } = response;
+  const contentType = headers.get('content-type') ?? '';
+  if (ok && wantsImage && contentType.startsWith('image/')) {
+    return { bytes: await response.arrayBuffer(), contentType };
+  }
+  if (status === 204 && headers.has('x-server-time')) return null;
+  if (!contentType.startsWith('application/json')) throw new ApiError('badReply', { status });
+  const body = await response.json();
+  if (ok && !wantsImage) return body;
+  const ours = typeof body?.error === 'string' && headers.has('x-server-time');
+  throw new ApiError(ours ? 'refused' : 'badReply', { status, body });
+}
+
+/** One HTTP exchange, which gives our server's reply or throws an ApiError. */
+export default function createTransport({ baseUrl, fetch, onServerTime }) {
+  return async function exchange(method, path, options = {}) {
+    const { params, json, bytes, contentType, token, signal, wantsImage } = options;
+    const controller = new AbortController();
+    const abort = () => controller.abort();
+    const timer = setTimeout(abort, options.timeout ?? TIMEOUT_MS);
+    signal?.addEventListener('abort', abort);
+    const bodyType = json === undefined ? contentType : 'application/json';
+    try {
+      const response = await fetch(`${baseUrl}${path}${queryString(params)}`, {
+        method,
+        headers: {
+          ...(token && { authorization: `Bearer ${token}` }),
+          ...(bodyType && { 'content-type': bodyType }),
+        },
+        body: json === undefined ? bytes : JSON.stringify(json),
+        signal: controller.signal,
+      });
+      const serverTime = Number(response.headers.get('x-server-time'));
+      // An image may come from the browser's cache, with the time of its first visit.
+      if (serverTime > 0 && !wantsImage) onServerTime(serverTime);
+      return await readReply(response, wantsImage);
+    } catch (cause) {
+      if (cause instanceof ApiError) throw cause;
+      if (cause?.name === 'SyntaxError') throw new ApiError('badReply', { cause });
+      throw new ApiError(controller.signal.aborted ? 'timeout' : 'offline', { cause });
+    } finally {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', abort);
+    }
+  };
+}

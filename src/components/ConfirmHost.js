@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { useQuestion } from '../utils/confirm';
+import AppText from './AppText';
+import Button from './Button';
+import Dialog from './Dialog';
+
+export { confirm } from '../utils/confirm';
+
+/** Shows the question that `confirm` asks. Mounted once. */
+export default function ConfirmHost() {
+  const { t } = useTranslation();
+  const { question } = useQuestion();
+  if (!question) return null;
+  const { title, message, confirmLabel, cancelLabel, danger, answer } = question;
+  const actions = (
+    <>
+      <Button
+        variant="secondary"
+        label={cancelLabel ?? t('actions.cancel')}
+        onPress={() => answer(false)}
+      />
+      <Button
+        variant={danger ? 'danger' : 'primary'}
+        label={confirmLabel ?? t('actions.confirm')}
+        onPress={() => answer(true)}
+      />
+    </>
+  );
+  return (
+    <Dialog visible title={title} onClose={() => answer(false)} actions={actions}>
+      {message ? <AppText>{message}</AppText> : null}
+    </Dialog>
+  );
+}

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { colors, layout, radius, shadow, spacing } from '../theme';
+import AppText from './AppText';
+import Button from './Button';
+import ButtonRow from './ButtonRow';
+import KeyboardRoom from './KeyboardRoom';
+import Row from './Row';
+
+/** With `scroll` off it takes the full height, for a child that scrolls by itself. */
+export default function Dialog({
+  visible,
+  title,
+  onClose,
+  actions,
+  scroll = true,
+  style,
+  children,
+}) {
+  const { t } = useTranslation();
+  if (!visible) return null;
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardRoom style={styles.scrim}>
+        <SafeAreaView style={styles.centre}>
+          <View style={[styles.sheet, !scroll && styles.fill, style]}>
+            <Row wrap={false} justify="space-between" style={styles.head}>
+              <AppText variant="cardTitle" level={2}>
+                {title}
+              </AppText>
+              <Button
+                variant="quiet"
+                iconOnly
+                icon="x"
+                label={t('actions.close')}
+                onPress={onClose}
+              />
+            </Row>
+            {scroll ? (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.body, styles.fill]}>{children}</View>
+            )}
+            {actions && <ButtonRow style={styles.actions}>{actions}</ButtonRow>}
+          </View>
+        </SafeAreaView>
+      </KeyboardRoom>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { backgroundColor: colors.scrim },
+  centre: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  sheet: {
+    ...shadow.raised,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: layout.dialogWidth,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  fill: { flex: 1 },
+  head: { paddingLeft: spacing.lg, padding: spacing.sm, paddingBottom: 0 },
+  body: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+  actions: { padding: spacing.lg, paddingTop: 0 },
+});

@@ -1,0 +1,62 @@
+import { useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, layout, radius, spacing, tones, type } from '../theme';
+import { fontStyle } from '../utils/fonts';
+import AppText from './AppText';
+import Icon from './Icon';
+import Row from './Row';
+
+/** A field's label, hint and error. `children` is given the props that tie a control to them. */
+export default function FieldFrame({ label, hideLabel, hint, error, aside, style, children }) {
+  const noteId = useId();
+  const note = error || hint;
+  return (
+    <View style={[styles.frame, style]}>
+      {!hideLabel && <AppText variant="label">{label}</AppText>}
+      {children({
+        'aria-label': label,
+        'aria-invalid': Boolean(error),
+        'aria-describedby': note ? noteId : undefined,
+      })}
+      {note || aside ? (
+        <Row wrap={false} align="flex-start" gap="xs">
+          {error ? <Icon name="alert-circle" size={16} tone="fail" style={styles.icon} /> : null}
+          <AppText
+            key={error ? 'error' : 'hint'}
+            id={noteId}
+            role={error ? 'alert' : undefined}
+            variant="secondary"
+            tone={error ? 'fail' : undefined}
+            style={styles.note}
+          >
+            {note}
+          </AppText>
+          {aside}
+        </Row>
+      ) : null}
+    </View>
+  );
+}
+
+/** The box of anything that is typed in or picked. */
+export const fieldStyles = StyleSheet.create({
+  box: {
+    ...fontStyle,
+    fontSize: type.body.fontSize,
+    color: colors.text,
+    minHeight: layout.target + spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.chip,
+    backgroundColor: colors.surface,
+  },
+  invalid: { borderColor: tones.fail.text, backgroundColor: tones.fail.wash },
+});
+
+const styles = StyleSheet.create({
+  frame: { gap: spacing.xs },
+  icon: { marginTop: 2 },
+  note: { flex: 1 },
+});

@@ -1,0 +1,29 @@
+import { useController } from 'react-hook-form';
+import { problemText } from '../utils/problems';
+import TextField from './TextField';
+
+/** Any field, bound to react-hook-form. Its error is a problem code, worded here. */
+export default function FormField({
+  control,
+  name,
+  as: Field = TextField,
+  ns,
+  problemValues,
+  onChange,
+  ...props
+}) {
+  const { field, fieldState } = useController({ control, name });
+  const { ref, value, onBlur, onChange: setValue } = field;
+  const code = fieldState.error?.message;
+  return (
+    <Field
+      {...{ ref, value, onBlur }}
+      error={code && problemText(code, { ns, limit: props.limit, ...problemValues })}
+      onChange={(next) => {
+        setValue(next);
+        onChange?.(next);
+      }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../theme';
+import { setPageTitle } from '../utils/browserPage';
+import KeyboardRoom from './KeyboardRoom';
+import PageSurround from './PageSurround';
+import PageWidth, { NarrowPage } from './PageWidth';
+import TitleBar from './TitleBar';
+
+function usePullToRefresh(onRefresh) {
+  const [refreshing, setRefreshing] = useState(false);
+  async function refresh() {
+    setRefreshing(true);
+    await onRefresh();
+    setRefreshing(false);
+  }
+  return onRefresh && <RefreshControl refreshing={refreshing} onRefresh={refresh} />;
+}
+
+/**
+ * The frame of every screen. A `header` replaces the title bar and scrolls with the page. With
+ * `scroll` off, the children fill the page and scroll by themselves.
+ */
+export default function Page({
+  title,
+  header,
+  actions,
+  toolbar,
+  footer,
+  scroll = true,
+  narrow = false,
+  desk,
+  scrollRef,
+  onRefresh,
+  style,
+  children,
+}) {
+  const { t } = useTranslation();
+  const { bottomInset } = useContext(PageSurround);
+  const refreshControl = usePullToRefresh(onRefresh);
+  useFocusEffect(useCallback(() => setPageTitle(`${title} · ${t('appName')}`), [title, t]));
+
+  return (
+    <NarrowPage value={narrow}>
+      <KeyboardRoom style={desk ? styles.desk : styles.page}>
+        <View role="main" style={styles.fill}>
+          {!header && <TitleBar title={title} actions={actions} />}
+          {!scroll && header}
+          {toolbar && <PageWidth style={styles.toolbar}>{toolbar}</PageWidth>}
+          {scroll ? (
+            <ScrollView
+              ref={scrollRef}
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+            >
+              {header}
+              <PageWidth style={[styles.content, style]}>{children}</PageWidth>
+            </ScrollView>
+          ) : (
+            <PageWidth style={[styles.fill, style]}>{children}</PageWidth>
+          )}
+          {footer}
+          <View style={[{ height: bottomInset }, footer && styles.underFooter]} />
+        </View>
+      </KeyboardRoom>
+    </NarrowPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  page: { backgroundColor: colors.page },
+  desk: { backgroundColor: colors.desk },
+  toolbar: { gap: spacing.sm, paddingVertical: spacing.sm },
+  content: { gap: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xxl },
+  underFooter: { backgroundColor: colors.surface },
+});

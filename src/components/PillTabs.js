@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, layout, radius, spacing } from '../theme';
+import arrowKeys from '../utils/arrowKeys';
+import AppText from './AppText';
+import Touchable from './Touchable';
+
+export default function PillTabs({ label, tabs, value, onChange, style }) {
+  return (
+    <View role="tablist" aria-label={label} style={[styles.tabs, style]}>
+      {tabs.map((tab, index) => {
+        const selected = tab.value === value;
+        const ink = { color: selected ? colors.text : colors.blue };
+        return (
+          <Touchable
+            key={tab.value}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => onChange(tab.value)}
+            {...arrowKeys(tabs, index, value, onChange)}
+            style={[styles.tab, selected && styles.selected]}
+          >
+            <AppText variant="label" align="center" style={ink}>
+              {tab.label}
+            </AppText>
+            {tab.detail ? (
+              <AppText variant="caption" align="center" style={ink}>
+                {tab.detail}
+              </AppText>
+            ) : null}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { flexDirection: 'row', gap: spacing.xs },
+  tab: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: layout.target,
+    padding: spacing.xs,
+    borderRadius: radius.card,
+  },
+  selected: { backgroundColor: colors.mint },
+});

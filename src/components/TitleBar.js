@@ -1,0 +1,41 @@
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, layout, spacing } from '../theme';
+import AppText from './AppText';
+import Button from './Button';
+import PageSurround from './PageSurround';
+import PageWidth from './PageWidth';
+
+export default function TitleBar({ title, actions }) {
+  const { t } = useTranslation();
+  const { goBack, goHome, topInset } = useContext(PageSurround);
+  const iconButton = (icon, label, onPress) =>
+    onPress && <Button variant="quiet" iconOnly {...{ icon, label, onPress }} />;
+  return (
+    <View style={[styles.bar, { paddingTop: topInset }]}>
+      <PageWidth style={[styles.line, goBack && styles.withBack, goHome && styles.withHome]}>
+        {iconButton('arrow-left', t('actions.back'), goBack)}
+        <AppText variant="title" level={1} numberOfLines={2} style={styles.title}>
+          {title}
+        </AppText>
+        {actions}
+        {iconButton('home', t('actions.home'), goHome)}
+      </PageWidth>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.surface },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: layout.target + spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  withBack: { paddingLeft: spacing.xs },
+  withHome: { paddingRight: spacing.xs },
+  title: { flex: 1, color: colors.blue },
+});

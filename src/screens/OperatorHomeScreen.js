@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import Page from '../components/Page';
+
+export default function OperatorHomeScreen() {
+  const { t } = useTranslation();
+  return <Page title={t('routes.OperatorHome')} />;
+}

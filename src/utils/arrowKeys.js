@@ -1,0 +1,4 @@
+// Phones move the focus between options by themselves: see the web twin.
+export default function arrowKeys() {
+  return {};
+}

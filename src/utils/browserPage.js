@@ -1,0 +1,4 @@
+// A phone app has no page around it: see the web twin.
+export function setPageTitle() {}
+export function setPageLanguage() {}
+export function warnBeforeClosing() {}

@@ -1,0 +1,37 @@
+// Copies of server data, as text by key. They are kept apart from drafts, which must always have
+// room, and are wiped at sign-out.
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+
+// Not the cache folder, which the system may empty on the morning of a day offline.
+const folder = () => new Directory(Paths.document, 'copies');
+
+// A key may be longer than a file name, so the file's first line holds it.
+const fileFor = async (key) =>
+  new File(folder(), await digestStringAsync(CryptoDigestAlgorithm.SHA256, key));
+
+async function readEntry(file) {
+  const contents = await file.text();
+  const keyEnd = contents.indexOf('\n');
+  return [contents.slice(0, keyEnd), contents.slice(keyEnd + 1)];
+}
+
+export default {
+  async getItem(key) {
+    const file = await fileFor(key);
+    return file.exists ? (await readEntry(file))[1] : null;
+  },
+  async setItem(key, text) {
+    const file = await fileFor(key);
+    folder().create({ idempotent: true });
+    file.write(`${key}\n${text}`);
+  },
+  async removeItem(key) {
+    const file = await fileFor(key);
+    if (file.exists) file.delete();
+  },
+  entries: async () => (folder().exists ? Promise.all(folder().list().map(readEntry)) : []),
+  async clear() {
+    if (folder().exists) folder().delete();
+  },
+};

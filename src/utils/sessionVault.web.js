@@ -1,0 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import keptRecord from './keptRecord';
+
+const KEY = 'session';
+const kept = keptRecord(KEY, AsyncStorage);
+
+// No token is stored: the refresh token is in an HttpOnly cookie, the access token in memory.
+const withoutTokens = ({ user, clockOffset, unrevoked }) =>
+  unrevoked ? { unrevoked: {} } : { user, clockOffset };
+
+export default {
+  read: kept.read,
+  write: (record) => kept.write(record && withoutTokens(record)),
+  /** Calls back when another tab has written. */
+  watch: (listener) => window.addEventListener('storage', ({ key }) => key === KEY && listener()),
+};
