@@ -1,1 +1,39 @@
-export default async function reportsRoutes() {}
+import { submissionSchema } from '../../rules/schemas/assessment.js';
+import * as field from '../../rules/schemas/fields.js';
+import { ASSESSMENT_TYPES, REPORT_VERDICTS } from '../../rules/vocabulary.js';
+import { pageQuery } from '../http/paging.js';
+import { idParams } from '../http/validation.js';
+import { listReports } from './list.js';
+import { readReport } from './read.js';
+import { submitAssessment } from './submit.js';
+
+const listQuery = pageQuery.extend({
+  premisesId: field.recordId.optional(),
+  type: field.choice(ASSESSMENT_TYPES).optional(),
+  verdict: field.choice(REPORT_VERDICTS).optional(),
+  from: field.day.optional(),
+  to: field.day.optional(),
+});
+
+export default async function reportsRoutes(app) {
+  app.post(
+    '/api/assessments/:id/submit',
+    { schema: { params: idParams, body: submissionSchema } },
+    async ({ user, params: { id }, body }) => {
+      const { report, changed } = await app.db
+        .transaction()
+        .execute((trx) => submitAssessment(trx, { user, id, input: body }));
+      const where = { localGovId: user.localGovId, premisesId: report.premisesId };
+      for (const subject of changed) app.announce(subject, where);
+      return report;
+    },
+  );
+
+  app.get('/api/reports', { schema: { querystring: listQuery } }, ({ user, query }) =>
+    listReports(app.db, user, query),
+  );
+
+  app.get('/api/reports/:id', { schema: { params: idParams } }, ({ user, params }) =>
+    readReport(app.db, user, params.id),
+  );
+}

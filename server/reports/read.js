@@ -1,0 +1,33 @@
+import { reportItems } from '../../rules/report.js';
+import { inScope } from '../access.js';
+import { loadTemplate } from '../checklists/templates.js';
+import { correctionsSummary } from '../corrections/summary.js';
+import { notFound } from '../http/errors.js';
+import { compareWithEarlier } from './comparisons.js';
+import { toSummary } from './summary.js';
+
+/** The whole report. Of all it holds, only `corrections` ever changes. */
+export async function readReport(db, user, id) {
+  const row = await db
+    .selectFrom('reports')
+    .selectAll()
+    .where('id', '=', id)
+    .where(inScope(user, 'reports'))
+    .executeTakeFirstOrThrow(() => notFound('report'));
+  const { items } = await loadTemplate(db, row.localGovId, row.templateVersion);
+  const answers = JSON.parse(row.answers);
+  const [comparisons, corrections] = await Promise.all([
+    compareWithEarlier(db, row, { items, answers }),
+    correctionsSummary(db, id),
+  ]);
+  return {
+    ...toSummary(row),
+    bizRegNo: row.bizRegNo,
+    startedAt: row.startedAt,
+    attendees: row.attendees,
+    answers,
+    items: reportItems(items, answers),
+    ...comparisons,
+    corrections,
+  };
+}
