@@ -1,9 +1,9 @@
 // The SQL twin of rules/premisesViews.js, which filters a device's offline copy.
 import { sql } from 'kysely';
-import { OPEN_STATUSES, upcomingSince } from '../../rules/appointments.js';
 import { searchTermOf } from '../../rules/premisesSearch.js';
 import { dueLines } from '../../rules/premisesViews.js';
 import { inScope } from '../access.js';
+import { upcomingAppointments } from '../appointments/next.js';
 import { fetchPage } from '../http/paging.js';
 
 function isDue(eb, user) {
@@ -19,17 +19,10 @@ function isDue(eb, user) {
   ]);
 }
 
-const isScheduled = (eb, user) =>
-  eb(
-    'premises.id',
-    'in',
-    eb
-      .selectFrom('appointments')
-      .select('appointments.premisesId')
-      .where(inScope(user, 'appointments'))
-      .where('appointments.startsAt', '>=', upcomingSince(Date.now()))
-      .where('appointments.status', 'in', OPEN_STATUSES),
-  );
+function isScheduled(eb, user) {
+  const visits = upcomingAppointments(eb).where(inScope(user, 'appointments'));
+  return eb('premises.id', 'in', visits.select('appointments.premisesId'));
+}
 
 const IN_VIEW = {
   due: isDue,
