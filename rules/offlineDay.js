@@ -3,7 +3,7 @@ import { dueReasons } from './premisesViews.js';
 export const OFFLINE_PREMISES_LIMIT = 10_000;
 export const RECENTLY_OPENED_LIMIT = 100;
 
-export const PREMISES_PER_REQUEST = 1000;
+export const PREMISES_PER_REQUEST = 500;
 export const FINDINGS_PER_REQUEST = 200;
 
 /** Splits premises into those that an officer may well visit, likeliest first, and the others. */

@@ -1,4 +1,4 @@
-import { inScope } from '../access.js';
+import { maySee } from '../access.js';
 
 const latestSelfReportId = (eb) =>
   eb
@@ -23,16 +23,17 @@ async function reportsById(db, ids) {
 
 /** The latest officer evaluation and self-assessment of those premises that the user may see. */
 export async function lastFindings(db, user, premisesIds) {
-  const premises = await db
+  // Scoped afterwards: in the query, it makes SQLite walk the government instead of the ids.
+  const named = await db
     .selectFrom('premises')
-    .select((eb) => ['id', 'officerReportId', latestSelfReportId(eb)])
-    .where(inScope(user, 'premises'))
+    .select((eb) => ['id as premisesId', 'localGovId', 'officerReportId', latestSelfReportId(eb)])
     .where('id', 'in', premisesIds)
     .execute();
+  const premises = named.filter((row) => maySee(user, row));
   const reportIds = premises.flatMap((row) => [row.officerReportId, row.selfReportId]);
   const reports = await reportsById(db, reportIds.filter(Boolean));
-  return premises.map(({ id, officerReportId, selfReportId }) => ({
-    premisesId: id,
+  return premises.map(({ premisesId, officerReportId, selfReportId }) => ({
+    premisesId,
     officer: reports.get(officerReportId) ?? null,
     self: reports.get(selfReportId) ?? null,
   }));

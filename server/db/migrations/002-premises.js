@@ -1,5 +1,19 @@
 import { belongsTo, primaryKey, required } from '../columns.js';
 
+// With all that the list filters by in its index, a search opens only the rows that it returns.
+const FILTERED_COLUMNS = [
+  'id',
+  'designation',
+  'consultingStatus',
+  'validUntil',
+  'lastFollowUpAt',
+  'earliestCorrectionDue',
+  'correctionsToVerify',
+  'lastEligible',
+  'officerEligible',
+  'changedAt',
+];
+
 const withResult = (prefix, type) => (table) =>
   table
     .addColumn(`${prefix}ReportId`, type.text)
@@ -41,7 +55,7 @@ async function createPremises(db, type) {
   await db.schema
     .createIndex('premisesByName')
     .on('premises')
-    .columns(['localGovId', 'searchKey'])
+    .columns(['localGovId', 'searchKey', ...FILTERED_COLUMNS])
     .execute();
 }
 
