@@ -1,0 +1,47 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { onReconnect } from '../utils/connection';
+import i18n from '../utils/i18n';
+import onStorageChange from '../utils/onStorageChange';
+import { showToast } from '../utils/toast';
+import { queryClient } from './queryClient';
+import { refreshAfter } from './refreshAfter';
+import { useDraftActions } from './useDrafts';
+import useLiveUpdates from './useLiveUpdates';
+
+const REACTIONS = {
+  delivered({ entry, reply }, { kinds }) {
+    const { changed, replyKey } = kinds[entry.kind];
+    if (replyKey) queryClient.setQueryData(replyKey(entry.id), reply);
+    refreshAfter(changed);
+  },
+  delayed({ entry }) {
+    if (entry.state === 'draft') showToast(i18n.t('sync:toast.keptOnDevice'), 'attention');
+  },
+  refused({ entry, refusal }) {
+    if (refusal.error === 'alreadySubmitted') refreshAfter('reports');
+    if (entry.state === 'refused') showToast(i18n.t('sync:toast.refused'), 'fail');
+  },
+  notStored: () => showToast(i18n.t('sync:notStored.title'), 'fail'),
+  fault: ({ error }) => console.error(error),
+};
+
+/** Keeps the signed-in user's drafts and outbox moving, and their screens up to date. */
+export default function useBackgroundSync() {
+  const work = useDraftActions();
+  useLiveUpdates();
+
+  useEffect(() => {
+    // Leaving the app saves the last edits; coming back looks for another device's.
+    const appState = AppState.addEventListener('change', work.sendNow);
+    const stops = [
+      work.subscribe((event) => REACTIONS[event.type]?.(event, work)),
+      onReconnect(work.sendNow),
+      onStorageChange(work.load),
+      () => appState.remove(),
+      work.stop,
+    ];
+    work.start();
+    return () => stops.forEach((stop) => stop());
+  }, [work]);
+}

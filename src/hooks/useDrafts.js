@@ -1,0 +1,83 @@
+// The screens' way to drafts and the outbox. stores/work/entry.js describes an entry.
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useSession } from '../stores/session';
+import { workOf } from '../stores/work';
+import { isInOutbox, waitingIn } from '../stores/work/entry';
+
+/** begin, edit, answer, send, discard and the rest, as stores/work/createWork.js describes them. */
+export const useDraftActions = () => workOf(useSession((session) => session.user?.id));
+
+const useWork = (select) => useStore(useDraftActions().store, useShallow(select));
+
+/** Whether the device's storage has been read. */
+export const useDraftsReady = () => useWork((work) => work.ready);
+
+/** The entry, or what `select` takes from it. Only an entry whose state is 'draft' can be edited. */
+export const useDraft = (id, select = (entry) => entry) =>
+  useWork((work) => select(work.entries[id]));
+
+export const useAnswer = (id, itemCode) =>
+  useDraft(id, (entry) => entry?.content.answers.find((answer) => answer.itemCode === itemCode));
+
+/** Changes when the content is replaced from outside: by another device or tab, or a restore. */
+export const useDraftRevision = (id) => useWork((work) => work.revisions[id] ?? 0);
+
+/** Asks the server for a later copy. Gives 'loading', 'found', 'missing' or 'unreachable'. */
+export function useDraftLookup(id) {
+  const { sendNow } = useDraftActions();
+  const [askedFor, setAskedFor] = useState(null);
+  useEffect(() => {
+    sendNow().then(() => setAskedFor(id));
+  }, [id, sendNow]);
+  return useWork(({ entries, check }) => {
+    if (entries[id]) return 'found';
+    if (askedFor !== id || check === 'running') return 'loading';
+    return check === 'answered' ? 'missing' : 'unreachable';
+  });
+}
+
+function useEntries({ kind, premisesId }, pick, timeField) {
+  return useWork((work) =>
+    Object.values(work.entries)
+      .map(pick)
+      .filter((entry) => entry && (!kind || entry.kind === kind))
+      .filter((entry) => !premisesId || entry.content.premisesId === premisesId)
+      .sort((one, other) => timeOf(other, timeField) - timeOf(one, timeField)),
+  );
+}
+
+const timeOf = (entry, field) => Date.parse(entry[field] ?? entry.updatedAt);
+
+/** Drafts that can be continued, newest first. */
+export const useOpenDrafts = (filter = {}) =>
+  useEntries(filter, (entry) => entry.state === 'draft' && entry, 'updatedAt');
+
+/** What waits to be sent or needs the user's decision, newest first. */
+export const useOutbox = (filter = {}) =>
+  useEntries(filter, (entry) => (isInOutbox(entry) ? entry : entry.earlier), 'sentAt');
+
+/** What was submitted or saved here under this id: 'queued', 'refused', or 'done' once delivered. */
+export const useSubmission = (id) =>
+  useDraft(id, (entry) => {
+    if (!entry) return undefined;
+    const isOwn = entry.state === 'refused' || (entry.state === 'done' && entry.ending === 'sent');
+    return isOwn ? entry : (waitingIn(entry) ?? undefined);
+  });
+
+/** Where an entry is safe, and why it has not reached the server. */
+export const useSaveState = (id) =>
+  useWork(({ entries, unstored, sending, delays, check }) => ({
+    onDevice: !unstored[id],
+    onServer: Boolean(entries[id]?.onServer),
+    sending: Boolean(sending[id]),
+    checking: check === 'running',
+    delay: delays[id] ?? null,
+  }));
+
+/** Whether any work exists only in memory, because the device refused to store it. */
+export const useHasUnstoredWork = () =>
+  useWork(({ entries, unstored }) =>
+    Object.values(entries).some(({ id, state }) => unstored[id] && state !== 'done'),
+  );

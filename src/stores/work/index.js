@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { api, serverNow } from '../../api/client';
+import newId from '../../utils/newId';
+import { useSession } from '../session';
+import createWork from './createWork';
+import assessment from './kinds/assessment';
+import consulting from './kinds/consulting';
+
+const kinds = [assessment, consulting];
+
+const clock = {
+  read: () => ({ server: serverNow(), device: Date.now() }),
+  after(ms, run) {
+    const timer = setTimeout(run, ms);
+    return () => clearTimeout(timer);
+  },
+};
+
+// Kept past signing out: if the device's storage is full, memory holds the only copy.
+const byUser = new Map();
+
+export function workOf(userId) {
+  if (!byUser.has(userId)) {
+    byUser.set(userId, createWork({ userId, storage: AsyncStorage, api, clock, kinds, newId }));
+  }
+  return byUser.get(userId);
+}
+
+/** The signed-in user's drafts and outbox. */
+export const currentWork = () => workOf(useSession.getState().user?.id);
