@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { onReconnect } from '../utils/connection';
+import { reportError } from '../utils/crashReports';
 import i18n from '../utils/i18n';
 import onStorageChange from '../utils/onStorageChange';
 import { showToast } from '../utils/toast';
@@ -22,8 +23,11 @@ const REACTIONS = {
     if (refusal.error === 'alreadySubmitted') refreshAfter('reports');
     if (entry.state === 'refused') showToast(i18n.t('sync:toast.refused'), 'fail');
   },
-  notStored: () => showToast(i18n.t('sync:notStored.title'), 'fail'),
-  fault: ({ error }) => console.error(error),
+  notStored({ entry, error }) {
+    if (entry && entry.state !== 'done') showToast(i18n.t('sync:toast.notStored'), 'fail');
+    reportError(error);
+  },
+  fault: ({ error }) => reportError(error),
 };
 
 /** Keeps the signed-in user's drafts and outbox moving, and their screens up to date. */

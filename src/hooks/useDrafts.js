@@ -2,12 +2,12 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { useSession } from '../stores/session';
+import { useUser } from '../stores/session';
 import { workOf } from '../stores/work';
 import { isInOutbox, waitingIn } from '../stores/work/entry';
 
 /** begin, edit, answer, send, discard and the rest, as stores/work/createWork.js describes them. */
-export const useDraftActions = () => workOf(useSession((session) => session.user?.id));
+export const useDraftActions = () => workOf(useUser()?.id);
 
 const useWork = (select) => useStore(useDraftActions().store, useShallow(select));
 
@@ -73,7 +73,7 @@ export const useSaveState = (id) =>
     onServer: Boolean(entries[id]?.onServer),
     sending: Boolean(sending[id]),
     checking: check === 'running',
-    delay: delays[id] ?? null,
+    delay: delays[id] ?? (check === 'running' || check === 'answered' ? null : check),
   }));
 
 /** Whether any work exists only in memory, because the device refused to store it. */

@@ -13,9 +13,9 @@ const isFinal = (error) =>
   error.status !== 401 &&
   error.code !== 'mustChangePassword';
 
-function refusalIn({ code, body }) {
+function refusalIn({ code, status, body }) {
   const { message = '', fields = null, current = null } = body ?? {};
-  return { error: code, message, fields, current };
+  return { error: code, status, message, fields, current };
 }
 
 const badReply = () =>
@@ -42,8 +42,6 @@ export default function createCourier({ shelf, store, server, kinds, clock, emit
   function errandFor(entry, kind) {
     const submission = waitingIn(entry);
     if (submission) {
-      const awaited = shelf.get(kind.waitsFor?.(submission.content));
-      if (awaited && waitingIn(awaited)) return null;
       const { delivered: accepted, submissionRefused: refused } = steps;
       return { sent: submission, call: kind.deliver, accepted, refused };
     }
@@ -149,8 +147,7 @@ export default function createCourier({ shelf, store, server, kinds, clock, emit
         return;
       }
       retryMs = FIRST_RETRY_MS;
-      // One delivery may free an entry in another lane; and storage that was full may have room.
-      if (due.some(waitingIn)) runIn(0);
+      // Storage that was full may have room by then.
       if (Object.values(store.getState().unstored).includes(true)) runIn(LONGEST_RETRY_MS);
     });
   }

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import createCourier from './createCourier.js';
 import createShelf from './createShelf.js';
-import { isoTime } from './entry.js';
+import { isoTime, waitingIn } from './entry.js';
 import * as steps from './userSteps.js';
 
 const DRAFT_DELAY_MS = 1000;
@@ -80,6 +80,8 @@ export default function createWork({ userId, storage, api, clock, kinds: kindLis
     /** Tries all that waits, and looks for drafts from other devices. */
     sendNow: courier.catchUp,
 
+    isWaiting: () => shelf.all().some(waitingIn),
+
     /** Hears `{type, entry}`: delivered, refused, delayed, discarded, notStored or fault. */
     subscribe(listener) {
       listeners.add(listener);
@@ -120,10 +122,11 @@ export default function createWork({ userId, storage, api, clock, kinds: kindLis
     sendAgain: (id) => act(id, steps.sendAgain),
 
     /** Moves what an ended entry holds into a new draft, and returns the new id. */
-    carryOn(id) {
+    carryOn(id, changes) {
       const from = shelf.get(id);
       const next = newId();
-      const details = { kind: from.kind, content: blank(from.kind, from.content), from };
+      const content = blank(from.kind, { ...from.content, ...changes });
+      const details = { kind: from.kind, content, from };
       // The old entry goes only once the new one is safe.
       act(next, steps.carryOn, details).then(
         (stored) => stored && act(id, steps.discard, { seen: from }),

@@ -20,7 +20,7 @@ export const newEntry = (id, kind, content, updatedAt) => ({
   sentAt: null,
   editedHere: false,
   onServer: false,
-  // The server's {error, message, fields, current}.
+  // The server's {error, status, message, fields, current}.
   refusal: null,
   // Of a closed or done entry: 'sent', 'alreadySubmitted', 'discarded' or 'elsewhere'.
   ending: null,

@@ -1,6 +1,7 @@
 // What the user does to an entry. Each step is pure, because it runs again on the stored entry
 // if another tab wrote first; `seen` is then the entry that this tab was showing.
 import { close, finish, isoTime, keepCopy, newEntry } from './entry.js';
+import { meetDraft } from './serverSteps.js';
 
 const acted = (entry, time) => ({
   ...entry,
@@ -92,9 +93,11 @@ export const dropCopy = (entry, { seen, time }) =>
   withoutCopies(acted(entry, time), seen.copies.slice(0, 1));
 
 /** Makes a refused submission a draft again. If a later draft beat it, that one takes its place. */
-export function reopen(entry, { time }) {
+export function reopen(entry, { time, kind }) {
   if (entry.state !== 'refused') return entry;
-  return { ...acted(entry, time), state: 'draft', sentAt: null, onServer: false, refusal: null };
+  const { error, current } = entry.refusal;
+  const draft = { ...acted(entry, time), state: 'draft', sentAt: null, onServer: false, refusal: null };
+  return error === 'staleDraft' ? meetDraft(draft, current, kind) : draft;
 }
 
 /** Queues a refused submission again, as later than whatever beat it. */

@@ -1,0 +1,50 @@
+import Column from '../../components/Column';
+import { useDraft, useSaveState } from '../../hooks/useDrafts';
+import EndedNotice from './work/EndedNotice';
+import LostEditNotice from './work/LostEditNotice';
+import NotStoredNotice from './work/NotStoredNotice';
+import RefusalNotice from './work/RefusalNotice';
+import useWorkPlaces from './work/useWorkPlaces';
+import WaitingNotice from './work/WaitingNotice';
+
+// Answers are left out, so that typing never draws this again.
+const outline = (entry) =>
+  entry && {
+    id: entry.id,
+    kind: entry.kind,
+    state: entry.state,
+    refusal: entry.refusal,
+    ending: entry.ending,
+    copy: entry.copies[0],
+    isAmending: Boolean(entry.earlier),
+  };
+
+function noticesFor({ state, refusal, copy, isAmending }, { isForm }) {
+  if (state === 'draft') {
+    return [
+      isForm && copy && LostEditNotice,
+      refusal && RefusalNotice,
+      !isForm && isAmending && WaitingNotice,
+    ];
+  }
+  if (state === 'queued') return [WaitingNotice];
+  if (state === 'refused') return [RefusalNotice];
+  return [(state === 'closed' || isForm) && EndedNotice];
+}
+
+/** Whatever the user must know or decide about a draft or a submission. Mostly that is nothing. */
+export default function DraftNotice({ id, style }) {
+  const entry = useDraft(id, outline);
+  const { onDevice } = useSaveState(id);
+  const places = useWorkPlaces(entry?.kind);
+  if (!entry) return null;
+
+  const isUnstored = !onDevice && entry.state !== 'done';
+  const notices = [isUnstored && NotStoredNotice, ...noticesFor(entry, places)];
+  if (!notices.some(Boolean)) return null;
+  return (
+    <Column style={style}>
+      {notices.map((Shown, slot) => Shown && <Shown key={slot} entry={entry} places={places} />)}
+    </Column>
+  );
+}

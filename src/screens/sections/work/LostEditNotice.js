@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
+import Notice from '../../../components/Notice';
+import { useDraftActions } from '../../../hooks/useDrafts';
+import useFormat from '../../../hooks/useFormat';
+import DiscardButton from './DiscardButton';
+
+export default function LostEditNotice({ entry: { id, copy } }) {
+  const { t } = useTranslation('sync');
+  const format = useFormat();
+  const drafts = useDraftActions();
+  const actions = (
+    <>
+      <Button
+        compact
+        variant="secondary"
+        icon="rotate-ccw"
+        label={t(`lost.${copy.reason}.restore`)}
+        onPress={() => drafts.restore(id)}
+      />
+      <DiscardButton label={t('lost.drop')} onDiscard={() => drafts.dropCopy(id)} />
+    </>
+  );
+  return (
+    <Notice
+      tone={copy.reason === 'displaced' ? 'info' : 'attention'}
+      title={t(`lost.${copy.reason}.title`)}
+      actions={actions}
+    >
+      {t(`lost.${copy.reason}.message`, { time: format.dateTime(copy.updatedAt) })}
+    </Notice>
+  );
+}

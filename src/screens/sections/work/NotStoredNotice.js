@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+import Notice from '../../../components/Notice';
+
+export default function NotStoredNotice() {
+  const { t } = useTranslation('sync');
+  return (
+    <Notice tone="fail" title={t('notStored.title')}>
+      {t('notStored.message')}
+    </Notice>
+  );
+}
