@@ -96,7 +96,13 @@ export const dropCopy = (entry, { seen, time }) =>
 export function reopen(entry, { time, kind }) {
   if (entry.state !== 'refused') return entry;
   const { error, current } = entry.refusal;
-  const draft = { ...acted(entry, time), state: 'draft', sentAt: null, onServer: false, refusal: null };
+  const draft = {
+    ...acted(entry, time),
+    state: 'draft',
+    sentAt: null,
+    onServer: false,
+    refusal: null,
+  };
   return error === 'staleDraft' ? meetDraft(draft, current, kind) : draft;
 }
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
-import { confirm } from '../../../components/ConfirmHost';
+import { confirm } from '../../../utils/confirm';
 
 export default function DiscardButton({ label, onDiscard }) {
   const { t } = useTranslation('sync');

@@ -6,6 +6,9 @@ export default {
 
   photoIds: (content) => content.photoIds ?? [],
 
+  /** The query that the server's reply answers. */
+  replyKey: (id) => ['consulting-sessions', 'record', id],
+
   deliver({ id, content, updatedAt }, server) {
     const { local, premisesName, ...record } = content;
     return server.put(`/api/consulting-sessions/${id}`, { ...record, updatedAt });
