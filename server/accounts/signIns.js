@@ -4,10 +4,12 @@ import { findPremises } from '../access.js';
 import { notSignedIn } from '../http/errors.js';
 import { presentUser, USER_COLUMNS } from './users.js';
 
-export const ACCESS_TOKEN_SECONDS = 15 * 60;
-export const SIGN_IN_IDLE_SECONDS = 180 * 86_400;
+const DAY_SECONDS = 86_400;
+const ACCESS_TOKEN_SECONDS = 15 * 60;
+export const SIGN_IN_IDLE_SECONDS = 180 * DAY_SECONDS;
 
-const idleCutoff = () => new Date(Date.now() - SIGN_IN_IDLE_SECONDS * 1000).toISOString();
+const secondsAgo = (seconds) => new Date(Date.now() - seconds * 1000).toISOString();
+const idleCutoff = () => secondsAgo(SIGN_IN_IDLE_SECONDS);
 
 export const accountDisabled = () => notSignedIn('disabled', 'Account disabled');
 const signedOut = () => notSignedIn('signedOut', 'This sign-in has ended. Sign in again.');
@@ -41,24 +43,41 @@ export function readToken(jwt, token, use) {
 
 export async function beginSignIn(db, userId) {
   const id = randomUUID();
-  const refreshedAt = new Date().toISOString();
   await db
     .deleteFrom('signIns')
     .where('userId', '=', userId)
     .where('refreshedAt', '<', idleCutoff())
     .execute();
-  await db.insertInto('signIns').values({ id, userId, refreshedAt }).execute();
+  await db
+    .insertInto('signIns')
+    .values({ id, userId, refreshedAt: secondsAgo(0) })
+    .execute();
   return id;
 }
 
+// At most one write a day, so that reading goes on while the disk is full.
 export const extendSignIn = (db, id) =>
   db
     .updateTable('signIns')
-    .set({ refreshedAt: new Date().toISOString() })
+    .set({ refreshedAt: secondsAgo(0) })
     .where('id', '=', id)
+    .where('refreshedAt', '<', secondsAgo(DAY_SECONDS))
     .execute();
 
-export const endSignIn = (db, id) => db.deleteFrom('signIns').where('id', '=', id).execute();
+export const endSignIn = (db, id) =>
+  db.deleteFrom('signIns').where('id', '=', id).returning('userId').executeTakeFirst();
+
+/** Those of these sign-ins that have not ended, and whose account is active. */
+export async function standingSignIns(db, ids) {
+  const rows = await db
+    .selectFrom('signIns')
+    .innerJoin('users', 'users.id', 'signIns.userId')
+    .select('signIns.id')
+    .where('signIns.id', 'in', ids)
+    .where('active', '=', 1)
+    .execute();
+  return new Set(rows.map((row) => row.id));
+}
 
 export const endSignInsOf = (db, userId, { except = '' } = {}) =>
   db.deleteFrom('signIns').where('userId', '=', userId).where('id', '!=', except).execute();

@@ -25,3 +25,7 @@ export const isDatabaseUnavailable = (error) =>
 export async function lockKey(trx, key) {
   if (isPostgres(trx)) await sql`select pg_advisory_xact_lock(hashtext(${key}))`.execute(trx);
 }
+
+/** A filter for text that holds `part` as typed: `%` and `_` are no wildcards. */
+export const contains = (column, part) =>
+  sql`${sql.ref(column)} like ${`%${part.replace(/[!%_]/g, '!$&')}%`} escape '!'`;

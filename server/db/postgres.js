@@ -9,6 +9,9 @@ const types = {
     id === INT8 || id === NUMERIC ? Number : pg.types.getTypeParser(id, format),
 };
 
+/** The name of the connection that each running server keeps open. */
+export const SERVER_PRESENCE = 'food-hygiene server';
+
 export const connectionSettings = (url) => ({
   connectionString: url,
   application_name: 'food-hygiene',

@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import { z } from 'zod';
 import { freeText } from '../../rules/schemas/fields.js';
+import { orderedAfter } from '../db/keyset.js';
 import { badInput } from './errors.js';
 
 const PAGE_SIZE = 50;
@@ -14,19 +14,15 @@ export const pageQuery = z.object({
 
 export const encodeCursor = (keys) => Buffer.from(JSON.stringify(keys)).toString('base64url');
 
+const cursorKeys = z.array(freeText(4000));
+
 export function decodeCursor(cursor, keyCount) {
   try {
     const keys = JSON.parse(Buffer.from(cursor, 'base64url').toString());
-    return keyList.parse(keys).length === keyCount ? keys : refuseCursor();
+    return cursorKeys.length(keyCount).parse(keys);
   } catch {
-    return refuseCursor();
+    throw badInput({ cursor: 'invalidCursor' });
   }
-}
-
-const keyList = z.array(freeText(1000));
-
-function refuseCursor() {
-  throw badInput({ cursor: 'invalidCursor' });
 }
 
 /**
@@ -34,13 +30,10 @@ function refuseCursor() {
  * unique together, such as `['reports.submittedAt', 'reports.id']`.
  */
 export async function fetchPage(select, { by, direction = 'asc', cursor, limit = PAGE_SIZE }) {
-  let query = by.reduce((ordered, column) => ordered.orderBy(column, direction), select);
-  if (cursor) {
-    const columns = sql`(${sql.join(by.map((column) => sql.ref(column)))})`;
-    const keys = sql`(${sql.join(decodeCursor(cursor, by.length))})`;
-    query = query.where(columns, direction === 'asc' ? '>' : '<', keys);
-  }
-  const rows = await query.limit(limit + 1).execute();
+  const keys = cursor && decodeCursor(cursor, by.length);
+  const rows = await orderedAfter(select, by, keys, direction)
+    .limit(limit + 1)
+    .execute();
   const items = rows.slice(0, limit);
   const keysOf = (row) => by.map((column) => row[column.split('.').at(-1)]);
   return { items, nextCursor: rows.length > limit ? encodeCursor(keysOf(items.at(-1))) : null };

@@ -1,0 +1,44 @@
+import { badInput, notSignedIn } from '../http/errors.js';
+import { hashPassword, newPasswordProblem, passwordMatches } from './passwords.js';
+import { accountDisabled, beginSignIn, endSignInsOf } from './signIns.js';
+import { throttled } from './throttle.js';
+
+const wrongCredentials = () => notSignedIn('wrongCredentials', 'Wrong ID or password');
+const wrongCurrentPassword = () => badInput({ currentPassword: 'wrongPassword' });
+
+/** Runs `act(trx, account)` if the password is right, and still is once the account is locked. */
+async function withPassword(db, { loginId, password, address }, { refusal, act }) {
+  const find = (from) => from.selectFrom('users').selectAll().where('loginId', '=', loginId);
+  const passwordHash = (await find(db).executeTakeFirst())?.passwordHash;
+  const check = () => passwordMatches(passwordHash, password);
+  if (!(await throttled(db, { loginId, address }, check))) throw refusal();
+  return db.transaction().execute(async (trx) => {
+    const unchanged = find(trx).where('passwordHash', '=', passwordHash).forNoKeyUpdate();
+    return act(trx, await unchanged.executeTakeFirstOrThrow(refusal));
+  });
+}
+
+/** Returns the id of the new sign-in. */
+export const signInWithPassword = (db, attempt) =>
+  withPassword(db, attempt, {
+    refusal: wrongCredentials,
+    act(trx, account) {
+      if (!account.active) throw accountDisabled();
+      return beginSignIn(trx, account.id);
+    },
+  });
+
+/** Ends every sign-in but the one that asked, which must outlive a lost reply. */
+export async function changePassword(db, { signInId, address, ...change }) {
+  const problem = await newPasswordProblem(change);
+  if (problem) throw badInput({ newPassword: problem });
+  const changes = { passwordHash: await hashPassword(change.newPassword), mustChangePassword: 0 };
+  const attempt = { loginId: change.loginId, password: change.currentPassword, address };
+  await withPassword(db, attempt, {
+    refusal: wrongCurrentPassword,
+    async act(trx, { id }) {
+      await trx.updateTable('users').set(changes).where('id', '=', id).execute();
+      await endSignInsOf(trx, id, { except: signInId });
+    },
+  });
+}
