@@ -1,0 +1,8 @@
+/** Makes acts that weigh the whole government, such as publishing, take turns. */
+export const lockGovernment = (trx, id) =>
+  trx
+    .selectFrom('governments')
+    .select(['id', 'name', 'level', 'timeZone'])
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
