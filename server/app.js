@@ -13,8 +13,13 @@ import dashboard from './dashboard/routes.js';
 import history from './history/routes.js';
 import { replyWithError } from './http/errorReplies.js';
 import health from './http/health.js';
+import { describeApi } from './http/openApi.js';
+import { limitRates } from './http/rateLimits.js';
+import { securityHeaders } from './http/securityHeaders.js';
 import { acceptJson, validatorCompiler } from './http/validation.js';
 import webApp, { WEB_BUILD } from './http/webApp.js';
+import live from './live/routes.js';
+import { addLiveSignals } from './live/signals.js';
 import photos from './photos/routes.js';
 import premises from './premises/routes.js';
 import reports from './reports/routes.js';
@@ -33,28 +38,43 @@ const SUBJECTS = [
   history,
   appointments,
   photos,
+  live,
 ];
 
 const BODY_LIMIT = 2 * 1024 * 1024;
+const REQUEST_TIMEOUT_MS = 300_000;
 
 async function api(app) {
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
   app.addHook('onRequest', authenticate);
+  await describeApi(app);
   for (const subject of SUBJECTS) app.register(subject);
 }
 
 /** The whole server, on an open database, not yet listening. */
-export async function buildApp({ db, webRoot = WEB_BUILD, logger = false }) {
-  const app = Fastify({ logger, bodyLimit: BODY_LIMIT });
+export async function buildApp({ db, databaseUrl, webRoot = WEB_BUILD, ...settings }) {
+  const app = Fastify({
+    logger: settings.logger,
+    trustProxy: settings.trustProxy,
+    bodyLimit: BODY_LIMIT,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: replyWithError,
+  });
   app.decorate('db', db);
-  app.decorate('announce', (changed, where) => app.server.emit('announced', { changed, ...where }));
   app.decorateRequest('signInId', null);
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(replyWithError);
   acceptJson(app);
+  app.addHook('onRequest', securityHeaders(settings.crashReportOrigin));
   app.addHook('onSend', (request, reply, payload, done) => {
     reply.header('x-server-time', Date.now());
     done();
   });
+  await addLiveSignals(app, databaseUrl);
+  await limitRates(app);
   app.register(fastifyJwt, { secret: await loadTokenSecret(db), verify: { cache: 10_000 } });
   app.register(api);
   app.register(webApp, { root: webRoot });

@@ -1,0 +1,46 @@
+import { maySee } from '../access.js';
+import { standingSignIns } from '../accounts/signIns.js';
+
+export const CLOSE_SIGNED_OUT = 4401;
+
+const UNREAD_BYTES_LIMIT = 1024 * 1024;
+const RECHECK_BATCH = 500;
+
+/** The signed-in sockets of this process. A listener is `{socket, user, signInId}`. */
+export function createAudience(db) {
+  const listeners = new Set();
+
+  return {
+    add(listener) {
+      listeners.add(listener);
+      listener.socket.on('close', () => listeners.delete(listener));
+    },
+
+    tell(signal) {
+      if (listeners.size === 0) return;
+      const text = JSON.stringify({ changed: signal.changed, premisesId: signal.premisesId });
+      for (const { socket, user } of listeners) {
+        if (!maySee(user, signal)) continue;
+        if (socket.bufferedAmount > UNREAD_BYTES_LIMIT) socket.terminate();
+        else socket.send(text);
+      }
+    },
+
+    /** Closes the sockets, of one user or of all, whose sign-in no longer stands. */
+    async recheck(userId) {
+      const unchecked = [...listeners].filter(({ user }) => !userId || user.id === userId);
+      while (unchecked.length > 0) {
+        const batch = unchecked.splice(0, RECHECK_BATCH);
+        const ids = batch.map((listener) => listener.signInId);
+        const standing = await standingSignIns(db, ids);
+        for (const { socket, signInId } of batch) {
+          if (!standing.has(signInId)) socket.close(CLOSE_SIGNED_OUT, 'signedOut');
+        }
+      }
+    },
+
+    closeAll(code) {
+      for (const { socket } of listeners) socket.close(code);
+    },
+  };
+}
