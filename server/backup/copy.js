@@ -1,0 +1,32 @@
+import { orderedAfter } from '../db/keyset.js';
+
+const ROWS_PER_BATCH = 200;
+const FILES_PER_BATCH = 10;
+
+async function copyTable(source, target, { name, key, holdsFiles }, onProgress) {
+  const table = source.selectFrom(name);
+  const { total } = await table.select((eb) => eb.fn.countAll().as('total')).executeTakeFirst();
+  const batch = table.selectAll().limit(holdsFiles ? FILES_PER_BATCH : ROWS_PER_BATCH);
+  let lastKeys;
+  for (let done = 0; done < total;) {
+    const rows = await orderedAfter(batch, key, lastKeys).execute();
+    await target.insertInto(name).values(rows).execute();
+    lastKeys = key.map((column) => rows.at(-1)[column]);
+    done += rows.length;
+    onProgress({ table: name, done, total });
+  }
+}
+
+/** Replaces the rows of `to`, all or nothing, with those that `from` held at one moment. */
+export function copyTables({ from, to, tables, onProgress }) {
+  const snapshot = from
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .setAccessMode('read only');
+  return snapshot.execute((source) =>
+    to.transaction().execute(async (target) => {
+      for (const { name } of tables.toReversed()) await target.deleteFrom(name).execute();
+      for (const table of tables) await copyTable(source, target, table, onProgress);
+    }),
+  );
+}

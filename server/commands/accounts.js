@@ -1,0 +1,60 @@
+import { DEFAULT_TIME_ZONE } from '../../rules/calendar.js';
+import { newGovernmentSchema } from '../../rules/schemas/admin.js';
+import { foldKey } from '../../rules/text.js';
+import { newTemporaryPassword, readableCode } from '../accounts/passwords.js';
+import { resetPassword } from '../admin/accounts.js';
+import { lockKey } from '../db/engine.js';
+import { createGovernment } from '../governments/create.js';
+import { parseInput } from '../http/validation.js';
+import { hasData, withDatabase, withExistingDatabase } from './database.js';
+
+function printSignIn(heading, { loginId, temporaryPassword }, { json } = {}) {
+  const lines = [
+    heading,
+    `  ID: ${loginId}`,
+    `  Temporary password: ${temporaryPassword}`,
+    'The password is shown only this once, and must be changed at the first sign-in.',
+  ];
+  console.log(json ? JSON.stringify({ loginId, temporaryPassword }) : lines.join('\n'));
+}
+
+async function createWithLead(trx, { login: loginId, ...government }) {
+  const { temporaryPassword, passwordHash } = await newTemporaryPassword();
+  const lead = { loginId, displayName: loginId, passwordHash };
+  await createGovernment(trx, { ...government, lead });
+  return { loginId, temporaryPassword };
+}
+
+export async function addGovernment(settings, options) {
+  const government = parseInput(newGovernmentSchema, options);
+  const signIn = await withDatabase(settings, (db) =>
+    db.transaction().execute((trx) => createWithLead(trx, government)),
+  );
+  printSignIn(`Created ${government.name}. Its lead officer signs in with:`, signIn, options);
+}
+
+/** On an empty database only, and in only one of the processes that start together. */
+export async function addFirstGovernment(db) {
+  const signIn = await db.transaction().execute(async (trx) => {
+    await lockKey(trx, 'first government');
+    if (await hasData(trx)) return null;
+    const government = { name: 'My district', level: 'district', timeZone: DEFAULT_TIME_ZONE };
+    return createWithLead(trx, { ...government, login: `lead-${readableCode(4)}` });
+  });
+  if (signIn)
+    printSignIn('Created a first local government. Its lead officer signs in with:', signIn);
+}
+
+export async function resetAccountPassword(settings, typedId, options) {
+  const { temporaryPassword, passwordHash } = await newTemporaryPassword();
+  const { loginId, active } = await withExistingDatabase(settings, async (db) => {
+    const { id, localGovId } = await db
+      .selectFrom('users')
+      .select(['id', 'localGovId'])
+      .where('loginId', '=', foldKey(typedId))
+      .executeTakeFirstOrThrow(() => new Error(`There is no account with the ID ${typedId}.`));
+    return db.transaction().execute((trx) => resetPassword(trx, { localGovId }, id, passwordHash));
+  });
+  printSignIn('The password was reset. Sign in with:', { loginId, temporaryPassword }, options);
+  if (!active) console.error('This account is disabled: a lead officer must enable it in Admin.');
+}

@@ -1,0 +1,64 @@
+import { existsSync, realpathSync } from 'node:fs';
+import { dirname, resolve } from 'node:path';
+import { sql } from 'kysely';
+import { readBackup, writeBackup } from '../backup/files.js';
+import { isPostgres } from '../db/engine.js';
+import { SERVER_PRESENCE } from '../db/postgres.js';
+import { hasData, placeOf, withDatabase, withExistingDatabase } from './database.js';
+
+const PROGRESS_EVERY_MS = 1000;
+
+function progressPrinter() {
+  let printedAt = Date.now();
+  return ({ table, done, total }) => {
+    if (done < total && Date.now() - printedAt < PROGRESS_EVERY_MS) return;
+    printedAt = Date.now();
+    console.log(`  ${table}: ${done} of ${total}`);
+  };
+}
+
+const sameFile = (one, other) => existsSync(other) && realpathSync(one) === realpathSync(other);
+
+export const backup = (settings, name, { overwrite }) =>
+  withExistingDatabase(settings, async (db) => {
+    const file = resolve(name);
+    if (!existsSync(dirname(file))) throw new Error(`There is no folder ${dirname(file)}.`);
+    if (existsSync(file)) {
+      if (sameFile(file, settings.database.file))
+        throw new Error(`${file} is the database itself.`);
+      if (!overwrite) throw new Error(`${file} exists. Choose another name, or add --overwrite.`);
+    }
+    await writeBackup(db, file, progressPrinter());
+    console.log(`Backed up ${placeOf(settings)} to ${file}`);
+  });
+
+async function isBeingServed(db) {
+  if (isPostgres(db)) {
+    const { rows } = await sql`select 1 from pg_stat_activity
+      where datname = current_database() and application_name = ${SERVER_PRESENCE}`.execute(db);
+    return rows.length > 0;
+  }
+  // SQLite leaves WAL mode only when no other process has the file open.
+  try {
+    await sql`pragma journal_mode = delete`.execute(db);
+    return false;
+  } catch (error) {
+    if (error.code === 'SQLITE_BUSY') return true;
+    throw error;
+  }
+}
+
+export async function restore(settings, file, { overwrite }) {
+  if (!existsSync(file)) throw new Error(`There is no file ${file}.`);
+  await readBackup(file, (loadInto) =>
+    withDatabase(settings, async (db) => {
+      if (!overwrite && (await hasData(db))) {
+        throw new Error(`${placeOf(settings)} already holds data. Add --overwrite to replace it.`);
+      }
+      // A running server would go on scoring with the checklists that it has in memory.
+      if (await isBeingServed(db)) throw new Error('Stop the server before restoring.');
+      await loadInto(db, progressPrinter());
+    }),
+  );
+  console.log(`Restored ${file} into ${placeOf(settings)}`);
+}
