@@ -1,0 +1,39 @@
+import { useQuery } from '@tanstack/react-query';
+import { api } from '../api/client';
+import { queryClient } from './queryClient';
+
+const keyOf = (version) => ['templates', version];
+
+/** Also files the checklist under its number, where a draft begun on it will look offline. */
+async function fetchTemplate(version, options) {
+  const template = await api.get(`/api/templates/${version}`, options);
+  if (version === 'current') queryClient.setQueryData(keyOf(template.version), template);
+  return template;
+}
+
+/** A published version never changes, so only 'current' is ever asked for again. */
+export const templateQuery = (version) => ({
+  queryKey: keyOf(version),
+  queryFn: ({ signal }) => fetchTemplate(version, { signal }),
+  enabled: Boolean(version),
+  ...(version !== 'current' && { staleTime: 'static' }),
+});
+
+const PATIENCE_MS = 1500;
+
+/** The newest checklist, or the copy on this device when the server does not answer promptly. */
+export async function templateToStartOn() {
+  const kept = queryClient.getQueryData(keyOf('current'));
+  try {
+    return await fetchTemplate('current', kept && { timeout: PATIENCE_MS });
+  } catch (error) {
+    if (!kept || !error.transient) throw error;
+    queryClient.setQueryData(keyOf(kept.version), kept);
+    return kept;
+  }
+}
+
+/** The query for a checklist, by version number or 'current'. It waits while there is no version. */
+export default function useTemplate(version) {
+  return useQuery(templateQuery(version));
+}
