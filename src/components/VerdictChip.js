@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+import { VERDICT_TONES } from '../utils/verdictTones';
+import Chip from './Chip';
+
+export default function VerdictChip({ verdict, style }) {
+  const { t } = useTranslation('common');
+  return <Chip label={t(`verdict.${verdict}`)} tone={VERDICT_TONES[verdict]} style={style} />;
+}
