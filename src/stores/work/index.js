@@ -5,8 +5,10 @@ import { useSession } from '../session';
 import createWork from './createWork';
 import assessment from './kinds/assessment';
 import consulting from './kinds/consulting';
+import photo from './kinds/photo';
+import { watchPhotos } from './photoUpkeep';
 
-const kinds = [assessment, consulting];
+const kinds = [assessment, consulting, photo];
 
 const clock = {
   read: () => ({ server: serverNow(), device: Date.now() }),
@@ -21,7 +23,9 @@ const byUser = new Map();
 
 export function workOf(userId) {
   if (!byUser.has(userId)) {
-    byUser.set(userId, createWork({ userId, storage: AsyncStorage, api, clock, kinds, newId }));
+    const work = createWork({ userId, storage: AsyncStorage, api, clock, kinds, newId });
+    watchPhotos(work);
+    byUser.set(userId, work);
   }
   return byUser.get(userId);
 }

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { releasePhotos } from '../stores/work/photoUpkeep';
+import newId from '../utils/newId';
+import photoFiles from '../utils/photoFiles';
+import { choosePictures, failingAs, takePicture, toPhoto } from '../utils/pickPhotos';
+import { useDraftActions } from './useDrafts';
+
+/** Adds photos to a list of ids and takes them out. `problem` is the code of the last failure. */
+export default function usePhotoActions({ premisesId, photoIds, onChange, limit }) {
+  const work = useDraftActions();
+  const [busy, setBusy] = useState(false);
+  const [problem, setProblem] = useState(null);
+  const room = limit - photoIds.length;
+
+  // The bytes and the job come first, so that no answer ever names a photo that was not kept.
+  async function keep(picture) {
+    const id = newId();
+    await photoFiles.keep(id, await toPhoto(picture)).catch(failingAs('notKept'));
+    await work.queue('photo', { premisesId }, id);
+    return id;
+  }
+
+  async function addFrom(pick) {
+    setProblem(null);
+    const fail = (error) => setProblem(error.code ?? 'notKept');
+    const pictures = (await pick(room).catch(fail)) ?? [];
+    if (pictures.length > room) setProblem('tooMany');
+    setBusy(true);
+    let ids = photoIds;
+    for (const picture of pictures.slice(0, room)) {
+      const id = await keep(picture).catch(fail);
+      if (id) onChange((ids = [...ids, id]));
+    }
+    setBusy(false);
+  }
+
+  function remove(id) {
+    setProblem(null);
+    onChange(photoIds.filter((other) => other !== id));
+    releasePhotos(work, premisesId, [id]);
+  }
+
+  return {
+    room,
+    busy,
+    problem,
+    remove,
+    take: () => addFrom(takePicture),
+    choose: () => addFrom(choosePictures),
+  };
+}

@@ -1,0 +1,32 @@
+import ApiError from '../../../api/ApiError';
+import photoFiles from '../../../utils/photoFiles';
+
+async function upload({ id, content: { premisesId } }, server) {
+  const bytes = await photoFiles.read(id);
+  if (!bytes) throw new ApiError('refused', { body: { error: 'photoGone' } });
+  const options = { contentType: 'image/jpeg', params: { premisesId } };
+  return server.upload(`/api/photos/${id}`, bytes, options);
+}
+
+// Only the server knows whether a record uses the photo, and it keeps one that is in use.
+async function withdraw({ id, content: { withdraws } }, server) {
+  try {
+    await server.delete(`/api/photos/${withdraws}`);
+  } catch (error) {
+    if (error.code !== 'notFound' && error.code !== 'photoInUse') throw error;
+  }
+  return { id };
+}
+
+/**
+ * An upload has the photo's id. A withdrawal has its own, and shares the lane so that it follows
+ * the upload.
+ */
+export default {
+  name: 'photo',
+  changed: 'photos',
+  isHousekeeping: (content) => Boolean(content.withdraws),
+  waitsFor: (content) => content.withdraws,
+  deliver: (entry, server) => (entry.content.withdraws ? withdraw : upload)(entry, server),
+  afterDelivery: ({ id }) => photoFiles.remove(id),
+};

@@ -1,0 +1,29 @@
+import { reportError } from '../../utils/crashReports';
+import photoFiles from '../../utils/photoFiles';
+
+/** Asks the server to clear these photos away, but for those that unsent work still names. */
+export function releasePhotos(work, premisesId, photoIds) {
+  const inUse = work.photoIdsInUse();
+  for (const id of new Set(photoIds)) {
+    if (!inUse.has(id)) work.queue('photo', { premisesId, withdraws: id });
+  }
+}
+
+/** Keeps photos in step with the drafts and records that name them. */
+export function watchPhotos(work) {
+  const namedBy = ({ kind }, copies) =>
+    copies.flatMap(({ content }) => work.kinds[kind].photoIds?.(content) ?? []);
+
+  work.subscribe(({ type, entry }) => {
+    if (type === 'discarded') {
+      if (entry.kind === 'photo') photoFiles.remove(entry.id).catch(reportError);
+      releasePhotos(work, entry.content.premisesId, namedBy(entry, [entry, ...entry.copies]));
+    }
+    // A photo refused at the account's bound is taken once a record uses it.
+    if (type === 'delivered') {
+      namedBy(entry, [entry])
+        .filter((id) => work.read(id)?.state === 'refused')
+        .forEach(work.sendAgain);
+    }
+  });
+}

@@ -1,0 +1,46 @@
+import * as ImagePicker from 'expo-image-picker';
+import {
+  PHOTO_LONGEST_SIDE,
+  PHOTO_MEGABYTE_LIMIT,
+  PHOTO_MEGAPIXEL_LIMIT,
+} from '../../rules/limits.js';
+import shrinkPhoto from './shrinkPhoto';
+
+const SHRUNK = { longestSide: PHOTO_LONGEST_SIDE, quality: 0.8 };
+
+const PICKER_OPTIONS = {
+  mediaTypes: ['images'],
+  // An iPhone then hands over JPEG instead of HEIC.
+  preferredAssetRepresentationMode:
+    ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
+};
+
+/** A failure that the user is told of, by its code in the `photos` texts. */
+const photoProblem = (code, cause) => Object.assign(new Error(code, { cause }), { code });
+
+export const failingAs = (code) => (cause) => {
+  throw photoProblem(code, cause);
+};
+
+export async function takePicture() {
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) throw photoProblem('cameraRefused');
+  const picked = await ImagePicker.launchCameraAsync(PICKER_OPTIONS).catch(failingAs('noCamera'));
+  return picked.assets ?? [];
+}
+
+/** A browser ignores `room`, so there may be more pictures than that. */
+export async function choosePictures(room) {
+  const options = { ...PICKER_OPTIONS, allowsMultipleSelection: true, selectionLimit: room };
+  const picked = await ImagePicker.launchImageLibraryAsync(options).catch(failingAs('notAnImage'));
+  return picked.assets ?? [];
+}
+
+/** The bytes to keep of a picked picture. */
+export async function toPhoto(picture) {
+  if (picture.fileSize > PHOTO_MEGABYTE_LIMIT * 1024 * 1024) throw photoProblem('fileTooLarge');
+  if (picture.width * picture.height > PHOTO_MEGAPIXEL_LIMIT * 1e6) {
+    throw photoProblem('tooManyPixels');
+  }
+  return shrinkPhoto(picture, SHRUNK).catch(failingAs('notAnImage'));
+}
