@@ -80,7 +80,8 @@ async function amend(trx, stored, { user, input, now }) {
 async function checkAssessment(trx, { assessmentId, premisesId }) {
   const from = (table) =>
     trx.selectFrom(table).select(['premisesId', 'type']).where('id', '=', assessmentId);
-  const known = await from('reports').unionAll(from('drafts')).executeTakeFirst();
+  const openDraft = from('drafts').where('status', '=', 'draft');
+  const known = await from('reports').unionAll(openDraft).executeTakeFirst();
   if (!known) return;
   if (known.premisesId !== premisesId) throw badInput({ assessmentId: 'notOfThisPremises' });
   if (known.type !== 'consulting') throw badInput({ assessmentId: 'notAConsultingAssessment' });
