@@ -1,7 +1,74 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Button from '../components/Button';
+import EmptyState from '../components/EmptyState';
 import Page from '../components/Page';
+import PagedList from '../components/PagedList';
+import PillTabs from '../components/PillTabs';
+import { TableHeader, TableRow } from '../components/Table';
+import ConsultingOverviewRow, { overviewColumns } from '../forms/components/ConsultingOverviewRow';
+import { useConsultingOverview } from '../hooks/useConsulting';
+import useWideScreen from '../utils/useWideScreen';
+import ShareProgress from './sections/ShareProgress';
+import UnsentConsulting from './sections/UnsentConsulting';
 
-export default function ConsultingListScreen() {
-  const { t } = useTranslation();
-  return <Page title={t('routes.ConsultingList')} />;
+const ALL = 'all';
+
+export default function ConsultingListScreen({ navigation }) {
+  const { t } = useTranslation('consulting');
+  const wide = useWideScreen();
+  const [status, setStatus] = useState(ALL);
+  const overview = useConsultingOverview(status === ALL ? undefined : status);
+  const columns = overviewColumns(t);
+  const open = ({ id }) => navigation.navigate('PremisesDetail', { id });
+
+  const tabs = [ALL, 'inProgress', 'completed'].map((value) => ({
+    value,
+    label: t(value === ALL ? 'common:all' : `common:consultingStatus.${value}`),
+  }));
+  const findPremises = (
+    <Button label={t('list.findPremises')} onPress={() => navigation.navigate('PremisesList')} />
+  );
+
+  return (
+    <Page
+      title={t('list.title')}
+      scroll={false}
+      actions={<ShareProgress compact iconOnly={!wide} variant={wide ? 'secondary' : 'quiet'} />}
+      toolbar={
+        <PillTabs
+          label={t('list.columns.status')}
+          {...{ tabs }}
+          value={status}
+          onChange={setStatus}
+        />
+      }
+    >
+      <PagedList
+        query={overview}
+        gap={wide ? null : 'md'}
+        header={
+          <>
+            <UnsentConsulting />
+            {wide && overview.items.length > 0 && <TableHeader columns={columns} />}
+          </>
+        }
+        renderItem={({ item }) =>
+          wide ? (
+            <TableRow columns={columns} row={item} onPress={open} />
+          ) : (
+            <ConsultingOverviewRow row={item} onPress={() => open(item)} />
+          )
+        }
+        empty={
+          <EmptyState
+            icon="message-square"
+            title={t(status === ALL ? 'list.empty' : 'list.noneWithStatus')}
+            message={t('list.emptyHint')}
+            action={findPremises}
+          />
+        }
+      />
+    </Page>
+  );
 }

@@ -1,7 +1,55 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { PROGRAMMES } from '../../rules/vocabulary.js';
+import ActionBar from '../components/ActionBar';
+import AppText from '../components/AppText';
+import Notice from '../components/Notice';
 import Page from '../components/Page';
+import QueryState, { hasData } from '../components/QueryState';
+import Row from '../components/Row';
+import useProgrammes from '../hooks/useProgrammes';
+import { useUser } from '../stores/session';
+import useWideScreen from '../utils/useWideScreen';
+import ProgrammeCard from './sections/ProgrammeCard';
+import ShareProgress from './sections/ShareProgress';
 
-export default function ProgrammesScreen() {
-  const { t } = useTranslation();
-  return <Page title={t('routes.Programmes')} />;
+export default function ProgrammesScreen({ route }) {
+  const { t } = useTranslation('consulting');
+  const user = useUser();
+  const wide = useWideScreen();
+  const isOperator = user.role === 'operator';
+  const premisesId = isOperator ? user.premisesId : route.params?.premisesId;
+  const query = useProgrammes(premisesId);
+  const progress = hasData(query) ? query.data : [];
+
+  const footer = isOperator && (
+    <ActionBar>
+      <ShareProgress />
+    </ActionBar>
+  );
+  return (
+    <Page title={t('programmes.title')} footer={footer}>
+      <AppText>{t('programmes.intro')}</AppText>
+      {premisesId && <QueryState query={query}>{() => null}</QueryState>}
+      <Row gap="lg" align="stretch">
+        {PROGRAMMES.map((programme) => (
+          <ProgrammeCard
+            key={programme}
+            programme={programme}
+            progress={progress.find((entry) => entry.programme === programme)}
+            level={2}
+            style={wide ? styles.half : styles.whole}
+          >
+            <AppText variant="secondary">{t(`programmes.${programme}`)}</AppText>
+          </ProgrammeCard>
+        ))}
+      </Row>
+      {isOperator && <Notice>{t('programmes.join')}</Notice>}
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  whole: { width: '100%' },
+  half: { flexBasis: '40%', flexGrow: 1 },
+});

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import Chip from '../../components/Chip';
+import Column from '../../components/Column';
+import Fact from '../../components/Fact';
+import Row from '../../components/Row';
+import useFormat from '../../hooks/useFormat';
+import { sessionTitle } from '../../utils/consultingWording';
+import ReadMark from './ReadMark';
+
+const PREVIEW_LINES = 3;
+
+/** A consulting record in a list, with the start of what was found and recommended. */
+export default function ConsultingCard({ session, onPress }) {
+  const { t } = useTranslation('consulting');
+  const format = useFormat();
+  const passages = ['findings', 'recommendations'].filter((name) => session[name].trim());
+  return (
+    <Card tone={session.final ? 'good' : 'info'} onPress={onPress}>
+      <Column gap="xs">
+        <AppText variant="cardTitle">{sessionTitle(session, t)}</AppText>
+        <AppText variant="secondary">{`${session.officerName} · ${format.day(session.date)}`}</AppText>
+      </Column>
+      {passages.map((name) => (
+        <Fact key={name} label={t(`fields.${name}`)}>
+          <AppText numberOfLines={PREVIEW_LINES}>{session[name].trim()}</AppText>
+        </Fact>
+      ))}
+      <Row>
+        <Chip label={t('record.title')} tone="info" icon="message-square" outlined />
+        {session.final && <Chip label={t('marks.final')} tone="good" />}
+        {session.edited && <Chip label={t('marks.edited')} icon="edit-2" outlined />}
+        <ReadMark unread={!session.readAt} />
+      </Row>
+    </Card>
+  );
+}

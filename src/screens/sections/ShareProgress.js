@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { ShareButton } from '../../components/DocumentButtons';
+import { loadWholeOverview } from '../../hooks/useConsulting';
+import useFormat from '../../hooks/useFormat';
+import { useUser } from '../../stores/session';
+import { overviewText } from '../../utils/consultingWording';
+
+/** Shares the progress and schedule of every premises that the user may see. */
+export default function ShareProgress(button) {
+  const { t } = useTranslation('consulting');
+  const format = useFormat();
+  const owner = useUser().government.name;
+  return (
+    <ShareButton
+      label={t('share.button')}
+      title={t('share.title')}
+      text={async () => overviewText(await loadWholeOverview(), { owner, t, format })}
+      {...button}
+    />
+  );
+}

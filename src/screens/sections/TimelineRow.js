@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import Column from '../../components/Column';
+import DatePill from '../../components/DatePill';
+import ReportCard from '../../forms/components/ReportCard';
+import ConsultingCard from '../../forms/components/ConsultingCard';
+import ReadMark from '../../forms/components/ReadMark';
+import useFormat from '../../hooks/useFormat';
+
+/** One entry of a premises' history, under a date pill if it is the first of its day. */
+export default function TimelineRow({ entry, previous, level }) {
+  const { kind, id, day, unread, record } = entry;
+  const format = useFormat();
+  const navigation = useNavigation();
+  return (
+    <Column>
+      {day !== previous?.day && <DatePill label={format.day(day)} level={level} />}
+      {kind === 'report' ? (
+        <ReportCard report={record} onPress={() => navigation.navigate('Report', { id })}>
+          {record.type !== 'self' && <ReadMark unread={unread} />}
+        </ReportCard>
+      ) : (
+        <ConsultingCard
+          session={record}
+          onPress={() => navigation.navigate('ConsultingRecord', { id })}
+        />
+      )}
+    </Column>
+  );
+}
