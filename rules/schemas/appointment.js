@@ -35,5 +35,3 @@ export const appointmentFormSchema = z.object({
   time: z.iso.time({ precision: -1, error: (issue) => (issue.input ? 'invalidTime' : 'required') }),
   note: details.note,
 });
-
-export const rescheduleFormSchema = z.object({ operatorNote: field.requiredText(NOTE_LIMIT) });

@@ -1,7 +1,86 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { addMonths } from '../../rules/calendar.js';
+import ActionBar from '../components/ActionBar';
+import AppText from '../components/AppText';
+import Button from '../components/Button';
+import Column from '../components/Column';
+import DatePill from '../components/DatePill';
+import EmptyState from '../components/EmptyState';
 import Page from '../components/Page';
+import PagedList from '../components/PagedList';
+import Row from '../components/Row';
+import { useAppointments } from '../hooks/useAppointments';
+import useFormat from '../hooks/useFormat';
+import { useUser } from '../stores/session';
+import ListedAppointment from './sections/ListedAppointment';
 
-export default function ScheduleScreen() {
-  const { t } = useTranslation();
-  return <Page title={t('routes.Schedule')} />;
+const MONTH = /^2\d{3}-(0[1-9]|1[0-2])$/;
+
+export default function ScheduleScreen({ navigation, route }) {
+  const { t } = useTranslation('schedule');
+  const format = useFormat();
+  const { role } = useUser();
+  const isOfficer = role === 'officer';
+  const month = MONTH.test(route.params?.month) ? route.params.month : format.today().slice(0, 7);
+  const query = useAppointments({ month });
+
+  const turn = (count) =>
+    navigation.setParams({ month: addMonths(`${month}-01`, count).slice(0, 7) });
+
+  function renderItem({ item, index }) {
+    const day = format.dayOf(item.startsAt);
+    const previous = query.items[index - 1];
+    const startsDay = !previous || format.dayOf(previous.startsAt) !== day;
+    const date = { day: format.day(day), weekday: format.weekday(day) };
+    return (
+      <Column gap="sm">
+        {startsDay && <DatePill label={t(day === format.today() ? 'today' : 'date', date)} />}
+        <ListedAppointment appointment={item} named={isOfficer} underDate />
+      </Column>
+    );
+  }
+
+  const turnButton = (count, label, icon) => (
+    <Button label={t(label)} icon={icon} iconOnly variant="secondary" onPress={() => turn(count)} />
+  );
+
+  return (
+    <Page
+      title={t('common:routes.Schedule')}
+      scroll={false}
+      narrow
+      toolbar={
+        <Row wrap={false}>
+          {turnButton(-1, 'previousMonth', 'chevron-left')}
+          <AppText variant="cardTitle" align="center" aria-live="polite" style={styles.month}>
+            {format.month(month)}
+          </AppText>
+          {turnButton(1, 'nextMonth', 'chevron-right')}
+        </Row>
+      }
+      footer={
+        isOfficer && (
+          <ActionBar>
+            <Button
+              label={t('form.new')}
+              icon="plus"
+              onPress={() => navigation.navigate('Appointment', { id: 'new' })}
+            />
+          </ActionBar>
+        )
+      }
+    >
+      <PagedList
+        key={month}
+        query={query}
+        renderItem={renderItem}
+        empty={<EmptyState icon="calendar" title={t('empty.title')} message={t(`empty.${role}`)} />}
+      />
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  month: { flex: 1 },
+});

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import Chip from '../../components/Chip';
+import Fact from '../../components/Fact';
+import Row from '../../components/Row';
+import useFormat from '../../hooks/useFormat';
+
+const STATUS_LOOKS = {
+  proposed: { tone: 'info', icon: 'clock' },
+  confirmed: { tone: 'good', icon: 'check' },
+  rescheduleRequested: { tone: 'attention', icon: 'repeat' },
+  done: { tone: 'action', icon: 'check-circle' },
+  cancelled: { tone: 'neutral', icon: 'x' },
+};
+
+/** `underDate` leaves the date to the heading above; `named` says whose appointment it is. */
+export default function AppointmentCard({ appointment, underDate, named, onPress, children }) {
+  const { t } = useTranslation('schedule');
+  const format = useFormat();
+  const { startsAt, status, programme, premisesName, note, operatorNote } = appointment;
+  const when = underDate ? format.time(startsAt) : format.dateTime(startsAt);
+
+  return (
+    <Card tone={STATUS_LOOKS[status].tone} onPress={onPress}>
+      <AppText variant="cardTitle">{named ? `${when} · ${premisesName}` : when}</AppText>
+      <Row>
+        <Chip label={t(`common:appointmentStatus.${status}`)} {...STATUS_LOOKS[status]} />
+        <Chip label={t(`common:programme.${programme}`)} tone="action" icon={null} outlined />
+      </Row>
+      {note ? <Fact label={t('officerNote')} value={note} /> : null}
+      {operatorNote ? <Fact label={t('operatorNote')} value={operatorNote} /> : null}
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { canMove } from '../../../rules/appointments.js';
+import { NOTE_LIMIT } from '../../../rules/limits.js';
+import Button from '../../components/Button';
+import { confirm } from '../../components/ConfirmHost';
+import Notice from '../../components/Notice';
+import Row from '../../components/Row';
+import RescheduleDialog from '../../forms/RescheduleDialog';
+import { useMoveAppointment } from '../../hooks/useAppointments';
+import useFormat from '../../hooks/useFormat';
+import { useUser } from '../../stores/session';
+import { errorText, problemText } from '../../utils/problems';
+import { showToast } from '../../utils/toast';
+
+const OFFERS = {
+  operator: [
+    { status: 'confirmed', label: 'move.confirmed', icon: 'check' },
+    { status: 'rescheduleRequested', label: 'move.rescheduleRequested', variant: 'secondary' },
+  ],
+  officer: [
+    { status: 'confirmed', label: 'move.confirmedByPhone', variant: 'secondary', icon: 'phone' },
+    { status: 'done', label: 'move.done', variant: 'secondary', icon: 'check-circle' },
+    { status: 'cancelled', label: 'move.cancelled', variant: 'danger' },
+  ],
+};
+
+/** The status changes that this user can make to this appointment. */
+export default function AppointmentActions({ appointment }) {
+  const { t } = useTranslation('schedule');
+  const { role } = useUser();
+  const format = useFormat();
+  const move = useMoveAppointment(appointment);
+  const [asking, setAsking] = useState(false);
+  const [problem, setProblem] = useState(null);
+
+  const offers = OFFERS[role].filter(
+    ({ status }) => status !== appointment.status && canMove(appointment, status, role),
+  );
+
+  function inWords(error) {
+    if (error.code === 'timeChanged') {
+      return t('timeChanged', { when: format.dateTime(error.body.current.startsAt) });
+    }
+    const noteProblem = error.fields?.operatorNote;
+    return noteProblem
+      ? problemText(noteProblem, { limit: NOTE_LIMIT })
+      : errorText(error, 'schedule');
+  }
+
+  async function send(status, operatorNote) {
+    setProblem(null);
+    try {
+      await move.mutateAsync({ status, operatorNote });
+      setAsking(false);
+      showToast(t(`moved.${status}`));
+      return true;
+    } catch (error) {
+      setProblem(inWords(error));
+      return false;
+    }
+  }
+
+  async function choose(status) {
+    if (status === 'rescheduleRequested') return setAsking(true);
+    const agreed =
+      status !== 'cancelled' ||
+      (await confirm({
+        title: t('cancel.title'),
+        message: t('cancel.message'),
+        confirmLabel: t('move.cancelled'),
+        cancelLabel: t('cancel.keep'),
+        danger: true,
+      }));
+    if (agreed) await send(status);
+  }
+
+  return (
+    <>
+      {problem && !asking ? <Notice tone="fail">{problem}</Notice> : null}
+      {offers.length > 0 && (
+        <Row>
+          {offers.map(({ status, label, ...look }) => (
+            <Button
+              key={status}
+              label={t(label)}
+              busy={move.isPending && move.variables.status === status}
+              disabled={move.isPending}
+              onPress={() => choose(status)}
+              {...look}
+            />
+          ))}
+        </Row>
+      )}
+      {role === 'operator' && (
+        <RescheduleDialog
+          visible={asking}
+          busy={move.isPending}
+          problem={problem}
+          onSend={(operatorNote) => send('rescheduleRequested', operatorNote)}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
