@@ -22,3 +22,12 @@ export const isClosed = (status) => status === 'verified' || status === 'resolve
 /** One that is marked as fixed waits for an officer, so it is not held against the operator. */
 export const isOverdue = ({ status, correctBy }, today) =>
   status === 'open' && Boolean(correctBy) && correctBy < today;
+
+const AWAITED_OF = { operator: 'open', officer: 'fixed' };
+
+/** Those that wait for this role come first; then by date, and those with no date last. */
+export function mostPressingFirst(corrections, role) {
+  const rank = ({ status, correctBy, itemCode }) =>
+    [status === AWAITED_OF[role] ? 0 : 1, correctBy ?? '9', itemCode].join(' ');
+  return [...corrections].sort((one, other) => (rank(one) < rank(other) ? -1 : 1));
+}

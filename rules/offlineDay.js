@@ -16,3 +16,23 @@ export function splitByNeed(premisesList, { openedIds, lines }) {
   }
   return { needed: [...planned, ...due], others };
 }
+
+/** At most the limit, in the list's order. Those that are needed least are the first to go. */
+export function keptWithinLimit(premisesList, needs) {
+  const { needed, others } = splitByNeed(premisesList, needs);
+  const kept = [...needed, ...others].slice(0, OFFLINE_PREMISES_LIMIT);
+  return kept.sort((one, other) => (one.searchKey < other.searchKey ? -1 : 1));
+}
+
+/** Rows of values under one row of names: less than half the bytes of a list of objects. */
+export function packRows(records) {
+  const columns = Object.keys(records[0] ?? {});
+  return { columns, rows: records.map((record) => columns.map((column) => record[column])) };
+}
+
+export const unpackRows = ({ columns, rows }) =>
+  rows.map((row) => {
+    const record = {};
+    columns.forEach((column, index) => (record[column] = row[index]));
+    return record;
+  });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { NAME_LIMIT } from '../../rules/limits.js';
-import { FINDINGS_PER_REQUEST, PREMISES_PER_REQUEST } from '../../rules/offlineDay.js';
+import { FINDINGS_PER_REQUEST, packRows, PREMISES_PER_REQUEST } from '../../rules/offlineDay.js';
 import { PREMISES_VIEWS } from '../../rules/premisesViews.js';
 import { designationSchema } from '../../rules/schemas/designation.js';
 import * as field from '../../rules/schemas/fields.js';
@@ -45,14 +45,10 @@ export default async function premisesRoutes(app) {
     return { ...premises, designationHistory: await designationHistory(db, row.id) };
   }
 
-  async function list(user, query) {
+  app.get('/api/premises', { schema: { querystring: listQuery } }, async ({ user, query }) => {
     const page = await searchPremises(db, user, query);
     return { ...page, items: await presentPremisesList(db, user, page.items) };
-  }
-
-  app.get('/api/premises', { schema: { querystring: listQuery } }, ({ user, query }) =>
-    list(user, query),
-  );
+  });
 
   app.get('/api/premises/:id', { schema: { params: idParams } }, async ({ user, params }) =>
     inDetail(user, await findPremises(db, user, params.id)),
@@ -80,15 +76,16 @@ export default async function premisesRoutes(app) {
     },
   );
 
-  // Rows of values under one row of names: less than half the bytes of a list of objects.
   app.get(
     '/api/offline-day/premises',
     { config: FOR_OFFICERS, schema: { querystring: offlineQuery } },
     async ({ user, query }) => {
       const nextSince = new Date(Date.now() - COMMIT_ALLOWANCE_MS).toISOString();
-      const { items, ...page } = await list(user, { ...query, limit: PREMISES_PER_REQUEST });
-      const columns = Object.keys(items[0] ?? {});
-      return { ...page, nextSince, columns, rows: items.map(Object.values) };
+      const filters = { ...query, limit: PREMISES_PER_REQUEST };
+      const { items, ...page } = await searchPremises(db, user, filters);
+      const premises = await presentPremisesList(db, user, items);
+      premises.forEach((one, index) => Object.assign(one, { searchKey: items[index].searchKey }));
+      return { ...page, nextSince, ...packRows(premises) };
     },
   );
 

@@ -57,10 +57,13 @@ async function count(query) {
   return (await counted.executeTakeFirstOrThrow()).total;
 }
 
-/** A page of rows by name. The first page also says how many there are in all. */
+/**
+ * A page of rows by name. The first page also has the `total`, but for a search that fills it:
+ * counting its matches would read every name on each keystroke.
+ */
 export async function searchPremises(db, user, { cursor, limit, ...filters }) {
   const matching = matchingPremises(db, user, filters);
   const page = await fetchPage(matching.selectAll(), { by: ['premises.searchKey'], cursor, limit });
-  if (cursor) return page;
+  if (cursor || (page.nextCursor && filters.q)) return page;
   return { ...page, total: page.nextCursor ? await count(matching) : page.items.length };
 }

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { dueReasons } from '../../../rules/premisesViews.js';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Row from '../../components/Row';
+import DesignationChip from '../../forms/components/DesignationChip';
+import useDueLines from '../../hooks/useDueLines';
+import useFormat from '../../hooks/useFormat';
+import { useUser } from '../../stores/session';
+import { termText } from '../../utils/designationWording';
+
+const TONES = { none: 'neutral', designated: 'good', revoked: 'fail' };
+
+/** The designation with its term. With `plain`, it has no link to the Designation screen. */
+export default function DesignationSummary({ premises, plain }) {
+  const { t } = useTranslation('premises');
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { role } = useUser();
+  const warning = dueReasons(premises, useDueLines()).find((reason) =>
+    ['designationEnding', 'designationExpired'].includes(reason),
+  );
+  const term = termText(premises, t, format);
+  const reason = premises.designation === 'revoked' && premises.designationHistory?.[0]?.reason;
+
+  return (
+    <Card tone={warning ? 'attention' : TONES[premises.designation]}>
+      <Row justify="space-between">
+        <AppText variant="cardTitle" level={2}>
+          {t('common:routes.Designation')}
+        </AppText>
+        <DesignationChip premises={premises} />
+      </Row>
+      {Boolean(term) && <AppText>{term}</AppText>}
+      {Boolean(reason) && <AppText>{t('designation.because', { reason })}</AppText>}
+      {warning && <AppText tone="attention">{t(`designation.${role}.${warning}`)}</AppText>}
+      {!plain && (
+        <Row>
+          <Button
+            compact
+            variant="secondary"
+            label={t(`designation.${role}.open`)}
+            onPress={() => navigation.navigate('Designation', { id: premises.id })}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { mostPressingFirst } from '../../../rules/corrections.js';
+import { itemInLanguage } from '../../../rules/itemTexts.js';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import QueryState from '../../components/QueryState';
+import Section from '../../components/Section';
+import CorrectionChips, { correctionTone } from '../../forms/components/CorrectionChips';
+import useCorrections from '../../hooks/useCorrections';
+import useFormat from '../../hooks/useFormat';
+import { useUser } from '../../stores/session';
+
+const SHOWN = 3;
+
+/** The most pressing corrections. With none it draws nothing, unless it is to show `always`. */
+export default function OpenCorrections({ premisesId, always }) {
+  const { t, i18n } = useTranslation('corrections');
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { role } = useUser();
+  const query = useCorrections(premisesId, 'current');
+  const { items } = query;
+  if (items.length === 0 && !always) return null;
+
+  const open = () => navigation.navigate('Corrections', { id: premisesId });
+  const seeAll = items.length > SHOWN ? t('seeAll', { total: items.length }) : t('seeEvery');
+  const cardOf = (correction) => (
+    <Card key={correction.id} tone={correctionTone(correction, format.today())} onPress={open}>
+      <AppText bold>{itemInLanguage(correction.item, i18n.language).title}</AppText>
+      {Boolean(correction.answer.note) && (
+        <AppText variant="secondary" numberOfLines={2}>
+          {correction.answer.note}
+        </AppText>
+      )}
+      <CorrectionChips correction={correction} />
+    </Card>
+  );
+
+  return (
+    <Section
+      title={t('common:routes.Corrections')}
+      action={<Button compact variant="quiet" label={seeAll} onPress={open} />}
+    >
+      <QueryState
+        query={query}
+        quiet
+        isEmpty={() => items.length === 0}
+        empty={<AppText variant="secondary">{t('empty.current.title')}</AppText>}
+      >
+        {() => mostPressingFirst(items, role).slice(0, SHOWN).map(cardOf)}
+      </QueryState>
+    </Section>
+  );
+}

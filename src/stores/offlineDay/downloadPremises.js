@@ -1,0 +1,45 @@
+import { OFFLINE_PREMISES_LIMIT, unpackRows } from '../../../rules/offlineDay.js';
+
+const PATH = '/api/offline-day/premises';
+
+// Changes alone would miss a restored backup, and premises past the limit that fell due with time.
+const WHOLE_AGAIN_MS = 24 * 60 * 60 * 1000;
+
+async function collect(api, byId, params, firstPage) {
+  let page = firstPage ?? (await api.get(PATH, { params }));
+  for (;;) {
+    for (const premises of unpackRows(page)) byId.set(premises.id, premises);
+    if (!page.nextCursor || byId.size >= OFFLINE_PREMISES_LIMIT) return;
+    page = await api.get(PATH, { params: { ...params, cursor: page.nextCursor } });
+  }
+}
+
+async function downloadWhole(api) {
+  const byId = new Map();
+  const first = await api.get(PATH);
+  if (first.total > OFFLINE_PREMISES_LIMIT) {
+    await collect(api, byId, { view: 'scheduled' });
+    await collect(api, byId, { view: 'due' });
+  }
+  await collect(api, byId, {}, first);
+  return { byId, total: first.total, since: first.nextSince, wholeAt: Date.now() };
+}
+
+async function downloadChanges(api, kept) {
+  const params = { changedSince: kept.since };
+  const first = await api.get(PATH, { params });
+  if (first.total > OFFLINE_PREMISES_LIMIT) return downloadWhole(api);
+  const changed = new Map();
+  await collect(api, changed, params, first);
+  // Every scheduled premises is among the changes, so any other has no appointment now.
+  const unscheduled = (one) => (one.nextAppointment ? { ...one, nextAppointment: null } : one);
+  const byId = new Map([...kept.premises.map((one) => [one.id, unscheduled(one)]), ...changed]);
+  const total = Math.max(kept.total, byId.size);
+  return { byId, total, since: first.nextSince, wholeAt: kept.wholeAt };
+}
+
+/** The government's premises by id, with `total`, and the marks for the next download. */
+export default function downloadPremises(api, kept) {
+  const isRecent = kept && Math.abs(Date.now() - kept.wholeAt) < WHOLE_AGAIN_MS;
+  return isRecent ? downloadChanges(api, kept) : downloadWhole(api);
+}
