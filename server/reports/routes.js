@@ -1,19 +1,12 @@
 import { submissionSchema } from '../../rules/schemas/assessment.js';
-import * as field from '../../rules/schemas/fields.js';
-import { ASSESSMENT_TYPES, REPORT_VERDICTS } from '../../rules/vocabulary.js';
+import { REPORT_FILTERS } from '../../rules/schemas/reportFilters.js';
 import { pageQuery } from '../http/paging.js';
 import { idParams } from '../http/validation.js';
 import { listReports } from './list.js';
 import { readReport } from './read.js';
 import { submitAssessment } from './submit.js';
 
-const listQuery = pageQuery.extend({
-  premisesId: field.recordId.optional(),
-  type: field.choice(ASSESSMENT_TYPES).optional(),
-  verdict: field.choice(REPORT_VERDICTS).optional(),
-  from: field.day.optional(),
-  to: field.day.optional(),
-});
+const listQuery = pageQuery.extend(REPORT_FILTERS);
 
 export default async function reportsRoutes(app) {
   app.post(

@@ -29,7 +29,7 @@ export function actionRemark({ answer, actionGuidance }, t) {
 
 function remarksOn(item, t) {
   const { area, answer, improvementText } = item;
-  const note = answer?.note.trim() ? answer.note : null;
+  const note = answer?.note?.trim() ? answer.note : null;
   if (fallsShort(item, answer)) {
     const noteLabel = area === 'basic' ? 'items.violation' : 'items.shortfall';
     return [

@@ -1,5 +1,6 @@
 import { AREAS } from '../../rules/vocabulary.js';
 import html from './html';
+import { fieldsHtml, photosHtml } from './printParts';
 import { itemName } from './resultWording';
 
 const list = (texts) =>
@@ -14,17 +15,6 @@ const headerRow = (titles) =>
       ${titles.map((title) => html`<th>${title}</th>`)}
     </tr>
   </thead>`;
-
-const fieldsPart = (fields) =>
-  html`<dl class="fields">
-    ${fields.map(
-      ({ label, value }) =>
-        html`<div>
-          <dt>${label}</dt>
-          <dd class="typed">${value}</dd>
-        </div>`,
-    )}
-  </dl>`;
 
 const verdictPart = ({ verdict, corrections }, t) =>
   html`<section class="boxed">
@@ -80,33 +70,32 @@ const selfPart = ({ since, rows }, t) =>
 const remarkPart = ({ label, text, tone }) =>
   html`<p><b class="${tone}">${label}</b> <span class="typed">${text}</span></p>`;
 
-const itemRow = ({ item, answer, marks, remarks, photoIds }, photosPart) =>
+const itemRow = ({ item, answer, marks, remarks, photoIds }, photos) =>
   html`<tr>
     <td><b>${itemName(item)}</b>${aside(item.criterion)}</td>
     <td>${item.standard}</td>
     <td>${toned(answer)}${marks.map(({ label }) => aside(label))}</td>
-    <td>${remarks.map(remarkPart)}${photosPart(photoIds)}</td>
+    <td>${remarks.map(remarkPart)}${photosHtml(photoIds, photos)}</td>
   </tr>`;
 
 const COLUMN_SHARES = { item: 24, standard: 28, answer: 14, remarks: 34 };
 
-const groupPart = ({ title, rows }, t, photosPart) =>
+const groupPart = ({ title, rows }, t, photos) =>
   html`<h2>${title}</h2>
     <table>
       <colgroup>
         ${Object.values(COLUMN_SHARES).map((share) => html`<col width="${share}%" />`)}
       </colgroup>
       ${headerRow(Object.keys(COLUMN_SHARES).map((key) => t(`items.${key}`)))}
-      ${rows.map((row) => itemRow(row, photosPart))}
+      ${rows.map((row) => itemRow(row, photos))}
     </table>`;
 
-/** The printed report, from what `describeReport` gives. `photosPart(ids)` draws an item's photos. */
-export default function reportHtml(words, t, photosPart) {
+/** The printed report, from what `describeReport` gives. `photos` maps ids to data URIs. */
+export default function reportHtml(words, t, photos) {
   return html`<h1>${words.title}</h1>
-    ${aside(words.caveat)} ${fieldsPart(words.fields)} ${verdictPart(words, t)}
+    ${aside(words.caveat)} ${fieldsHtml(words.fields)} ${verdictPart(words, t)}
     ${scoresPart(words, t)} ${words.way.length > 0 && wayPart(words, t)}
     ${words.comparison && comparisonPart(words.comparison, t)}
     ${words.selfComparison && selfPart(words.selfComparison, t)}
-    ${words.groups.map((group) => groupPart(group, t, photosPart))}
-    ${aside(t('items.guidanceOnly'))}`;
+    ${words.groups.map((group) => groupPart(group, t, photos))} ${aside(t('items.guidanceOnly'))}`;
 }

@@ -30,7 +30,7 @@ function describeFields(report, { t, format }) {
     attendees: report.attendees,
   })
     .filter(([, value]) => value)
-    .map(([key, value]) => ({ key, label: t(`fields.${key}`), value }));
+    .map(([key, value]) => ({ label: t(`fields.${key}`), value }));
 }
 
 function describeComparison({ type, items, comparison }, wording) {

@@ -1,0 +1,47 @@
+import { StyleSheet } from 'react-native';
+import { colors, spacing } from '../theme';
+import useWideScreen from '../utils/useWideScreen';
+import AppText from './AppText';
+import Card from './Card';
+import Column from './Column';
+import Fact from './Fact';
+import Row from './Row';
+
+/**
+ * A white sheet with a centred title and underlined `fields` (`{ label, value }`), then `controls`.
+ * On phones only that much is a card, and the children stack below it.
+ */
+export default function DocumentSheet({ title, fields, controls, children }) {
+  const wide = useWideScreen();
+  const [Sheet, Head] = wide ? [Card, Column] : [Column, Card];
+  return (
+    <Sheet style={[styles.sheet, wide && styles.paper]}>
+      <Head>
+        <AppText variant={wide ? 'title' : 'cardTitle'} level={2} align="center">
+          {title}
+        </AppText>
+        <Row gap="md" align="stretch">
+          {fields.map((field) => (
+            <Fact key={field.label} {...field} style={[styles.field, wide && styles.wideField]} />
+          ))}
+        </Row>
+        {controls}
+      </Head>
+      {children}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { gap: spacing.xl },
+  paper: { padding: spacing.xxl },
+  field: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '45%',
+    paddingBottom: spacing.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.outline,
+  },
+  wideField: { flexBasis: '30%', minWidth: 0 },
+});
