@@ -1,0 +1,119 @@
+// Each act of the story, done through the API by whoever would do it. `scene` is one premises:
+// `{premisesId, lead, officer, operator, template, texts, timeZone, made}`.
+import { randomUUID } from 'node:crypto';
+import { addDays, dayInZone, instantInZone } from '../../rules/calendar.js';
+import { drawHood } from './drawHood.js';
+
+const dayAt = ({ timeZone }, count) => addDays(dayInZone(Date.now(), timeZone), count);
+
+const instantAt = (scene, day, time) => instantInZone(dayAt(scene, day), time, scene.timeZone);
+
+async function uploadHood({ premisesId }, author, greasy) {
+  const id = randomUUID();
+  await author.upload(`/api/photos/${id}?premisesId=${premisesId}`, await drawHood({ greasy }));
+  return [id];
+}
+
+function answersFor(scene, { basic = {}, lost = {}, bonus = [], due = {} }) {
+  return scene.template.items.map(({ code, area, maxScore }) => ({
+    itemCode: code,
+    note: code in basic || code in lost ? scene.texts.findings[code] : '',
+    ...(area === 'basic' && { verdict: basic[code] ?? 'compliant' }),
+    ...(area === 'general' && { score: maxScore - (lost[code] ?? 0) }),
+    ...(area === 'common' && { bonusApplied: bonus.includes(code) }),
+    ...(code in due && { correctBy: dayAt(scene, due[code]) }),
+  }));
+}
+
+const assessment = ({ premisesId, template }, type, answers, at) => ({
+  ...{ premisesId, type, answers },
+  templateVersion: template.version,
+  startedAt: at,
+  updatedAt: at,
+});
+
+export const ACTS = {
+  async report(scene, { day, type, photo, ...findings }) {
+    const author = type === 'self' ? scene.operator : scene.officer;
+    const answers = answersFor(scene, findings);
+    const pictured = answers.find(({ itemCode }) => itemCode === photo);
+    if (pictured) pictured.photoIds = await uploadHood(scene, author, true);
+    const at = day === 0 ? new Date().toISOString() : instantAt(scene, day, '15:20');
+    const { id } = await author.post(`/api/assessments/${randomUUID()}/submit`, {
+      ...assessment(scene, type, answers, at),
+      attendees: type === 'self' ? '' : scene.texts.attendees,
+      submittedAt: at,
+    });
+    scene.made.reportIds.push(id);
+  },
+
+  async draft(scene, { answered }) {
+    const id = randomUUID();
+    const answers = answersFor(scene, { lost: { G09: 1 } }).slice(0, answered);
+    const draft = assessment(scene, 'self', answers, new Date().toISOString());
+    await scene.operator.put(`/api/assessments/${id}`, draft);
+    scene.made.draftIds.push(id);
+  },
+
+  async session(scene, { day, programme, step, final, linksReport, photo, amended, read }) {
+    const { premisesId, officer, operator, texts, made } = scene;
+    const path = `/api/consulting-sessions/${randomUUID()}`;
+    const record = {
+      ...{ premisesId, programme, step, final },
+      ...texts.sessions[step],
+      date: dayAt(scene, day),
+      assessmentId: linksReport ? made.reportIds.at(-1) : null,
+      photoIds: photo ? await uploadHood(scene, officer, true) : [],
+    };
+    const { id, revision } = await officer.put(path, record);
+    if (read) await operator.post(`${path}/read`, { revision });
+    if (amended) {
+      const recommendations = `${record.recommendations}\n${texts.amendment}`;
+      await officer.put(path, { ...record, recommendations });
+    }
+    made.sessionIds.push(id);
+  },
+
+  async visit(scene, { day, time, programme, moves }) {
+    const { premisesId, officer, operator, texts } = scene;
+    const startsAt = instantAt(scene, day, time);
+    const proposal = { premisesId, programme, startsAt, note: texts.visitNote };
+    const { id } = await officer.post('/api/appointments', proposal);
+    for (const status of moves) {
+      const mover = ['done', 'cancelled'].includes(status) ? officer : operator;
+      const operatorNote = status === 'rescheduleRequested' ? texts.anotherTime : null;
+      await mover.post(`/api/appointments/${id}/status`, { status, operatorNote });
+    }
+    scene.made.appointmentIds.push(id);
+  },
+
+  async correct(scene, { itemCode, moves }) {
+    const { premisesId, officer, operator, texts } = scene;
+    const { items } = await operator.get(`/api/premises/${premisesId}/corrections?state=current`);
+    const { id } = items.find((correction) => correction.itemCode === itemCode);
+    const notes = { fixed: texts.fixes[itemCode], open: texts.reopened, verified: '' };
+    for (const status of moves) {
+      const mover = status === 'fixed' ? operator : officer;
+      const showsHood = status === 'fixed' && itemCode === 'G09';
+      const photoIds = showsHood ? await uploadHood(scene, mover, false) : [];
+      await mover.post(`/api/corrections/${id}/status`, { status, note: notes[status], photoIds });
+    }
+  },
+
+  designate: (scene, { fromDay, untilDay }) =>
+    scene.officer.put(`/api/premises/${scene.premisesId}/designation`, {
+      designation: 'designated',
+      reason: scene.texts.designated,
+      designatedFrom: dayAt(scene, fromDay),
+      validUntil: dayAt(scene, untilDay),
+    }),
+
+  revoke: ({ premisesId, officer, texts }) =>
+    officer.put(`/api/premises/${premisesId}/designation`, {
+      designation: 'revoked',
+      reason: texts.revoked,
+    }),
+
+  disable: ({ lead, operator }) =>
+    lead.patch(`/api/admin/users/${operator.user.id}`, { active: false }),
+};
