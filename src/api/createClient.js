@@ -19,6 +19,7 @@ function memoryVault() {
  * between launches; after signing out it keeps `{unrevoked}` until the server has been told.
  */
 export default function createClient({ baseUrl, fetch, vault = memoryVault(), now = Date.now }) {
+  const { useCookie } = vault;
   const listeners = new Set();
   let session = null;
   let clockOffset = 0;
@@ -108,6 +109,7 @@ export default function createClient({ baseUrl, fetch, vault = memoryVault(), no
   return {
     baseUrl,
     get: (path, options) => call('GET', path, options),
+    getPublic: (path) => exchange('GET', path),
     delete: (path, options) => call('DELETE', path, options),
     post: withBody('POST'),
     put: withBody('PUT'),
@@ -141,11 +143,11 @@ export default function createClient({ baseUrl, fetch, vault = memoryVault(), no
     async signIn(loginId, password) {
       // A sign-out that arrived later would end the new sign-in.
       await revocation;
-      return begin(await exchange('POST', '/auth/login', { json: { loginId, password } }));
+      return begin(await exchange('POST', '/auth/login', { json: { loginId, password, useCookie } }));
     },
 
     changePassword: async (currentPassword, newPassword) =>
-      begin(await call('POST', '/auth/password', { json: { currentPassword, newPassword } })),
+      begin(await call('POST', '/auth/password', { json: { currentPassword, newPassword, useCookie } })),
 
     async signOut() {
       const unrevoked = { refreshToken: session?.refreshToken };

@@ -2,3 +2,5 @@
 export function setPageTitle() {}
 export function setPageLanguage() {}
 export function warnBeforeClosing() {}
+export function pagePath() {}
+export function setPagePath() {}

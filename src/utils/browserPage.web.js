@@ -12,3 +12,7 @@ export function warnBeforeClosing() {
   window.addEventListener('beforeunload', warn);
   return () => window.removeEventListener('beforeunload', warn);
 }
+
+export const pagePath = () => `${location.pathname}${location.search}`;
+
+export const setPagePath = (path) => history.replaceState(null, '', `${location.origin}${path}`);

@@ -1,24 +1,13 @@
+import { errorText } from './errorText';
 import i18n from './i18n';
 import { showToast } from './toast';
 
-function firstText(group, codes, { ns, ...values }) {
-  const namespaces = [ns, 'common'].filter(Boolean);
-  const keys = codes.flatMap((code) => namespaces.map((name) => `${name}:${group}.${code}`));
+export { errorText };
+
+/** Words the code of what is wrong with a field, from the namespace `ns` or else the common one. */
+export function problemText(code, { ns = 'common', ...values } = {}) {
+  const keys = [`${ns}:problems.${code}`, `common:problems.${code}`, 'common:problems.invalid'];
   return i18n.t(keys, values);
-}
-
-/** Words the code of what is wrong with a field. */
-export const problemText = (code, options = {}) =>
-  firstText('problems', [code, 'invalid'], options);
-
-/** Words a failed call: by the server's code where we have words for it, or else by its kind. */
-export function errorText(error, ns) {
-  const worded = ['errors', 'problems'].flatMap((group) =>
-    [ns, 'common'].filter(Boolean).map((name) => `${name}:${group}.${error.code}`),
-  );
-  const byStatus = error.status >= 500 ? 'server' : `status${error.status}`;
-  const cause = error.kind === 'refused' ? byStatus : error.kind;
-  return i18n.t([...worded, `common:errors.${cause}`, 'common:errors.unknown']);
 }
 
 /** Shows a failed save: the server's problems beside their fields, and a toast. */

@@ -9,6 +9,7 @@ const withoutTokens = ({ user, clockOffset, unrevoked }) =>
   unrevoked ? { unrevoked: {} } : { user, clockOffset };
 
 export default {
+  useCookie: true,
   read: kept.read,
   write: (record) => kept.write(record && withoutTokens(record)),
   /** Calls back when another tab has written. */

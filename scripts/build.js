@@ -1,0 +1,3 @@
+import { buildIfStale } from './support/webBuild.js';
+
+await buildIfStale({ quick: process.argv.includes('--quick') });

@@ -1,0 +1,29 @@
+import { spawnSync } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+export const APP = join(ROOT, 'src');
+
+/** Runs a program to its end, in view, and throws if it fails. */
+export function run(program, args, { env, ...options } = {}) {
+  const settings = { cwd: ROOT, stdio: 'inherit', env: { ...process.env, ...env }, ...options };
+  const { status, error } = spawnSync(program, args, settings);
+  if (status !== 0) throw error ?? new Error(`Failed: ${[program, ...args].join(' ')}`);
+}
+
+/** Runs the command of an installed package. */
+export function runTool(packageName, args, options) {
+  const require = createRequire(join(APP, 'package.json'));
+  const manifest = require.resolve(`${packageName}/package.json`);
+  const { bin } = require(manifest);
+  const script = typeof bin === 'string' ? bin : Object.values(bin)[0];
+  run(process.execPath, [join(dirname(manifest), script), ...args], options);
+}
+
+// Expo needs no account or service to build, so it is told to contact none.
+const EXPO_ALONE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
+
+export const runExpo = (args, { env, ...options } = {}) =>
+  runTool('expo', args, { cwd: APP, env: { ...EXPO_ALONE, ...env }, ...options });

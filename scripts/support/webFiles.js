@@ -1,0 +1,53 @@
+// What the web build needs besides Expo's export.
+import { cpSync } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { generateSW } from 'workbox-build';
+import { filesUnder } from './files.js';
+
+const require = createRequire(import.meta.url);
+const packageFile = (name, path) => join(dirname(require.resolve(`${name}/package.json`)), path);
+
+/** Pretendard comes cut into ranges of characters, of which a page fetches only those it shows. */
+export function addFonts(folder) {
+  const copy = (from, to) => cpSync(from, join(folder, 'fonts', to), { recursive: true });
+  const pretendard = (path) => packageFile('pretendard', `dist/${path}`);
+  copy(pretendard('web/variable/pretendardvariable-dynamic-subset.css'), 'pretendard.css');
+  copy(pretendard('web/variable/woff2-dynamic-subset'), 'woff2-dynamic-subset');
+  copy(pretendard('LICENSE.txt'), 'Pretendard-LICENSE.txt');
+  const icons = 'build/vendor/react-native-vector-icons/Fonts/Feather.ttf';
+  copy(packageFile('@expo/vector-icons', icons), 'Feather.ttf');
+}
+
+export async function addServiceWorker(folder) {
+  const { warnings } = await generateSW({
+    swDest: join(folder, 'sw.js'),
+    globDirectory: folder,
+    globPatterns: ['index.html', 'icon.svg', 'manifest.json', '_expo/**/*.js', 'fonts/*.{css,ttf}'],
+    globIgnores: ['**/sentry-*.js'],
+    dontCacheBustURLsMatching: /^_expo\//,
+    maximumFileSizeToCacheInBytes: 10_000_000,
+    navigateFallback: 'index.html',
+    navigateFallbackDenylist: [/^\/(api|auth)\//],
+    runtimeCaching: [{ urlPattern: /\/fonts\/.*\.woff2$/, handler: 'CacheFirst' }],
+    skipWaiting: true,
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
+export async function precompress(folder) {
+  const files = filesUnder(folder).filter((file) => /\.(js|css|html|json|svg|ttf)$/.test(file));
+  const compress = async (file) => {
+    const bytes = await readFile(file);
+    const params = { [constants.BROTLI_PARAM_SIZE_HINT]: bytes.length };
+    await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
+    await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+  };
+  await Promise.all(files.map(compress));
+}

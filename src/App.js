@@ -1,0 +1,29 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import CrashGuard from './components/CrashGuard';
+import WorkspaceLoader from './navigation/WorkspaceLoader';
+import SignInScreen from './screens/SignInScreen';
+import { resumeSession, useSession } from './stores/session';
+import { loadSettings } from './stores/settings';
+
+function Entrance() {
+  const status = useSession((session) => session.status);
+  const userId = useSession((session) => session.user?.id);
+  if (status === 'starting') return null;
+  return status === 'signedIn' ? <WorkspaceLoader key={userId} /> : <SignInScreen />;
+}
+
+export default function App() {
+  useEffect(() => {
+    loadSettings().then(resumeSession);
+  }, []);
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="dark" />
+      <CrashGuard>
+        <Entrance />
+      </CrashGuard>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,37 @@
+import { Component } from 'react';
+import { useTranslation } from 'react-i18next';
+import { setPagePath } from '../utils/browserPage';
+import { reportError } from '../utils/crashReports';
+import Button from './Button';
+import EntranceCard from './EntranceCard';
+
+function CrashNotice({ onContinue }) {
+  const { t } = useTranslation('account');
+  return (
+    <EntranceCard icon="alert-triangle" title={t('crash.title')} message={t('crash.message')}>
+      <Button label={t('crash.continue')} onPress={onContinue} />
+    </EntranceCard>
+  );
+}
+
+/** After a crash, starts the screens afresh from Home. Drafts live outside them, and are kept. */
+export default class CrashGuard extends Component {
+  state = { crashed: false };
+
+  static getDerivedStateFromError() {
+    return { crashed: true };
+  }
+
+  componentDidCatch(error) {
+    reportError(error);
+  }
+
+  startAfresh = () => {
+    setPagePath('/');
+    this.setState({ crashed: false });
+  };
+
+  render() {
+    return this.state.crashed ? <CrashNotice onContinue={this.startAfresh} /> : this.props.children;
+  }
+}

@@ -1,0 +1,5 @@
+import './utils/polyfills';
+import { registerRootComponent } from 'expo';
+import App from './App';
+
+registerRootComponent(App);

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../components/AppText';
+import Icon from '../components/Icon';
+import Touchable from '../components/Touchable';
+import { colors, layout, radius, spacing } from '../theme';
+
+/** One entry of the main navigation: icon beside its word, or above it in the phone's tab bar. */
+export default function DestinationLink({ label, icon, current, asTab, ...props }) {
+  const ink = current ? colors.text : colors.blue;
+  return (
+    <Touchable
+      role="link"
+      aria-current={current ? 'page' : undefined}
+      accessibilityState={{ selected: current }}
+      {...props}
+      style={asTab ? styles.tab : [styles.line, current && styles.current]}
+    >
+      <View style={asTab && [styles.pill, current && styles.current]}>
+        <Icon name={icon} color={ink} />
+      </View>
+      <AppText
+        variant={asTab ? 'caption' : 'label'}
+        bold={current}
+        numberOfLines={asTab ? 1 : undefined}
+        maxFontSizeMultiplier={asTab ? 1.2 : undefined}
+        style={{ color: ink }}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: layout.target,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.card,
+  },
+  tab: { flexGrow: 1, flexShrink: 1, minWidth: layout.target, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  pill: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: radius.pill },
+  current: { backgroundColor: colors.mint },
+});

@@ -1,0 +1,57 @@
+import { CommonActions } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import PageSurround from '../components/PageSurround';
+import { useUser } from '../stores/session';
+import useWideScreen from '../utils/useWideScreen';
+import { destinationsFor } from './destinations';
+import MainNavigation from './MainNavigation';
+import { homeOf } from './routes';
+
+// Main screens lie directly on Home, so the stack does not grow as the user moves between them.
+function openMainScreen(navigation, home, name) {
+  const { routes } = navigation.getState();
+  const base = routes[0].name === home ? routes[0] : { name: home };
+  const stack = name === home ? [base] : [base, { name }];
+  navigation.dispatch(CommonActions.reset({ index: stack.length - 1, routes: stack }));
+}
+
+/** Puts the main navigation around a screen, and tells its page the ways out. */
+export default function ScreenFrame({ route, navigation, children }) {
+  const user = useUser();
+  const wide = useWideScreen();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const [depth] = useState(() => navigation.getState().routes.findIndex(({ key }) => key === route.key));
+  const home = homeOf(user);
+  const isMain = destinationsFor(user).all.some(({ name }) => name === route.name);
+  const hasTabs = isMain && !wide;
+
+  const surround = useMemo(() => {
+    const goHome = () => openMainScreen(navigation, home, home);
+    const goBack = () => (navigation.canGoBack() ? navigation.goBack() : goHome());
+    return {
+      goBack: isMain && depth <= 1 ? null : goBack,
+      goHome: wide || hasTabs ? null : goHome,
+      topInset: wide ? 0 : top,
+      bottomInset: hasTabs ? 0 : bottom,
+    };
+  }, [navigation, home, isMain, depth, wide, hasTabs, top, bottom]);
+
+  const bar = (
+    <MainNavigation
+      asTabs={hasTabs}
+      currentName={route.name}
+      onOpen={(name) => openMainScreen(navigation, home, name)}
+    />
+  );
+  return (
+    <View style={[styles.frame, { paddingLeft: left, paddingRight: right }]}>
+      {wide && bar}
+      <PageSurround value={surround}>{children}</PageSurround>
+      {hasTabs && bar}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1 } });

@@ -1,0 +1,37 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo } from 'react';
+import useKeptCopies from '../hooks/useKeptCopies';
+import { useUser } from '../stores/session';
+import { colors } from '../theme';
+import BackgroundWork from './BackgroundWork';
+import linkingFor from './linking';
+import { homeOf, routesFor } from './routes';
+import ScreenFrame from './ScreenFrame';
+
+const Stack = createStackNavigator();
+
+// In a browser, nothing scrolls inside a card without `flex: 1`.
+const OPTIONS = { headerShown: false, cardStyle: { flex: 1, backgroundColor: colors.page } };
+// Each page sets its own title.
+const NO_TITLE = { enabled: false };
+
+const frameScreen = (props) => <ScreenFrame {...props} />;
+
+/** `containerProps` go to the NavigationContainer. */
+export default function ScreenStack(containerProps) {
+  const user = useUser();
+  const copiesReady = useKeptCopies(user.id);
+  const linking = useMemo(() => linkingFor(user), [user]);
+  if (!copiesReady) return null;
+  return (
+    <NavigationContainer linking={linking} documentTitle={NO_TITLE} {...containerProps}>
+      <BackgroundWork />
+      <Stack.Navigator initialRouteName={homeOf(user)} screenOptions={OPTIONS} screenLayout={frameScreen}>
+        {Object.entries(routesFor(user)).map(([name, { getComponent }]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,30 @@
+const TAB_COUNT = 4;
+
+const place = (name, icon) => ({ name, icon });
+
+const PLACES = {
+  operator: [
+    place('OperatorHome', 'home'),
+    place('Reports', 'file-text'),
+    place('Schedule', 'calendar'),
+    place('History', 'clock'),
+    place('Programmes', 'gift'),
+  ],
+  officer: [
+    place('OfficerDashboard', 'grid'),
+    place('PremisesList', 'map-pin'),
+    place('Reports', 'file-text'),
+    place('Schedule', 'calendar'),
+    place('ConsultingList', 'message-square'),
+  ],
+};
+
+const TOOLS = [place('Outbox', 'upload-cloud'), place('Settings', 'settings')];
+
+/** A role's main screens. With no `room` for them all, the first few are tabs and the rest a menu. */
+export function destinationsFor(user, room) {
+  const places = [...PLACES[user.role], ...(user.isAdmin ? [place('Admin', 'sliders')] : [])];
+  const all = [...places, ...TOOLS];
+  const shown = room ? places.length : TAB_COUNT;
+  return { all, tabs: all.slice(0, shown), more: all.slice(shown) };
+}

@@ -1,0 +1,21 @@
+// Sign-in and the first change of password stand outside the navigator, so their URLs are set here.
+import { useSession } from '../stores/session';
+import { pagePath, setPagePath } from '../utils/browserPage';
+
+function entrancePath({ status, user }) {
+  if (status === 'starting') return null;
+  if (status !== 'signedIn') return '/sign-in';
+  return user.mustChangePassword ? '/change-password' : null;
+}
+
+let wantedPath = '/';
+
+useSession.subscribe((session, previous) => {
+  const entrance = entrancePath(session);
+  // A link that was followed opens after signing in. The last user's page does not.
+  if (previous.status === 'starting' && entrance && pagePath() !== entrance) wantedPath = pagePath();
+  if (entrance) return setPagePath(entrance);
+  if (!entrancePath(previous)) return;
+  setPagePath(wantedPath);
+  wantedPath = '/';
+});

@@ -1,0 +1,40 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta name="color-scheme" content="only light" />
+    <title>%WEB_TITLE%</title>
+    <link rel="icon" href="/icon.svg" />
+    <link rel="apple-touch-icon" href="/icon-512.png" />
+    <link rel="manifest" href="/manifest.json" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      @font-face {
+        font-family: Feather;
+        src: url(/fonts/Feather.ttf);
+        font-display: block;
+      }
+      [data-icon]::before {
+        content: attr(data-icon);
+        font-family: Feather;
+        line-height: 1;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript. 이 앱을 사용하려면 JavaScript를 켜 주세요.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { LANGUAGES } from '../../rules/vocabulary.js';
+import AppText from '../components/AppText';
+import Button from '../components/Button';
+import EntranceCard from '../components/EntranceCard';
+import SignInForm from '../forms/SignInForm';
+import { changeSettings } from '../stores/settings';
+
+export default function SignInScreen() {
+  const { t, i18n } = useTranslation('account');
+  const otherLanguage = LANGUAGES.find((language) => language !== i18n.language);
+  return (
+    <EntranceCard
+      icon="shield"
+      title={t('common:routes.SignIn')}
+      heading={t('common:appName')}
+      message={t('signIn.purpose')}
+    >
+      <SignInForm />
+      <AppText variant="secondary" align="center">
+        {t('signIn.help')}
+      </AppText>
+      <Button
+        compact
+        variant="quiet"
+        icon="globe"
+        label={t(`common:language.${otherLanguage}`)}
+        onPress={() => changeSettings({ language: otherLanguage })}
+      />
+    </EntranceCard>
+  );
+}
