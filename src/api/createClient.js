@@ -143,11 +143,15 @@ export default function createClient({ baseUrl, fetch, vault = memoryVault(), no
     async signIn(loginId, password) {
       // A sign-out that arrived later would end the new sign-in.
       await revocation;
-      return begin(await exchange('POST', '/auth/login', { json: { loginId, password, useCookie } }));
+      return begin(
+        await exchange('POST', '/auth/login', { json: { loginId, password, useCookie } }),
+      );
     },
 
     changePassword: async (currentPassword, newPassword) =>
-      begin(await call('POST', '/auth/password', { json: { currentPassword, newPassword, useCookie } })),
+      begin(
+        await call('POST', '/auth/password', { json: { currentPassword, newPassword, useCookie } }),
+      ),
 
     async signOut() {
       const unrevoked = { refreshToken: session?.refreshToken };

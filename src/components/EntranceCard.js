@@ -54,5 +54,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.card + spacing.xs,
   },
   head: { alignItems: 'center' },
-  mark: { padding: spacing.md, borderRadius: radius.card + spacing.xs, backgroundColor: colors.blue },
+  mark: {
+    padding: spacing.md,
+    borderRadius: radius.card + spacing.xs,
+    backgroundColor: colors.blue,
+  },
 });

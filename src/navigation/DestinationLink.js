@@ -40,7 +40,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.card,
   },
-  tab: { flexGrow: 1, flexShrink: 1, minWidth: layout.target, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: layout.target,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 6,
+  },
   pill: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: radius.pill },
   current: { backgroundColor: colors.mint },
 });

@@ -35,7 +35,11 @@ export default function MainNavigation({ currentName, onOpen, asTabs }) {
 
   const edge = asTabs ? { paddingBottom: insets.bottom } : { paddingTop: insets.top };
   return (
-    <View role="navigation" aria-label={t('navigation.label')} style={[styles.bar, asTabs ? styles.below : styles.above, edge]}>
+    <View
+      role="navigation"
+      aria-label={t('navigation.label')}
+      style={[styles.bar, asTabs ? styles.below : styles.above, edge]}
+    >
       <PageWidth style={asTabs ? styles.tabs : styles.line}>
         {tabs.map(link(asTabs))}
         {!asTabs && <View style={styles.space} />}

@@ -11,10 +11,10 @@ import { homeOf } from './routes';
 
 // Main screens lie directly on Home, so the stack does not grow as the user moves between them.
 function openMainScreen(navigation, home, name) {
-  const { routes } = navigation.getState();
+  const { routes, ...state } = navigation.getState();
   const base = routes[0].name === home ? routes[0] : { name: home };
   const stack = name === home ? [base] : [base, { name }];
-  navigation.dispatch(CommonActions.reset({ index: stack.length - 1, routes: stack }));
+  navigation.dispatch(CommonActions.reset({ ...state, index: stack.length - 1, routes: stack }));
 }
 
 /** Puts the main navigation around a screen, and tells its page the ways out. */
@@ -22,7 +22,9 @@ export default function ScreenFrame({ route, navigation, children }) {
   const user = useUser();
   const wide = useWideScreen();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const [depth] = useState(() => navigation.getState().routes.findIndex(({ key }) => key === route.key));
+  const [depth] = useState(() =>
+    navigation.getState().routes.findIndex(({ key }) => key === route.key),
+  );
   const home = homeOf(user);
   const isMain = destinationsFor(user).all.some(({ name }) => name === route.name);
   const hasTabs = isMain && !wide;

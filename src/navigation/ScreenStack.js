@@ -27,7 +27,11 @@ export default function ScreenStack(containerProps) {
   return (
     <NavigationContainer linking={linking} documentTitle={NO_TITLE} {...containerProps}>
       <BackgroundWork />
-      <Stack.Navigator initialRouteName={homeOf(user)} screenOptions={OPTIONS} screenLayout={frameScreen}>
+      <Stack.Navigator
+        initialRouteName={homeOf(user)}
+        screenOptions={OPTIONS}
+        screenLayout={frameScreen}
+      >
         {Object.entries(routesFor(user)).map(([name, { getComponent }]) => (
           <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}

@@ -13,7 +13,8 @@ let wantedPath = '/';
 useSession.subscribe((session, previous) => {
   const entrance = entrancePath(session);
   // A link that was followed opens after signing in. The last user's page does not.
-  if (previous.status === 'starting' && entrance && pagePath() !== entrance) wantedPath = pagePath();
+  if (previous.status === 'starting' && entrance && pagePath() !== entrance)
+    wantedPath = pagePath();
   if (entrance) return setPagePath(entrance);
   if (!entrancePath(previous)) return;
   setPagePath(wantedPath);

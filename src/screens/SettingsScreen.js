@@ -38,7 +38,10 @@ export default function SettingsScreen({ navigation }) {
         </AppText>
         <Row gap="xl" align="flex-start">
           <Fact label={t('signIn.loginId')} value={user.loginId} />
-          <Fact label={t('settings.role')} value={t(`common:role.${user.isAdmin ? 'admin' : user.role}`)} />
+          <Fact
+            label={t('settings.role')}
+            value={t(`common:role.${user.isAdmin ? 'admin' : user.role}`)}
+          />
           <Fact label={t('settings.government')} value={user.government.name} />
         </Row>
       </Card>
@@ -62,7 +65,12 @@ export default function SettingsScreen({ navigation }) {
             label={t('common:routes.ChangePassword')}
             onPress={() => navigation.navigate('ChangePassword')}
           />
-          <Button variant="danger" icon="log-out" label={t('signOut.action')} onPress={askToSignOut} />
+          <Button
+            variant="danger"
+            icon="log-out"
+            label={t('signOut.action')}
+            onPress={askToSignOut}
+          />
         </Section>
       </Card>
     </Page>

@@ -3,35 +3,44 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
-// Not the cache folder, which the system may empty on the morning of a day offline.
-const folder = () => new Directory(Paths.document, 'copies');
-
-// A key may be longer than a file name, so the file's first line holds it.
-const fileFor = async (key) =>
-  new File(folder(), await digestStringAsync(CryptoDigestAlgorithm.SHA256, key));
-
 async function readEntry(file) {
   const contents = await file.text();
   const keyEnd = contents.indexOf('\n');
   return [contents.slice(0, keyEnd), contents.slice(keyEnd + 1)];
 }
 
-export default {
-  async getItem(key) {
-    const file = await fileFor(key);
-    return file.exists ? (await readEntry(file))[1] : null;
-  },
-  async setItem(key, text) {
-    const file = await fileFor(key);
-    folder().create({ idempotent: true });
-    file.write(`${key}\n${text}`);
-  },
-  async removeItem(key) {
-    const file = await fileFor(key);
-    if (file.exists) file.delete();
-  },
-  entries: async () => (folder().exists ? Promise.all(folder().list().map(readEntry)) : []),
-  async clear() {
-    if (folder().exists) folder().delete();
-  },
-};
+function shelf(name) {
+  // Not the cache folder, which the system may empty on the morning of a day offline.
+  const folder = () => new Directory(Paths.document, name);
+
+  // A key may be longer than a file name, so the file's first line holds it.
+  const fileFor = async (key) =>
+    new File(folder(), await digestStringAsync(CryptoDigestAlgorithm.SHA256, key));
+
+  return {
+    async getItem(key) {
+      const file = await fileFor(key);
+      return file.exists ? (await readEntry(file))[1] : null;
+    },
+    async setItem(key, text) {
+      const file = await fileFor(key);
+      folder().create({ idempotent: true });
+      file.write(`${key}\n${text}`);
+    },
+    async removeItem(key) {
+      const file = await fileFor(key);
+      if (file.exists) file.delete();
+    },
+    entries: async () => (folder().exists ? Promise.all(folder().list().map(readEntry)) : []),
+    async clear() {
+      if (folder().exists) folder().delete();
+    },
+  };
+}
+
+const copies = shelf('copies');
+
+/** For large copies, which are read only when asked for and never at the start. */
+export const bulkStorage = shelf('bulk');
+
+export default { ...copies, clear: () => Promise.all([copies.clear(), bulkStorage.clear()]) };

@@ -1,12 +1,18 @@
 import { clear, createStore, del, entries, get, set } from 'idb-keyval';
 
-let opened;
-const store = () => (opened ??= createStore('food-hygiene-cache', 'copies'));
+function shelf(name) {
+  const store = createStore(`food-hygiene-${name}`, name);
+  return {
+    getItem: async (key) => (await get(key, store)) ?? null,
+    setItem: async (key, text) => set(key, text, store),
+    removeItem: async (key) => del(key, store),
+    entries: async () => entries(store),
+    clear: async () => clear(store),
+  };
+}
 
-export default {
-  getItem: async (key) => (await get(key, store())) ?? null,
-  setItem: async (key, text) => set(key, text, store()),
-  removeItem: async (key) => del(key, store()),
-  entries: async () => entries(store()),
-  clear: async () => clear(store()),
-};
+const copies = shelf('copies');
+
+export const bulkStorage = shelf('bulk');
+
+export default { ...copies, clear: () => Promise.all([copies.clear(), bulkStorage.clear()]) };

@@ -1,0 +1,56 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+export const SMALL_PHONE = { width: 320, height: 568 };
+export const PHONE = { width: 390, height: 844 };
+export const TABLET = { width: 820, height: 1180 };
+export const DESKTOP = { width: 1280, height: 800 };
+
+const nextPaint = (page) =>
+  page.evaluate(() => new Promise((done) => requestAnimationFrame(() => setTimeout(done))));
+
+async function atSize(page, size, look) {
+  const original = page.viewportSize();
+  await page.setViewportSize(size);
+  await nextPaint(page);
+  await look();
+  await page.setViewportSize(original);
+  await nextPaint(page);
+}
+
+async function violations(page) {
+  // The legacy mode opens no second page; the app has no frames for it to miss.
+  const results = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return results.violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 300)}\n${failureSummary}`),
+  );
+}
+
+const textPastTheEdge = (page) =>
+  page.evaluate(() =>
+    [...document.querySelectorAll('[dir="auto"]')]
+      .filter((text) => text.getBoundingClientRect().right > window.innerWidth + 1)
+      .map((text) => text.textContent),
+  );
+
+/** No axe violation and no text past the edge, at the page's own size and at 320 px. */
+export async function expectAccessible(page, sizes = [page.viewportSize(), SMALL_PHONE]) {
+  for (const size of sizes) {
+    await atSize(page, size, async () => {
+      expect(await violations(page), `axe at ${size.width} px`).toEqual([]);
+      expect(await textPastTheEdge(page), `text past the edge at ${size.width} px`).toEqual([]);
+    });
+  }
+}
+
+/** Saves `<name>-<width>.png` for each size, when SCREENSHOTS names a folder. */
+export async function screenshot(page, name, sizes = [PHONE, DESKTOP]) {
+  if (!process.env.SCREENSHOTS) return;
+  for (const size of sizes) {
+    const path = `${process.env.SCREENSHOTS}/${name}-${size.width}.png`;
+    await atSize(page, size, () => page.screenshot({ path }));
+  }
+}

@@ -1,0 +1,38 @@
+import { expect } from '@playwright/test';
+
+/** Signs in without the form, and opens `path`. The page's context needs a `baseURL`. */
+export async function signIn(page, { loginId, password }, path = '/') {
+  const data = { loginId, password, useCookie: true };
+  const reply = await page.request.post('/auth/login', { data });
+  await expect(reply).toBeOK();
+  const session = JSON.stringify({ format: 1, record: { user: (await reply.json()).user } });
+  await page.goto('/manifest.json');
+  await page.evaluate((text) => localStorage.setItem('session', text), session);
+  await page.goto(path);
+}
+
+export async function signInByForm(page, { loginId, password }) {
+  await page.getByLabel('ID', { exact: true }).fill(loginId);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+/** Follows the main navigation, from a screen that shows it. */
+export async function openMainScreen(page, name) {
+  const navigation = page.getByRole('navigation', { name: 'Main' });
+  const link = page.getByRole('link', { name, exact: true });
+  await navigation.waitFor();
+  if (!(await link.isVisible())) await navigation.getByRole('button', { name: 'More' }).click();
+  await link.click();
+}
+
+export async function signOut(page) {
+  await openMainScreen(page, 'Settings');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+}
+
+/** Waits until the app could start again with no connection. */
+export const readyForOffline = (page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');

@@ -1,0 +1,11 @@
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['**/__tests__/**/*.test.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/device.js'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(.*react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@sentry))',
+  ],
+});
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };
