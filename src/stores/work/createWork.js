@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import createCourier from './createCourier.js';
 import createShelf from './createShelf.js';
-import { isoTime, waitingIn } from './entry.js';
+import { copiesHeldBy, isoTime, waitingIn } from './entry.js';
 import * as steps from './userSteps.js';
 
 const DRAFT_DELAY_MS = 1000;
@@ -136,14 +136,9 @@ export default function createWork({ userId, storage, api, clock, kinds: kindLis
 
     /** The photos that a draft, a losing copy or an unsent record still names. */
     photoIdsInUse() {
-      const open = shelf.all().filter(({ state }) => state !== 'done' && state !== 'discarding');
-      return new Set(
-        open.flatMap((entry) =>
-          [entry, entry.earlier, ...entry.copies]
-            .filter(Boolean)
-            .flatMap(({ content }) => kinds[entry.kind].photoIds?.(content) ?? []),
-        ),
-      );
+      const named = (entry) =>
+        copiesHeldBy(entry).flatMap(({ content }) => kinds[entry.kind].photoIds?.(content) ?? []);
+      return new Set(shelf.all().flatMap(named));
     },
   };
 }

@@ -53,3 +53,9 @@ export function finishUnlessCopies(entry, ending) {
 export const waitingIn = (entry) => (entry.state === 'queued' ? entry : entry.earlier);
 
 export const isInOutbox = ({ state }) => ['queued', 'refused', 'closed'].includes(state);
+
+/** Every copy in the entry that may yet be sent. */
+export function copiesHeldBy(entry) {
+  const isOver = entry.state === 'done' || entry.state === 'discarding';
+  return isOver ? entry.copies : [entry, entry.earlier, ...entry.copies].filter(Boolean);
+}

@@ -1,14 +1,6 @@
 // What the server's replies do to an entry. `sent` is the entry as it went out: the user may have
 // moved on since, and a reply about an older copy must leave the newer one alone.
-import {
-  close,
-  finish,
-  finishUnlessCopies,
-  isoTime,
-  keepCopy,
-  newEntry,
-  waitingIn,
-} from './entry.js';
+import { close, finishUnlessCopies, isoTime, keepCopy, newEntry, waitingIn } from './entry.js';
 
 const CLOCK_SLACK_MS = 60_000;
 
@@ -68,4 +60,4 @@ export function submissionRefused(entry, sent, refusal) {
 }
 
 export const discardHeard = (entry) =>
-  entry.state === 'discarding' ? finish(entry, 'discarded') : entry;
+  entry.state === 'discarding' ? finishUnlessCopies(entry, 'discarded') : entry;

@@ -29,9 +29,7 @@ const withoutCopies = (entry, unwanted) => ({
 
 // Another tab has submitted or discarded the draft that this one was still changing.
 function tooLate(entry, content, time) {
-  if (entry.state === 'done' || entry.state === 'discarding') {
-    return close({ ...acted(entry, time), content }, entry.ending);
-  }
+  if (entry.state === 'done') return close({ ...acted(entry, time), content }, entry.ending);
   return keepCopy(acted(entry, time), { content, updatedAt: isoTime(time.server) }, 'tooLate');
 }
 
@@ -74,7 +72,11 @@ export function send(entry, { seen, shown, time, kind }) {
 }
 
 export function discard(entry, { seen, time, kind }) {
-  if (entry.state !== seen.state || entry.state === 'done') return entry;
+  const isAsSeen =
+    entry.state === seen.state &&
+    sameWork(entry.content, seen.content) &&
+    isSame(entry.copies, seen.copies);
+  if (!isAsSeen || entry.state === 'done') return entry;
   if (entry.earlier) return { ...entry.earlier, deviceTime: acted(entry, time).deviceTime };
   if (entry.state === 'closed') return finish(entry, entry.ending);
   if (entry.state === 'queued' && kind.hasDraft) return entry;

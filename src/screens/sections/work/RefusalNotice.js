@@ -46,10 +46,12 @@ export default function RefusalNotice({ entry, places }) {
   const buttons = Object.entries(remedies(entry, { drafts, ...places })).map(([name, onPress]) => (
     <Button key={name} compact variant="secondary" label={t(`refused.${name}`)} onPress={onPress} />
   ));
+  // Discarding would take the other device's later copy with it.
+  const canDiscard = places.isOutbox && entry.refusal.error !== 'staleDraft';
   const actions = buttons.length > 0 && (
     <>
       {buttons}
-      {places.isOutbox && <DiscardButton onDiscard={() => drafts.discard(entry.id)} />}
+      {canDiscard && <DiscardButton onDiscard={() => drafts.discard(entry.id)} />}
     </>
   );
   return (
