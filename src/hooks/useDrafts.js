@@ -55,8 +55,14 @@ export const useOpenDrafts = (filter = {}) =>
   useEntries(filter, (entry) => entry.state === 'draft' && entry, 'updatedAt');
 
 /** What waits to be sent or needs the user's decision, newest first. */
-export const useOutbox = (filter = {}) =>
-  useEntries(filter, (entry) => (isInOutbox(entry) ? entry : entry.earlier), 'sentAt');
+export function useOutbox(filter = {}) {
+  const { kinds } = useDraftActions();
+  function pick(entry) {
+    if (kinds[entry.kind].isHousekeeping?.(entry.content)) return null;
+    return isInOutbox(entry) ? entry : entry.earlier;
+  }
+  return useEntries(filter, pick, 'sentAt');
+}
 
 /** What was submitted or saved here under this id: 'queued', 'refused', or 'done' once delivered. */
 export const useSubmission = (id) =>

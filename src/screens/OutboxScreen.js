@@ -7,6 +7,7 @@ import Chip from '../components/Chip';
 import EmptyState from '../components/EmptyState';
 import Page from '../components/Page';
 import Row from '../components/Row';
+import PhotoStrip from '../forms/components/PhotoStrip';
 import { useDraftsReady, useOutbox } from '../hooks/useDrafts';
 import useFormat from '../hooks/useFormat';
 import DraftNotice from './sections/DraftNotice';
@@ -28,6 +29,7 @@ function OutboxCard({ entry: { id, kind, state, content, sentAt, updatedAt } }) 
         {title !== what && <Chip outlined tone="action" icon={null} label={what} />}
         <AppText variant="secondary">{format.dateTime(sentAt ?? updatedAt)}</AppText>
       </Row>
+      {kind === 'photo' && <PhotoStrip photoIds={[id]} label={t('common:routes.Outbox')} />}
       <DraftNotice id={id} />
     </Card>
   );

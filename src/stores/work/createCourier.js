@@ -57,6 +57,9 @@ export default function createCourier({ shelf, store, server, kinds, clock, emit
     return { sent: entry, call: kind.serverDrafts.store, accepted, refused };
   }
 
+  // The entry that it follows is earlier in the same lane, and brings about the next try.
+  const isHeldBack = ({ content }, kind) => shelf.get(kind.waitsFor?.(content))?.state === 'queued';
+
   async function carry({ sent, call, accepted }, kind) {
     const reply = await call(sent, server);
     if (reply?.id !== sent.id) throw badReply();
@@ -92,7 +95,7 @@ export default function createCourier({ shelf, store, server, kinds, clock, emit
     const time = clock.read();
     await shelf.change(id, (entry) => steps.correctClock(entry, time));
     const errand = running && errandFor(shelf.get(id), kind);
-    if (!errand) return true;
+    if (!errand || isHeldBack(errand.sent, kind)) return true;
     note('sending', id, true);
     try {
       await carry(errand, kind);

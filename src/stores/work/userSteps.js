@@ -56,9 +56,9 @@ export function edit(entry, { seen, revise, time }) {
 
 /** Queues exactly what the user was looking at. */
 export function send(entry, { seen, shown, time, kind }) {
-  const unchanged = [shown, seen.content].some((content) => sameWork(entry.content, content));
-  if (entry.state === 'queued' && unchanged) return entry;
+  if (entry.state === 'queued' && sameWork(entry.content, seen.content)) return entry;
   if (entry.state !== 'draft') return tooLate(entry, seen.content, time);
+  const unchanged = sameWork(entry.content, shown);
   const kept = withoutCopies(unchanged ? entry : keepCopy(entry, entry, 'tooLate'), seen.copies);
   return {
     // The server weighs a submission against its draft by the last edit, not by this moment.

@@ -11,13 +11,13 @@ export default function scenes() {
   });
   after(() => server.close());
 
-  return async function scene() {
-    const g = await server.government();
+  return async function scene(options) {
+    const g = await server.government(options);
     const list = async (path) => (await g.lead.get(path)).body.items;
     return {
       g,
-      device: (account = g.operator, options) => createDevice(server.app, account, options),
-      answers: (options) => completeAnswers(g.template.items, options),
+      device: (account = g.operator, extras) => createDevice(server.app, account, extras),
+      answers: (wanted) => completeAnswers(g.template.items, wanted),
       begin: (tab, { premises = g.premises, ...content } = {}) =>
         tab.begin('assessment', {
           premisesId: premises.id,
