@@ -23,7 +23,10 @@ async function storeOfFormat1(g) {
 test('a device store of format 1 opens whole, and its work is sent', async (t) => {
   t.mock.timers.enable({ apis: ['Date'], now: Date.UTC(2027, 5, 1) });
   const { g, device, totals, records } = await scene({ items });
-  const photo = { name: 'photo', deliver: async ({ id }) => ({ id }) };
+  const photo = {
+    name: 'photo',
+    deliver: ({ id }, server) => server.get('/api/health').then(() => ({ id })),
+  };
   const tablet = device(g.officer, { kinds: [photo] });
   Object.assign(tablet, { network: 'down', stored: await storeOfFormat1(g) });
   const tab = await tablet.open();
