@@ -1,7 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import Page from '../components/Page';
+import ChecklistEditor from '../forms/checklist/ChecklistEditor';
+import useChecklistEdits from '../hooks/useChecklistEdits';
+import useTemplate from '../hooks/useTemplate';
+import WhenLoaded from './sections/WhenLoaded';
 
 export default function AdminChecklistScreen() {
   const { t } = useTranslation();
-  return <Page title={t('routes.AdminChecklist')} />;
+  const template = useTemplate('current');
+  const kept = useChecklistEdits();
+  const query = kept.edits === undefined ? { isPending: true } : template;
+  return (
+    <WhenLoaded title={t('routes.AdminChecklist')} query={query}>
+      {(current) => <ChecklistEditor current={current} {...kept} />}
+    </WhenLoaded>
+  );
 }

@@ -1,7 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import Page from '../components/Page';
+import GovernmentForm from '../forms/admin/GovernmentForm';
+import { useEditGovernment, useGovernment } from '../hooks/useAdmin';
+import { showToast } from '../utils/toast';
+import WhenLoaded from './sections/WhenLoaded';
 
-export default function AdminGovernmentScreen() {
-  const { t } = useTranslation();
-  return <Page title={t('routes.AdminGovernment')} />;
+export default function AdminGovernmentScreen({ navigation }) {
+  const { t } = useTranslation('admin');
+  const edit = useEditGovernment();
+  const title = t('common:routes.AdminGovernment');
+
+  function leave() {
+    showToast(t('saved'));
+    navigation.popTo('Admin');
+  }
+
+  return (
+    <WhenLoaded title={title} query={useGovernment()}>
+      {(government) => (
+        <GovernmentForm {...{ title, government }} save={edit.mutateAsync} onSaved={leave} />
+      )}
+    </WhenLoaded>
+  );
 }

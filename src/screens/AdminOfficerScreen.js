@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import Page from '../components/Page';
+import OfficerForm from '../forms/admin/OfficerForm';
+import { useCreateOfficer } from '../hooks/useAdmin';
+import IssuedAccountPage from './sections/IssuedAccountPage';
 
 export default function AdminOfficerScreen() {
   const { t } = useTranslation();
-  return <Page title={t('routes.AdminOfficer')} />;
+  const create = useCreateOfficer();
+  if (create.data) return <IssuedAccountPage issued={create.data} onAnother={create.reset} />;
+  return <OfficerForm title={t('routes.AdminOfficer')} save={create.mutateAsync} />;
 }

@@ -1,7 +1,43 @@
 import { useTranslation } from 'react-i18next';
-import Page from '../components/Page';
+import PremisesForm from '../forms/admin/PremisesForm';
+import { useCreatePremises, useEditPremises } from '../hooks/useAdmin';
+import usePremises from '../hooks/usePremises';
+import { showToast } from '../utils/toast';
+import IssuedAccountPage from './sections/IssuedAccountPage';
+import WhenLoaded from './sections/WhenLoaded';
 
-export default function AdminPremisesScreen() {
-  const { t } = useTranslation();
-  return <Page title={t('routes.AdminPremises')} />;
+function NewPremises() {
+  const { t } = useTranslation('admin');
+  const create = useCreatePremises();
+  if (create.data) return <IssuedAccountPage issued={create.data} onAnother={create.reset} />;
+  return <PremisesForm title={t('premises.new')} save={create.mutateAsync} />;
+}
+
+function SavedPremises({ id, navigation }) {
+  const { t } = useTranslation('admin');
+  const edit = useEditPremises(id);
+  const title = t('common:routes.AdminPremises');
+
+  function leave() {
+    showToast(t('saved'));
+    if (navigation.canGoBack()) navigation.goBack();
+    else navigation.replace('Admin');
+  }
+
+  return (
+    <WhenLoaded title={title} query={usePremises(id)}>
+      {(premises) => (
+        <PremisesForm title={title} premises={premises} save={edit.mutateAsync} onSaved={leave} />
+      )}
+    </WhenLoaded>
+  );
+}
+
+export default function AdminPremisesScreen({ navigation, route }) {
+  const { id } = route.params;
+  return id === 'new' ? (
+    <NewPremises />
+  ) : (
+    <SavedPremises key={id} id={id} navigation={navigation} />
+  );
 }

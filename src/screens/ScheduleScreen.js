@@ -14,6 +14,7 @@ import { useAppointments } from '../hooks/useAppointments';
 import useFormat from '../hooks/useFormat';
 import { useUser } from '../stores/session';
 import ListedAppointment from './sections/ListedAppointment';
+import ShareProgress from './sections/ShareProgress';
 
 const MONTH = /^2\d{3}-(0[1-9]|1[0-2])$/;
 
@@ -48,6 +49,7 @@ export default function ScheduleScreen({ navigation, route }) {
   return (
     <Page
       title={t('common:routes.Schedule')}
+      actions={<ShareProgress variant="quiet" iconOnly />}
       scroll={false}
       narrow
       toolbar={

@@ -1,0 +1,38 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { governmentSchema } from '../../../rules/schemas/admin.js';
+import Card from '../../components/Card';
+import Column from '../../components/Column';
+import Fact from '../../components/Fact';
+import FormField from '../../components/FormField';
+import FormPage from '../FormPage';
+
+export default function GovernmentForm({ government: { name, timeZone, level }, ...page }) {
+  const { t } = useTranslation('admin');
+  const form = useForm({
+    resolver: zodResolver(governmentSchema),
+    values: { name, timeZone },
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  });
+  const shared = { control: form.control, ns: 'admin' };
+
+  return (
+    <FormPage {...page} form={form} ns="admin" saveLabel={t('common:actions.save')}>
+      <Card>
+        <Column gap="lg">
+          <FormField {...shared} name="name" label={t('government.name')} />
+          <FormField
+            {...shared}
+            name="timeZone"
+            label={t('government.timeZone')}
+            hint={t('government.timeZoneHint')}
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+          <Fact label={t('government.level')} value={t(`common:governmentLevel.${level}`)} />
+        </Column>
+      </Card>
+    </FormPage>
+  );
+}

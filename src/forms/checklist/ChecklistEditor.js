@@ -1,0 +1,104 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AREAS } from '../../../rules/vocabulary.js';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Column from '../../components/Column';
+import Notice from '../../components/Notice';
+import Page from '../../components/Page';
+import PillTabs from '../../components/PillTabs';
+import useFormat from '../../hooks/useFormat';
+import useLeaveGuard from '../../hooks/useLeaveGuard';
+import newId from '../../utils/newId';
+import { entryOf, newEntry } from './entries';
+import EntryCard from './EntryCard';
+import PublishBar from './PublishBar';
+import review from './review';
+
+export default function ChecklistEditor({ current, edits, unsaved, change }) {
+  const { t } = useTranslation('admin');
+  const format = useFormat();
+  const [area, setArea] = useState(AREAS[0]);
+  const [openKey, setOpenKey] = useState(null);
+  useLeaveGuard(unsaved);
+
+  const untouched = useMemo(
+    () => ({ basedOnVersion: current.version, entries: current.items.map(entryOf) }),
+    [current],
+  );
+  const { basedOnVersion, entries } = edits ?? untouched;
+  const verdict = useMemo(() => review(entries, current), [entries, current]);
+  const inArea = (name) => entries.filter((entry) => entry.area === name);
+  const shown = inArea(area);
+
+  const changeEntries = useCallback(
+    (update) =>
+      change((latest) => {
+        const before = latest ?? untouched;
+        return { ...before, entries: update(before.entries) };
+      }),
+    [change, untouched],
+  );
+
+  function add() {
+    const key = newId();
+    const usedCodes = [...current.retiredCodes, ...current.items.map(({ code }) => code)];
+    changeEntries((all) => [...all, newEntry({ key, area, entries: all, usedCodes })]);
+    setOpenKey(key);
+  }
+
+  function show(entry) {
+    setArea(entry.area);
+    setOpenKey(entry.key);
+  }
+
+  function finish() {
+    change(() => null);
+    setOpenKey(null);
+  }
+
+  const tabs = AREAS.map((value) => ({
+    value,
+    label: t(`common:area.${value}`),
+    detail: t('checklist.items', { count: inArea(value).length }),
+  }));
+
+  return (
+    <Page
+      title={t('common:routes.AdminChecklist')}
+      narrow
+      toolbar={
+        <PillTabs label={t('checklist.areas')} tabs={tabs} value={area} onChange={setArea} />
+      }
+      footer={
+        <PublishBar {...{ current, edits, unsaved, verdict }} onShow={show} onFinished={finish} />
+      }
+    >
+      <AppText bold>
+        {t('checklist.version', {
+          version: current.version,
+          date: format.date(current.publishedAt),
+        })}
+      </AppText>
+      <Notice>{t('checklist.unofficial')}</Notice>
+      {basedOnVersion !== current.version && (
+        <Notice tone="attention">{t('checklist.overtaken', { version: current.version })}</Notice>
+      )}
+      <Column role="list">
+        {shown.map((entry, index) => (
+          <EntryCard
+            key={entry.key}
+            entry={entry}
+            problems={verdict.problems.get(entry.key)}
+            isOpen={entry.key === openKey}
+            isFirst={index === 0}
+            isLast={index === shown.length - 1}
+            onOpen={setOpenKey}
+            changeEntries={changeEntries}
+          />
+        ))}
+      </Column>
+      <Button label={t('checklist.add')} icon="plus" variant="secondary" onPress={add} />
+    </Page>
+  );
+}

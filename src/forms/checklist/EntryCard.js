@@ -1,0 +1,103 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Chip from '../../components/Chip';
+import Row from '../../components/Row';
+import { confirm } from '../../utils/confirm';
+import { itemOf, moved, settled, shownText } from './entries';
+import EntryFields from './EntryFields';
+
+const isOnlyStale = (problems) =>
+  Object.values(problems).every((code) => code === 'staleTranslation');
+
+/** `changeEntries` takes a function of the whole list. */
+function EntryCard({ entry, problems, isOpen, isFirst, isLast, onOpen, changeEntries }) {
+  const { t, i18n } = useTranslation('admin');
+  const { key, code, area } = entry;
+  const title = `${code} ${shownText(entry, 'title', i18n.language)}`.trim();
+  const section = shownText(entry, 'section', i18n.language);
+  const tone = problems && (isOnlyStale(problems) ? 'attention' : 'fail');
+
+  const replaceWith = (update) =>
+    changeEntries((entries) => entries.map((each) => (each.key === key ? update(each) : each)));
+
+  function toggle() {
+    if (entry.edited) replaceWith(settled);
+    onOpen(isOpen ? null : key);
+  }
+
+  async function remove() {
+    const agreed = await confirm({
+      title: t('checklist.removeTitle', { title }),
+      message: t('checklist.removeMessage'),
+      confirmLabel: t('common:actions.remove'),
+      danger: true,
+    });
+    if (agreed) changeEntries((entries) => entries.filter((each) => each.key !== key));
+  }
+
+  const action = (label, props) => (
+    <Button
+      label={label}
+      accessibilityLabel={`${label}: ${code}`}
+      variant="quiet"
+      compact
+      {...props}
+    />
+  );
+  const mover = (label, icon, step, disabled) =>
+    action(label, {
+      ...{ icon, disabled, iconOnly: true },
+      onPress: () => changeEntries((entries) => moved(entries, key, step)),
+    });
+
+  return (
+    <Card tone={tone} role="listitem">
+      <AppText variant="cardTitle" level={2}>
+        {title}
+      </AppText>
+      <Row justify="space-between">
+        <Row>
+          {section ? <AppText variant="secondary">{section}</AppText> : null}
+          {area !== 'basic' && (
+            <Chip
+              label={t('common:points', { count: itemOf(entry).maxScore || 0 })}
+              tone="action"
+              icon={null}
+              outlined
+            />
+          )}
+          {(entry.isNew || entry.edited) && (
+            <Chip
+              label={t(entry.isNew ? 'checklist.isNew' : 'checklist.edited')}
+              tone="info"
+              icon="edit-2"
+            />
+          )}
+          {tone && <Chip label={t(`checklist.flags.${tone}`)} tone={tone} />}
+        </Row>
+        <Row gap="xs">
+          {mover(t('checklist.moveUp'), 'arrow-up', -1, isFirst)}
+          {mover(t('checklist.moveDown'), 'arrow-down', 1, isLast)}
+          {action(t('common:actions.remove'), { icon: 'trash-2', iconOnly: true, onPress: remove })}
+          {action(t(isOpen ? 'common:actions.close' : 'common:actions.edit'), {
+            variant: 'secondary',
+            'aria-expanded': isOpen,
+            onPress: toggle,
+          })}
+        </Row>
+      </Row>
+      {isOpen && (
+        <EntryFields
+          entry={entry}
+          problems={problems}
+          onEdit={(update) => replaceWith((old) => ({ ...update(old), edited: true }))}
+        />
+      )}
+    </Card>
+  );
+}
+
+export default memo(EntryCard);

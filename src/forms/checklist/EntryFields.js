@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { ITEM_TEXT_FIELDS } from '../../../rules/itemTexts.js';
+import AppText from '../../components/AppText';
+import Column from '../../components/Column';
+import TextField from '../../components/TextField';
+import { problemText } from '../../utils/problems';
+import BilingualField from './BilingualField';
+
+export default function EntryFields({ entry, problems = {}, onEdit }) {
+  const { t } = useTranslation('admin');
+  const isBasic = entry.area === 'basic';
+  const texts = ITEM_TEXT_FIELDS.filter((field) => isBasic || field !== 'actionGuidance');
+
+  const plain = (field) => ({
+    label: t(`checklist.fields.${field}`),
+    value: entry[field],
+    error: problems[field] && problemText(problems[field], { ns: 'admin' }),
+    onChange: (text) => onEdit((old) => ({ ...old, [field]: text })),
+  });
+
+  return (
+    <Column gap="lg">
+      {entry.isNew && (
+        <TextField
+          {...plain('code')}
+          hint={t('checklist.codeHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      )}
+      {!isBasic && <TextField {...plain('maxScore')} inputMode="numeric" />}
+      <AppText variant="secondary">{t('checklist.languagesHint')}</AppText>
+      {texts.map((field) => (
+        <BilingualField key={field} {...{ entry, field, onEdit }} problem={problems[field]} />
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { GENERAL_TOTAL } from '../../../rules/templates.js';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Dialog from '../../components/Dialog';
+import { problemText } from '../../utils/problems';
+
+/** Names each cause that stops publishing, and leads to its item. */
+export default function Obstacles({ entries, verdict, onShow, onClose }) {
+  const { t } = useTranslation('admin');
+  const { problems, sumIsWrong, generalSum } = verdict;
+
+  const causesOf = ({ key }) =>
+    Object.entries(problems.get(key)).map(([field, code]) => (
+      <AppText key={`${key} ${field}`}>
+        {`${t(`checklist.fields.${field}`)}: ${problemText(code, { ns: 'admin' })}`}
+      </AppText>
+    ));
+
+  return (
+    <Dialog visible title={t('checklist.refused')} onClose={onClose}>
+      {sumIsWrong && (
+        <AppText bold tone="fail">
+          {t('checklist.wrongSum', { sum: generalSum, total: GENERAL_TOTAL })}
+        </AppText>
+      )}
+      {entries
+        .filter(({ key }) => problems.has(key))
+        .flatMap((entry) => [
+          <Button
+            key={entry.key}
+            label={t('checklist.goTo', { code: entry.code })}
+            variant="secondary"
+            compact
+            onPress={() => onShow(entry)}
+          />,
+          ...causesOf(entry),
+        ])}
+    </Dialog>
+  );
+}
