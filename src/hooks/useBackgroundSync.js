@@ -23,6 +23,11 @@ const REACTIONS = {
     if (refusal.error === 'alreadySubmitted') refreshAfter('reports');
     if (entry.state === 'refused') showToast(i18n.t('sync:toast.refused'), 'fail');
   },
+  // The notice is at the top of the form, which may be scrolled out of view.
+  copyKept({ entry }) {
+    if (entry.copies[0].reason === 'overtaken')
+      showToast(i18n.t('sync:toast.overtaken'), 'attention');
+  },
   notStored({ entry, error }) {
     if (entry && entry.state !== 'done') showToast(i18n.t('sync:toast.notStored'), 'fail');
     reportError(error);

@@ -44,11 +44,13 @@ export default function createShelf({ storage, userId, store, emit }) {
 
   function show(id, entry, { typed = false } = {}) {
     const { entries, revisions } = store.getState();
-    const replaced = !typed && entries[id] && entries[id].content !== entry.content;
+    const before = entries[id] ?? entry;
+    const replaced = !typed && before.content !== entry.content;
     store.setState({
       entries: { ...entries, [id]: entry },
       revisions: replaced ? { ...revisions, [id]: (revisions[id] ?? 0) + 1 } : revisions,
     });
+    if (entry.copies.length > before.copies.length) emit({ type: 'copyKept', entry });
   }
 
   async function settle(id) {

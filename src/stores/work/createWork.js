@@ -82,7 +82,7 @@ export default function createWork({ userId, storage, api, clock, kinds: kindLis
 
     isWaiting: () => shelf.all().some(waitingIn),
 
-    /** Hears `{type, entry}`: delivered, refused, delayed, discarded, notStored or fault. */
+    /** Hears `{type, entry}`: delivered, refused, delayed, discarded, copyKept, notStored, fault. */
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
