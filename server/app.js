@@ -44,13 +44,14 @@ const SUBJECTS = [
 const BODY_LIMIT = 2 * 1024 * 1024;
 const REQUEST_TIMEOUT_MS = 300_000;
 
-async function api(app) {
+async function api(app, { sentryDsn = null }) {
   app.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store');
     done();
   });
   app.addHook('onRequest', authenticate);
   await describeApi(app);
+  app.get('/api/app-settings', { config: { public: true } }, async () => ({ sentryDsn }));
   for (const subject of SUBJECTS) app.register(subject);
 }
 
@@ -68,7 +69,7 @@ export async function buildApp({ db, databaseUrl, webRoot = WEB_BUILD, ...settin
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(replyWithError);
   acceptJson(app);
-  app.addHook('onRequest', securityHeaders(settings.crashReportOrigin));
+  app.addHook('onRequest', securityHeaders(settings.sentryDsn));
   app.addHook('onSend', (request, reply, payload, done) => {
     reply.header('x-server-time', Date.now());
     done();
@@ -76,7 +77,7 @@ export async function buildApp({ db, databaseUrl, webRoot = WEB_BUILD, ...settin
   await addLiveSignals(app, databaseUrl);
   await limitRates(app);
   app.register(fastifyJwt, { secret: await loadTokenSecret(db), verify: { cache: 10_000 } });
-  app.register(api);
+  app.register(api, { sentryDsn: settings.sentryDsn });
   app.register(webApp, { root: webRoot });
   return app;
 }

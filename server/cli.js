@@ -15,7 +15,7 @@ Settings, from the environment:
   DATA_DIR       the folder for SQLite; default: your standard data folder
   DATABASE_URL   postgres://..., to use PostgreSQL instead
   TRUST_PROXY    addresses of the proxies whose X-Forwarded headers are believed
-  SENTRY_DSN     lets the web app send crash reports to that host`;
+  SENTRY_DSN     turns on the app's crash reports`;
 
 const withSettings =
   (command) =>

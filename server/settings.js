@@ -45,7 +45,7 @@ export function readSettings(environment = process.env) {
     dataDir,
     database: { url: data.DATABASE_URL, file: join(dataDir, DATABASE_FILE) },
     trustProxy: data.TRUST_PROXY,
-    crashReportOrigin: data.SENTRY_DSN && new URL(data.SENTRY_DSN).origin,
+    sentryDsn: data.SENTRY_DSN,
   };
 }
 

@@ -3,8 +3,9 @@ import helmet from 'helmet';
 const SELF = "'self'";
 const ON_DEVICE = ['blob:', 'data:'];
 
-/** A hook that sets the security headers. Pages may send crash reports to `crashReportOrigin`. */
-export function securityHeaders(crashReportOrigin) {
+/** A hook that sets the security headers. Pages may send crash reports to the DSN's host. */
+export function securityHeaders(sentryDsn) {
+  const crashReports = sentryDsn ? [new URL(sentryDsn).origin] : [];
   const setHeaders = helmet({
     contentSecurityPolicy: {
       // Helmet's own would upgrade requests to HTTPS, which breaks a trial on an office network.
@@ -14,7 +15,7 @@ export function securityHeaders(crashReportOrigin) {
         // react-native-web and the printed page write their styles inline.
         styleSrc: [SELF, "'unsafe-inline'"],
         imgSrc: [SELF, ...ON_DEVICE],
-        connectSrc: [SELF, ...ON_DEVICE, crashReportOrigin].filter(Boolean),
+        connectSrc: [SELF, ...ON_DEVICE, ...crashReports],
         objectSrc: ["'none'"],
         baseUri: ["'none'"],
         formAction: [SELF],

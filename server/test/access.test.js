@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { accessRows, allowedMembers, leaksIn, sendAs } from './support/accessRows.js';
 import { contentsOf } from './support/contents.js';
+import { declaredRoutes } from './support/declaredRoutes.js';
 import { onEachEngine } from './support/engines.js';
 
 const MEMBERS = ['operator', 'officer', 'lead'];
@@ -14,7 +15,9 @@ async function others(server, row, g, owner) {
   const asOutsider = (member) => (mayUse(member) ? unseen : [403]);
   const flagged = async (flags) => {
     const isOperator = owner === 'operator';
-    const actor = isOperator ? (await g.addPremises()).operator : await g.addOfficer({ isAdmin: true });
+    const actor = isOperator
+      ? (await g.addPremises()).operator
+      : await g.addOfficer({ isAdmin: true });
     await server.db.updateTable('users').set(flags).where('id', '=', actor.user.id).execute();
     return actor;
   };
@@ -28,7 +31,11 @@ async function others(server, row, g, owner) {
     ['a disabled account', await flagged({ active: 0 }), [401]],
     ...(row.opensToTemporaryPassword ? [] : [temporary]),
     ['the operator next door', (await g.addPremises()).operator, asOutsider('operator')],
-    ...MEMBERS.map((member) => [`another government's ${member}`, foreign[member], asOutsider(member)]),
+    ...MEMBERS.map((member) => [
+      `another government's ${member}`,
+      foreign[member],
+      asOutsider(member),
+    ]),
     ...colleagues.map((member) => [`this government's ${member}`, g[member], asOutsider(member)]),
   ];
 }
@@ -47,8 +54,8 @@ async function checkRefusals(server, row, g, owner, call) {
 }
 
 onEachEngine('who may call what', (server) => {
-  test('every route has exactly one row', () => {
-    const declared = server.routes.filter((route) => !/^HEAD|\*$/.test(route));
+  test('every route has exactly one row', async () => {
+    const declared = await declaredRoutes(server.db);
     assert.deepEqual(accessRows.map((row) => row.route).sort(), declared.sort());
   });
 

@@ -12,7 +12,8 @@ const outcome = ({ status, body }) => [status, body.error];
 
 onEachEngine('signing in', (server) => {
   const post = (...call) => server.anonymous.post(...call);
-  const login = ({ loginId, password }, more) => post('/auth/login', { loginId, password, ...more });
+  const login = ({ loginId, password }, more) =>
+    post('/auth/login', { loginId, password, ...more });
   const refresh = ({ refreshToken }) => post('/auth/refresh', { refreshToken });
   const read = (tokens) => server.anonymous.get('/api/premises', undefined, bearer(tokens));
   const change = (tokens, currentPassword, newPassword) =>
@@ -84,10 +85,15 @@ onEachEngine('signing in', (server) => {
       [officer.password]: 'passwordUnchanged',
     };
     for (const [weak, newPassword] of Object.entries(refusals)) {
-      assert.deepEqual((await change(officer, officer.password, weak)).body.fields, { newPassword });
+      assert.deepEqual((await change(officer, officer.password, weak)).body.fields, {
+        newPassword,
+      });
     }
     const wrong = await change(officer, 'not my password', NEW_PASSWORD);
-    assert.deepEqual([wrong.status, wrong.body.fields], [400, { currentPassword: 'wrongPassword' }]);
+    assert.deepEqual(
+      [wrong.status, wrong.body.fields],
+      [400, { currentPassword: 'wrongPassword' }],
+    );
   });
 
   test('a change of password ends other sign-ins, but not its own if the reply is lost', async () => {
@@ -103,7 +109,10 @@ onEachEngine('signing in', (server) => {
     const { officer } = await server.government();
     const { body: elsewhere } = await login(officer);
     const twice = await Promise.all([refresh(officer), refresh(officer)]);
-    assert.deepEqual(twice.map((reply) => reply.status), [200, 200]);
+    assert.deepEqual(
+      twice.map((reply) => reply.status),
+      [200, 200],
+    );
 
     const restarted = await buildApp({ db: server.db });
     const call = { method: 'GET', url: '/api/premises', accessToken: officer.accessToken };
@@ -130,7 +139,11 @@ onEachEngine('signing in', (server) => {
     assert.equal((await read(officer)).status, 200);
     t.mock.timers.enable({ apis: ['Date'], now: Date.now() + 16 * 60_000 });
     assert.deepEqual(outcome(await read(officer)), [401, 'notSignedIn']);
-    for (const [days, status] of [[170, 200], [170, 200], [181, 401]]) {
+    for (const [days, status] of [
+      [170, 200],
+      [170, 200],
+      [181, 401],
+    ]) {
       t.mock.timers.tick(days * DAY_MS);
       assert.equal((await refresh(officer)).status, status);
     }

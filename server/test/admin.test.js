@@ -7,7 +7,8 @@ import { newLoginId } from './support/government.js';
 const PROFILE = { name: '할매 국밥', bizRegNo: '123-45-67890', category: '한식' };
 
 onEachEngine('administration', (server) => {
-  const create = ({ lead }, changes) => lead.post('/api/admin/premises', { ...PROFILE, ...changes });
+  const create = ({ lead }, changes) =>
+    lead.post('/api/admin/premises', { ...PROFILE, ...changes });
   const setActive = (by, { user }, active) => by.patch(`/api/admin/users/${user.id}`, { active });
 
   test('a premises comes with an account and a temporary password', async () => {
@@ -28,7 +29,9 @@ onEachEngine('administration', (server) => {
     assert.deepEqual((await create(g)).body.fields, { bizRegNo: 'duplicateBizRegNo' });
     assert.equal((await create(other)).status, 200);
     for (const bizRegNo of ['123456789', '12345678901', '12345abcde']) {
-      assert.deepEqual((await create(g, { bizRegNo })).body.fields, { bizRegNo: 'invalidBizRegNo' });
+      assert.deepEqual((await create(g, { bizRegNo })).body.fields, {
+        bizRegNo: 'invalidBizRegNo',
+      });
     }
   });
 
@@ -42,8 +45,13 @@ onEachEngine('administration', (server) => {
 
   test('an edit changes only what it names, and the account follows the name', async () => {
     const g = await server.government({ premises: { phone: '02-000-0000' } });
-    const { body } = await g.lead.patch(`/api/admin/premises/${g.premises.id}`, { name: '100% 국수' });
-    assert.deepEqual([body.name, body.phone, body.designation], ['100% 국수', '02-000-0000', 'designated']);
+    const { body } = await g.lead.patch(`/api/admin/premises/${g.premises.id}`, {
+      name: '100% 국수',
+    });
+    assert.deepEqual(
+      [body.name, body.phone, body.designation],
+      ['100% 국수', '02-000-0000', 'designated'],
+    );
     const found = async (q) =>
       (await g.lead.get(`/api/admin/users?q=${encodeURIComponent(q)}`)).body.items.map(
         (user) => user.premisesName,
@@ -57,7 +65,10 @@ onEachEngine('administration', (server) => {
     const g = await server.government();
     assert.equal((await setActive(g.lead, g.lead, false)).body.error, 'lastLeadOfficer');
     const second = await g.addOfficer({ isAdmin: true });
-    const replies = await Promise.all([setActive(g.lead, second, false), setActive(second, g.lead, false)]);
+    const replies = await Promise.all([
+      setActive(g.lead, second, false),
+      setActive(second, g.lead, false),
+    ]);
     assert.equal(replies.filter((reply) => reply.status === 200).length, 1);
   });
 
@@ -70,7 +81,9 @@ onEachEngine('administration', (server) => {
     const { name, timeZone } = body.user.government;
     assert.deepEqual([name, timeZone], ['강변구', 'America/Los_Angeles']);
     for (const wrong of ['Mars/Olympus', '+09:00']) {
-      assert.deepEqual((await set({ timeZone: wrong })).body.fields, { timeZone: 'invalidTimeZone' });
+      assert.deepEqual((await set({ timeZone: wrong })).body.fields, {
+        timeZone: 'invalidTimeZone',
+      });
     }
   });
 
@@ -86,16 +99,19 @@ onEachEngine('administration', (server) => {
     await lead.patch('/api/admin/government', { name: 'Hillside' });
     await lead.post('/api/admin/templates', { items: g.template.items });
     const { items } = (await lead.get('/api/admin/log')).body;
-    assert.deepEqual(items.map(({ actorName, act, subject }) => `${actorName} ${act} ${subject}`), [
-      'Lead Officer templatePublished 2',
-      'Lead Officer governmentEdited Hillside (Asia/Seoul)',
-      `Lead Officer passwordReset ${officer.loginId}`,
-      `Lead Officer accountEnabled ${officer.loginId}`,
-      `Lead Officer accountDisabled ${officer.loginId}`,
-      `Lead Officer leadOfficerCreated ${loginId}`,
-      'Lead Officer premisesEdited Renamed',
-      'Lead Officer premisesCreated 할매 국밥',
-      'null governmentCreated Riverside District',
-    ]);
+    assert.deepEqual(
+      items.map(({ actorName, act, subject }) => `${actorName} ${act} ${subject}`),
+      [
+        'Lead Officer templatePublished 2',
+        'Lead Officer governmentEdited Hillside (Asia/Seoul)',
+        `Lead Officer passwordReset ${officer.loginId}`,
+        `Lead Officer accountEnabled ${officer.loginId}`,
+        `Lead Officer accountDisabled ${officer.loginId}`,
+        `Lead Officer leadOfficerCreated ${loginId}`,
+        'Lead Officer premisesEdited Renamed',
+        'Lead Officer premisesCreated 할매 국밥',
+        'null governmentCreated Riverside District',
+      ],
+    );
   });
 });

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, before, test } from 'node:test';
 import { brotliCompressSync, brotliDecompressSync } from 'node:zlib';
+import { declaredRoutes } from './support/declaredRoutes.js';
 import { openServer } from './support/server.js';
 
 const PAGE = '<!doctype html><title>App</title>';
@@ -22,7 +23,7 @@ before(async () => {
   writeFileSync(join(webRoot, SCRIPT), '// app');
   writeFileSync(join(webRoot, `${SCRIPT}.br`), brotliCompressSync('// app'));
   const logger = { level: 'warn', stream: { write: (line) => logLines.push(line) } };
-  server = await openServer({ webRoot, logger, crashReportOrigin: 'https://crashes.example.org' });
+  server = await openServer({ webRoot, logger, sentryDsn: 'https://key@crashes.example.org/1' });
 });
 
 after(async () => {
@@ -35,13 +36,24 @@ const get = (url, headers) => server.anonymous.get(url, undefined, headers);
 test("the app's URLs get its page, fresh each time", async () => {
   for (const url of ['/', '/reports/abc', '/premises?q=a.b', '/admin/accounts']) {
     const { status, body, headers } = await get(url);
-    assert.deepEqual([status, String(body), headers['cache-control']], [200, PAGE, 'no-cache'], url);
+    assert.deepEqual(
+      [status, String(body), headers['cache-control']],
+      [200, PAGE, 'no-cache'],
+      url,
+    );
   }
   assert.equal((await get('/sw.js')).headers['cache-control'], 'no-cache');
 });
 
 test('an unknown call or file never gets the page', async () => {
-  for (const url of ['/api', '/api/nothing', '/auth/login', '/gone.js', '/..%2foutside.txt', '/%']) {
+  for (const url of [
+    '/api',
+    '/api/nothing',
+    '/auth/login',
+    '/gone.js',
+    '/..%2foutside.txt',
+    '/%',
+  ]) {
     const { status, body } = await get(url);
     assert.ok(status >= 400 && status < 500 && body.error && body.message, `${url}: ${status}`);
   }
@@ -86,7 +98,7 @@ test('a broken, oversized or foreign body is refused with its cause', async () =
 
 test('the OpenAPI description has every call, with its input and who may send it', async () => {
   const { paths } = (await get('/api/openapi.json')).body;
-  const calls = server.routes.filter((route) => !/^HEAD|\*$|live$/.test(route));
+  const calls = (await declaredRoutes(server.db)).filter((route) => route !== 'GET /api/live');
   for (const [method, url] of calls.map((route) => route.split(' '))) {
     assert.ok(paths[url.replace(/:(\w+)/g, '{$1}')]?.[method.toLowerCase()], `${method} ${url}`);
   }

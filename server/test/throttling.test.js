@@ -8,11 +8,13 @@ const ELSEWHERE = '192.0.2.99';
 const times = (count, make) => Promise.all(Array.from({ length: count }, (_, n) => make(n)));
 
 // Calls are injected: these addresses are only labels, and nothing is sent to them.
-const loginTo = (server) => (remoteAddress, { loginId, password }, headers) =>
-  server.app.inject({
-    ...{ method: 'POST', url: '/auth/login', remoteAddress, headers },
-    body: { loginId, password },
-  });
+const loginTo =
+  (server) =>
+  (remoteAddress, { loginId, password }, headers) =>
+    server.app.inject({
+      ...{ method: 'POST', url: '/auth/login', remoteAddress, headers },
+      body: { loginId, password },
+    });
 
 onEachEngine('slowing wrong passwords', (server) => {
   const login = loginTo(server);
@@ -26,7 +28,10 @@ onEachEngine('slowing wrong passwords', (server) => {
     assert.deepEqual(statuses.sort(), [...Array(5).fill(401), ...Array(7).fill(429)]);
 
     const refused = await login(OFFICE, officer);
-    assert.deepEqual([refused.json().error, refused.headers['retry-after']], ['tooManyAttempts', '2']);
+    assert.deepEqual(
+      [refused.json().error, refused.headers['retry-after']],
+      ['tooManyAttempts', '2'],
+    );
     assert.equal((await login(OFFICE, lead)).statusCode, 200);
     assert.equal((await login(ELSEWHERE, officer)).statusCode, 200);
 

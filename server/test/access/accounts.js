@@ -3,6 +3,7 @@ const withToken = (url) => (g, actor) => ({ url, body: { refreshToken: actor.ref
 
 export default [
   open('GET /api/health', () => ({ url: '/api/health' })),
+  open('GET /api/app-settings', () => ({ url: '/api/app-settings' })),
   open('GET /api/openapi.json', () => ({ url: '/api/openapi.json' })),
   open('POST /auth/login', (g, { loginId, password }) => ({
     url: '/auth/login',

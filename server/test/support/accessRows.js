@@ -8,7 +8,9 @@ import { readdir } from 'node:fs/promises';
 
 const FOLDER = new URL('../access/', import.meta.url);
 
-const files = await Promise.all((await readdir(FOLDER)).map((name) => import(new URL(name, FOLDER))));
+const files = await Promise.all(
+  (await readdir(FOLDER)).map((name) => import(new URL(name, FOLDER))),
+);
 
 export const accessRows = files.flatMap((file) => file.default);
 

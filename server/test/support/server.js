@@ -29,14 +29,11 @@ export async function openServer({ url, file = ':memory:', ...options } = {}) {
     announced.push({ changed, ...where });
     announce(changed, where);
   };
-  const routes = [];
-  app.addHook('onRoute', ({ method, url }) => routes.push(`${method} ${url}`));
   await app.ready();
   return {
     app,
     db,
     announced,
-    routes,
     anonymous: asActor({}, sendTo(app)),
     government: (settings) => buildGovernment(app, settings),
     async close() {
