@@ -1,7 +1,105 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Button from '../components/Button';
+import Column from '../components/Column';
+import CopyStatus from '../components/CopyStatus';
 import Page from '../components/Page';
+import QueryState from '../components/QueryState';
+import Row from '../components/Row';
+import Section from '../components/Section';
+import ReportCard from '../forms/components/ReportCard';
+import { refreshAfter } from '../hooks/refreshAfter';
+import usePremises from '../hooks/usePremises';
+import useReports from '../hooks/useReports';
+import { useUser } from '../stores/session';
+import useWideScreen from '../utils/useWideScreen';
+import DesignationSummary from './sections/DesignationSummary';
+import NextStep from './sections/home/NextStep';
+import PremisesHeader from './sections/home/PremisesHeader';
+import Shortcuts from './sections/home/Shortcuts';
+import LatestConsulting from './sections/LatestConsulting';
+import NextAppointment from './sections/NextAppointment';
+import OpenCorrections from './sections/OpenCorrections';
+import OutboxBanner from './sections/OutboxBanner';
 
-export default function OperatorHomeScreen() {
-  const { t } = useTranslation();
-  return <Page title={t('routes.OperatorHome')} />;
+const RECENT_REPORTS = 3;
+
+const refresh = () => refreshAfter('reports', 'appointments', 'consulting-sessions', 'corrections');
+
+function RecentReports({ query, onSeeAll }) {
+  const { t } = useTranslation('home');
+  if (query.data && query.items.length === 0) return null;
+  const seeAll = (
+    <Button variant="quiet" compact label={t('common:actions.seeAll')} onPress={onSeeAll} />
+  );
+  return (
+    <Section title={t('recent')} action={seeAll}>
+      <QueryState query={query} quiet>
+        {() => query.items.map((report) => <ReportCard key={report.id} report={report} />)}
+      </QueryState>
+    </Section>
+  );
 }
+
+export default function OperatorHomeScreen({ navigation }) {
+  const { t } = useTranslation('home');
+  const { premisesId, premisesName, government } = useUser();
+  const wide = useWideScreen();
+  const premises = usePremises(premisesId);
+  const reports = useReports({ limit: RECENT_REPORTS });
+  const name = premises.data?.name ?? premisesName;
+  const hasDesignation = premises.data && premises.data.designation !== 'none';
+
+  const todo = (
+    <>
+      <NextStep
+        premises={{ id: premisesId, name }}
+        hasNoReports={Boolean(reports.data) && reports.items.length === 0}
+      />
+      <OpenCorrections premisesId={premisesId} />
+    </>
+  );
+  const standing = (
+    <>
+      <NextAppointment premisesId={premisesId} />
+      <LatestConsulting />
+      {hasDesignation && <DesignationSummary premises={premises.data} />}
+    </>
+  );
+  const recent = <RecentReports query={reports} onSeeAll={() => navigation.navigate('Reports')} />;
+
+  return (
+    <Page
+      title={t('common:routes.OperatorHome')}
+      header={<PremisesHeader name={name} government={government.name} premises={premises.data} />}
+      onRefresh={refresh}
+    >
+      <OutboxBanner />
+      <CopyStatus query={premises} />
+      {wide ? (
+        <Row gap="xl" wrap={false} align="flex-start">
+          <Column gap="xl" style={styles.main}>
+            {todo}
+            {recent}
+          </Column>
+          <Column gap="xl" style={styles.side}>
+            {standing}
+            <Shortcuts />
+          </Column>
+        </Row>
+      ) : (
+        <Column gap="xl">
+          {todo}
+          {standing}
+          {recent}
+          <Shortcuts />
+        </Column>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: { flex: 3 },
+  side: { flex: 2 },
+});

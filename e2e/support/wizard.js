@@ -1,0 +1,85 @@
+import { expect } from '@playwright/test';
+
+const STEPS = { basic: 'Basic', general: 'General', common: 'Common' };
+const VERDICTS = {
+  compliant: 'Compliant',
+  correction: 'Needs correction',
+  noncompliant: 'Non-compliant',
+};
+
+export const itemCard = (page, code) => page.getByRole('group', { name: new RegExp(`^${code} `) });
+
+export const scoreField = (card) => card.getByLabel(/^Score out of/);
+
+export const noteField = (card) => card.getByLabel(/^Note/);
+
+export const submitButton = (page) => page.getByRole('button', { name: 'Submit', exact: true });
+
+export const openStep = (page, name) =>
+  page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
+
+/** Opens the page that holds the item, which is the page of its section. */
+export async function showItem(page, item) {
+  const card = itemCard(page, item.code);
+  if (await card.isVisible()) return card;
+  await openStep(page, STEPS[item.area]);
+  const sectionLink = page.getByRole('button', { name: new RegExp(`^${item.section} ?\\d+/`) });
+  if (item.section && (await sectionLink.isVisible())) await sectionLink.click();
+  await card.waitFor();
+  return card;
+}
+
+function choiceFor({ area, maxScore }, { verdict, score, bonusApplied }) {
+  if (area === 'basic') return VERDICTS[verdict];
+  if (area === 'common') return bonusApplied ? 'Applied' : 'Not applied';
+  return { [maxScore]: 'Full', [maxScore / 2]: 'Half', 0: 'None' }[score];
+}
+
+/** Gives an answer, in the API's shape, through the item's card. */
+export async function answerItem(page, item, answer) {
+  const card = await showItem(page, item);
+  const choice = choiceFor(item, answer);
+  if (choice) await card.getByRole('radio', { name: new RegExp(`^${choice}`) }).click();
+  else await scoreField(card).fill(String(answer.score));
+
+  if (answer.note) {
+    const addNote = card.getByRole('button', { name: 'Add a note' });
+    if (await addNote.isVisible()) await addNote.click();
+    await noteField(card).fill(answer.note);
+  }
+  if (answer.correctBy) await card.getByLabel('Correct by').fill(answer.correctBy);
+  if (answer.correctedOnSite) await card.getByRole('checkbox').click();
+}
+
+/** Gives the answers one tap at a time, and ends on Review. */
+export async function fillInWizard(page, items, answers) {
+  for (const answer of answers) {
+    const item = items.find(({ code }) => code === answer.itemCode);
+    await answerItem(page, item, answer);
+  }
+  await openStep(page, 'Review');
+}
+
+/** From Review to the report, or to its provisional copy when offline. */
+export async function submitWizard(page) {
+  await submitButton(page).click();
+  await page.getByRole('button', { name: 'Yes, submit' }).click();
+  await expect(page).toHaveURL(/\/reports\//);
+}
+
+/** Stores a draft through the API, which is far quicker than tapping. Gives the wizard's path. */
+export async function storeDraft(government, answers, { by = government.operator, ...rest } = {}) {
+  const id = crypto.randomUUID();
+  const now = new Date().toISOString();
+  const { status, body } = await by.put(`/api/assessments/${id}`, {
+    premisesId: government.premises.id,
+    templateVersion: government.template.version,
+    type: by.user.role === 'operator' ? 'self' : 'followUp',
+    answers,
+    startedAt: now,
+    updatedAt: now,
+    ...rest,
+  });
+  expect(status, JSON.stringify(body)).toBeLessThan(300);
+  return `/assessments/${id}`;
+}

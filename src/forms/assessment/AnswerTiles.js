@@ -1,0 +1,67 @@
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
+import Touchable from '../../components/Touchable';
+import { colors, radius, spacing, tones } from '../../theme';
+import arrowKeys from '../../utils/arrowKeys';
+
+const TILE_HEIGHT = 68;
+const NARROWEST_TILE = 72;
+
+/** An item's one-tap answers, as equal tiles that keep their places from card to card. */
+export default function AnswerTiles({ label, choices, value, onChange }) {
+  const { fontScale } = useWindowDimensions();
+  // Tiles wrap onto more rows before large text would break inside a word.
+  const minWidth = Platform.OS === 'web' ? 'min-content' : NARROWEST_TILE * fontScale;
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.tiles}>
+      {choices.map((choice, index) => {
+        const { fill, text, icon } = tones[choice.tone];
+        const chosen = choice.value === value;
+        return (
+          <Touchable
+            key={choice.label}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(choice.value)}
+            {...arrowKeys(choices, index, value, onChange)}
+            style={[
+              styles.tile,
+              { minWidth },
+              chosen && { backgroundColor: fill, borderColor: text },
+            ]}
+          >
+            <Icon name={icon} size={20} color={chosen ? colors.text : text} />
+            <AppText variant="label" align="center" style={styles.words}>
+              {choice.label}
+            </AppText>
+            {choice.description && (
+              <AppText variant="caption" align="center" style={chosen && styles.onFill}>
+                {choice.description}
+              </AppText>
+            )}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm - 2 },
+  tile: {
+    flexGrow: 1,
+    flexBasis: 0,
+    alignItems: 'center',
+    gap: 2,
+    minHeight: TILE_HEIGHT,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.chip,
+    backgroundColor: colors.surface,
+  },
+  words: Platform.select({ web: { overflowWrap: 'normal' } }),
+  onFill: { color: colors.text },
+});

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { typedScore } from '../../../rules/schemas/answerForm.js';
+import { SCORE_STEP } from '../../../rules/scoreInput.js';
+import Button from '../../components/Button';
+import FormField from '../../components/FormField';
+import Row from '../../components/Row';
+
+/** A score between the quick choices: stepped by half points, or typed. */
+export default function ScoreField({ item: { maxScore }, score, control, onChange, onDone }) {
+  const { t } = useTranslation('wizard');
+  const stepTo = (next) => onChange({ score: next, scoreText: '' });
+  return (
+    <Row wrap={false} align="flex-start">
+      <Button
+        label={t('score.less')}
+        icon="minus"
+        iconOnly
+        variant="secondary"
+        disabled={score === 0}
+        onPress={() => stepTo((score ?? maxScore) - SCORE_STEP)}
+      />
+      <FormField
+        control={control}
+        name="score"
+        label={t('score.label', { max: maxScore })}
+        hideLabel
+        placeholder={t('score.placeholder', { max: maxScore })}
+        ns="wizard"
+        problemValues={{ max: maxScore }}
+        inputMode="decimal"
+        autoComplete="off"
+        selectTextOnFocus
+        blurOnSubmit={false}
+        onChange={(text) => onChange(typedScore(text, maxScore))}
+        onSubmitEditing={onDone}
+        style={styles.field}
+        inputStyle={styles.input}
+      />
+      <Button
+        label={t('score.more')}
+        icon="plus"
+        iconOnly
+        variant="secondary"
+        disabled={score === maxScore}
+        onPress={() => stepTo((score ?? 0) + SCORE_STEP)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flex: 1 },
+  input: { textAlign: 'center' },
+});

@@ -1,0 +1,29 @@
+import { useLayoutEffect, useRef } from 'react';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
+import { spacing } from '../../theme';
+import { useWizard } from './WizardContext';
+
+/** A place that the wizard can move to. In a browser it also takes the keys for its `commands`. */
+export default function Stop({ name, children }) {
+  const { moves, scrollRef } = useWizard();
+  const view = useRef(null);
+
+  useLayoutEffect(
+    () =>
+      moves.register(name, ({ scroll }) => {
+        Keyboard.dismiss();
+        if (!scroll) return;
+        view.current.measureLayout(scrollRef.current.getInnerViewRef(), (_x, y) =>
+          scrollRef.current.scrollTo({ y: y - spacing.lg }),
+        );
+        AccessibilityInfo.sendAccessibilityEvent(view.current, 'focus');
+      }),
+    [moves, name, scrollRef],
+  );
+
+  return (
+    <View ref={view} testID={`stop-${name}`} collapsable={false}>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,108 @@
+import { useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { itemInLanguage } from '../../../rules/itemTexts.js';
+import ActionBar from '../../components/ActionBar';
+import Page from '../../components/Page';
+import { useDraftActions } from '../../hooks/useDrafts';
+import useFormat from '../../hooks/useFormat';
+import { spacing } from '../../theme';
+import useWideScreen from '../../utils/useWideScreen';
+import ItemsPage from './ItemsPage';
+import PageActions from './PageActions';
+import { pagesOf, REVIEW } from './pages';
+import { createProgressReader } from './progress';
+import ReviewPage from './ReviewPage';
+import { ScoreLine } from './RunningScore';
+import SectionLinks from './SectionLinks';
+import SidePanel from './SidePanel';
+import StepTabs from './StepTabs';
+import useMoves from './useMoves';
+import { WizardContext } from './WizardContext';
+
+// On a shorter screen the steps scroll away with the page, to leave room for the item.
+const HEIGHT_FOR_PINNED_STEPS = 640;
+
+function useChecklist(id, template) {
+  const { language } = useTranslation().i18n;
+  const drafts = useDraftActions();
+  const { premisesId, type, startedAt } = drafts.read(id).content;
+  const firstDay = useFormat().dayOf(startedAt);
+
+  return useMemo(() => {
+    const pages = pagesOf(template.items.map((item) => itemInLanguage(item, language)));
+    const items = pages.flatMap((page) => page.items);
+    const reader = createProgressReader(items, firstDay);
+    const readProgress = () => reader.read(drafts.read(id).content.answers);
+    const byOfficer = type !== 'self';
+    return { id, premisesId, byOfficer, firstDay, items, pages, reader, readProgress };
+  }, [id, premisesId, type, firstDay, template, language, drafts]);
+}
+
+/** Basic, General, Common and Review for one draft. `notice` and `saveStatus` are nodes. */
+export default function Wizard(props) {
+  const { id, template, title, actions, notice, saveStatus } = props;
+  const { pageKey, onPageChange, onSubmitted } = props;
+  const wide = useWideScreen();
+  const { height, fontScale } = useWindowDimensions();
+  const scrollRef = useRef(null);
+  const checklist = useChecklist(id, template);
+  const { place, moves } = useMoves(checklist, pageKey, scrollRef);
+  const wizard = useMemo(
+    () => ({ ...checklist, moves, scrollRef, onSubmitted }),
+    [checklist, moves, onSubmitted],
+  );
+  const { page } = place;
+
+  useEffect(() => onPageChange(page.key), [page.key, onPageChange]);
+
+  const steps = <StepTabs page={page} />;
+  const pinsSteps = height / fontScale >= HEIGHT_FOR_PINNED_STEPS;
+  // On lines of their own, so that the bar keeps its height as the words change.
+  const status = (
+    <View>
+      {!wide && <ScoreLine />}
+      {saveStatus}
+    </View>
+  );
+
+  return (
+    <WizardContext value={wizard}>
+      <Page
+        title={title}
+        actions={actions}
+        toolbar={pinsSteps && steps}
+        scroll={false}
+        footer={
+          <ActionBar status={status}>
+            <PageActions page={page} />
+          </ActionBar>
+        }
+      >
+        <View style={styles.columns}>
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {!pinsSteps && steps}
+            {notice}
+            {!wide && <SectionLinks page={page} />}
+            {page === REVIEW ? (
+              <ReviewPage />
+            ) : (
+              <ItemsPage key={page.key} page={page} target={place.name} />
+            )}
+          </ScrollView>
+          {wide && <SidePanel page={page} />}
+        </View>
+      </Page>
+    </WizardContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The cards' shadows and outlines need room inside the scrolling area.
+  columns: { flex: 1, flexDirection: 'row', marginHorizontal: -spacing.lg },
+  content: { gap: spacing.lg, padding: spacing.lg },
+});

@@ -1,0 +1,15 @@
+import { createContext, useContext } from 'react';
+import { useDraft } from '../../hooks/useDrafts';
+
+const NO_ANSWERS = [];
+
+/** What stays the same while a draft is answered: its id, items and pages, and how to move. */
+export const WizardContext = createContext(null);
+
+export const useWizard = () => useContext(WizardContext);
+
+/** Redraws its caller only when what it selects, compared shallowly, changes. */
+export function useProgress(select) {
+  const { id, reader } = useWizard();
+  return useDraft(id, (draft) => select(reader.read(draft?.content.answers ?? NO_ANSWERS)));
+}

@@ -1,0 +1,40 @@
+import { AREAS } from '../../../rules/vocabulary.js';
+
+export const REVIEW = { key: 'review', step: 'review', items: [] };
+
+// Every item of a page is drawn, none recycled, so a page is kept short.
+const PAGE_LIMIT = 20;
+
+function runsOfSection(items) {
+  const runs = [];
+  for (const item of items) {
+    const run = runs[runs.length - 1];
+    if (run && (run[0].section || '') === (item.section || '')) run.push(item);
+    else runs.push([item]);
+  }
+  return runs;
+}
+
+function evenParts(items) {
+  const count = Math.ceil(items.length / PAGE_LIMIT);
+  const size = Math.ceil(items.length / count);
+  return Array.from({ length: count }, (_, index) => ({
+    section: items[0].section || null,
+    part: count > 1 ? index + 1 : null,
+    items: items.slice(index * size, (index + 1) * size),
+  }));
+}
+
+/** The wizard's pages: one for each section of each area, then Review. `key` goes in the URL. */
+export function pagesOf(items) {
+  const ofArea = (step) =>
+    runsOfSection(items.filter(({ area }) => area === step))
+      .flatMap(evenParts)
+      .map((page, index) => ({ ...page, step, key: index ? `${step}-${index + 1}` : step }));
+  return [...AREAS.flatMap(ofArea), REVIEW];
+}
+
+export function pageTitle({ step, section, part }, t) {
+  const name = section ?? t(`steps.${step}`);
+  return part ? `${name} ${part}` : name;
+}

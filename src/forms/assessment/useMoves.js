@@ -1,0 +1,67 @@
+import { useLayoutEffect, useState } from 'react';
+import { REVIEW } from './pages';
+import { itemLeftOffAt, nextOpenItem } from './progress';
+
+const holds = (page, name) => page.key === name || page.items.some(({ code }) => code === name);
+
+const firstStop = (page) => page.items[0]?.code ?? page.key;
+
+function createMoves({ items, pages, readProgress }, setPlace) {
+  const stops = new Map();
+  let current = null;
+
+  /** `name` is an item's code, or 'review'. */
+  function to(name) {
+    current = name;
+    if (stops.has(name)) stops.get(name)({ scroll: true });
+    else setPlace({ page: pages.find((page) => holds(page, name)), name });
+  }
+
+  return {
+    to,
+    toPage(page, { focus = true } = {}) {
+      current = null;
+      setPlace({ page, name: focus ? firstStop(page) : null });
+    },
+    step(name, by) {
+      const names = [...items.map(({ code }) => code), REVIEW.key];
+      const next = names[names.indexOf(name) + by];
+      if (next) to(next);
+    },
+    toNextOpen: (after) => to(nextOpenItem(items, readProgress(), after)?.code ?? REVIEW.key),
+    /** Goes on from the item last touched, which is itself the next while it has no answer. */
+    toNextOpenOn(page) {
+      const { open } = readProgress();
+      to(open.has(current) ? current : nextOpenItem(page.items, { open }, current).code);
+    },
+    touch(name) {
+      current = name;
+    },
+    register(name, reveal) {
+      stops.set(name, reveal);
+      return () => stops.delete(name);
+    },
+    reveal: (name, options) => stops.get(name)?.(options),
+  };
+}
+
+function openingPlace({ items, pages, readProgress }, pageKey) {
+  const name = itemLeftOffAt(items, readProgress())?.code ?? REVIEW.key;
+  const asked = pages.find(({ key }) => key === pageKey);
+  const page = asked ?? pages.find((one) => holds(one, name));
+  return { page, name: holds(page, name) ? name : firstStop(page) };
+}
+
+/** Which page is open, and the ways to move about. `moves` stays the same object. */
+export default function useMoves(checklist, pageKey, scrollRef) {
+  const [place, setPlace] = useState(() => openingPlace(checklist, pageKey));
+  const [moves] = useState(() => createMoves(checklist, setPlace));
+
+  useLayoutEffect(() => {
+    const atTop = !place.name || place.name === firstStop(place.page);
+    if (atTop) scrollRef.current?.scrollTo({ y: 0, animated: false });
+    moves.reveal(place.name, { scroll: !atTop });
+  }, [place, moves, scrollRef]);
+
+  return { place, moves };
+}

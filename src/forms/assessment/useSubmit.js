@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { attendeesFormSchema, withoutStaleMarks } from '../../../rules/schemas/answerForm.js';
+import { confirm } from '../../utils/confirm';
+import { useDraft, useDraftActions } from '../../hooks/useDrafts';
+import { useWizard } from './WizardContext';
+
+function isReady(draft, reader) {
+  if (draft?.state !== 'draft') return false;
+  const { answers, attendees = '' } = draft.content;
+  const { missing, problems } = reader.read(answers);
+  return (
+    missing.length + problems.size === 0 && attendeesFormSchema.safeParse({ attendees }).success
+  );
+}
+
+export default function useSubmit() {
+  const { t } = useTranslation('wizard');
+  const { id, items, reader, byOfficer, onSubmitted } = useWizard();
+  const drafts = useDraftActions();
+  const ready = useDraft(id, (draft) => isReady(draft, reader));
+
+  function finalAnswers() {
+    const itemsByCode = new Map(items.map((item) => [item.code, item]));
+    const { answers } = drafts.read(id).content;
+    return answers.map((answer) => withoutStaleMarks(itemsByCode.get(answer.itemCode), answer));
+  }
+
+  async function submit() {
+    // Submit takes the place of "Next", so a double tap must not be enough.
+    const sure = await confirm({
+      title: t('submit.title'),
+      message: t(byOfficer ? 'submit.finalForOfficer' : 'submit.final'),
+      confirmLabel: t('submit.confirm'),
+    });
+    // Another device may have changed the draft while the question was open.
+    if (!sure || !isReady(drafts.read(id), reader)) return;
+    const stored = drafts.send(id, { answers: finalAnswers() });
+    onSubmitted();
+    await stored;
+  }
+
+  return { ready, submit };
+}

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import IdentityHeader from '../../../components/IdentityHeader';
+import Row from '../../../components/Row';
+import Touchable from '../../../components/Touchable';
+import VerdictChip from '../../../components/VerdictChip';
+import DesignationChip from '../../../forms/components/DesignationChip';
+import useFormat from '../../../hooks/useFormat';
+import { colors, layout, spacing } from '../../../theme';
+
+function Result({ label, id, total, verdict, type, submittedAt, large }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  return (
+    <Touchable onPress={() => navigation.navigate('Report', { id })} style={styles.result}>
+      <Row justify="space-between" style={styles.words}>
+        <Row gap="md">
+          <AppText variant={large ? 'figure' : 'title'}>{total}</AppText>
+          <AppText variant="secondary">
+            <AppText variant="label">{label}</AppText>
+            {`\n${t(`assessmentType.${type}`)} · ${format.date(submittedAt)}`}
+          </AppText>
+        </Row>
+        <VerdictChip verdict={verdict} style={styles.chip} />
+      </Row>
+      <Icon name="chevron-right" tone="neutral" />
+    </Touchable>
+  );
+}
+
+const resultOf = (premises, whose) => ({
+  id: premises[`${whose}ReportId`],
+  total: premises[`${whose}Total`],
+  verdict: premises[`${whose}Verdict`],
+  type: premises[`${whose}Type`],
+  submittedAt: premises[`${whose}SubmittedAt`],
+});
+
+/** Who this is and how they stand. A later self-assessment never hides the officer's result. */
+export default function PremisesHeader({ name, government, premises }) {
+  const { t } = useTranslation('home');
+  const officerApart =
+    premises?.officerReportId && premises.officerReportId !== premises.lastReportId;
+  return (
+    <IdentityHeader
+      title={name}
+      subtitle={government}
+      aside={premises && <DesignationChip premises={premises} />}
+    >
+      {premises?.lastReportId && (
+        <Result label={t('latest')} {...resultOf(premises, 'last')} large />
+      )}
+      {officerApart && <Result label={t('officerResult')} {...resultOf(premises, 'officer')} />}
+    </IdentityHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  result: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: layout.target,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  words: { flex: 1 },
+  chip: { alignSelf: 'center' },
+});
