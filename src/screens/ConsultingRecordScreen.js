@@ -1,7 +1,95 @@
 import { useTranslation } from 'react-i18next';
+import Button from '../components/Button';
+import Chip from '../components/Chip';
+import Notice from '../components/Notice';
 import Page from '../components/Page';
+import QueryState, { hasData } from '../components/QueryState';
+import Row from '../components/Row';
+import ConsultingSheet from '../forms/components/ConsultingSheet';
+import { useConsultingRecord } from '../hooks/useConsulting';
+import { useDraft } from '../hooks/useDrafts';
+import useFormat from '../hooks/useFormat';
+import { useMarkSessionRead } from '../hooks/useMarkRead';
+import { useAmendConsulting } from '../hooks/useStartConsulting';
+import { useUser } from '../stores/session';
+import { describeSession, sessionTitle } from '../utils/consultingWording';
+import ConsultingActions from './sections/ConsultingActions';
+import DraftNotice from './sections/DraftNotice';
+import EarlierVersions from './sections/EarlierVersions';
 
-export default function ConsultingRecordScreen() {
-  const { t } = useTranslation();
-  return <Page title={t('routes.ConsultingRecord')} />;
+function Receipt({ readAt }) {
+  const { t } = useTranslation('consulting');
+  const format = useFormat();
+  return readAt ? (
+    <Notice tone="good" icon="eye">
+      {t('record.readOn', { time: format.dateTime(readAt) })}
+    </Notice>
+  ) : (
+    <Notice icon="send">{t('record.notRead')}</Notice>
+  );
+}
+
+function AmendButton({ session }) {
+  const { t } = useTranslation('consulting');
+  const amend = useAmendConsulting();
+  const isBegun = useDraft(session.id, (entry) => entry?.state === 'draft');
+  return (
+    <Button
+      variant="secondary"
+      compact
+      icon="edit-2"
+      label={t(isBegun ? 'record.continueAmending' : 'record.amend')}
+      onPress={() => amend(session)}
+    />
+  );
+}
+
+export default function ConsultingRecordScreen({ route, navigation }) {
+  const { id } = route.params;
+  const { t } = useTranslation('consulting');
+  const format = useFormat();
+  const user = useUser();
+  const query = useConsultingRecord(id);
+  const session = hasData(query) ? query.data : undefined;
+  const words = session && describeSession(session, t, format);
+  const mayAmend = session?.officerId === user.id && session.unsent !== 'refused';
+  useMarkSessionRead(session);
+
+  const controls = (words?.edited || session?.report || mayAmend) && (
+    <>
+      {words.edited && <Chip label={words.edited} icon="edit-2" outlined />}
+      <Row>
+        {mayAmend && <AmendButton session={session} />}
+        {session.report && (
+          <Button
+            variant="secondary"
+            compact
+            icon="file-text"
+            label={t('form.openAssessment')}
+            onPress={() => navigation.navigate('Report', { id: session.report.id })}
+          />
+        )}
+      </Row>
+    </>
+  );
+
+  return (
+    <Page
+      title={t('record.title')}
+      desk
+      narrow
+      footer={session && <ConsultingActions session={session} words={words} />}
+    >
+      <DraftNotice id={id} />
+      <QueryState query={query}>
+        {({ unsent, readAt, photoIds, versions }) => (
+          <>
+            {user.role === 'officer' && !unsent && <Receipt readAt={readAt} />}
+            <ConsultingSheet title={sessionTitle(session, t)} {...{ words, photoIds, controls }} />
+            <EarlierVersions versions={versions} />
+          </>
+        )}
+      </QueryState>
+    </Page>
+  );
 }

@@ -2,6 +2,7 @@
 // What an officer typed is joined in as it is, and never passes through the translator.
 import { isStandardStep, lastVisit } from '../../rules/consulting.js';
 import html from './html';
+import { fieldsHtml, photosHtml } from './printParts';
 
 export const stepText = (step, t) => (isStandardStep(step) ? t(`consulting:steps.${step}`) : step);
 
@@ -64,15 +65,14 @@ export const sessionText = ({ title, edited, fields, passages }) =>
     ...passages.map(({ label, value }) => lines(`[${label}]`, value)),
   ].join('\n\n');
 
-// prettier-ignore
-export const sessionHtml = ({ title, edited, fields, passages }, photosPart) => html`
-  <h1>${title}</h1>
-  ${edited && html`<p class="aside">${edited}</p>`}
-  <dl class="fields">
-    ${fields.map(({ label, value }) => html`<div><dt>${label}</dt><dd class="typed">${value}</dd></div>`)}
-  </dl>
-  ${passages.map(({ label, value }) => html`<h2>${label}</h2><p class="typed">${value}</p>`)}
-  ${photosPart}`;
+const passageHtml = ({ label, value }) =>
+  html`<h2>${label}</h2>
+    <p class="typed">${value}</p>`;
+
+export const sessionHtml = ({ title, edited, fields, passages }, photoIds, photos) =>
+  html`<h1>${title}</h1>
+    ${edited && html`<p class="aside">${edited}</p>`} ${fieldsHtml(fields)}
+    ${passages.map(passageHtml)} ${photosHtml(photoIds, photos)}`;
 
 function premisesText({ name, programmes, appointments }, t, format) {
   const progress = programmes.map((entry) => {

@@ -1,21 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import Column from '../../components/Column';
 import DatePill from '../../components/DatePill';
 import ReportCard from '../../forms/components/ReportCard';
 import ConsultingCard from '../../forms/components/ConsultingCard';
+import PhotoStrip from '../../forms/components/PhotoStrip';
 import ReadMark from '../../forms/components/ReadMark';
 import useFormat from '../../hooks/useFormat';
 
 /** One entry of a premises' history, under a date pill if it is the first of its day. */
 export default function TimelineRow({ entry, previous, level }) {
   const { kind, id, day, unread, record } = entry;
+  const { t } = useTranslation('consulting');
   const format = useFormat();
   const navigation = useNavigation();
   return (
     <Column>
       {day !== previous?.day && <DatePill label={format.day(day)} level={level} />}
       {kind === 'report' ? (
-        <ReportCard report={record} onPress={() => navigation.navigate('Report', { id })}>
+        <ReportCard report={record}>
           {record.type !== 'self' && <ReadMark unread={unread} />}
         </ReportCard>
       ) : (
@@ -24,6 +27,7 @@ export default function TimelineRow({ entry, previous, level }) {
           onPress={() => navigation.navigate('ConsultingRecord', { id })}
         />
       )}
+      <PhotoStrip photoIds={record.photoIds} label={t('record.title')} />
     </Column>
   );
 }

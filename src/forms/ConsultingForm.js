@@ -1,0 +1,78 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { isOpen } from '../../rules/appointments.js';
+import { programmeProgress } from '../../rules/consulting.js';
+import { LONG_TEXT_LIMIT, PHOTOS_PER_SESSION } from '../../rules/limits.js';
+import Card from '../components/Card';
+import FormField from '../components/FormField';
+import { useAppointments } from '../hooks/useAppointments';
+import useProgrammes from '../hooks/useProgrammes';
+import { spacing } from '../theme';
+import useWideScreen from '../utils/useWideScreen';
+import AppointmentLink from './consulting/AppointmentLink';
+import AssessmentLink from './consulting/AssessmentLink';
+import LastAdvice from './consulting/LastAdvice';
+import Shortfalls from './consulting/Shortfalls';
+import useSuggestions from './consulting/useSuggestions';
+import VisitFields from './consulting/VisitFields';
+import PhotoField from './PhotoField';
+
+const UNKNOWN_PROGRESS = programmeProgress([]);
+
+const Photos = ({ value, ref, onBlur, error, ...props }) => (
+  <PhotoField photoIds={value} {...props} />
+);
+
+/** The fields of a consulting record. None of them needs the server; what it knows only helps. */
+export default function ConsultingForm({ form, premises, amending }) {
+  const { t } = useTranslation('consulting');
+  const wide = useWideScreen();
+  const known = useProgrammes(premises.id).data;
+  const progress = known ?? UNKNOWN_PROGRESS;
+  const { items } = useAppointments({ premisesId: premises.id });
+  const appointments = useMemo(() => items.filter(isOpen), [items]);
+  useSuggestions(form, { progress, appointments });
+
+  const passage = (name) => (
+    <FormField
+      {...form.field(name)}
+      label={t(`fields.${name}`)}
+      limit={LONG_TEXT_LIMIT}
+      multiline
+      inputStyle={styles.passage}
+    />
+  );
+
+  return (
+    <View style={[styles.parts, wide && styles.sideBySide]}>
+      <Card style={[styles.part, wide && styles.side]}>
+        <VisitFields form={form} progress={progress} suggests={Boolean(known) && !amending} />
+        <AppointmentLink form={form} appointments={appointments} />
+      </Card>
+      <Card style={[styles.part, wide && styles.main]}>
+        {!amending && <LastAdvice form={form} progress={progress} />}
+        <Shortfalls form={form} premisesId={premises.id} />
+        {passage('findings')}
+        {passage('recommendations')}
+        <FormField
+          {...form.field('photoIds')}
+          as={Photos}
+          label={t('record.title')}
+          premisesId={premises.id}
+          limit={PHOTOS_PER_SESSION}
+        />
+        <AssessmentLink form={form} premises={premises} />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  parts: { gap: spacing.lg },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
+  part: { gap: spacing.lg },
+  side: { flex: 2 },
+  main: { flex: 3 },
+  passage: { minHeight: 160 },
+});

@@ -1,0 +1,66 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { isStandardStep, suggestedStep } from '../../../rules/consulting.js';
+import { NAME_LIMIT } from '../../../rules/limits.js';
+import { PROGRAMMES } from '../../../rules/vocabulary.js';
+import Checkbox from '../../components/Checkbox';
+import ChoiceGroup from '../../components/ChoiceGroup';
+import DateField from '../../components/DateField';
+import FormField from '../../components/FormField';
+import useFormat from '../../hooks/useFormat';
+import { lastStepText, stepText } from '../../utils/consultingWording';
+import StepField from './StepField';
+
+/** Which programme was visited, when, and at which step. */
+export default function VisitFields({ form, progress, suggests }) {
+  const { t } = useTranslation('consulting');
+  const format = useFormat();
+  const programme = useWatch({ control: form.control, name: 'programme' });
+  const progressIn = (code) => progress.find((entry) => entry.programme === code);
+  const nextStep = (code) => suggestedStep(progressIn(code));
+
+  const options = PROGRAMMES.map((code) => {
+    const entry = progressIn(code);
+    const status = t(`common:consultingStatus.${entry.status}`);
+    return {
+      value: code,
+      label: t(`common:programme.${code}`),
+      description: entry.visits.length > 0 && `${status} · ${lastStepText(entry, t, format)}`,
+    };
+  });
+
+  function chooseProgramme(code) {
+    const step = form.getValues('step');
+    const follows = suggests && isStandardStep(step) && step === nextStep(programme);
+    form.set({ programme: code, ...(follows && { step: nextStep(code) }) });
+  }
+
+  return (
+    <>
+      <FormField
+        {...form.field('programme')}
+        as={ChoiceGroup}
+        label={t('fields.programme')}
+        options={options}
+        onChange={chooseProgramme}
+        stacked
+      />
+      <FormField
+        {...form.field('date')}
+        as={DateField}
+        label={t('fields.date')}
+        max={format.today()}
+      />
+      <FormField
+        {...form.field('step')}
+        as={StepField}
+        label={t('fields.step')}
+        hint={
+          suggests ? t('form.suggested', { step: stepText(nextStep(programme), t) }) : undefined
+        }
+        limit={NAME_LIMIT}
+      />
+      <FormField {...form.field('final')} as={Checkbox} label={t('form.final')} />
+    </>
+  );
+}

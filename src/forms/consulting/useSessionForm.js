@@ -1,0 +1,53 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo } from 'react';
+import { useForm } from 'react-hook-form';
+import { sessionContent } from '../../../rules/consulting.js';
+import { sessionUpTo } from '../../../rules/schemas/consulting.js';
+import { useDraftActions } from '../../hooks/useDrafts';
+import useFormat from '../../hooks/useFormat';
+
+/**
+ * The form of a consulting draft, each change of which is kept on the device. `field(name)` gives a
+ * FormField's props; `set(changes)` is for buttons, and `suggest(changes)` for the app's guesses,
+ * which stop once the officer has touched anything.
+ */
+export default function useSessionForm(id) {
+  const drafts = useDraftActions();
+  const { today } = useFormat();
+  const form = useForm({
+    defaultValues: sessionContent(drafts.read(id).content),
+    resolver: zodResolver(sessionUpTo(today).omit({ premisesId: true })),
+    mode: 'onTouched',
+  });
+
+  return useMemo(() => {
+    const { control, setValue, getValues, handleSubmit } = form;
+    const keep = (changes) =>
+      drafts.edit(id, ({ local }) => ({ ...changes, local: { ...local, touched: true } }));
+    const show = (changes) =>
+      Object.entries(changes).forEach(([name, value]) =>
+        setValue(name, value, { shouldValidate: Boolean(value) }),
+      );
+    return {
+      control,
+      getValues,
+      handleSubmit,
+      field: (name) => ({
+        control,
+        name,
+        ns: 'consulting',
+        onChange: (value) => keep({ [name]: value }),
+      }),
+      set(changes) {
+        show(changes);
+        keep(changes);
+      },
+      suggest(changes) {
+        const { local } = drafts.read(id).content;
+        if (local?.touched || local?.amending) return;
+        show(changes);
+        drafts.edit(id, changes);
+      },
+    };
+  }, [form, drafts, id]);
+}
