@@ -1,7 +1,131 @@
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { REPORT_FILTERS, usableFilters } from '../../rules/schemas/reportFilters.js';
+import Button from '../components/Button';
+import DatePill from '../components/DatePill';
+import Dialog from '../components/Dialog';
+import EmptyState from '../components/EmptyState';
 import Page from '../components/Page';
+import PagedList from '../components/PagedList';
+import Row from '../components/Row';
+import ReportCard from '../forms/components/ReportCard';
+import useFormat from '../hooks/useFormat';
+import useReports from '../hooks/useReports';
+import { useUser } from '../stores/session';
+import { spacing } from '../theme';
+import underDayHeadings from '../utils/underDayHeadings';
+import useWideScreen from '../utils/useWideScreen';
+import OutboxBanner from './sections/OutboxBanner';
+import ReportFilters from './sections/ReportFilters';
 
-export default function ReportsScreen() {
-  const { t } = useTranslation();
-  return <Page title={t('routes.Reports')} />;
+const NO_FILTERS = Object.fromEntries(Object.keys(REPORT_FILTERS).map((name) => [name, undefined]));
+const PANEL_WIDTH = 300;
+
+function FilterDialog({ inUse, children }) {
+  const { t } = useTranslation('report');
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  return (
+    <>
+      <Button
+        compact
+        variant={inUse ? 'primary' : 'secondary'}
+        icon="filter"
+        label={inUse ? t('list.filtersInUse', { number: inUse }) : t('list.filters')}
+        onPress={() => setOpen(true)}
+      />
+      <Dialog
+        visible={open}
+        title={t('list.filters')}
+        onClose={close}
+        actions={<Button label={t('common:actions.done')} onPress={close} />}
+      >
+        {children}
+      </Dialog>
+    </>
+  );
 }
+
+function ReportList({ filters, showPremises, ...list }) {
+  const format = useFormat();
+  const query = useReports(filters);
+  const rows = useMemo(
+    () => underDayHeadings(query.items, (report) => format.dayOf(report.submittedAt)),
+    [query.items, format],
+  );
+  return (
+    <PagedList
+      {...list}
+      query={query}
+      data={rows}
+      getItemType={(row) => (row.heading ? 'day' : 'report')}
+      renderItem={({ item }) =>
+        item.heading ? (
+          <DatePill label={`${format.day(item.heading)} (${format.weekday(item.heading)})`} />
+        ) : (
+          <ReportCard report={item} showPremises={showPremises} />
+        )
+      }
+    />
+  );
+}
+
+export default function ReportsScreen({ route, navigation }) {
+  const { t } = useTranslation('report');
+  const isOfficer = useUser().role === 'officer';
+  const wide = useWideScreen();
+  const typed = route.params ?? {};
+  const filters = usableFilters(typed);
+  const inUse = Object.keys(filters).length;
+
+  const fields = <ReportFilters filters={typed} onChange={navigation.setParams} />;
+  const clear = inUse > 0 && (
+    <Button
+      compact
+      variant="quiet"
+      icon="x"
+      label={t('list.clear')}
+      onPress={() => navigation.setParams(NO_FILTERS)}
+    />
+  );
+  const hasPanel = isOfficer && wide;
+  const toolbar = !hasPanel && (isOfficer || clear) && (
+    <Row>
+      {isOfficer && <FilterDialog inUse={inUse}>{fields}</FilterDialog>}
+      {clear}
+    </Row>
+  );
+  const whyEmpty = isOfficer ? 'list.emptyForOfficer' : 'list.emptyForOperator';
+
+  return (
+    <Page title={t('common:routes.Reports')} scroll={false} narrow={!isOfficer} toolbar={toolbar}>
+      <Row wrap={false} gap="xl" align="stretch" style={styles.fill}>
+        {hasPanel && (
+          <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
+            {fields}
+            {clear}
+          </ScrollView>
+        )}
+        <ReportList
+          filters={filters}
+          showPremises={isOfficer}
+          header={<OutboxBanner />}
+          empty={
+            <EmptyState
+              icon="file-text"
+              title={t('list.empty')}
+              message={t(inUse ? 'list.emptyFiltered' : whyEmpty)}
+            />
+          }
+        />
+      </Row>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  panel: { flexGrow: 0, flexShrink: 0, width: PANEL_WIDTH },
+  panelContent: { gap: spacing.lg, paddingVertical: spacing.xl, paddingHorizontal: spacing.xs },
+});

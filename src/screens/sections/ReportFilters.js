@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { usableFilters } from '../../../rules/schemas/reportFilters.js';
+import { ASSESSMENT_TYPES, REPORT_VERDICTS } from '../../../rules/vocabulary.js';
+import ChoiceGroup from '../../components/ChoiceGroup';
+import Column from '../../components/Column';
+import DateField from '../../components/DateField';
+import PremisesPicker from '../../forms/PremisesPicker';
+import usePremises from '../../hooks/usePremises';
+
+/** `onChange` takes the filters that changed. */
+export default function ReportFilters({ filters, onChange }) {
+  const { t } = useTranslation('report');
+  const usable = usableFilters(filters);
+  const { premisesId, type = '', verdict = '', from, to } = usable;
+  const premises = usePremises(premisesId);
+  const optionsOf = (values, group) => [
+    { value: '', label: t('common:all') },
+    ...values.map((value) => ({ value, label: t(`common:${group}.${value}`) })),
+  ];
+  const setter = (name) => (value) => onChange({ [name]: value || undefined });
+  const dayField = (name) => ({
+    optional: true,
+    label: t(`list.${name}`),
+    value: filters[name] ?? '',
+    onChange: setter(name),
+    error: filters[name] && !usable[name] ? t('common:problems.invalidDate') : undefined,
+  });
+
+  return (
+    <Column gap="lg">
+      <PremisesPicker
+        optional
+        label={t('fields.premises')}
+        value={(premisesId && premises.data) || null}
+        onChange={(chosen) => onChange({ premisesId: chosen?.id })}
+      />
+      <ChoiceGroup
+        label={t('fields.type')}
+        options={optionsOf(ASSESSMENT_TYPES, 'assessmentType')}
+        value={type}
+        onChange={setter('type')}
+      />
+      <ChoiceGroup
+        label={t('verdict.title')}
+        options={optionsOf(REPORT_VERDICTS, 'verdict')}
+        value={verdict}
+        onChange={setter('verdict')}
+      />
+      <DateField {...dayField('from')} />
+      <DateField {...dayField('to')} {...(to < from && { error: t('list.endBeforeStart') })} />
+    </Column>
+  );
+}
