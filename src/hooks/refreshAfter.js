@@ -2,7 +2,7 @@ import { queryClient } from './queryClient';
 
 // What else a change of each subject can alter.
 const FOLLOWS = {
-  reports: ['premises', 'corrections', 'history', 'dashboard', 'consulting-sessions'],
+  reports: ['premises', 'corrections', 'history', 'dashboard', 'consulting-sessions', 'drafts'],
   'consulting-sessions': ['premises', 'history', 'dashboard', 'appointments'],
   appointments: ['premises'],
   corrections: ['premises', 'reports'],

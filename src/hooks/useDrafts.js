@@ -1,10 +1,11 @@
 // The screens' way to drafts and the outbox. stores/work/entry.js describes an entry.
-import { useEffect, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useUser } from '../stores/session';
 import { workOf } from '../stores/work';
 import { isInOutbox, waitingIn } from '../stores/work/entry';
+import usePolledQuery from './usePolledQuery';
 
 /** begin, edit, answer, send, discard and the rest, as stores/work/createWork.js describes them. */
 export const useDraftActions = () => workOf(useUser()?.id);
@@ -24,16 +25,20 @@ export const useAnswer = (id, itemCode) =>
 /** Changes when the content is replaced from outside: by another device or tab, or a restore. */
 export const useDraftRevision = (id) => useWork((work) => work.revisions[id] ?? 0);
 
+// The result lands in the store. As a query, it runs when a screen opens or a report arrives.
+const checkOf = ({ checkDrafts }, id = null) => ({
+  queryKey: ['drafts', id],
+  queryFn: () => checkDrafts().then(() => true),
+  staleTime: 0,
+  meta: { persist: false },
+});
+
 /** Asks the server for a later copy. Gives 'loading', 'found', 'missing' or 'unreachable'. */
 export function useDraftLookup(id) {
-  const { sendNow } = useDraftActions();
-  const [askedFor, setAskedFor] = useState(null);
-  useEffect(() => {
-    sendNow().then(() => setAskedFor(id));
-  }, [id, sendNow]);
+  const { isSuccess: wasAsked } = useQuery(checkOf(useDraftActions(), id));
   return useWork(({ entries, check }) => {
     if (entries[id]) return 'found';
-    if (askedFor !== id || check === 'running') return 'loading';
+    if (!wasAsked || check === 'running') return 'loading';
     return check === 'answered' ? 'missing' : 'unreachable';
   });
 }
@@ -51,8 +56,11 @@ function useEntries({ kind, premisesId }, pick, timeField) {
 const timeOf = (entry, field) => Date.parse(entry[field] ?? entry.updatedAt);
 
 /** Drafts that can be continued, newest first. */
-export const useOpenDrafts = (filter = {}) =>
-  useEntries(filter, (entry) => entry.state === 'draft' && entry, 'updatedAt');
+export function useOpenDrafts(filter = {}) {
+  const enabled = filter.kind !== 'consulting';
+  usePolledQuery({ ...checkOf(useDraftActions()), enabled, notifyOnChangeProps: [] });
+  return useEntries(filter, (entry) => entry.state === 'draft' && entry, 'updatedAt');
+}
 
 /** What waits to be sent or needs the user's decision, newest first. */
 export function useOutbox(filter = {}) {

@@ -155,12 +155,12 @@ export default function createCourier({ shelf, store, server, kinds, clock, emit
     });
   }
 
-  const lanes = Object.values(kinds).map(laneFor);
+  const lanes = new Map(Object.values(kinds).map((kind) => [kind, laneFor(kind)]));
 
   async function run() {
     timer?.cancel();
     timer = null;
-    await Promise.all(lanes.map((lane) => lane()));
+    await Promise.all([...lanes.values()].map((lane) => lane()));
   }
 
   /** Asks for a run within that time. An earlier wish stands. */
@@ -172,8 +172,11 @@ export default function createCourier({ shelf, store, server, kinds, clock, emit
   }
 
   return {
-    run,
     runIn,
+    async checkDrafts() {
+      checkIsDue = true;
+      await Promise.all([...lanes].map(([kind, lane]) => kind.serverDrafts && lane()));
+    },
     catchUp() {
       checkIsDue = true;
       return run();

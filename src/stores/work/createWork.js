@@ -80,6 +80,9 @@ export default function createWork({ userId, storage, api, clock, kinds: kindLis
     /** Tries all that waits, and looks for drafts from other devices. */
     sendNow: courier.catchUp,
 
+    /** Only looks for what other devices have done to the user's drafts. */
+    checkDrafts: courier.checkDrafts,
+
     isWaiting: () => shelf.all().some(waitingIn),
 
     /** Hears `{type, entry}`: delivered, refused, delayed, discarded, copyKept, notStored, fault. */
