@@ -28,7 +28,7 @@ export function dueReasons(premises, { today, followUpSince, endingBy }) {
   return reasons;
 }
 
-const IN_VIEW = {
+export const IN_VIEW = {
   due: (premises, lines) => dueReasons(premises, lines).length > 0,
   toVerify: (premises) => premises.correctionsToVerify > 0,
   ineligible: (premises) => premises.lastEligible === false || premises.officerEligible === false,

@@ -1,9 +1,9 @@
 // The SQL twin of rules/premisesViews.js, which filters a device's offline copy.
-import { sql } from 'kysely';
 import { searchTermOf } from '../../rules/premisesSearch.js';
 import { dueLines } from '../../rules/premisesViews.js';
 import { inScope } from '../access.js';
 import { upcomingAppointments } from '../appointments/next.js';
+import { contains } from '../db/engine.js';
 import { fetchPage } from '../http/paging.js';
 
 function isDue(eb, user) {
@@ -31,15 +31,12 @@ const IN_VIEW = {
   scheduled: isScheduled,
 };
 
-const contains = (term) =>
-  sql`${sql.ref('searchKey')} like ${`%${term.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
-
 /** The user's premises that pass the filters, with no columns selected yet. */
 export function matchingPremises(db, user, filters) {
   const { q = '', view, designation, consultingStatus, changedSince } = filters;
   const term = searchTermOf(q);
   let query = db.selectFrom('premises').where(inScope(user, 'premises'));
-  if (term) query = query.where(contains(term));
+  if (term) query = query.where(contains('searchKey', term));
   if (view) query = query.where((eb) => IN_VIEW[view](eb, user));
   if (designation) query = query.where('designation', '=', designation);
   if (consultingStatus) query = query.where('consultingStatus', '=', consultingStatus);

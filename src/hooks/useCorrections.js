@@ -12,11 +12,13 @@ export default function useCorrections(premisesId, state) {
   });
 }
 
-/** Moves the correction as it was shown. After a conflict too, the lists show how it stands. */
-export async function moveCorrection({ id, revision }, move) {
+/** Resolves once the lists show how the correction stands, after a conflict too. */
+export async function moveCorrection(id, move) {
   try {
-    return await api.post(`/api/corrections/${id}/status`, { ...move, revision });
-  } finally {
-    refreshAfter('corrections');
+    await api.post(`/api/corrections/${id}/status`, move);
+  } catch (error) {
+    if (error.status === 409) await refreshAfter('corrections');
+    throw error;
   }
+  await refreshAfter('corrections');
 }

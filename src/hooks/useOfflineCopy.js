@@ -2,14 +2,14 @@ import { useStore } from 'zustand';
 import { api } from '../api/client';
 import createOfflineDay from '../stores/offlineDay/createOfflineDay';
 import { useSession, useUser } from '../stores/session';
-import cacheStorage from '../utils/cacheStorage';
+import { bulkStorage } from '../utils/cacheStorage';
 
 const days = new Map();
 
 useSession.subscribe(({ user }, before) => user?.id !== before.user?.id && days.clear());
 
 export function offlineDayOf(userId) {
-  if (!days.has(userId)) days.set(userId, createOfflineDay({ api, storage: cacheStorage, userId }));
+  if (!days.has(userId)) days.set(userId, createOfflineDay({ api, storage: bulkStorage, userId }));
   return days.get(userId);
 }
 

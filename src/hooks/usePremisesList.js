@@ -1,22 +1,13 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { searchTermOf } from '../../rules/premisesSearch.js';
 import { passesFilters } from '../../rules/premisesViews.js';
+import useAfterPause from './useAfterPause';
 import useDueLines from './useDueLines';
 import useOfflineCopy from './useOfflineCopy';
 import usePagedQuery from './usePagedQuery';
 
-const TYPING_PAUSE_MS = 150;
 const SEARCH_KEPT_MS = 60_000;
-
-function useAfterPause(value) {
-  const [settled, setSettled] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [value]);
-  return settled;
-}
 
 // Each new search starts with no error, which would make the offline notice blink.
 function useLastError({ error, isPending, isPlaceholderData }) {

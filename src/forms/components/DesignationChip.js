@@ -1,13 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { hasExpired } from '../../../rules/designation.js';
+import { hasExpired, isDesignated } from '../../../rules/designation.js';
 import Chip from '../../components/Chip';
 import useFormat from '../../hooks/useFormat';
 
-const LOOKS = {
-  none: { tone: 'neutral' },
-  designated: { tone: 'good', icon: 'award' },
-  revoked: { tone: 'fail' },
-};
+export const DESIGNATION_TONES = { none: 'neutral', designated: 'good', revoked: 'fail' };
 
 export default function DesignationChip({ premises, style }) {
   const { t } = useTranslation('premises');
@@ -17,5 +13,8 @@ export default function DesignationChip({ premises, style }) {
     return <Chip label={label} tone="attention" style={style} />;
   }
   const label = t(`common:designation.${premises.designation}`);
-  return <Chip label={label} {...LOOKS[premises.designation]} style={style} />;
+  const icon = isDesignated(premises) ? 'award' : undefined;
+  return (
+    <Chip label={label} tone={DESIGNATION_TONES[premises.designation]} icon={icon} style={style} />
+  );
 }

@@ -5,16 +5,14 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
-import DesignationChip from '../../forms/components/DesignationChip';
+import DesignationChip, { DESIGNATION_TONES } from '../../forms/components/DesignationChip';
 import useDueLines from '../../hooks/useDueLines';
 import useFormat from '../../hooks/useFormat';
 import { useUser } from '../../stores/session';
 import { termText } from '../../utils/designationWording';
 
-const TONES = { none: 'neutral', designated: 'good', revoked: 'fail' };
-
 /** The designation with its term. With `plain`, it has no link to the Designation screen. */
-export default function DesignationSummary({ premises, plain }) {
+export default function DesignationSummary({ premises, title, plain }) {
   const { t } = useTranslation('premises');
   const format = useFormat();
   const navigation = useNavigation();
@@ -26,10 +24,10 @@ export default function DesignationSummary({ premises, plain }) {
   const reason = premises.designation === 'revoked' && premises.designationHistory?.[0]?.reason;
 
   return (
-    <Card tone={warning ? 'attention' : TONES[premises.designation]}>
+    <Card tone={warning ? 'attention' : DESIGNATION_TONES[premises.designation]}>
       <Row justify="space-between">
         <AppText variant="cardTitle" level={2}>
-          {t('common:routes.Designation')}
+          {title ?? t('common:routes.Designation')}
         </AppText>
         <DesignationChip premises={premises} />
       </Row>

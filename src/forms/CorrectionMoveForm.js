@@ -1,0 +1,117 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { NOTE_LIMIT, PHOTOS_PER_CORRECTION } from '../../rules/limits.js';
+import { correctionMoveSchema } from '../../rules/schemas/correction.js';
+import Button from '../components/Button';
+import ButtonRow from '../components/ButtonRow';
+import Column from '../components/Column';
+import DateField from '../components/DateField';
+import FormField from '../components/FormField';
+import Notice from '../components/Notice';
+import { moveCorrection } from '../hooks/useCorrections';
+import { useDraftActions } from '../hooks/useDrafts';
+import useFormat from '../hooks/useFormat';
+import useLeaveGuard from '../hooks/useLeaveGuard';
+import { releasePhotos } from '../stores/work/photoUpkeep';
+import { confirm } from '../utils/confirm';
+import { errorText } from '../utils/problems';
+import { showToast } from '../utils/toast';
+import PhotoField from './PhotoField';
+
+/** Asks for the note that goes with marking a correction as fixed, verifying or reopening it. */
+export default function CorrectionMoveForm({ correction, status, onClose }) {
+  const { t } = useTranslation('corrections');
+  const today = useFormat().today();
+  const work = useDraftActions();
+  // The one that the user began with: a change while they type must be pointed out first.
+  const [revision, setRevision] = useState(correction.revision);
+  const [failure, setFailure] = useState(null);
+  const { control, handleSubmit, getValues, setError, formState } = useForm({
+    resolver: zodResolver(correctionMoveSchema),
+    defaultValues: { status, note: '', photoIds: [], correctBy: null },
+  });
+  const { isDirty, isSubmitting } = formState;
+  const { premisesId } = correction;
+  useLeaveGuard(isDirty);
+
+  const confirmLeaving = () =>
+    confirm({
+      title: t('common:leave.title'),
+      message: t('common:leave.message'),
+      confirmLabel: t('common:leave.confirm'),
+      cancelLabel: t('common:leave.cancel'),
+      danger: true,
+    });
+
+  async function cancel() {
+    if (isSubmitting || (isDirty && !(await confirmLeaving()))) return;
+    releasePhotos(work, premisesId, getValues('photoIds'));
+    onClose();
+  }
+
+  async function send(move) {
+    if (move.correctBy && move.correctBy < today) {
+      setError('correctBy', { message: 'dateInPast' });
+      return;
+    }
+    try {
+      await moveCorrection(correction.id, { ...move, revision });
+      showToast(t(`move.${status}.done`));
+      onClose();
+    } catch (error) {
+      setFailure(errorText(error, 'corrections'));
+      if (error.body?.current) setRevision(error.body.current.revision);
+    }
+  }
+
+  return (
+    <Column>
+      <FormField
+        control={control}
+        name="note"
+        label={t(`move.${status}.note`)}
+        limit={NOTE_LIMIT}
+        multiline
+        autoFocus
+      />
+      {status === 'open' && (
+        <FormField
+          control={control}
+          name="correctBy"
+          ns="corrections"
+          as={OptionalDate}
+          label={t('move.correctBy')}
+          min={today}
+        />
+      )}
+      {status === 'fixed' && (
+        <Controller
+          control={control}
+          name="photoIds"
+          render={({ field }) => (
+            <PhotoField
+              premisesId={premisesId}
+              photoIds={field.value}
+              onChange={field.onChange}
+              limit={PHOTOS_PER_CORRECTION}
+              label={t('after')}
+            />
+          )}
+        />
+      )}
+      {failure && <Notice tone="fail">{failure}</Notice>}
+      <ButtonRow>
+        <Button variant="secondary" label={t('common:actions.cancel')} onPress={cancel} />
+        <Button label={t(`move.${status}.send`)} busy={isSubmitting} onPress={handleSubmit(send)} />
+      </ButtonRow>
+    </Column>
+  );
+}
+
+function OptionalDate({ value, onChange, ...props }) {
+  return (
+    <DateField {...props} optional value={value ?? ''} onChange={(day) => onChange(day || null)} />
+  );
+}

@@ -1,0 +1,134 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { correctionMoves, isClosed } from '../../../rules/corrections.js';
+import { itemInLanguage } from '../../../rules/itemTexts.js';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
+import Card from '../../components/Card';
+import Column from '../../components/Column';
+import Fact from '../../components/Fact';
+import Row from '../../components/Row';
+import useFormat from '../../hooks/useFormat';
+import { useUser } from '../../stores/session';
+import { colors, radius, spacing } from '../../theme';
+import CorrectionChips, { correctionTone } from './CorrectionChips';
+import CorrectionHistory from './CorrectionHistory';
+import PhotoStrip from './PhotoStrip';
+
+const MOVE_LOOKS = {
+  fixed: { icon: 'tool' },
+  verified: { icon: 'check' },
+  open: { icon: 'rotate-ccw', variant: 'secondary' },
+};
+
+function Side({ title, about, note, photoIds, itemTitle }) {
+  return (
+    <Column gap="xs" style={styles.side}>
+      <AppText variant="label">{title}</AppText>
+      <AppText variant="secondary">{about}</AppText>
+      {Boolean(note) && <AppText selectable>{note}</AppText>}
+      <PhotoStrip photoIds={photoIds} label={`${title}, ${itemTitle}`} />
+    </Column>
+  );
+}
+
+function BeforeAndAfter({ correction, item }) {
+  const { t } = useTranslation('corrections');
+  const format = useFormat();
+  const { answer, reportType, foundAt, failedAt, fixedAt, history } = correction;
+  const judged = answer.verdict
+    ? t(`common:basicVerdict.${answer.verdict}`)
+    : t('score', { score: answer.score, max: item.maxScore });
+  const source = t(`common:assessmentType.${reportType}`);
+  const entryAt = (instant, kinds) =>
+    history.find(({ at, kind }) => at === instant && kinds.includes(kind));
+  const fix = entryAt(fixedAt, ['fixed', 'met', 'verified']);
+  const reopening = correction.status === 'open' && entryAt(failedAt, ['reopened']);
+  const later = (title, { actorName, at, note, photoIds }) => (
+    <Side
+      {...{ title, note, photoIds }}
+      about={`${actorName} · ${format.date(at)}`}
+      itemTitle={item.title}
+    />
+  );
+
+  return (
+    <Row align="stretch">
+      <Side
+        title={t('before')}
+        about={[judged, source, format.date(foundAt)].join(' · ')}
+        note={answer.note.trim() ? answer.note : t('unmet', { standard: item.standard })}
+        photoIds={answer.photoIds}
+        itemTitle={item.title}
+      />
+      {fix && later(t('after'), fix)}
+      {reopening && later(t('reopenedBecause'), reopening)}
+    </Row>
+  );
+}
+
+/** A correction with its evidence. With `onMove(status)`, it offers the user's moves. */
+export default function CorrectionCard({ correction, onMove, form }) {
+  const { t, i18n } = useTranslation('corrections');
+  const format = useFormat();
+  const navigation = useNavigation();
+  const [showHistory, setShowHistory] = useState(false);
+  const { status, history, reportId } = correction;
+  const item = itemInLanguage(correction.item, i18n.language);
+  const moves = correctionMoves(useUser().role, status);
+
+  return (
+    <Card tone={correctionTone(correction, format.today())} role="group" aria-label={item.title}>
+      <AppText variant="cardTitle" level={3}>
+        {item.title}
+      </AppText>
+      <CorrectionChips correction={correction} />
+      <BeforeAndAfter correction={correction} item={item} />
+      {!isClosed(status) && <Fact label={t('whatToDo')} value={item.improvementText} />}
+      {form}
+      {onMove && moves.length > 0 && (
+        <ButtonRow>
+          {moves.map((move) => (
+            <Button
+              key={move}
+              label={t(`move.${move}.action`)}
+              {...MOVE_LOOKS[move]}
+              onPress={() => onMove(move)}
+            />
+          ))}
+        </ButtonRow>
+      )}
+      <Row justify="space-between">
+        <Button
+          compact
+          variant="quiet"
+          icon={showHistory ? 'chevron-up' : 'chevron-down'}
+          label={t('showHistory', { number: history.length })}
+          aria-expanded={showHistory}
+          onPress={() => setShowHistory(!showHistory)}
+        />
+        <Button
+          compact
+          variant="quiet"
+          label={t('openReport')}
+          onPress={() => navigation.navigate('Report', { id: reportId })}
+        />
+      </Row>
+      {showHistory && <CorrectionHistory history={history} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  side: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 260,
+    padding: spacing.md,
+    borderRadius: radius.chip,
+    backgroundColor: colors.desk,
+  },
+});

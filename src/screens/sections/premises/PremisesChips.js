@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { dueReasons, FOLLOW_UP_MONTHS } from '../../../../rules/premisesViews.js';
+import Chip from '../../../components/Chip';
+import { CONSULTING_TONES } from '../../../components/ConsultingStatusChip';
+import Row from '../../../components/Row';
+import DesignationChip from '../../../forms/components/DesignationChip';
+import { useOutbox } from '../../../hooks/useDrafts';
+import useDueLines from '../../../hooks/useDueLines';
+import useFormat from '../../../hooks/useFormat';
+
+// An expired designation is left out, since the designation's own chip says so.
+const DUE_LOOKS = {
+  correctionsOverdue: { tone: 'fail', icon: 'alert-circle' },
+  designationEnding: { tone: 'attention', icon: 'clock' },
+  noRecentFollowUp: { tone: 'attention', icon: 'clipboard' },
+};
+
+/** A premises' standing for an officer: designation, consulting, and why it needs attention. */
+export default function PremisesChips({ premises }) {
+  const { t } = useTranslation('premises');
+  const format = useFormat();
+  const { id, consultingStatus, correctionsToVerify, validUntil } = premises;
+  const reasons = dueReasons(premises, useDueLines()).filter((reason) => DUE_LOOKS[reason]);
+  const unsent = useOutbox({ kind: 'assessment', premisesId: id });
+  const values = { months: FOLLOW_UP_MONTHS, day: validUntil && format.day(validUntil) };
+
+  return (
+    <Row gap="xs">
+      <DesignationChip premises={premises} />
+      {unsent.some(({ state }) => state === 'queued') && (
+        <Chip label={t('waiting')} tone="action" icon="upload-cloud" />
+      )}
+      {consultingStatus !== 'notStarted' && (
+        <Chip
+          outlined
+          label={t(`consultingChip.${consultingStatus}`)}
+          tone={CONSULTING_TONES[consultingStatus]}
+        />
+      )}
+      {reasons.map((reason) => (
+        <Chip key={reason} outlined label={t(`due.${reason}`, values)} {...DUE_LOOKS[reason]} />
+      ))}
+      {correctionsToVerify > 0 && (
+        <Chip
+          outlined
+          label={t('toVerify', { count: correctionsToVerify })}
+          tone="action"
+          icon="check-square"
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { foldUnhyphenated, formatBizRegNo } from '../../../../rules/text.js';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import Fact from '../../../components/Fact';
+import Row from '../../../components/Row';
+import { useUser } from '../../../stores/session';
+import { showToast } from '../../../utils/toast';
+import PremisesChips from './PremisesChips';
+
+// The first number only: an entry may list two, or end in a remark.
+const diallable = (phone) => /\+?\d{3,}/.exec(foldUnhyphenated(phone).replace(/[().]/g, ''))?.[0];
+
+export default function PremisesProfile({ premises }) {
+  const { t } = useTranslation('premises');
+  const navigation = useNavigation();
+  const { role, isAdmin } = useUser();
+  const { id, name, bizRegNo, category, address, phone } = premises;
+  const facts = { bizRegNo: formatBizRegNo(bizRegNo), category, address, phone };
+  const number = role === 'officer' && diallable(phone);
+  const call = () =>
+    Linking.openURL(`tel:${number}`).catch(() => showToast(t('detail.cannotCall'), 'fail'));
+
+  return (
+    <Card>
+      <AppText variant="title" level={2}>
+        {name}
+      </AppText>
+      {role === 'officer' && <PremisesChips premises={premises} />}
+      <Row gap="lg" align="flex-start">
+        {Object.entries(facts)
+          .filter(([, value]) => value)
+          .map(([key, value]) => (
+            <Fact key={key} label={t(`detail.${key}`)} value={value} style={{ flexShrink: 1 }} />
+          ))}
+      </Row>
+      {Boolean(number || isAdmin) && (
+        <Row>
+          {Boolean(number) && (
+            <Button compact variant="quiet" icon="phone" label={t('detail.call')} onPress={call} />
+          )}
+          {isAdmin && (
+            <Button
+              compact
+              variant="quiet"
+              icon="edit-2"
+              label={t('detail.edit')}
+              onPress={() => navigation.navigate('AdminPremises', { id })}
+            />
+          )}
+        </Row>
+      )}
+    </Card>
+  );
+}
