@@ -17,6 +17,7 @@ export const connectionSettings = (url) => ({
   application_name: 'food-hygiene',
   connectionTimeoutMillis: 10_000,
   keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
   types,
 });
 

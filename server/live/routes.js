@@ -29,7 +29,7 @@ export default async function liveRoutes(app) {
   }
 
   // The token comes as a message, not in the URL, which proxies write to their logs.
-  app.get('/api/live', { websocket: true, config: { public: true } }, (socket) => {
+  function awaitGreeting(socket) {
     if (app.websocketServer.clients.size > SOCKET_LIMIT) return socket.close(CLOSE_TRY_LATER);
     const timer = setTimeout(() => socket.close(CLOSE_TRY_LATER), GREETING_TIMEOUT_MS);
     socket.once('close', () => clearTimeout(timer));
@@ -37,5 +37,9 @@ export default async function liveRoutes(app) {
       clearTimeout(timer);
       admit(socket, message);
     });
+  }
+
+  app.get('/api/live', { config: { public: true }, wsHandler: awaitGreeting }, () => {
+    throw new ApiError(426, 'socketNeeded', 'Open this address as a WebSocket.');
   });
 }

@@ -56,7 +56,10 @@ async function checkRefusals(server, row, g, owner, call) {
 onEachEngine('who may call what', (server) => {
   test('every route has exactly one row', async () => {
     const declared = await declaredRoutes(server.db);
-    assert.deepEqual(accessRows.map((row) => row.route).sort(), declared.sort());
+    const listed = accessRows.map((row) => row.route);
+    const withoutRow = declared.filter((route) => !listed.includes(route));
+    assert.deepEqual(withoutRow, []);
+    assert.deepEqual(listed.sort(), declared.sort());
   });
 
   for (const row of accessRows) {

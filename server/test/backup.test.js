@@ -45,7 +45,7 @@ testOnEachEngine('every record and photo comes back the same', async (t, engine)
   });
   const original = await contentsOf(server.db);
   const emptyTables = Object.keys(original).filter((name) => original[name].length === 0);
-  t.diagnostic(`Tables without a row in this sample: ${emptyTables.join(', ') || 'none'}`);
+  assert.deepEqual(emptyTables, [], 'the sample should have a row in every table');
   assert.match(output, /photos: (\d+) of \1/);
   assert.equal(statSync(file).mode & 0o777, 0o600);
 

@@ -36,7 +36,7 @@ onEachEngine('generated bad input', (server) => {
     const g = await server.government();
     const members = allowedMembers(row);
     const actor = g[members[turn % members.length]];
-    return { actor, call: await row.prepare(g, actor) };
+    return { actor, call: await row.prepare(g, actor), sentValues: new Set() };
   }
 
   for (const [rowNumber, row] of accessRows.entries()) {
@@ -55,7 +55,9 @@ onEachEngine('generated bad input', (server) => {
         const sent = `${place} = ${JSON.stringify(value)?.slice(0, 80)}`;
         assert.ok(reply.status < 500, `${sent} got ${reply.status}`);
         if (reply.status >= 400) assert.ok(reply.body.error && reply.body.message, sent);
-        const leaks = leaksIn(reply, bystander).filter((mark) => mark !== value);
+        // An id that the caller typed into a note may come back.
+        valid.sentValues.add(value);
+        const leaks = leaksIn(reply, bystander).filter((mark) => !valid.sentValues.has(mark));
         assert.deepEqual(leaks, [], sent);
         hasWritten ||= reply.status < 300 && !row.route.startsWith('GET');
       }

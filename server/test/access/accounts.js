@@ -12,7 +12,7 @@ export default [
   open('POST /auth/refresh', withToken('/auth/refresh')),
   open('POST /auth/logout', withToken('/auth/logout')),
   // Only the socket's first message signs in: see live.test.js.
-  { ...open('GET /api/live', () => ({ url: '/api/live' })), status: 404 },
+  { ...open('GET /api/live', () => ({ url: '/api/live' })), status: 426 },
   {
     route: 'POST /auth/password',
     allow: ['operator', 'officer'],

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { accessRows, allowedMembers, sendAs } from './accessRows.js';
+import { sessionBody, sessionUrl } from './consulting.js';
 import { plainPicture } from './pictures.js';
 import { makeReport } from './reports.js';
 
@@ -20,6 +21,10 @@ export async function fillWithEveryRecord(g) {
     const { status, body } = await sendAs(g[member], row, call);
     if (status >= 300) throw new Error(`${row.route} answered ${status}: ${body.message}`);
     if (row.route.startsWith('GET')) reads.push({ member, url: call.url });
+  }
+  const amended = sessionUrl(randomUUID());
+  for (const findings of ['Greasy hood', 'Greasy hood and filter']) {
+    await g.officer.put(amended, sessionBody(g.premises, { findings }));
   }
   const photoId = randomUUID();
   const picture = await plainPicture(64, 48).jpeg().toBuffer();
