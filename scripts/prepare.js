@@ -6,6 +6,14 @@ import { sep } from 'node:path';
 const { npm_command: command, INIT_CWD: startedIn } = process.env;
 const startedInCheckout = `${startedIn}${sep}`.startsWith(`${process.cwd()}${sep}`);
 
+// npm links the global package to its temporary clone and then deletes that, leaving no command.
+if (process.env.npm_config_global === 'true' && /git-clone\w+$/.test(process.cwd())) {
+  console.error(
+    'npm cannot install this globally from git. Run `npm pack URL`, then install that.',
+  );
+  process.exit(1);
+}
+
 if (command === 'pack' || command === 'publish' || !startedInCheckout) {
   // The build may run npm itself, which would inherit the flags of the npm that called this.
   const env = { ...process.env, npm_config_global: 'false', npm_config_dry_run: 'false' };
