@@ -27,6 +27,27 @@ const zones = [
   { target: 'rules', from: ['src', 'server'] },
 ];
 
+// Jest runs on Node, which has these; Hermes, on phones, may not.
+const NOT_IN_HERMES = [
+  ...[
+    'RelativeTimeFormat',
+    'ListFormat',
+    'DisplayNames',
+    'Segmenter',
+    'Locale',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
+  ...[
+    'toSorted',
+    'toReversed',
+    'toSpliced',
+    'groupBy',
+    'fromAsync',
+    'withResolvers',
+    'isWellFormed',
+  ].map((property) => ({ property })),
+].map((feature) => ({ ...feature, message: 'Phones may not have this.' }));
+
 const TESTS = ['**/*.test.js', '**/__tests__/**', '**/__mocks__/**', 'src/test/**'];
 
 export default defineConfig([
@@ -59,6 +80,11 @@ export default defineConfig([
       'expo/no-dynamic-env-var': 'off',
       'expo/no-env-var-destructuring': 'off',
     },
+  },
+  {
+    files: ['{src,rules}/**'],
+    ignores: [...TESTS, '**/*.web.js'],
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
   },
   {
     files: TESTS,

@@ -4,19 +4,24 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import CrashGuard from './components/CrashGuard';
 import WorkspaceLoader from './navigation/WorkspaceLoader';
 import SignInScreen from './screens/SignInScreen';
+import UnlockScreen from './screens/UnlockScreen';
+import { fetchSentryDsn } from './stores/appSettings';
 import { resumeSession, useSession } from './stores/session';
 import { loadSettings } from './stores/settings';
+import { startCrashReports } from './utils/crashReports';
 
 function Entrance() {
   const status = useSession((session) => session.status);
   const userId = useSession((session) => session.user?.id);
   if (status === 'starting') return null;
+  if (status === 'locked') return <UnlockScreen />;
   return status === 'signedIn' ? <WorkspaceLoader key={userId} /> : <SignInScreen />;
 }
 
 export default function App() {
   useEffect(() => {
     loadSettings().then(resumeSession);
+    return startCrashReports(fetchSentryDsn);
   }, []);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>

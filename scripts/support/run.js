@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
@@ -10,7 +10,7 @@ export const APP = join(ROOT, 'src');
 export function run(program, args, { env, ...options } = {}) {
   const settings = { cwd: ROOT, stdio: 'inherit', env: { ...process.env, ...env }, ...options };
   const { status, error } = spawnSync(program, args, settings);
-  if (status !== 0) throw error ?? new Error(`Failed: ${[program, ...args].join(' ')}`);
+  if (status !== 0) throw error ?? new Error(`${basename(program)} ended with status ${status}`);
 }
 
 /** Runs the command of an installed package. */

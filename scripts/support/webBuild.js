@@ -26,15 +26,16 @@ export async function buildIfStale({ quick = false } = {}) {
   if (built === sources || built === stamp) return;
 
   console.log('Building the web app…');
-  const { addFonts, addServiceWorker, precompress } = await import('./webFiles.js');
+  const webFiles = await import('./webFiles.js');
   // A running server keeps the last build until the new one is whole.
   const next = `${BUILD}-next`;
   runExpo(['export', '--platform', 'web', '--output-dir', next], {
     stdio: ['ignore', 'ignore', 'inherit'],
   });
-  addFonts(next);
-  await addServiceWorker(next);
-  if (!quick) await precompress(next);
+  webFiles.addFonts(next);
+  webFiles.postponeSharedCode(next);
+  await webFiles.addServiceWorker(next);
+  if (!quick) await webFiles.precompress(next);
   writeFileSync(join(next, STAMP), stamp);
   rmSync(BUILD, { recursive: true, force: true });
   renameSync(next, BUILD);

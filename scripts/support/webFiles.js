@@ -1,5 +1,5 @@
 // What the web build needs besides Expo's export.
-import { cpSync } from 'node:fs';
+import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
@@ -20,6 +20,14 @@ export function addFonts(folder) {
   copy(pretendard('LICENSE.txt'), 'Pretendard-LICENSE.txt');
   const icons = 'build/vendor/react-native-vector-icons/Fonts/Feather.ttf';
   copy(packageFile('@expo/vector-icons', icons), 'Feather.ttf');
+}
+
+/** See src/utils/loadSharedCode.web.js. */
+export function postponeSharedCode(folder) {
+  const page = join(folder, 'index.html');
+  const script = /<script src="([^"]*__common-[^"]*)" defer><\/script>/;
+  const html = readFileSync(page, 'utf8');
+  writeFileSync(page, html.replace(script, '<meta name="shared-code" content="$1" />'));
 }
 
 export async function addServiceWorker(folder) {

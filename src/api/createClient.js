@@ -24,6 +24,7 @@ export default function createClient({ baseUrl, fetch, vault = memoryVault(), no
   let session = null;
   let clockOffset = 0;
   let renewal = null;
+  let passwordChange = null;
   let revocation = Promise.resolve();
 
   const remember = () => vault.write({ ...session, clockOffset });
@@ -68,6 +69,8 @@ export default function createClient({ baseUrl, fetch, vault = memoryVault(), no
       json: { refreshToken: started.refreshToken },
     }).catch(async (error) => {
       if (error.kind !== 'refused' || error.status !== 401) throw error;
+      // Our own change of password ends this sign-in, and brings the next.
+      await Promise.allSettled([passwordChange]);
       if (session !== started) return;
       forget(error.code === 'disabled' ? 'disabled' : 'ended');
       await vault.write(null);
@@ -148,10 +151,12 @@ export default function createClient({ baseUrl, fetch, vault = memoryVault(), no
       );
     },
 
-    changePassword: async (currentPassword, newPassword) =>
-      begin(
-        await call('POST', '/auth/password', { json: { currentPassword, newPassword, useCookie } }),
-      ),
+    async changePassword(currentPassword, newPassword) {
+      const token = await tokenFor(session?.user.id, session?.accessToken);
+      const json = { currentPassword, newPassword, useCookie };
+      passwordChange = exchange('POST', '/auth/password', { json, token }).then(begin);
+      return passwordChange;
+    },
 
     async signOut() {
       const unrevoked = { refreshToken: session?.refreshToken };

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { colors, layout, radius, spacing } from '../theme';
 import arrowKeys from '../utils/arrowKeys';
 import AppText from './AppText';
@@ -9,7 +9,7 @@ export default function PillTabs({ label, tabs, value, onChange, style }) {
     <View role="tablist" aria-label={label} style={[styles.tabs, style]}>
       {tabs.map((tab, index) => {
         const selected = tab.value === value;
-        const ink = { color: selected ? colors.text : colors.blue };
+        const ink = [styles.words, selected && styles.selectedWords];
         return (
           <Touchable
             key={tab.value}
@@ -35,13 +35,17 @@ export default function PillTabs({ label, tabs, value, onChange, style }) {
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row', gap: spacing.xs },
+  tabs: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   tab: {
-    flex: 1,
+    // Equal while their words fit. After that a whole tab moves down, and no word is broken.
+    ...Platform.select({ web: { flex: 1, minWidth: 'min-content' }, default: { flexGrow: 1 } }),
     justifyContent: 'center',
     minHeight: layout.target,
-    padding: spacing.xs,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: 2,
     borderRadius: radius.card,
   },
+  words: { color: colors.blue, ...Platform.select({ web: { overflowWrap: 'normal' } }) },
+  selectedWords: { color: colors.text },
   selected: { backgroundColor: colors.mint },
 });

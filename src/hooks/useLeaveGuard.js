@@ -1,24 +1,26 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { confirm } from '../utils/confirm';
 import { warnBeforeClosing } from '../utils/browserPage';
+import { confirm } from '../utils/confirm';
+import i18n from '../utils/i18n';
+
+/** True when the user agrees to lose what they have typed. */
+export const confirmLeaving = () =>
+  confirm({
+    title: i18n.t('leave.title'),
+    message: i18n.t('leave.message'),
+    confirmLabel: i18n.t('leave.confirm'),
+    cancelLabel: i18n.t('leave.cancel'),
+    danger: true,
+  });
 
 /** Asks before unsaved typing is left behind. Call the result before leaving after a save. */
 export default function useLeaveGuard(dirty) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const allowed = useRef(false);
 
   usePreventRemove(dirty, async ({ data }) => {
-    const question = {
-      title: t('leave.title'),
-      message: t('leave.message'),
-      confirmLabel: t('leave.confirm'),
-      cancelLabel: t('leave.cancel'),
-      danger: true,
-    };
-    if (allowed.current || (await confirm(question))) navigation.dispatch(data.action);
+    if (allowed.current || (await confirmLeaving())) navigation.dispatch(data.action);
   });
 
   useEffect(() => {

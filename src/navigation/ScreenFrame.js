@@ -7,6 +7,7 @@ import { useUser } from '../stores/session';
 import useWideScreen from '../utils/useWideScreen';
 import { destinationsFor } from './destinations';
 import MainNavigation from './MainNavigation';
+import ReleaseNotice from './ReleaseNotice';
 import { homeOf } from './routes';
 
 // Main screens lie directly on Home, so the stack does not grow as the user moves between them.
@@ -51,6 +52,7 @@ export default function ScreenFrame({ route, navigation, children }) {
     <View style={[styles.frame, { paddingLeft: left, paddingRight: right }]}>
       {wide && bar}
       <PageSurround value={surround}>{children}</PageSurround>
+      {isMain && <ReleaseNotice />}
       {hasTabs && bar}
     </View>
   );

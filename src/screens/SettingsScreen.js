@@ -11,6 +11,7 @@ import Section from '../components/Section';
 import { signOut, useUser } from '../stores/session';
 import { changeSettings, useSettings } from '../stores/settings';
 import { confirm } from '../utils/confirm';
+import UnlockSetting from './sections/UnlockSetting';
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation('account');
@@ -59,6 +60,7 @@ export default function SettingsScreen({ navigation }) {
       </Card>
       <Card>
         <Section title={t('settings.security')}>
+          <UnlockSetting />
           <Button
             variant="secondary"
             icon="lock"

@@ -3,23 +3,31 @@ import { api } from '../api/client';
 import cacheStorage from '../utils/cacheStorage';
 import { reportError } from '../utils/crashReports';
 import sessionVault from '../utils/sessionVault';
+import { useSettings } from './settings';
 
-/** `endedBecause` is `disabled` or `ended` when it was the server that signed the user out. */
+/**
+ * `status` is `starting`, `signedOut`, `locked` or `signedIn`. `endedBecause` is `disabled` or
+ * `ended` when it was the server that signed the user out.
+ */
 export const useSession = create(() => ({ status: 'starting', user: null, endedBecause: null }));
 
 // Screens may draw once more on their way out after a sign-out, and still need their user.
 let lastUser = null;
 export const useUser = () => useSession((session) => session.user ?? lastUser);
 
-api.subscribe((user, reason = null) => {
-  if (!user) {
-    useSession.setState({ status: 'signedOut', user: null, endedBecause: reason });
-    cacheStorage.clear().catch(reportError);
-    return;
-  }
+function statusFor(user) {
+  const { status } = useSession.getState();
+  const wantsLock = user.id === useSettings.getState().unlockUserId;
+  return wantsLock && ['starting', 'locked'].includes(status) ? 'locked' : 'signedIn';
+}
+
+api.subscribe((user, endedBecause = null) => {
+  const previous = useSession.getState().user;
+  if (!user || (previous && previous.id !== user.id)) cacheStorage.clear().catch(reportError);
+  if (!user) return useSession.setState({ status: 'signedOut', user, endedBecause });
   // A refresh that changes nothing redraws nothing.
   if (JSON.stringify(user) !== JSON.stringify(lastUser)) lastUser = user;
-  useSession.setState({ status: 'signedIn', user: lastUser, endedBecause: null });
+  useSession.setState({ status: statusFor(user), user: lastUser, endedBecause });
 });
 
 sessionVault.watch?.(async () => {
@@ -27,5 +35,19 @@ sessionVault.watch?.(async () => {
   if (kept?.user?.id !== api.user()?.id) await api.resume();
 });
 
-export const resumeSession = api.resume;
-export const { signIn, signOut, changePassword } = api;
+export function resumeSession() {
+  useSession.setState({ status: 'starting' });
+  return api.resume();
+}
+
+export function unlock() {
+  if (useSession.getState().status === 'locked') useSession.setState({ status: 'signedIn' });
+}
+
+export async function signIn(loginId, password) {
+  const user = await api.signIn(loginId, password);
+  unlock();
+  return user;
+}
+
+export const { signOut, changePassword } = api;

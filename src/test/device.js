@@ -39,6 +39,8 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
+
 // Nothing is laid out here, so the list is told that it has a tall window of short rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });

@@ -1,2 +1,2 @@
-// The expo-font plugin builds Pretendard into the app: see app.config.js.
+// The expo-font plugin builds Pretendard into the app: see app.json.
 export const fontStyle = { fontFamily: 'Pretendard' };

@@ -16,12 +16,15 @@ export default function keptRecord(key, store) {
         return null;
       }
     },
+    /** False when the record could not be stored. */
     async write(record) {
       try {
         if (record === null) await store.removeItem(key);
         else await store.setItem(key, JSON.stringify({ format: FORMAT, record }));
+        return true;
       } catch (error) {
         reportError(error);
+        return false;
       }
     },
   };

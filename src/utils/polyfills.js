@@ -1,1 +1,2 @@
-export {};
+// Hermes has no plural rules, and without them i18next would give Korean readers English singulars.
+import 'intl-pluralrules';

@@ -1,7 +1,18 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { authenticateAsync } from 'expo-local-authentication';
 import * as SecureStore from 'expo-secure-store';
 import App from '../../App';
+import AppText from '../../components/AppText';
+import CrashGuard from '../../components/CrashGuard';
+import { useSession } from '../../stores/session';
 import { renderApp, withServer } from '../../test/renderApp';
+import i18n from '../../utils/i18n';
+
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0 },
+  getEnrolledLevelAsync: async () => 2,
+  authenticateAsync: jest.fn(),
+}));
 
 const server = withServer();
 
@@ -33,4 +44,77 @@ test('Settings switches the language', async () => {
   await renderApp(officer, 'Settings');
   fireEvent.press(await screen.findByRole('radio', { name: '한국어' }));
   expect(await screen.findByRole('heading', { name: '설정' })).toBeOnTheScreen();
+});
+
+test('a change of password leaves this device signed in', async () => {
+  const { officer } = await server.government();
+  await renderApp(officer, 'ChangePassword');
+  fireEvent.changeText(await screen.findByLabelText('Current password'), officer.password);
+  fireEvent.changeText(screen.getByLabelText('New password'), 'ladle orbit pumpkin 41');
+  fireEvent.changeText(screen.getByLabelText('Repeat new password'), 'ladle orbit pumpkin 41');
+  await press('Change password');
+  await screen.findByText('Password changed');
+  expect(useSession.getState().status).toBe('signedIn');
+});
+
+describe('device unlock', () => {
+  const deviceSays = (success) => authenticateAsync.mockResolvedValue({ success });
+
+  async function turnOnAndRelaunch() {
+    const { operator } = await server.government();
+    await renderApp(operator, 'Settings');
+    deviceSays(true);
+    fireEvent.press(await screen.findByRole('switch'));
+    await screen.findByRole('switch', { checked: true });
+    screen.unmount();
+    deviceSays(false);
+    render(<App />);
+    await screen.findByRole('heading', { name: 'Locked' });
+    expect(screen.queryByRole('link', { name: 'Home' })).toBeNull();
+    return operator;
+  }
+
+  test('opens the app on a later launch, with no connection', async () => {
+    await turnOnAndRelaunch();
+    await server.fault('offline');
+    deviceSays(true);
+    await press('Unlock');
+    expect(await screen.findByRole('link', { name: 'Home' })).toBeOnTheScreen();
+  });
+
+  test('gives way to the password when it fails', async () => {
+    const operator = await turnOnAndRelaunch();
+    await signInByForm({ ...operator, password: 'not the password' });
+    await screen.findByText('Wrong ID or password');
+    await signInByForm(operator);
+    expect(await screen.findByRole('link', { name: 'Home' })).toBeOnTheScreen();
+  });
+});
+
+test('a crash shows a screen from which the user can go on', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const warned = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  let broken = true;
+  function Fragile() {
+    if (broken) throw new Error('broken');
+    return <AppText>Working again</AppText>;
+  }
+  render(
+    <CrashGuard>
+      <Fragile />
+    </CrashGuard>,
+  );
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  broken = false;
+  await press('Go to Home');
+  expect(screen.getByText('Working again')).toBeOnTheScreen();
+  logged.mockRestore();
+  warned.mockRestore();
+});
+
+test('users’ text stays text in a translation', () => {
+  const age = '{{count}} $t(appName) {{age}} <b>&amp;</b> $& $$';
+  expect(i18n.t('query.copy', { age, count: 3 })).toBe(`This copy was saved ${age}.`);
+  i18n.addResource('en', 'test', 'pair', '{{a}} / {{b}}');
+  expect(i18n.t('test:pair', { a: '{{b}}', b: '$t(all)' })).toBe('{{b}} / $t(all)');
 });

@@ -1,0 +1,2 @@
+export const canUnlock = async () => false;
+export const confirmOwner = async () => false;
