@@ -3,8 +3,9 @@ const project = (platform) => ({
   displayName: platform,
   testMatch: ['**/__tests__/**/*.test.js'],
   setupFilesAfterEnv: ['<rootDir>/test/device.js'],
+  transform: { '\\.woff2$': 'jest-expo/src/preset/assetFileTransformer.js' },
   transformIgnorePatterns: [
-    '/node_modules/(?!(.*react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@sentry))',
+    '/node_modules/(?!(.*react-native|expo|@expo|@react-navigation|standard-navigation|pretendard|@shopify|@sentry))',
   ],
 });
 

@@ -5,6 +5,8 @@ const config = getDefaultConfig(__dirname);
 
 config.watchFolders = ['../rules', '../node_modules'].map((folder) => path.join(__dirname, folder));
 
+config.resolver.assetExts.push('woff2');
+
 // Our zod messages are codes, so its own translations are dead weight.
 const isZodLocaleList = (context, name) =>
   /[\\/]zod[\\/]/.test(context.originModulePath) && /locales\/index\.c?js$/.test(name);
