@@ -39,7 +39,7 @@ export default function DraftNotice({ id, style }) {
   const places = useWorkPlaces(entry?.kind);
   if (!entry) return null;
 
-  const isUnstored = !onDevice && entry.state !== 'done';
+  const isUnstored = !onDevice && entry.state !== 'done' && !places.isOutbox;
   const notices = [isUnstored && NotStoredNotice, ...noticesFor(entry, places)];
   if (!notices.some(Boolean)) return null;
   return (

@@ -63,9 +63,9 @@ const ACTIONS = {
       day.letGo(entry.copies.slice(0, 1));
       await tab.dropCopy(entry.id);
     } else if (entry) {
-      day.reconsidered.add(entry.id);
-      if (entry.state === 'closed') tab.carryOn(entry.id);
-      else await (choice % 2 ? tab.reopen : tab.sendAgain)(entry.id);
+      const decision = entry.state === 'closed' ? 'carryOn' : ['reopen', 'sendAgain'][choice % 2];
+      if (decision !== 'sendAgain') day.reconsidered.add(entry.id);
+      await tab[decision](entry.id);
     }
   },
   sync: ({ tab }) => tab.sync(),
@@ -140,13 +140,8 @@ function checkSubmissions(day, rows, held) {
     const awaitsUser = held.some((entry) => entry.id === id && entry.state !== 'draft');
     const wasAmended =
       kind === 'consulting' && day.submissions.findLast((other) => other.id === id) !== submission;
-    const isBeingAmended = kind === 'consulting' && held.some((entry) => entry.id === id);
     assert.ok(
-      wasReceived(submission) ||
-        awaitsUser ||
-        wasAmended ||
-        isBeingAmended ||
-        day.reconsidered.has(id),
+      wasReceived(submission) || awaitsUser || wasAmended || day.reconsidered.has(id),
       `lost: ${JSON.stringify(submission)}`,
     );
   }
