@@ -39,6 +39,7 @@ program
   .requiredOption('--name <name>', 'its name')
   .addOption(new Option('--level <level>').choices(GOVERNMENT_LEVELS).makeOptionMandatory())
   .requiredOption('--login <id>', "the lead officer's ID")
+  .option('--display-name <name>', "the lead officer's name on reports; default: the ID")
   .option('--time-zone <zone>', 'default Asia/Seoul')
   .option('--json', 'print {loginId, temporaryPassword}')
   .action(withSettings(addGovernment));

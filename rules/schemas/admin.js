@@ -56,5 +56,6 @@ export const newGovernmentSchema = z.object({
   name,
   level: field.choice(GOVERNMENT_LEVELS),
   login: newLoginId,
+  displayName: name.optional(),
   timeZone: timeZone.prefault(DEFAULT_TIME_ZONE),
 });

@@ -18,9 +18,9 @@ function printSignIn(heading, { loginId, temporaryPassword }, { json } = {}) {
   console.log(json ? JSON.stringify({ loginId, temporaryPassword }) : lines.join('\n'));
 }
 
-async function createWithLead(trx, { login: loginId, ...government }) {
+async function createWithLead(trx, { login: loginId, displayName = loginId, ...government }) {
   const { temporaryPassword, passwordHash } = await newTemporaryPassword();
-  const lead = { loginId, displayName: loginId, passwordHash };
+  const lead = { loginId, displayName, passwordHash };
   await createGovernment(trx, { ...government, lead });
   return { loginId, temporaryPassword };
 }
@@ -39,7 +39,11 @@ export async function addFirstGovernment(db) {
     await lockKey(trx, 'first government');
     if (await hasData(trx)) return null;
     const government = { name: 'My district', level: 'district', timeZone: DEFAULT_TIME_ZONE };
-    return createWithLead(trx, { ...government, login: `lead-${readableCode(4)}` });
+    return createWithLead(trx, {
+      ...government,
+      login: `lead-${readableCode(4)}`,
+      displayName: 'Lead officer',
+    });
   });
   if (signIn)
     printSignIn('Created a first local government. Its lead officer signs in with:', signIn);

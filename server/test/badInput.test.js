@@ -18,8 +18,9 @@ onEachEngine('generated bad input', (server) => {
     bystander = await server.government({ premises: { name: 'Private Pantry' } });
     const reads = await fillWithEveryRecord(bystander);
     const read = async ({ member, url }) => (await bystander[member].get(url)).body;
-    const withoutClock = (key, value) => (key === 'asOf' ? undefined : value);
-    readBystander = async () => JSON.stringify(await Promise.all(reads.map(read)), withoutClock);
+    const withoutClock = (key, value) => (key === 'nextSince' ? undefined : value);
+    readBystander = async () =>
+      JSON.parse(JSON.stringify(await Promise.all(reads.map(read)), withoutClock));
     untouched = await readBystander();
     const named = reads.flatMap(({ url }) => url.match(UUIDS) ?? []);
     foreignIds = [bystander.id, bystander.operator.user.id, ...named];
@@ -65,6 +66,6 @@ onEachEngine('generated bad input', (server) => {
   }
 
   test("none of it changed anyone else's records", async () => {
-    assert.equal(await readBystander(), untouched);
+    assert.deepEqual(await readBystander(), untouched);
   });
 });

@@ -17,7 +17,7 @@ export default [
   })),
   row('PATCH /api/admin/premises/:id', 'premises', (g) => ({
     url: `/api/admin/premises/${g.premises.id}`,
-    body: profile(),
+    body: { ...profile(), name: g.premises.name },
   })),
   row('POST /api/admin/officers', 'list', () => ({
     url: '/api/admin/officers',

@@ -85,7 +85,10 @@ test('the tarball from npm pack, installed globally', async (t) => {
   const folder = scratchFolder(t);
   const tarball = join(folder, run(ROOT, 'npm', 'pack', '--pack-destination', folder));
   run(folder, 'npm', 'install', '--global', '--prefix', folder, tarball);
-  assertNoAppTooling(join(folder, 'lib/node_modules/food-hygiene/node_modules'));
+  const installed = join(folder, 'lib/node_modules/food-hygiene');
+  const webFiles = (root) => readdirSync(join(root, 'dist'), { recursive: true }).sort();
+  assert.deepEqual(webFiles(installed), webFiles(ROOT));
+  assertNoAppTooling(join(installed, 'node_modules'));
   await assertDoesTheMainJob(t, join(folder, 'bin/food-hygiene'));
 });
 

@@ -5,10 +5,13 @@ const digest = (row) =>
     .update(JSON.stringify(Object.entries(row).sort(([one], [other]) => (one < other ? -1 : 1))))
     .digest('hex');
 
+const knownTables = new WeakMap();
+
 /** A digest of each row of each table, which is the same on both engines. */
 export async function contentsOf(db, { except = [] } = {}) {
   const contents = {};
-  for (const { name } of await db.introspection.getTables()) {
+  if (!knownTables.has(db)) knownTables.set(db, await db.introspection.getTables());
+  for (const { name } of knownTables.get(db)) {
     if (except.includes(name)) continue;
     contents[name] = (await db.selectFrom(name).selectAll().execute()).map(digest).sort();
   }
