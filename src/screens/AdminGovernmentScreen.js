@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import GovernmentForm from '../forms/admin/GovernmentForm';
 import { useEditGovernment, useGovernment } from '../hooks/useAdmin';
-import { showToast } from '../utils/toast';
 import WhenLoaded from './sections/WhenLoaded';
 
 export default function AdminGovernmentScreen({ navigation }) {
@@ -9,10 +8,7 @@ export default function AdminGovernmentScreen({ navigation }) {
   const edit = useEditGovernment();
   const title = t('common:routes.AdminGovernment');
 
-  function leave() {
-    showToast(t('saved'));
-    navigation.popTo('Admin');
-  }
+  const leave = () => navigation.popTo('Admin');
 
   return (
     <WhenLoaded title={title} query={useGovernment()}>

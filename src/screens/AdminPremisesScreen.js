@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import PremisesForm from '../forms/admin/PremisesForm';
 import { useCreatePremises, useEditPremises } from '../hooks/useAdmin';
 import usePremises from '../hooks/usePremises';
-import { showToast } from '../utils/toast';
 import IssuedAccountPage from './sections/IssuedAccountPage';
 import WhenLoaded from './sections/WhenLoaded';
 
@@ -19,7 +18,6 @@ function SavedPremises({ id, navigation }) {
   const title = t('common:routes.AdminPremises');
 
   function leave() {
-    showToast(t('saved'));
     if (navigation.canGoBack()) navigation.goBack();
     else navigation.replace('Admin');
   }

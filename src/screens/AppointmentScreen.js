@@ -13,17 +13,14 @@ import useFormat from '../hooks/useFormat';
 import usePremises from '../hooks/usePremises';
 import { useUser } from '../stores/session';
 import newId from '../utils/newId';
-import { showToast } from '../utils/toast';
 import AppointmentActions from './sections/AppointmentActions';
 import WhenLoaded from './sections/WhenLoaded';
 
 /** Leaves for a screen on which the saved appointment shows. */
 function useShowSaved() {
-  const { t } = useTranslation('schedule');
   const navigation = useNavigation();
   const { dayOf } = useFormat();
   return ({ startsAt }) => {
-    showToast(t('form.saved'));
     if (navigation.getState().routes.at(-2)?.name === 'PremisesDetail') navigation.goBack();
     else navigation.popTo('Schedule', { month: dayOf(startsAt).slice(0, 7) });
   };
@@ -93,6 +90,7 @@ function SavedAppointment({ id }) {
 
 export default function AppointmentScreen({ route }) {
   const { id, premisesId } = route.params;
-  if (id !== 'new') return <SavedAppointment key={id} id={id} />;
+  const { role } = useUser();
+  if (id !== 'new' || role !== 'officer') return <SavedAppointment key={id} id={id} />;
   return premisesId ? <NewAppointmentAt premisesId={premisesId} /> : <NewAppointment />;
 }

@@ -14,8 +14,8 @@ import { staleLanguage, vouchFor, withText } from './entries';
 const SINGLE_LINE = ['section', 'title'];
 
 /** One text of an item, in both languages. `onEdit` takes a function of the entry. */
-export default function BilingualField({ entry, field, problem, onEdit }) {
-  const { t } = useTranslation('admin');
+export default function BilingualField({ entry, field, problem, autoFocus, onEdit }) {
+  const { t, i18n } = useTranslation('admin');
   const wording = entry.texts[field];
   const stale = staleLanguage(entry, field);
   const labelIn = (language) =>
@@ -37,6 +37,7 @@ export default function BilingualField({ entry, field, problem, onEdit }) {
             key={language}
             label={labelIn(language)}
             multiline={!SINGLE_LINE.includes(field)}
+            autoFocus={autoFocus && language === (stale ?? i18n.language)}
             value={wording[language]}
             error={errorIn(language)}
             onChange={(text) => onEdit((old) => withText(old, field, language, text))}

@@ -10,7 +10,7 @@ import PillTabs from '../../components/PillTabs';
 import useFormat from '../../hooks/useFormat';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import newId from '../../utils/newId';
-import { entryOf, newEntry } from './entries';
+import { entryOf, newEntry, settled } from './entries';
 import EntryCard from './EntryCard';
 import PublishBar from './PublishBar';
 import review from './review';
@@ -40,6 +40,15 @@ export default function ChecklistEditor({ current, edits, unsaved, change }) {
     [change, untouched],
   );
 
+  const open = useCallback(
+    (key) => {
+      const settle = (entry) => (entry.key === key ? settled(entry) : entry);
+      change((latest) => latest && { ...latest, entries: latest.entries.map(settle) });
+      setOpenKey(key);
+    },
+    [change],
+  );
+
   function add() {
     const key = newId();
     const usedCodes = [...current.retiredCodes, ...current.items.map(({ code }) => code)];
@@ -49,7 +58,7 @@ export default function ChecklistEditor({ current, edits, unsaved, change }) {
 
   function show(entry) {
     setArea(entry.area);
-    setOpenKey(entry.key);
+    open(entry.key);
   }
 
   function finish() {
@@ -71,7 +80,12 @@ export default function ChecklistEditor({ current, edits, unsaved, change }) {
         <PillTabs label={t('checklist.areas')} tabs={tabs} value={area} onChange={setArea} />
       }
       footer={
-        <PublishBar {...{ current, edits, unsaved, verdict }} onShow={show} onFinished={finish} />
+        <PublishBar
+          {...{ current, edits, unsaved, verdict }}
+          onTry={() => setOpenKey(null)}
+          onShow={show}
+          onFinished={finish}
+        />
       }
     >
       <AppText bold>
@@ -93,7 +107,7 @@ export default function ChecklistEditor({ current, edits, unsaved, change }) {
             isOpen={entry.key === openKey}
             isFirst={index === 0}
             isLast={index === shown.length - 1}
-            onOpen={setOpenKey}
+            onOpen={open}
             changeEntries={changeEntries}
           />
         ))}

@@ -1,12 +1,13 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
 import Row from '../../components/Row';
 import { confirm } from '../../utils/confirm';
-import { itemOf, moved, settled, shownText } from './entries';
+import { itemOf, moved, shownText } from './entries';
 import EntryFields from './EntryFields';
 
 const isOnlyStale = (problems) =>
@@ -17,16 +18,12 @@ function EntryCard({ entry, problems, isOpen, isFirst, isLast, onOpen, changeEnt
   const { t, i18n } = useTranslation('admin');
   const { key, code, area } = entry;
   const title = `${code} ${shownText(entry, 'title', i18n.language)}`.trim();
-  const section = shownText(entry, 'section', i18n.language);
+  const points = area !== 'basic' && t('common:points', { count: itemOf(entry).maxScore || 0 });
+  const facts = [shownText(entry, 'section', i18n.language), points].filter(Boolean).join(' · ');
   const tone = problems && (isOnlyStale(problems) ? 'attention' : 'fail');
 
   const replaceWith = (update) =>
     changeEntries((entries) => entries.map((each) => (each.key === key ? update(each) : each)));
-
-  function toggle() {
-    if (entry.edited) replaceWith(settled);
-    onOpen(isOpen ? null : key);
-  }
 
   async function remove() {
     const agreed = await confirm({
@@ -54,41 +51,36 @@ function EntryCard({ entry, problems, isOpen, isFirst, isLast, onOpen, changeEnt
     });
 
   return (
-    <Card tone={tone} role="listitem">
-      <AppText variant="cardTitle" level={2}>
-        {title}
-      </AppText>
+    <Card tone={tone ?? 'neutral'} role="listitem">
       <Row justify="space-between">
-        <Row>
-          {section ? <AppText variant="secondary">{section}</AppText> : null}
-          {area !== 'basic' && (
-            <Chip
-              label={t('common:points', { count: itemOf(entry).maxScore || 0 })}
-              tone="action"
-              icon={null}
-              outlined
-            />
-          )}
-          {(entry.isNew || entry.edited) && (
-            <Chip
-              label={t(entry.isNew ? 'checklist.isNew' : 'checklist.edited')}
-              tone="info"
-              icon="edit-2"
-            />
-          )}
-          {tone && <Chip label={t(`checklist.flags.${tone}`)} tone={tone} />}
-        </Row>
-        <Row gap="xs">
+        <View style={styles.words}>
+          <AppText variant="cardTitle" level={2}>
+            {title}
+          </AppText>
+          {facts ? <AppText variant="secondary">{facts}</AppText> : null}
+        </View>
+        <Row gap="xs" style={styles.actions}>
           {mover(t('checklist.moveUp'), 'arrow-up', -1, isFirst)}
           {mover(t('checklist.moveDown'), 'arrow-down', 1, isLast)}
           {action(t('common:actions.remove'), { icon: 'trash-2', iconOnly: true, onPress: remove })}
           {action(t(isOpen ? 'common:actions.close' : 'common:actions.edit'), {
             variant: 'secondary',
             'aria-expanded': isOpen,
-            onPress: toggle,
+            onPress: () => onOpen(isOpen ? null : key),
           })}
         </Row>
       </Row>
+      {/* Hidden while it is open, or they would push the field being typed in down the page. */}
+      {!isOpen && (entry.isNew || entry.edited) && (
+        <Row>
+          <Chip
+            label={t(entry.isNew ? 'checklist.isNew' : 'checklist.edited')}
+            tone="info"
+            icon="edit-2"
+          />
+          {tone && <Chip label={t(`checklist.flags.${tone}`)} tone={tone} />}
+        </Row>
+      )}
       {isOpen && (
         <EntryFields
           entry={entry}
@@ -101,3 +93,8 @@ function EntryCard({ entry, problems, isOpen, isFirst, isLast, onOpen, changeEnt
 }
 
 export default memo(EntryCard);
+
+const styles = StyleSheet.create({
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+  actions: { flexShrink: 1, marginLeft: 'auto' },
+});

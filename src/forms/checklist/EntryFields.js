@@ -11,7 +11,11 @@ export default function EntryFields({ entry, problems = {}, onEdit }) {
   const isBasic = entry.area === 'basic';
   const texts = ITEM_TEXT_FIELDS.filter((field) => isBasic || field !== 'actionGuidance');
 
+  // Focus brings the first faulty field into view, however far down the list its item is.
+  const focused = ['code', 'maxScore', ...texts].find((field) => problems[field]);
+
   const plain = (field) => ({
+    autoFocus: field === focused,
     label: t(`checklist.fields.${field}`),
     value: entry[field],
     error: problems[field] && problemText(problems[field], { ns: 'admin' }),
@@ -31,7 +35,12 @@ export default function EntryFields({ entry, problems = {}, onEdit }) {
       {!isBasic && <TextField {...plain('maxScore')} inputMode="numeric" />}
       <AppText variant="secondary">{t('checklist.languagesHint')}</AppText>
       {texts.map((field) => (
-        <BilingualField key={field} {...{ entry, field, onEdit }} problem={problems[field]} />
+        <BilingualField
+          key={field}
+          {...{ entry, field, onEdit }}
+          problem={problems[field]}
+          autoFocus={field === focused}
+        />
       ))}
     </Column>
   );

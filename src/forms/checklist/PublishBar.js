@@ -11,13 +11,22 @@ import { errorText } from '../../utils/problems';
 import { showToast } from '../../utils/toast';
 import Obstacles from './Obstacles';
 
-export default function PublishBar({ current, edits, unsaved, verdict, onShow, onFinished }) {
+export default function PublishBar({
+  current,
+  edits,
+  unsaved,
+  verdict,
+  onTry,
+  onShow,
+  onFinished,
+}) {
   const { t } = useTranslation('admin');
   const publish = usePublishChecklist();
   const [refused, setRefused] = useState(false);
   const { items, problems, generalSum, sumIsWrong } = verdict;
 
   async function tryToPublish() {
+    onTry();
     if (sumIsWrong || problems.size > 0) return setRefused(true);
     const overtaken = edits.basedOnVersion !== current.version;
     const agreed = await confirm({

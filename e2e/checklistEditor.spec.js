@@ -1,0 +1,82 @@
+import { itemInLanguage } from '../rules/itemTexts.js';
+import { expect, expectAccessible, screenshot, signIn, test } from './support/test.js';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+const dialog = (page) => page.getByRole('dialog');
+const currentOf = async ({ lead }) => (await lead.get('/api/templates/current')).body;
+
+async function publish(page, version) {
+  await button(page, 'Publish').click();
+  await button(dialog(page), 'Publish').click();
+  await expect(page.getByText(`Version ${version}, published`)).toBeVisible();
+}
+
+test('edits survive a reload, and are published once each cause of refusal is mended', async ({
+  page,
+  government,
+}) => {
+  await signIn(page, government.lead, '/admin/checklist');
+  await expect(page.getByText('it is not the official form')).toBeVisible();
+  await screenshot(page, 'checklist');
+  await page.getByRole('tab', { name: /General/ }).click();
+  await button(page, 'Move down: G01').click();
+  await button(page, 'Remove: G30').click();
+  await button(dialog(page), 'Remove').click();
+  await expect(page.getByText('General: 98 of 100 points')).toBeVisible();
+  await button(page, 'Edit: G02').click();
+  await field(page, 'Title (English)').fill('Fresh air');
+  await expect(page.getByText('The English has changed, but the Korean has not.')).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'checklist-item');
+
+  await button(page, 'Add an item').click();
+  await expect(field(page, 'Code')).toHaveValue('G31');
+  await field(page, 'Code').fill('g05');
+  await field(page, 'Points').fill('1');
+  for (const text of ['Title', 'Criterion', 'Standard']) {
+    await field(page, `${text} (Korean)`).fill('손 소독제');
+  }
+
+  await page.reload();
+  await button(page, 'Publish').click();
+  await expect(dialog(page)).toContainText('add up to 99 points');
+  await expect(dialog(page)).toContainText('Title: Only one language has been changed.');
+  await expect(dialog(page)).toContainText('Code: Another item has this code.');
+  await expectAccessible(page);
+  await screenshot(page, 'checklist-refused');
+
+  await button(page, 'Go to g05').click();
+  await expect(field(page, 'Code')).toBeInViewport();
+  await field(page, 'Code').fill('G30');
+  await expect(page.getByText('This code belonged to a removed item')).toBeVisible();
+  await field(page, 'Code').fill('G31');
+  await field(page, 'Points').fill('2');
+  await button(page, 'Edit: G02').click();
+  await field(page, 'Title (Korean)').fill('맑은 공기');
+  await publish(page, 2);
+
+  const { items, retiredCodes } = await currentOf(government);
+  const general = items.filter(({ area }) => area === 'general');
+  expect(general[0]).toMatchObject({ code: 'G02', title: 'Fresh air' });
+  expect(itemInLanguage(general[0], 'ko').title).toBe('맑은 공기');
+  expect(general[1]).toMatchObject(government.template.items.find(({ code }) => code === 'G01'));
+  expect(general.at(-1)).toMatchObject({ code: 'G31', maxScore: 2, title: '손 소독제' });
+  expect(retiredCodes).toEqual(['G30']);
+  await page.reload();
+  await expect(button(page, 'Publish')).toBeDisabled();
+});
+
+test("edits begun before a colleague's version say so, and can be discarded", async ({
+  page,
+  government,
+}) => {
+  await signIn(page, government.lead, '/admin/checklist');
+  await button(page, 'Move down: B01').click();
+  await government.lead.post('/api/admin/templates', { items: government.template.items });
+  await expect(page.getByText('Version 2 was published after you began')).toBeVisible();
+  await button(page, 'Discard').click();
+  await button(dialog(page), 'Discard').click();
+  await expect(page.getByRole('listitem').first()).toContainText('B01');
+  await expect(page.getByText('was published after you began')).toBeHidden();
+});
