@@ -74,17 +74,9 @@ export default function AssessmentScreen({ navigation, route }) {
         pageKey={step}
         onPageChange={showPageInUrl}
         onSubmitted={showReport}
+        onDiscard={discardAndLeave}
         notice={<DraftNotice id={id} />}
         saveStatus={<SaveStatus id={id} />}
-        actions={
-          <Button
-            label={t('discard.action')}
-            icon="trash-2"
-            iconOnly
-            variant="quiet"
-            onPress={discardAndLeave}
-          />
-        }
       />
     );
     if (!byOfficer) return wizard;

@@ -59,11 +59,16 @@ export default function OperatorHomeScreen({ navigation }) {
       <OpenCorrections premisesId={premisesId} />
     </>
   );
-  const standing = (
+  const visits = (
     <>
       <NextAppointment premisesId={premisesId} />
       <LatestConsulting />
+    </>
+  );
+  const more = (
+    <>
       {hasDesignation && <DesignationSummary premises={premises.data} />}
+      <Shortcuts />
     </>
   );
   const recent = <RecentReports query={reports} onSeeAll={() => navigation.navigate('Reports')} />;
@@ -83,16 +88,16 @@ export default function OperatorHomeScreen({ navigation }) {
             {recent}
           </Column>
           <Column gap="xl" style={styles.side}>
-            {standing}
-            <Shortcuts />
+            {visits}
+            {more}
           </Column>
         </Row>
       ) : (
         <Column gap="xl">
           {todo}
-          {standing}
+          {visits}
           {recent}
-          <Shortcuts />
+          {more}
         </Column>
       )}
     </Page>

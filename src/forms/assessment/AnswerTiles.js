@@ -4,6 +4,7 @@ import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import { colors, radius, spacing, tones } from '../../theme';
 import arrowKeys from '../../utils/arrowKeys';
+import { KeyCap, useShowsKeys } from './KeyGuide';
 
 const TILE_HEIGHT = 68;
 const NARROWEST_TILE = 72;
@@ -11,6 +12,7 @@ const NARROWEST_TILE = 72;
 /** An item's one-tap answers, as equal tiles that keep their places from card to card. */
 export default function AnswerTiles({ label, choices, value, onChange }) {
   const { fontScale } = useWindowDimensions();
+  const showsKeys = useShowsKeys();
   // Tiles wrap onto more rows before large text would break inside a word.
   const minWidth = Platform.OS === 'web' ? 'min-content' : NARROWEST_TILE * fontScale;
   return (
@@ -31,6 +33,7 @@ export default function AnswerTiles({ label, choices, value, onChange }) {
               chosen && { backgroundColor: fill, borderColor: text },
             ]}
           >
+            {showsKeys && <KeyCap name={index + 1} aria-hidden style={styles.key} />}
             <Icon name={icon} size={20} color={chosen ? colors.text : text} />
             <AppText variant="label" align="center" style={styles.words}>
               {choice.label}
@@ -62,6 +65,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.chip,
     backgroundColor: colors.surface,
   },
+  key: { position: 'absolute', top: spacing.xs, left: spacing.xs },
   words: Platform.select({ web: { overflowWrap: 'normal' } }),
   onFill: { color: colors.text },
 });

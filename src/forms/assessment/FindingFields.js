@@ -11,7 +11,7 @@ import { useWizard } from './WizardContext';
 const NO_PHOTOS = [];
 
 /** The note and photos of an answer and, for an officer's finding, what is to be done about it. */
-export default function FindingFields({ item, answer, control, onChange, onNoteFocus }) {
+export default function FindingFields({ item, answer, control, onChange, onNoteFocus, noteRef }) {
   const { t } = useTranslation('wizard');
   const { premisesId, byOfficer, firstDay } = useWizard();
   const finding = fallsShort(item, answer);
@@ -20,6 +20,7 @@ export default function FindingFields({ item, answer, control, onChange, onNoteF
       <FormField
         control={control}
         name="note"
+        ref={noteRef}
         label={t(finding ? 'note.finding' : 'note.remark')}
         multiline
         limit={NOTE_LIMIT}

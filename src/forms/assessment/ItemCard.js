@@ -1,4 +1,4 @@
-import { memo, useLayoutEffect, useState } from 'react';
+import { memo, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fallsShort } from '../../../rules/answers.js';
 import { answerFormValues } from '../../../rules/schemas/answerForm.js';
@@ -27,14 +27,16 @@ function ItemCard({ item }) {
   const answer = useAnswer(id, item.code);
   const wrong = useProgress(({ problems }) => problems.has(item.code));
   const values = answerFormValues(item, answer);
-  const { control, setFocus } = useDraftForm(reader.schemaFor(item.maxScore), values, wrong);
+  const { control } = useDraftForm(reader.schemaFor(item.maxScore), values, wrong);
 
+  const scoreInput = useRef(null);
+  const noteInput = useRef(null);
   const [noteRequests, setNoteRequests] = useState(0);
   const [noteTouched, setNoteTouched] = useState(false);
   const openNote = () => setNoteRequests((count) => count + 1);
   useLayoutEffect(() => {
-    if (noteRequests > 0) setFocus('note');
-  }, [noteRequests, setFocus]);
+    if (noteRequests > 0) noteInput.current.focus();
+  }, [noteRequests]);
 
   const change = (patch) => {
     drafts.answer(id, item.code, { ...patch, touchedAt: Date.now() });
@@ -45,7 +47,16 @@ function ItemCard({ item }) {
   const value = chosenValue(answer) ?? null;
   const takesNote = item.area !== 'common';
   const showsNote =
-    noteTouched || fallsShort(item, answer) || values.note !== '' || answer?.photoIds?.length > 0;
+    noteRequests > 0 ||
+    noteTouched ||
+    fallsShort(item, answer) ||
+    values.note !== '' ||
+    answer?.photoIds?.length > 0;
+
+  function typeScore() {
+    scoreInput.current.focus();
+    scoreInput.current.select();
+  }
 
   const commands = {
     choose: (index, withNote) => {
@@ -55,10 +66,11 @@ function ItemCard({ item }) {
       else moves.step(item.code, 1);
     },
     next: () => moves.step(item.code, 1),
+    enter: () => moves.step(item.code, 1),
     previous: () => moves.step(item.code, -1),
     unanswered: () => moves.toNextOpen(item.code),
     note: takesNote ? openNote : undefined,
-    score: item.area === 'general' ? () => setFocus('score', { shouldSelect: true }) : undefined,
+    score: item.area === 'general' ? typeScore : undefined,
   };
 
   const tone = value === null ? 'neutral' : describeAnswer({ ...item, answer }, reportText).tone;
@@ -80,6 +92,7 @@ function ItemCard({ item }) {
             />
             {item.area === 'general' && (
               <ScoreField
+                ref={scoreInput}
                 item={item}
                 score={value}
                 control={control}
@@ -88,8 +101,9 @@ function ItemCard({ item }) {
               />
             )}
             <Consequence item={item} answer={answer} />
-            {takesNote && (showsNote || noteRequests > 0) && (
+            {takesNote && showsNote && (
               <FindingFields
+                noteRef={noteInput}
                 item={item}
                 answer={answer}
                 control={control}
@@ -97,7 +111,7 @@ function ItemCard({ item }) {
                 onNoteFocus={() => setNoteTouched(true)}
               />
             )}
-            {takesNote && !showsNote && noteRequests === 0 && (
+            {takesNote && !showsNote && (
               <Button
                 label={t('note.add')}
                 icon="edit-3"

@@ -24,14 +24,14 @@ function SubmitButton() {
 export default function PageActions({ page }) {
   const { t } = useTranslation('wizard');
   const { pages, moves } = useWizard();
-  const finished = useProgress(({ doneOf }) => doneOf(page.items) === page.items.length);
   const index = pages.indexOf(page);
   const next = pages[index + 1];
-  const nextLabel =
-    next &&
-    t('move.next', {
-      page: next.step === page.step ? pageTitle(next, t) : t(`steps.${next.step}`),
-    });
+  const isUnfinished = useProgress(({ doneOf }) =>
+    pages.map((one) => doneOf(one.items) < one.items.length),
+  );
+  const onward = pages.find((_, at) => at >= index && isUnfinished[at]) ?? REVIEW;
+  const labelTo = (to) =>
+    t('move.next', { page: to.step === page.step ? pageTitle(to, t) : t(`steps.${to.step}`) });
 
   return (
     <Row wrap={false} align="stretch">
@@ -48,14 +48,14 @@ export default function PageActions({ page }) {
         <SubmitButton />
       ) : (
         <Button
-          label={finished ? nextLabel : t('move.unanswered')}
-          onPress={() => (finished ? moves.toPage(next) : moves.toNextOpenOn(page))}
+          label={onward === page ? t('move.unanswered') : labelTo(onward)}
+          onPress={() => moves.toNextOpenOn(onward)}
           style={styles.main}
         />
       )}
-      {!finished && (
+      {next && next !== onward && (
         <Button
-          label={nextLabel}
+          label={labelTo(next)}
           icon="chevron-right"
           iconOnly
           variant="secondary"

@@ -35,7 +35,7 @@ export default function ReviewList({ title, items, describe, highlighted }) {
             <View style={styles.texts}>
               <View style={styles.heading}>
                 <AppText bold style={styles.title}>{`${item.code} ${item.title}`}</AppText>
-                <Chip label={label} tone={tone} />
+                <Chip label={label} tone={tone} style={styles.chip} />
               </View>
               {Boolean(detail) && (
                 <AppText variant="secondary" numberOfLines={3}>
@@ -69,7 +69,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
+  chip: { alignSelf: 'center' },
   texts: { flex: 1, gap: spacing.xs },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { fallsShort } from '../../../rules/answers.js';
+import { fallsShort, needsAnswer } from '../../../rules/answers.js';
 import { NOTE_LIMIT } from '../../../rules/limits.js';
 import { attendeesFormSchema } from '../../../rules/schemas/answerForm.js';
+import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
 import FormField from '../../components/FormField';
@@ -37,7 +38,7 @@ function Attendees() {
   );
 }
 
-export default function ReviewPage() {
+export default function ReviewPage({ onDiscard }) {
   const { t } = useTranslation('wizard');
   const { t: reportText } = useTranslation('report');
   const { items, byOfficer, moves } = useWizard();
@@ -45,9 +46,9 @@ export default function ReviewPage() {
   const { ready, submit } = useSubmit();
   const { byCode, problems, open } = progress;
 
-  const blocks = ({ code, area }) => problems.has(code) || (open.has(code) && area !== 'common');
-  const blocking = items.filter(blocks);
-  const rest = items.filter((item) => !blocks(item));
+  const wrong = items.filter(({ code }) => problems.has(code));
+  const rest = items.filter(({ code }) => !problems.has(code));
+  const blocking = [...wrong, ...rest.filter((item) => needsAnswer(item, byCode.get(item.code)))];
 
   const describeBlocking = ({ code, maxScore }) => {
     if (!problems.has(code)) return { label: t('review.unanswered'), tone: 'attention' };
@@ -63,7 +64,7 @@ export default function ReviewPage() {
     return { ...describeAnswer({ ...item, answer }, reportText), detail: answer.note };
   };
   const commands = {
-    Enter: ready ? submit : () => moves.toNextOpen(),
+    enter: ready ? submit : () => moves.toNextOpen(),
     previous: () => moves.step(REVIEW.key, -1),
     unanswered: () => moves.toNextOpen(),
   };
@@ -90,9 +91,10 @@ export default function ReviewPage() {
       />
       <ReviewList
         title={t('review.skippedBonuses')}
-        items={rest.filter(({ code }) => open.has(code))}
+        items={rest.filter(({ area, code }) => area === 'common' && open.has(code))}
         describe={() => ({ label: t('review.countsAsNotApplied'), tone: 'neutral' })}
       />
+      <Button label={t('discard.action')} icon="trash-2" variant="quiet" onPress={onDiscard} />
     </Column>
   );
 }

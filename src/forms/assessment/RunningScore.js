@@ -24,9 +24,14 @@ export function ScoreLine() {
         {t('running.score', score)}
       </AppText>
       {' · '}
-      <AppText variant="secondary" tone={score.bestTotal < PASS_MARK ? 'fail' : undefined}>
-        {t('running.best', score)}
-      </AppText>
+      {score.bestTotal > score.total
+        ? t('running.best', score)
+        : t('running.passMark', { passMark: PASS_MARK })}
+      {score.basicFailures > 0 && (
+        <AppText variant="secondary" bold tone="fail">
+          {` · ${t('running.blocked', { count: score.basicFailures })}`}
+        </AppText>
+      )}
     </AppText>
   );
 }

@@ -7,7 +7,7 @@ import FormField from '../../components/FormField';
 import Row from '../../components/Row';
 
 /** A score between the quick choices: stepped by half points, or typed. */
-export default function ScoreField({ item: { maxScore }, score, control, onChange, onDone }) {
+export default function ScoreField({ item: { maxScore }, score, control, onChange, onDone, ref }) {
   const { t } = useTranslation('wizard');
   const stepTo = (next) => onChange({ score: next, scoreText: '' });
   return (
@@ -23,6 +23,7 @@ export default function ScoreField({ item: { maxScore }, score, control, onChang
       <FormField
         control={control}
         name="score"
+        ref={ref}
         label={t('score.label', { max: maxScore })}
         hideLabel
         placeholder={t('score.placeholder', { max: maxScore })}

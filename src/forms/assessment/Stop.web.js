@@ -7,28 +7,28 @@ import { useWizard } from './WizardContext';
 // By position and not by letter, so that the keys also work while the keyboard is set to Korean.
 const KEY_COMMANDS = { KeyN: 'note', KeyS: 'score', KeyU: 'unanswered' };
 // Inside a card these keys belong to its choices and buttons.
-const CARD_COMMANDS = { ArrowDown: 'next', ArrowUp: 'previous', Enter: 'next' };
-
-function actionWhileTyping(event, commands) {
-  if (event.nativeEvent.isComposing) return null;
-  const card = event.currentTarget;
-  if (event.key === 'Escape') return () => card.focus({ preventScroll: true });
-  return event.key === 'Enter' && (event.ctrlKey || event.metaKey) ? commands.next : null;
-}
+const CARD_COMMANDS = { ArrowDown: 'next', ArrowUp: 'previous', Enter: 'enter' };
+const NAVIGATION_KEY = /^(End|Page|Arrow)/;
 
 function actionFor(event, commands) {
+  const { currentTarget: card, target } = event;
   // A dialog opened from a card is its child for React, though not on the page.
-  if (!event.currentTarget.contains(event.target)) return null;
-  if (event.target.matches('input, textarea')) return actionWhileTyping(event, commands);
-  if (event.ctrlKey || event.metaKey || event.altKey) return null;
-  if (event.target === event.currentTarget && event.key in CARD_COMMANDS) {
-    return commands[event.key] ?? commands[CARD_COMMANDS[event.key]];
+  if (!card.contains(target) || event.ctrlKey || event.metaKey || event.altKey) return null;
+  if (target.matches('input, textarea')) {
+    const leaves = event.key === 'Escape' && !event.nativeEvent.isComposing;
+    return leaves && (() => card.focus({ preventScroll: true }));
   }
+  // A key held down must not answer items that nobody has read, nor submit.
+  if (event.repeat && !event.key.startsWith('Arrow')) return null;
+  if (target === card && event.key in CARD_COMMANDS) return commands[CARD_COMMANDS[event.key]];
   const digit = /^(?:Digit|Numpad)([1-9])$/.exec(event.code);
-  // A key held down must not answer items that nobody has read.
-  if (digit && !event.repeat) return () => commands.choose?.(digit[1] - 1, event.shiftKey);
+  // With Num Lock off, the number pad's keys are arrows and End.
+  if (digit && !NAVIGATION_KEY.test(event.key))
+    return () => commands.choose?.(digit[1] - 1, event.shiftKey);
   return commands[KEY_COMMANDS[event.code]];
 }
+
+const isChoosingStepByKeys = () => document.activeElement.matches('[role=tab]:focus-visible');
 
 /** A place that the wizard can move to, which takes the keys for its `commands`. */
 export default function Stop({ name, label, commands, children }) {
@@ -41,7 +41,7 @@ export default function Stop({ name, label, commands, children }) {
     () =>
       moves.register(name, ({ scroll }) => {
         const node = view.current;
-        node.focus({ preventScroll: true });
+        if (!isChoosingStepByKeys()) node.focus({ preventScroll: true });
         // On a wide screen the card just answered stays in view above.
         const roomy = wide && node.offsetHeight < window.innerHeight / 2;
         if (scroll) node.scrollIntoView({ block: roomy ? 'center' : 'start' });

@@ -9,6 +9,7 @@ import useFormat from '../../hooks/useFormat';
 import { spacing } from '../../theme';
 import useWideScreen from '../../utils/useWideScreen';
 import ItemsPage from './ItemsPage';
+import KeyGuide, { useShowsKeys } from './KeyGuide';
 import PageActions from './PageActions';
 import { pagesOf, REVIEW } from './pages';
 import { createProgressReader } from './progress';
@@ -20,8 +21,9 @@ import StepTabs from './StepTabs';
 import useMoves from './useMoves';
 import { WizardContext } from './WizardContext';
 
-// On a shorter screen the steps scroll away with the page, to leave room for the item.
-const HEIGHT_FOR_PINNED_STEPS = 640;
+// On a shorter screen, or with large text, these scroll away to leave room for the item.
+const ROOM_TO_PIN_STEPS = 640;
+const ROOM_TO_PIN_STATUS = 480;
 
 function useChecklist(id, template) {
   const { language } = useTranslation().i18n;
@@ -41,9 +43,10 @@ function useChecklist(id, template) {
 
 /** Basic, General, Common and Review for one draft. `notice` and `saveStatus` are nodes. */
 export default function Wizard(props) {
-  const { id, template, title, actions, notice, saveStatus } = props;
-  const { pageKey, onPageChange, onSubmitted } = props;
+  const { id, template, title, notice, saveStatus } = props;
+  const { pageKey, onPageChange, onSubmitted, onDiscard } = props;
   const wide = useWideScreen();
+  const showsKeys = useShowsKeys();
   const { height, fontScale } = useWindowDimensions();
   const scrollRef = useRef(null);
   const checklist = useChecklist(id, template);
@@ -56,25 +59,28 @@ export default function Wizard(props) {
 
   useEffect(() => onPageChange(page.key), [page.key, onPageChange]);
 
+  const room = height / fontScale;
+  const pinsSteps = room >= ROOM_TO_PIN_STEPS;
+  const pinsStatus = room >= ROOM_TO_PIN_STATUS;
   const steps = <StepTabs page={page} />;
-  const pinsSteps = height / fontScale >= HEIGHT_FOR_PINNED_STEPS;
   // On lines of their own, so that the bar keeps its height as the words change.
-  const status = (
+  const status = !wide && (
     <View>
-      {!wide && <ScoreLine />}
+      <ScoreLine />
       {saveStatus}
     </View>
   );
+  const barStatus = showsKeys ? <KeyGuide step={page.step} /> : status;
 
   return (
     <WizardContext value={wizard}>
       <Page
         title={title}
-        actions={actions}
+        actions={wide && saveStatus}
         toolbar={pinsSteps && steps}
         scroll={false}
         footer={
-          <ActionBar status={status}>
+          <ActionBar status={pinsStatus && barStatus}>
             <PageActions page={page} />
           </ActionBar>
         }
@@ -86,10 +92,11 @@ export default function Wizard(props) {
             contentContainerStyle={styles.content}
           >
             {!pinsSteps && steps}
+            {!pinsStatus && status}
             {notice}
             {!wide && <SectionLinks page={page} />}
             {page === REVIEW ? (
-              <ReviewPage />
+              <ReviewPage onDiscard={onDiscard} />
             ) : (
               <ItemsPage key={page.key} page={page} target={place.name} />
             )}

@@ -19,9 +19,9 @@ function createMoves({ items, pages, readProgress }, setPlace) {
 
   return {
     to,
-    toPage(page, { focus = true } = {}) {
+    toPage(page) {
       current = null;
-      setPlace({ page, name: focus ? firstStop(page) : null });
+      setPlace({ page, name: firstStop(page) });
     },
     step(name, by) {
       const names = [...items.map(({ code }) => code), REVIEW.key];
@@ -29,11 +29,8 @@ function createMoves({ items, pages, readProgress }, setPlace) {
       if (next) to(next);
     },
     toNextOpen: (after) => to(nextOpenItem(items, readProgress(), after)?.code ?? REVIEW.key),
-    /** Goes on from the item last touched, which is itself the next while it has no answer. */
-    toNextOpenOn(page) {
-      const { open } = readProgress();
-      to(open.has(current) ? current : nextOpenItem(page.items, { open }, current).code);
-    },
+    /** Goes on from the item last answered or moved to. */
+    toNextOpenOn: (page) => to(nextOpenItem(page.items, readProgress(), current)?.code ?? page.key),
     touch(name) {
       current = name;
     },
@@ -58,7 +55,7 @@ export default function useMoves(checklist, pageKey, scrollRef) {
   const [moves] = useState(() => createMoves(checklist, setPlace));
 
   useLayoutEffect(() => {
-    const atTop = !place.name || place.name === firstStop(place.page);
+    const atTop = place.name === firstStop(place.page);
     if (atTop) scrollRef.current?.scrollTo({ y: 0, animated: false });
     moves.reveal(place.name, { scroll: !atTop });
   }, [place, moves, scrollRef]);

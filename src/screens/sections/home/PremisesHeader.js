@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
+import Column from '../../../components/Column';
 import Icon from '../../../components/Icon';
 import IdentityHeader from '../../../components/IdentityHeader';
 import Row from '../../../components/Row';
@@ -17,15 +18,19 @@ function Result({ label, id, total, verdict, type, submittedAt, large }) {
   const navigation = useNavigation();
   return (
     <Touchable onPress={() => navigation.navigate('Report', { id })} style={styles.result}>
-      <Row justify="space-between" style={styles.words}>
-        <Row gap="md">
-          <AppText variant={large ? 'figure' : 'title'}>{total}</AppText>
-          <AppText variant="secondary">
+      <Row gap="md" style={styles.words}>
+        <AppText variant={large ? 'figure' : 'title'} align="center" style={styles.total}>
+          {total}
+        </AppText>
+        <Column gap="xs" style={styles.about}>
+          <Row>
             <AppText variant="label">{label}</AppText>
-            {`\n${t(`assessmentType.${type}`)} · ${format.date(submittedAt)}`}
+            <VerdictChip verdict={verdict} />
+          </Row>
+          <AppText variant="secondary">
+            {`${t(`assessmentType.${type}`)} · ${format.date(submittedAt)}`}
           </AppText>
-        </Row>
-        <VerdictChip verdict={verdict} style={styles.chip} />
+        </Column>
       </Row>
       <Icon name="chevron-right" tone="neutral" />
     </Touchable>
@@ -70,5 +75,6 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
   },
   words: { flex: 1 },
-  chip: { alignSelf: 'center' },
+  total: { minWidth: 56 },
+  about: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });

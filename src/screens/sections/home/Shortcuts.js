@@ -10,8 +10,8 @@ import { colors, layout, spacing } from '../../../theme';
 const ICONS = {
   Reports: 'file-text',
   Schedule: 'calendar',
-  History: 'clock',
-  Programmes: 'life-buoy',
+
+  Programmes: 'gift',
 };
 
 export default function Shortcuts() {
