@@ -38,10 +38,10 @@ const styles = StyleSheet.create({
   field: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '45%',
+    flexBasis: 140,
     paddingBottom: spacing.xs,
     borderBottomWidth: 1,
     borderColor: colors.outline,
   },
-  wideField: { flexBasis: '30%', minWidth: 0 },
+  wideField: { flexBasis: '30%' },
 });

@@ -41,7 +41,7 @@ export default function OfficerDashboardScreen({ navigation }) {
   const { t } = useTranslation('dashboard');
   const { government, displayName, isAdmin } = useUser();
   const query = useDashboard();
-  const places = { ...PLACES, ...(isAdmin && { Admin: 'shield' }) };
+  const places = { ...PLACES, ...(isAdmin && { Admin: 'sliders' }) };
 
   const header = (
     <IdentityHeader title={government.name} subtitle={displayName}>

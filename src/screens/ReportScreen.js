@@ -1,18 +1,19 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
-import Button from '../components/Button';
-import Column from '../components/Column';
+import Icon from '../components/Icon';
 import Page from '../components/Page';
 import QueryState, { hasData } from '../components/QueryState';
 import Row from '../components/Row';
+import Touchable from '../components/Touchable';
 import ReportDocument from '../forms/components/ReportDocument';
 import ReportResult from '../forms/components/ReportResult';
 import useFormat from '../hooks/useFormat';
 import { useMarkReportRead } from '../hooks/useMarkRead';
 import useReport from '../hooks/useReport';
 import { useUser } from '../stores/session';
+import { layout } from '../theme';
 import describeReport from '../utils/reportWording';
 import DesignationPrompt from './sections/DesignationPrompt';
 import DraftNotice from './sections/DraftNotice';
@@ -25,6 +26,26 @@ function useReportWords(report) {
   return useMemo(
     () => report && describeReport(report, { t, format, language }),
     [report, t, format, language],
+  );
+}
+
+function Subject({ words, onPress }) {
+  const names = (
+    <>
+      <Row wrap={false} gap="xs">
+        <AppText variant="cardTitle" tone={onPress && 'action'}>
+          {words.premisesName}
+        </AppText>
+        {onPress && <Icon name="chevron-right" tone="action" />}
+      </Row>
+      <AppText variant="secondary">{words.heading}</AppText>
+    </>
+  );
+  if (!onPress) return <View>{names}</View>;
+  return (
+    <Touchable role="link" onPress={onPress} style={styles.link}>
+      {names}
+    </Touchable>
   );
 }
 
@@ -51,21 +72,7 @@ export default function ReportScreen({ route, navigation }) {
       <QueryState query={query}>
         {() => (
           <>
-            <Row justify="space-between">
-              <Column gap="xs" style={styles.names}>
-                <AppText variant="cardTitle">{report.premisesName}</AppText>
-                <AppText variant="secondary">{words.heading}</AppText>
-              </Column>
-              {isOfficer && (
-                <Button
-                  compact
-                  variant="quiet"
-                  icon="map-pin"
-                  label={t('common:routes.PremisesDetail')}
-                  onPress={goTo('PremisesDetail')}
-                />
-              )}
-            </Row>
+            <Subject words={words} onPress={isOfficer && goTo('PremisesDetail')} />
             <ReportResult
               {...{ report, words }}
               onOpenCorrections={goTo('Corrections')}
@@ -83,5 +90,5 @@ export default function ReportScreen({ route, navigation }) {
 }
 
 const styles = StyleSheet.create({
-  names: { flexShrink: 1 },
+  link: { alignSelf: 'flex-start', maxWidth: '100%', minHeight: layout.target },
 });

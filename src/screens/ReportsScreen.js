@@ -64,7 +64,7 @@ function ReportList({ filters, showPremises, ...list }) {
         item.heading ? (
           <DatePill label={`${format.day(item.heading)} (${format.weekday(item.heading)})`} />
         ) : (
-          <ReportCard report={item} showPremises={showPremises} />
+          <ReportCard report={item} showPremises={showPremises} underDayHeading />
         )
       }
     />
@@ -90,16 +90,15 @@ export default function ReportsScreen({ route, navigation }) {
     />
   );
   const hasPanel = isOfficer && wide;
-  const toolbar = !hasPanel && (isOfficer || clear) && (
-    <Row>
-      {isOfficer && <FilterDialog inUse={inUse}>{fields}</FilterDialog>}
-      {clear}
-    </Row>
-  );
   const whyEmpty = isOfficer ? 'list.emptyForOfficer' : 'list.emptyForOperator';
 
   return (
-    <Page title={t('common:routes.Reports')} scroll={false} narrow={!isOfficer} toolbar={toolbar}>
+    <Page
+      title={t('common:routes.Reports')}
+      scroll={false}
+      narrow={!isOfficer}
+      actions={isOfficer && !wide && <FilterDialog inUse={inUse}>{fields}</FilterDialog>}
+    >
       <Row wrap={false} gap="xl" align="stretch" style={styles.fill}>
         {hasPanel && (
           <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
@@ -110,7 +109,12 @@ export default function ReportsScreen({ route, navigation }) {
         <ReportList
           filters={filters}
           showPremises={isOfficer}
-          header={<OutboxBanner />}
+          header={
+            <>
+              {!hasPanel && clear}
+              <OutboxBanner />
+            </>
+          }
           empty={
             <EmptyState
               icon="file-text"

@@ -1,19 +1,22 @@
 import { colors, tones } from '../theme';
+import { fontStyle } from './fonts';
 import html from './html';
 import i18n from './i18n';
 
 export const PAGE_MARGIN_PT = 40;
 
+const FAMILY = `${fontStyle.fontFamily}, sans-serif`;
 const TONE_RULES = Object.entries(tones).map(([name, { text }]) => `.${name} { color: ${text}; }`);
 
 // Beyond headings, lists and tables: dl.fields, .boxed, .aside, .photos, a class for each tone, and
 // .typed for what people wrote, whose line breaks are kept.
 const STYLE = `
   @page { size: A4; margin: ${PAGE_MARGIN_PT}pt; }
+  @page { @bottom-center { content: counter(page) ' / ' counter(pages); font: 8pt ${FAMILY}; } }
   * { box-sizing: border-box; margin: 0; padding: 0; }
   body {
-    font: 9.5pt/1.45 Pretendard, sans-serif; color: ${colors.text};
-    word-break: keep-all; overflow-wrap: anywhere;
+    font: 9.5pt/1.45 ${FAMILY}; color: ${colors.text}; padding: 0 1pt;
+    word-break: keep-all; overflow-wrap: anywhere; text-rendering: geometricPrecision;
     -webkit-print-color-adjust: exact; print-color-adjust: exact;
   }
   h1 { font-size: 18pt; text-align: center; margin-bottom: 12pt; }

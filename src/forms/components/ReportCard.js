@@ -11,7 +11,7 @@ import Row from '../../components/Row';
 import VerdictChip from '../../components/VerdictChip';
 
 /** A listed report. It opens the report unless given `onPress`; children join its chips. */
-function ReportCard({ report, showPremises = false, onPress, children }) {
+function ReportCard({ report, showPremises, underDayHeading, onPress, children }) {
   const { t } = useTranslation('report');
   const format = useFormat();
   const navigation = useNavigation();
@@ -19,7 +19,7 @@ function ReportCard({ report, showPremises = false, onPress, children }) {
   const details = [
     showPremises && type,
     report.type !== 'self' && report.authorName,
-    format.dateTime(report.submittedAt),
+    format[underDayHeading ? 'time' : 'dateTime'](report.submittedAt),
   ];
   const open = () => navigation.navigate('Report', { id: report.id });
 

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
-import Button from '../../components/Button';
 import Chip from '../../components/Chip';
 import Column from '../../components/Column';
+import Icon from '../../components/Icon';
 import Row from '../../components/Row';
+import Touchable from '../../components/Touchable';
+import { layout } from '../../theme';
 import useWideScreen from '../../utils/useWideScreen';
 import { FindingChanges, SelfDifferences, TotalChange } from './report/Comparisons';
 import ScoreCard from './report/ScoreCard';
@@ -15,10 +17,10 @@ function CorrectionsLine({ corrections: { done, label }, eligible, onOpen }) {
   const { t } = useTranslation('report');
   return (
     <Column gap="xs">
-      <Row justify="space-between">
-        <Chip label={label} tone={done ? 'good' : 'neutral'} icon="tool" style={styles.centred} />
-        <Button compact variant="quiet" label={t('corrections.open')} onPress={onOpen} />
-      </Row>
+      <Touchable role="link" onPress={onOpen} style={styles.link}>
+        <Chip label={label} tone={done ? 'good' : 'neutral'} icon="tool" style={styles.chip} />
+        <Icon name="chevron-right" tone="action" />
+      </Touchable>
       {done && !eligible && (
         <AppText variant="secondary">{t('corrections.stillIneligible')}</AppText>
       )}
@@ -32,18 +34,15 @@ export default function ReportResult({ report, words, prompt, onOpenCorrections 
   const { eligible, items } = report;
   const { corrections, caveat } = words;
 
+  const half = wide && styles.half;
+
   const verdict = (
-    <>
-      <VerdictSummary result={report} items={items} title={caveat && words.title}>
-        {caveat && <AppText variant="secondary">{caveat}</AppText>}
-        {corrections && (
-          <CorrectionsLine {...{ corrections, eligible }} onOpen={onOpenCorrections} />
-        )}
-      </VerdictSummary>
-      {prompt}
-    </>
+    <VerdictSummary result={report} items={items} title={caveat && words.title} style={half}>
+      {caveat && <AppText variant="secondary">{caveat}</AppText>}
+      {corrections && <CorrectionsLine {...{ corrections, eligible }} onOpen={onOpenCorrections} />}
+    </VerdictSummary>
   );
-  const scores = <ScoreCard report={report} scores={words.scores} />;
+  const scores = <ScoreCard report={report} scores={words.scores} style={half} />;
   const way = words.way.length > 0 && <WayToEligibility way={words.way} eligible={eligible} />;
   const findings = words.comparison && <FindingChanges {...words.comparison} />;
   const change = report.previous && <TotalChange report={report} words={words} />;
@@ -53,6 +52,7 @@ export default function ReportResult({ report, words, prompt, onOpenCorrections 
     return (
       <Column gap="lg">
         {verdict}
+        {prompt}
         {scores}
         {way}
         {findings}
@@ -62,22 +62,37 @@ export default function ReportResult({ report, words, prompt, onOpenCorrections 
     );
   }
   return (
-    <Row wrap={false} gap="lg" align="flex-start">
-      <Column gap="lg" style={styles.half}>
+    <Column gap="lg">
+      <Row wrap={false} gap="lg" align="stretch">
         {verdict}
-        {way || findings}
-      </Column>
-      <Column gap="lg" style={styles.half}>
         {scores}
-        {change}
-        {way && findings}
-        {self}
-      </Column>
-    </Row>
+      </Row>
+      {prompt}
+      {change ? (
+        <Row wrap={false} gap="lg" align="flex-start">
+          <Column gap="lg" style={half}>
+            {way || findings || self}
+          </Column>
+          <Column gap="lg" style={half}>
+            {change}
+            {way && findings}
+            {(way || findings) && self}
+          </Column>
+        </Row>
+      ) : (
+        way
+      )}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
   half: { flex: 1 },
-  centred: { alignSelf: 'center' },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: layout.target,
+  },
+  chip: { alignSelf: 'center', flexShrink: 1 },
 });

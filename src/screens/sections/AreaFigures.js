@@ -13,7 +13,7 @@ import Touchable from '../../components/Touchable';
 import { layout, spacing } from '../../theme';
 
 const VIEW_TONES = { due: 'attention', ineligible: 'fail', toVerify: 'info' };
-const STATUS_TONES = { notStarted: 'neutral', inProgress: 'info', completed: 'good' };
+const STATUS_TONES = { notStarted: 'action', inProgress: 'info', completed: 'good' };
 
 export function KeyFigures({ figures }) {
   const { t } = useTranslation('dashboard');

@@ -10,21 +10,19 @@ import { itemName } from '../../../utils/resultWording';
 import PhotoStrip from '../PhotoStrip';
 import Remark from './Remark';
 
-function Question({ item, level }) {
+function Question({ item }) {
   return (
     <Column gap="xs">
-      <AppText bold level={level}>
-        {itemName(item)}
-      </AppText>
+      <AppText bold>{itemName(item)}</AppText>
       <AppText variant="secondary">{item.criterion}</AppText>
     </Column>
   );
 }
 
-function Answer({ answer, marks }) {
+function Marks({ marks, children }) {
   return (
     <Row gap="xs">
-      <Chip {...answer} />
+      {children}
       {marks.map((mark) => (
         <Chip key={mark.icon} {...mark} outlined />
       ))}
@@ -51,8 +49,14 @@ export const ItemCard = memo(function ItemCard({ row }) {
   const standardIsQuoted = remarks.some(({ text }) => text === item.standard);
   return (
     <Card tone={answer.tone} role="group" aria-label={itemName(item)}>
-      <Question item={item} level={4} />
-      <Answer {...row} />
+      <Row justify="space-between" gap="xs">
+        <AppText bold level={4}>
+          {itemName(item)}
+        </AppText>
+        <Chip {...answer} />
+      </Row>
+      <AppText variant="secondary">{item.criterion}</AppText>
+      {row.marks.length > 0 && <Marks marks={row.marks} />}
       {!standardIsQuoted && (
         <Remark label={t('items.standard')} text={item.standard} variant="secondary" />
       )}
@@ -68,7 +72,15 @@ const COLUMNS = [
     flex: 5,
     render: (row) => <AppText variant="secondary">{row.item.standard}</AppText>,
   },
-  { key: 'answer', flex: 3.5, render: (row) => <Answer {...row} /> },
+  {
+    key: 'answer',
+    flex: 3.5,
+    render: (row) => (
+      <Marks marks={row.marks}>
+        <Chip {...row.answer} />
+      </Marks>
+    ),
+  },
   { key: 'remarks', flex: 7, render: (row) => <Remarks {...row} /> },
 ];
 
