@@ -30,11 +30,21 @@ export function postponeSharedCode(folder) {
   writeFileSync(page, html.replace(script, '<meta name="shared-code" content="$1" />'));
 }
 
+// Latin and the most used Korean syllables. Other ranges are kept once a page has shown them.
+const COMMON_RANGES = 'fonts/*/*.subset.{8,9}?.woff2';
+
 export async function addServiceWorker(folder) {
   const { warnings } = await generateSW({
     swDest: join(folder, 'sw.js'),
     globDirectory: folder,
-    globPatterns: ['index.html', 'icon.svg', 'manifest.json', '_expo/**/*.js', 'fonts/*.{css,ttf}'],
+    globPatterns: [
+      'index.html',
+      'icon.svg',
+      'manifest.json',
+      '_expo/**/*.js',
+      'fonts/*.{css,ttf}',
+      COMMON_RANGES,
+    ],
     globIgnores: ['**/sentry-*.js'],
     dontCacheBustURLsMatching: /^_expo\//,
     maximumFileSizeToCacheInBytes: 10_000_000,
