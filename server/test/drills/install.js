@@ -20,8 +20,7 @@ const env = Object.fromEntries(
     ([name]) => !/^npm_config_(local_|global_)?prefix$/.test(name),
   ),
 );
-const run = (cwd, program, ...args) =>
-  execFileSync(program, args, { cwd, env, encoding: 'utf8', stdio: 'pipe' }).trim();
+const run = (cwd, program, ...args) => execFileSync(program, args, { cwd, env, stdio: 'pipe' });
 
 function scratchFolder(t) {
   const folder = mkdtempSync(join(tmpdir(), 'food-hygiene-install-'));
@@ -83,7 +82,8 @@ function assertNoAppTooling(modules) {
 
 test('the tarball from npm pack, installed globally', async (t) => {
   const folder = scratchFolder(t);
-  const tarball = join(folder, run(ROOT, 'npm', 'pack', '--pack-destination', folder));
+  run(ROOT, 'npm', 'pack', '--pack-destination', folder);
+  const tarball = join(folder, readdirSync(folder)[0]);
   run(folder, 'npm', 'install', '--global', '--prefix', folder, tarball);
   const installed = join(folder, 'lib/node_modules/food-hygiene');
   const webFiles = (root) => readdirSync(join(root, 'dist'), { recursive: true }).sort();
