@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
 import { before, test } from 'node:test';
 import { APPOINTMENT_STATUSES } from '../../rules/appointments.js';
 import {
@@ -62,4 +63,33 @@ onEachEngine('the demo', (server) => {
     const photo = await read(`/api/photos/${newest.photoIds[0]}`);
     assert.equal(photo.headers['content-type'], 'image/jpeg');
   });
+});
+
+test('the demo prints sign-ins that work, on loopback and on its own data whatever is set', async (t) => {
+  const entry = new URL('../../scripts/demo/serveDemo.js', import.meta.url);
+  const script = `import(${JSON.stringify(entry)}).then((demo) => demo.serveDemo())`;
+  const env = { ...process.env, PORT: '0', HOST: '127.0.0.2', DATABASE_URL: 'not a database' };
+  const child = spawn(process.execPath, ['-e', script], {
+    env,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  t.after(() => child.kill());
+
+  let printed = '';
+  for await (const text of child.stdout.setEncoding('utf8')) {
+    printed += text;
+    if (/Listening on .*\n/.test(printed)) break;
+  }
+  const [url] = printed.match(/http:\/\/127\.0\.0\.1:\d+/);
+  const [, password] = printed.match(/Password for all: (\S+)/);
+  const loginIds = [...printed.matchAll(/^ {2}(\S+)/gm)].map(([, loginId]) => loginId);
+  assert.equal(loginIds.length, 10);
+  for (const loginId of loginIds) {
+    const reply = await fetch(`${url}/auth/login`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify({ loginId, password }),
+    });
+    assert.equal((await reply.json()).user.mustChangePassword, false, loginId);
+  }
 });

@@ -35,7 +35,7 @@ export default function RescheduleDialog({ visible, busy, problem, onSend, onClo
     >
       <TextField
         label={t('reschedule.note')}
-        hint={t('reschedule.hint')}
+        placeholder={t('reschedule.hint')}
         error={tried && isBlank ? t('common:problems.required') : undefined}
         limit={NOTE_LIMIT}
         multiline

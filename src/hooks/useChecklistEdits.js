@@ -25,7 +25,7 @@ export default function useChecklistEdits() {
     async (update) => {
       latest.current = update(latest.current);
       setEdits(latest.current);
-      setUnsaved((await kept.write(latest.current)) === false);
+      setUnsaved(!(await kept.write(latest.current)));
     },
     [kept],
   );

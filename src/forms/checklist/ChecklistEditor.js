@@ -76,9 +76,6 @@ export default function ChecklistEditor({ current, edits, unsaved, change }) {
     <Page
       title={t('common:routes.AdminChecklist')}
       narrow
-      toolbar={
-        <PillTabs label={t('checklist.areas')} tabs={tabs} value={area} onChange={setArea} />
-      }
       footer={
         <PublishBar
           {...{ current, edits, unsaved, verdict }}
@@ -98,6 +95,7 @@ export default function ChecklistEditor({ current, edits, unsaved, change }) {
       {basedOnVersion !== current.version && (
         <Notice tone="attention">{t('checklist.overtaken', { version: current.version })}</Notice>
       )}
+      <PillTabs label={t('checklist.areas')} tabs={tabs} value={area} onChange={setArea} />
       <Column role="list">
         {shown.map((entry, index) => (
           <EntryCard

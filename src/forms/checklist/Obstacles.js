@@ -3,6 +3,7 @@ import { GENERAL_TOTAL } from '../../../rules/templates.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
+import Notice from '../../components/Notice';
 import { problemText } from '../../utils/problems';
 
 /** Names each cause that stops publishing, and leads to its item. */
@@ -12,7 +13,7 @@ export default function Obstacles({ entries, verdict, onShow, onClose }) {
 
   const causesOf = ({ key }) =>
     Object.entries(problems.get(key)).map(([field, code]) => (
-      <AppText key={`${key} ${field}`}>
+      <AppText key={field}>
         {`${t(`checklist.fields.${field}`)}: ${problemText(code, { ns: 'admin' })}`}
       </AppText>
     ));
@@ -26,16 +27,23 @@ export default function Obstacles({ entries, verdict, onShow, onClose }) {
       )}
       {entries
         .filter(({ key }) => problems.has(key))
-        .flatMap((entry) => [
-          <Button
+        .map((entry) => (
+          <Notice
             key={entry.key}
-            label={t('checklist.goTo', { code: entry.code })}
-            variant="secondary"
-            compact
-            onPress={() => onShow(entry)}
-          />,
-          ...causesOf(entry),
-        ])}
+            tone="attention"
+            title={entry.code}
+            actions={
+              <Button
+                label={t('checklist.goTo', { code: entry.code })}
+                variant="secondary"
+                compact
+                onPress={() => onShow(entry)}
+              />
+            }
+          >
+            {causesOf(entry)}
+          </Notice>
+        ))}
     </Dialog>
   );
 }
