@@ -1,0 +1,18 @@
+export const main = (page) => page.getByRole('main');
+
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+export const textbox = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+export const radio = (page, name) => page.getByRole('radio', { name: new RegExp(`^${name}`) });
+
+/** From a premises' page to a consulting record that is ready to save. */
+export async function writeRecord(page, findings) {
+  await button(page, 'Record consulting session').click();
+  await textbox(page, 'Findings').fill(findings);
+}
+
+export async function saveRecord(page) {
+  await button(page, 'Save').click();
+  await page.waitForURL(/\/consulting\/[\w-]+$/);
+}
