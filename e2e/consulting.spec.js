@@ -53,7 +53,9 @@ for (const path of ['/history', '/home']) {
   }) => {
     server.fault('offline', { path: '^/api/live' });
     await page.clock.install();
-    const firstLoad = page.waitForResponse(path === '/home' ? /consulting-sessions/ : /history\?/);
+    const firstLoad = page.waitForResponse(
+      path === '/home' ? /consulting-sessions/ : /api.*history/,
+    );
     await signIn(page, g.operator, path);
     await firstLoad;
     await recordSession(g, { findings: FINDINGS });
@@ -126,7 +128,11 @@ test('the form brings the next step, last advice, shortfalls, appointment and ph
   await expect(radio(page, 'Kitchen cleaning')).toBeChecked();
   await expect(radio(page, 'Improvement')).toBeChecked();
   await expect(main(page).getByText(earlier.recommendations)).toBeVisible();
-  await page.getByRole('radio', { name: /Confirmed/ }).click();
+  const fulfilled = page.getByRole('radio', { name: /Confirmed/ });
+  await expect(fulfilled).toBeChecked();
+  await page.getByLabel('Date of visit').fill('2026-03-08');
+  await expect(radio(page, 'No appointment')).toBeChecked();
+  await fulfilled.click();
   await page.getByRole('button', { name: /^Bring in shortfalls/ }).click();
   await button(page, `Add: ${item.title}`).click();
   await radio(page, 'Other').click();

@@ -1,5 +1,6 @@
 import { makeAppointment } from '../server/test/support/appointments.js';
 import { recordSession } from '../server/test/support/consulting.js';
+import { uploadPhoto } from '../server/test/support/pictures.js';
 import { makeReport } from '../server/test/support/reports.js';
 import { button, main } from './support/consulting.js';
 import { DESKTOP, expect, expectAccessible, signIn, SMALL_PHONE, test } from './support/test.js';
@@ -19,7 +20,10 @@ test('fault 17: a record dated 1 March is read as 1 March in Los Angeles', async
   openDevice,
 }) => {
   const { findings } = await recordSession(g, { date: '2026-03-01' });
-  const page = await openDevice(g.operator, { path: '/history', timezoneId: 'America/Los_Angeles' });
+  const page = await openDevice(g.operator, {
+    path: '/history',
+    timezoneId: 'America/Los_Angeles',
+  });
   await expect(page.getByRole('heading', { name: '1 Mar 2026' })).toBeVisible();
   await page.getByRole('button', { name: findings }).click();
   await expect(main(page).getByText('1 Mar 2026', { exact: true })).toBeVisible();
@@ -45,7 +49,8 @@ test('Home shows the newest record, and an officer’s report is new until it is
   government: g,
 }) => {
   await recordSession(g, { findings: 'The older visit' });
-  await recordSession(g, { date: '2026-03-08', findings: 'The newer visit' });
+  await uploadPhoto(g.officer, { id: 'hood', premisesId: g.premises.id });
+  await recordSession(g, { date: '2026-03-08', findings: 'The newer visit', photoIds: ['hood'] });
   await makeReport(g, { type: 'followUp' });
   await signIn(page, g.operator);
   await expect(page.getByRole('button', { name: 'The newer visit' })).toBeVisible();
@@ -53,6 +58,7 @@ test('Home shows the newest record, and an officer’s report is new until it is
   const report = page.getByRole('button', { name: /^Follow-up/ });
   await expect(report).toContainText('New');
   await expectAccessible(page);
+  await expect(page.getByRole('button', { name: /^Photo 1/ })).toBeVisible();
   const marked = page.waitForResponse(/\/read$/);
   await report.click();
   await marked;

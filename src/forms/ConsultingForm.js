@@ -20,6 +20,8 @@ import PhotoField from './PhotoField';
 
 const UNKNOWN_PROGRESS = programmeProgress([]);
 
+const soonestFirst = (one, other) => (one.startsAt < other.startsAt ? -1 : 1);
+
 const Photos = ({ value, ref, onBlur, error, ...props }) => (
   <PhotoField photoIds={value} {...props} />
 );
@@ -31,7 +33,7 @@ export default function ConsultingForm({ form, premises, amending }) {
   const known = useProgrammes(premises.id).data;
   const progress = known ?? UNKNOWN_PROGRESS;
   const { items } = useAppointments({ premisesId: premises.id });
-  const appointments = useMemo(() => items.filter(isOpen), [items]);
+  const appointments = useMemo(() => items.filter(isOpen).sort(soonestFirst), [items]);
   useSuggestions(form, { progress, appointments });
 
   const passage = (name) => (
@@ -47,7 +49,11 @@ export default function ConsultingForm({ form, premises, amending }) {
   return (
     <View style={[styles.parts, wide && styles.sideBySide]}>
       <Card style={[styles.part, wide && styles.side]}>
-        <VisitFields form={form} progress={progress} suggests={Boolean(known) && !amending} />
+        <VisitFields
+          {...{ form, progress, appointments }}
+          suggests={!amending}
+          isKnown={Boolean(known)}
+        />
         <AppointmentLink form={form} appointments={appointments} />
       </Card>
       <Card style={[styles.part, wide && styles.main]}>

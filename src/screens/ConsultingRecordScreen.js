@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Button from '../components/Button';
 import Chip from '../components/Chip';
 import Notice from '../components/Notice';
@@ -56,21 +57,19 @@ export default function ConsultingRecordScreen({ route, navigation }) {
   useMarkSessionRead(session);
 
   const controls = (words?.edited || session?.report || mayAmend) && (
-    <>
-      {words.edited && <Chip label={words.edited} icon="edit-2" outlined />}
-      <Row>
-        {mayAmend && <AmendButton session={session} />}
-        {session.report && (
-          <Button
-            variant="secondary"
-            compact
-            icon="file-text"
-            label={t('form.openAssessment')}
-            onPress={() => navigation.navigate('Report', { id: session.report.id })}
-          />
-        )}
-      </Row>
-    </>
+    <Row justify="space-between">
+      {words.edited && <Chip label={words.edited} icon="edit-2" outlined style={styles.edited} />}
+      {session.report && (
+        <Button
+          variant="secondary"
+          compact
+          icon="file-text"
+          label={t('form.openAssessment')}
+          onPress={() => navigation.navigate('Report', { id: session.report.id })}
+        />
+      )}
+      {mayAmend && <AmendButton session={session} />}
+    </Row>
   );
 
   return (
@@ -93,3 +92,5 @@ export default function ConsultingRecordScreen({ route, navigation }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ edited: { alignSelf: 'center' } });

@@ -7,11 +7,17 @@ import Notice from '../components/Notice';
 import Page from '../components/Page';
 import QueryState, { hasData } from '../components/QueryState';
 import Row from '../components/Row';
+import usePremises from '../hooks/usePremises';
 import useProgrammes from '../hooks/useProgrammes';
 import { useUser } from '../stores/session';
 import useWideScreen from '../utils/useWideScreen';
 import ProgrammeCard from './sections/ProgrammeCard';
 import ShareProgress from './sections/ShareProgress';
+
+function PremisesName({ id }) {
+  const query = usePremises(id);
+  return hasData(query) && <AppText variant="title">{query.data.name}</AppText>;
+}
 
 export default function ProgrammesScreen({ route }) {
   const { t } = useTranslation('consulting');
@@ -29,6 +35,7 @@ export default function ProgrammesScreen({ route }) {
   );
   return (
     <Page title={t('programmes.title')} footer={footer}>
+      {!isOperator && premisesId && <PremisesName id={premisesId} />}
       <AppText>{t('programmes.intro')}</AppText>
       {premisesId && <QueryState query={query}>{() => null}</QueryState>}
       <Row gap="lg" align="stretch">

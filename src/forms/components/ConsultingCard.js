@@ -1,12 +1,16 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
 import Column from '../../components/Column';
 import Fact from '../../components/Fact';
 import Row from '../../components/Row';
+import Touchable from '../../components/Touchable';
 import useFormat from '../../hooks/useFormat';
+import { spacing } from '../../theme';
 import { sessionTitle } from '../../utils/consultingWording';
+import PhotoStrip from './PhotoStrip';
 import ReadMark from './ReadMark';
 
 const PREVIEW_LINES = 3;
@@ -17,22 +21,35 @@ export default function ConsultingCard({ session, onPress }) {
   const format = useFormat();
   const passages = ['findings', 'recommendations'].filter((name) => session[name].trim());
   return (
-    <Card tone={session.final ? 'good' : 'info'} onPress={onPress}>
-      <Column gap="xs">
-        <AppText variant="cardTitle">{sessionTitle(session, t)}</AppText>
-        <AppText variant="secondary">{`${session.officerName} · ${format.day(session.date)}`}</AppText>
-      </Column>
-      {passages.map((name) => (
-        <Fact key={name} label={t(`fields.${name}`)}>
-          <AppText numberOfLines={PREVIEW_LINES}>{session[name].trim()}</AppText>
-        </Fact>
-      ))}
-      <Row>
-        <Chip label={t('record.title')} tone="info" icon="message-square" outlined />
-        {session.final && <Chip label={t('marks.final')} tone="good" />}
-        {session.edited && <Chip label={t('marks.edited')} icon="edit-2" outlined />}
-        <ReadMark unread={!session.readAt} />
-      </Row>
+    <Card tone={session.final ? 'good' : 'info'}>
+      <Touchable onPress={() => onPress()} style={styles.summary}>
+        <Column gap="xs">
+          <AppText variant="cardTitle">{sessionTitle(session, t)}</AppText>
+          <AppText variant="secondary">{`${session.officerName} · ${format.day(session.date)}`}</AppText>
+        </Column>
+        {passages.map((name) => (
+          <Fact key={name} label={t(`fields.${name}`)}>
+            <AppText numberOfLines={PREVIEW_LINES}>{session[name].trim()}</AppText>
+          </Fact>
+        ))}
+        <Row>
+          <Chip label={t('record.title')} tone="info" icon="message-square" outlined />
+          {session.final && <Chip label={t('marks.final')} tone="good" />}
+          {session.edited && <Chip label={t('marks.edited')} icon="edit-2" outlined />}
+          <ReadMark unread={!session.readAt} />
+        </Row>
+      </Touchable>
+      {session.photoIds.length > 0 && (
+        <View style={styles.photos}>
+          <PhotoStrip photoIds={session.photoIds} label={t('record.title')} />
+        </View>
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // It covers the card's padding, and leaves out the photos, which are buttons themselves.
+  summary: { gap: spacing.sm, margin: -spacing.lg, padding: spacing.lg },
+  photos: { marginTop: spacing.xs },
+});

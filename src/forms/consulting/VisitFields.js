@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { isStandardStep, suggestedStep } from '../../../rules/consulting.js';
+import { suggestedStep } from '../../../rules/consulting.js';
 import { NAME_LIMIT } from '../../../rules/limits.js';
 import { PROGRAMMES } from '../../../rules/vocabulary.js';
 import Checkbox from '../../components/Checkbox';
@@ -10,12 +10,13 @@ import FormField from '../../components/FormField';
 import useFormat from '../../hooks/useFormat';
 import { lastStepText, stepText } from '../../utils/consultingWording';
 import StepField from './StepField';
+import { appointmentOn } from './useSuggestions';
 
 /** Which programme was visited, when, and at which step. */
-export default function VisitFields({ form, progress, suggests }) {
+export default function VisitFields({ form, progress, appointments, suggests, isKnown }) {
   const { t } = useTranslation('consulting');
   const format = useFormat();
-  const programme = useWatch({ control: form.control, name: 'programme' });
+  const [programme, date] = useWatch({ control: form.control, name: ['programme', 'date'] });
   const progressIn = (code) => progress.find((entry) => entry.programme === code);
   const nextStep = (code) => suggestedStep(progressIn(code));
 
@@ -29,10 +30,17 @@ export default function VisitFields({ form, progress, suggests }) {
     };
   });
 
+  // A step or an appointment that stands as suggested goes on following the suggestion.
   function chooseProgramme(code) {
     const step = form.getValues('step');
-    const follows = suggests && isStandardStep(step) && step === nextStep(programme);
+    const follows = suggests && step === nextStep(programme);
     form.set({ programme: code, ...(follows && { step: nextStep(code) }) });
+  }
+
+  function chooseDate(day) {
+    const likelyOn = (on) => appointmentOn(on, appointments, format)?.id ?? null;
+    const follows = suggests && form.getValues('appointmentId') === likelyOn(date);
+    form.set({ date: day, ...(follows && { appointmentId: likelyOn(day) }) });
   }
 
   return (
@@ -50,13 +58,16 @@ export default function VisitFields({ form, progress, suggests }) {
         as={DateField}
         label={t('fields.date')}
         max={format.today()}
+        onChange={chooseDate}
       />
       <FormField
         {...form.field('step')}
         as={StepField}
         label={t('fields.step')}
         hint={
-          suggests ? t('form.suggested', { step: stepText(nextStep(programme), t) }) : undefined
+          suggests && isKnown
+            ? t('form.suggested', { step: stepText(nextStep(programme), t) })
+            : undefined
         }
         limit={NAME_LIMIT}
       />

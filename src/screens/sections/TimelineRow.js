@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import Column from '../../components/Column';
 import DatePill from '../../components/DatePill';
 import ReportCard from '../../forms/components/ReportCard';
 import ConsultingCard from '../../forms/components/ConsultingCard';
-import PhotoStrip from '../../forms/components/PhotoStrip';
 import ReadMark from '../../forms/components/ReadMark';
 import useFormat from '../../hooks/useFormat';
 
 /** One entry of a premises' history, under a date pill if it is the first of its day. */
 export default function TimelineRow({ entry, previous, level }) {
   const { kind, id, day, unread, record } = entry;
-  const { t } = useTranslation('consulting');
   const format = useFormat();
   const navigation = useNavigation();
   return (
@@ -27,7 +24,6 @@ export default function TimelineRow({ entry, previous, level }) {
           onPress={() => navigation.navigate('ConsultingRecord', { id })}
         />
       )}
-      <PhotoStrip photoIds={record.photoIds} label={t('record.title')} />
     </Column>
   );
 }
