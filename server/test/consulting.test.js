@@ -5,6 +5,7 @@ import { addDays, dayInZone } from '../../rules/calendar.js';
 import { makeAppointment } from './support/appointments.js';
 import { recordSession, sessionBody, sessionUrl } from './support/consulting.js';
 import { onEachEngine } from './support/engines.js';
+import { listenAs } from './support/liveSocket.js';
 import { uploadPhoto } from './support/pictures.js';
 import { makeReport } from './support/reports.js';
 
@@ -27,6 +28,23 @@ onEachEngine('consulting records', (server) => {
       [saved.id, findings, '직원 교육', '2026-03-01', g.officer.user.id, false],
     );
     assert.deepEqual(announcedIn(g), ['consulting-sessions']);
+  });
+
+  test('only those who may see the premises hear of its consulting record', async (t) => {
+    const url = await server.app.listen({ host: '127.0.0.1', port: 0 });
+    const g = await server.government();
+    const nextDoor = await g.addPremises();
+    const listeners = [await listenAs(url, g.operator), await listenAs(url, nextDoor.operator)];
+    t.after(() => listeners.forEach(({ socket }) => socket.terminate()));
+    await recordSession(g);
+    await recordSession(g, { premises: nextDoor.premises });
+    assert.deepEqual(
+      await Promise.all(listeners.map((listener) => listener.next())),
+      [g, nextDoor].map(({ premises }) => ({
+        changed: 'consulting-sessions',
+        premisesId: premises.id,
+      })),
+    );
   });
 
   test('ten identical saves at once yield one record and one signal', async () => {

@@ -2,6 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { recordSession } from '../../../server/test/support/consulting';
 import { renderApp, withServer } from '../../test/renderApp';
 
+// The Android preset has no native module for the date dialog, which these tests never open.
+jest.mock('@react-native-community/datetimepicker', () => () => null);
+
 const server = withServer();
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
