@@ -46,10 +46,10 @@ test('a crash report holds no note, name, search term or token', async ({
 
   await signIn(page, officer, '/premises');
   // The first error starts Sentry, so that it is listening to all that follows.
-  await page.getByRole('main').getByRole('textbox').waitFor();
+  await page.getByRole('main').getByRole('searchbox').waitFor();
   await throwLater(page, 'first');
   await expect.poll(() => sentry.received.length).toBe(1);
-  await page.getByRole('main').getByRole('textbox').fill(SEARCH);
+  await page.getByRole('main').getByRole('searchbox').fill(SEARCH);
   await page.getByRole('button', { name: new RegExp(premises.name) }).click();
   await page.getByRole('button', { name: /^Continue/ }).click();
   await expect(page).toHaveURL(new RegExp(draftPath));

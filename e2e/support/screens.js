@@ -51,6 +51,9 @@ export async function screenshot(page, name, sizes = [PHONE, DESKTOP]) {
   if (!process.env.SCREENSHOTS) return;
   for (const size of sizes) {
     const path = `${process.env.SCREENSHOTS}/${name}-${size.width}.png`;
-    await atSize(page, size, () => page.screenshot({ path }));
+    await atSize(page, size, async () => {
+      await page.evaluate(async () => void (await document.fonts.ready));
+      await page.screenshot({ path });
+    });
   }
 }
