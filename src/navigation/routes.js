@@ -9,8 +9,6 @@ const OPERATOR_ROUTES = {
 const OFFICER_ROUTES = {
   OfficerDashboard: route('dashboard', () => require('../screens/OfficerDashboardScreen')),
   PremisesList: route('premises', () => require('../screens/PremisesListScreen')),
-  PremisesDetail: route('premises/:id', () => require('../screens/PremisesDetailScreen')),
-  Designation: route('premises/:id/designation', () => require('../screens/DesignationScreen')),
   ConsultingList: route('consulting', () => require('../screens/ConsultingListScreen')),
   ConsultingEdit: route('consulting/:id/edit', () => require('../screens/ConsultingEditScreen')),
 };
@@ -29,6 +27,8 @@ const SHARED_ROUTES = {
   Assessment: route('assessments/:id', () => require('../screens/AssessmentScreen')),
   Reports: route('reports', () => require('../screens/ReportsScreen')),
   Report: route('reports/:id', () => require('../screens/ReportScreen')),
+  PremisesDetail: route('premises/:id', () => require('../screens/PremisesDetailScreen')),
+  Designation: route('premises/:id/designation', () => require('../screens/DesignationScreen')),
   Corrections: route('premises/:id/corrections', () => require('../screens/CorrectionsScreen')),
   ConsultingRecord: route('consulting/:id', () => require('../screens/ConsultingRecordScreen')),
   Programmes: route('programmes', () => require('../screens/ProgrammesScreen')),
