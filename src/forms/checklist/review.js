@@ -10,8 +10,7 @@ const checked = new WeakMap();
 function check(entry) {
   if (!checked.has(entry)) {
     const item = itemOf(entry);
-    // The page's content policy forbids the code that zod would otherwise compile.
-    const issues = templateItemSchema.safeParse(item, { jitless: true }).error?.issues ?? [];
+    const issues = templateItemSchema.safeParse(item).error?.issues ?? [];
     const stale = ITEM_TEXT_FIELDS.filter((field) => staleLanguage(entry, field));
     const problems = Object.fromEntries([
       ...stale.map((field) => [field, 'staleTranslation']),
