@@ -22,10 +22,11 @@ function placeOf({ onDevice, onServer, delay }, kind) {
   return delay && kind === 'assessment' ? 'deviceOnly' : 'device';
 }
 
-/** One line that says where a draft's last change is safe. */
+/** Says where a draft's last change is safe. */
 export default function SaveStatus({ id }) {
   const { t } = useTranslation('sync');
   const kind = useDraft(id, (entry) => (entry?.state === 'draft' ? entry.kind : null));
+  const isOvertaken = useDraft(id, (entry) => entry?.copies[0]?.reason === 'overtaken');
   const save = useSaveState(id);
   if (!kind) return null;
 
@@ -40,7 +41,8 @@ export default function SaveStatus({ id }) {
         <Icon name={icon} tone={tone} size={ICON_SIZE} />
       )}
       <AppText variant="secondary" tone={tone} style={styles.words}>
-        {t(`saved.${place}`)}
+        {t(`saved.${place}`, { context: kind })}
+        {isOvertaken && `\n${t('saved.overtaken')}`}
       </AppText>
     </Row>
   );
