@@ -1,5 +1,6 @@
 import { completeAnswers } from '../rules/test/support/completeAnswers.js';
 import { makeReport } from '../server/test/support/reports.js';
+import { expectFitsLargeText } from './support/largeText.js';
 import { DESKTOP, expect, expectAccessible, screenshot, signIn, test } from './support/test.js';
 import { fillInWizard, itemCard, openStep, storeDraft, submitWizard } from './support/wizard.js';
 
@@ -133,6 +134,7 @@ test('a failed follow-up shows what changed, and asks the officer for a decision
   await expect(itemCard(page, 'B05')).toContainText('Correct by 31 Jan 2099');
   await screenshot(page, 'report');
   await expectAccessible(page);
+  await expectFitsLargeText(page);
 
   const decide = /Decide/;
   const kitchen = await openDevice(government.operator, {

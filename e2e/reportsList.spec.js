@@ -1,4 +1,5 @@
 import { makeReport } from '../server/test/support/reports.js';
+import { expectFitsLargeText } from './support/largeText.js';
 import { DESKTOP, expect, expectAccessible, screenshot, signIn, test } from './support/test.js';
 
 const cards = (page) => page.getByRole('main').getByRole('button', { name: /Total/ });
@@ -66,6 +67,7 @@ test('on a phone the filters are in a dialog, and an operator sees only their ow
   await page.getByRole('radio', { name: 'Follow-up evaluation' }).click();
   await page.getByRole('button', { name: 'Done' }).click();
   await expectTotals(page, [90]);
+  await expectFitsLargeText(page);
 
   await expectTotals(await openDevice(government.operator, { path: '/reports' }), [70, 90]);
 });
@@ -95,4 +97,5 @@ test("each of the dashboard's figures leads to its list", async ({ page, governm
     await expect(page).toHaveURL(address);
     await page.goBack();
   }
+  await expectFitsLargeText(page);
 });

@@ -93,12 +93,7 @@ export default function ReportsScreen({ route, navigation }) {
   const whyEmpty = isOfficer ? 'list.emptyForOfficer' : 'list.emptyForOperator';
 
   return (
-    <Page
-      title={t('common:routes.Reports')}
-      scroll={false}
-      narrow={!isOfficer}
-      actions={isOfficer && !wide && <FilterDialog inUse={inUse}>{fields}</FilterDialog>}
-    >
+    <Page title={t('common:routes.Reports')} scroll={false} narrow={!isOfficer}>
       <Row wrap={false} gap="xl" align="stretch" style={styles.fill}>
         {hasPanel && (
           <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
@@ -111,7 +106,12 @@ export default function ReportsScreen({ route, navigation }) {
           showPremises={isOfficer}
           header={
             <>
-              {!hasPanel && clear}
+              {!hasPanel && (isOfficer || clear) && (
+                <Row>
+                  {isOfficer && <FilterDialog inUse={inUse}>{fields}</FilterDialog>}
+                  {clear}
+                </Row>
+              )}
               <OutboxBanner />
             </>
           }

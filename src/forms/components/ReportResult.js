@@ -33,7 +33,6 @@ export default function ReportResult({ report, words, prompt, onOpenCorrections 
   const wide = useWideScreen();
   const { eligible, items } = report;
   const { corrections, caveat } = words;
-
   const half = wide && styles.half;
 
   const verdict = (
@@ -43,10 +42,12 @@ export default function ReportResult({ report, words, prompt, onOpenCorrections 
     </VerdictSummary>
   );
   const scores = <ScoreCard report={report} scores={words.scores} style={half} />;
-  const way = words.way.length > 0 && <WayToEligibility way={words.way} eligible={eligible} />;
-  const findings = words.comparison && <FindingChanges {...words.comparison} />;
   const change = report.previous && <TotalChange report={report} words={words} />;
-  const self = words.selfComparison && <SelfDifferences {...words.selfComparison} />;
+  const details = [
+    words.way.length > 0 && <WayToEligibility key="way" way={words.way} eligible={eligible} />,
+    words.comparison && <FindingChanges key="findings" {...words.comparison} />,
+    words.selfComparison && <SelfDifferences key="self" {...words.selfComparison} />,
+  ].filter(Boolean);
 
   if (!wide) {
     return (
@@ -54,13 +55,12 @@ export default function ReportResult({ report, words, prompt, onOpenCorrections 
         {verdict}
         {prompt}
         {scores}
-        {way}
-        {findings}
-        {self}
+        {details}
         {change}
       </Column>
     );
   }
+  const onTheLeft = Math.max(details.length - 1, 1);
   return (
     <Column gap="lg">
       <Row wrap={false} gap="lg" align="stretch">
@@ -71,16 +71,15 @@ export default function ReportResult({ report, words, prompt, onOpenCorrections 
       {change ? (
         <Row wrap={false} gap="lg" align="flex-start">
           <Column gap="lg" style={half}>
-            {way || findings || self}
+            {details.slice(0, onTheLeft)}
           </Column>
           <Column gap="lg" style={half}>
             {change}
-            {way && findings}
-            {(way || findings) && self}
+            {details.slice(onTheLeft)}
           </Column>
         </Row>
       ) : (
-        way
+        details
       )}
     </Column>
   );

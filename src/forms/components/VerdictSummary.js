@@ -37,7 +37,7 @@ export default function VerdictSummary({ result, items, title, level = 2, childr
           style={[styles.reason, { backgroundColor: tones[reason.tone].wash }]}
         >
           <Icon name={tones[reason.tone].icon} size={18} tone={reason.tone} />
-          <AppText bold style={styles.reasonText}>
+          <AppText variant="label" style={styles.reasonText}>
             {reason.text}
           </AppText>
         </View>
