@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -15,7 +15,7 @@ const NO_GROUPS = [];
 
 const countRows = (groups) => groups.reduce((count, { rows }) => count + rows.length, 0);
 
-function Group({ title, rows, wide }) {
+const Group = memo(function Group({ title, rows, wide }) {
   return (
     <Column>
       <AppText variant="cardTitle" level={3}>
@@ -33,7 +33,7 @@ function Group({ title, rows, wide }) {
       )}
     </Column>
   );
-}
+});
 
 /** The wizard's read-only twin: a sheet with ruled tables, whose rows stack as cards on phones. */
 export default function ReportDocument({ words }) {
