@@ -41,9 +41,8 @@ export default function VisitActions({ premises }) {
         {action('detail.schedule', 'calendar', () =>
           navigation.navigate('Appointment', { id: 'new', premisesId: premises.id }),
         )}
-        {isDesignated(premises)
-          ? action('detail.startConsulting', 'list', () => start({ premises, type: 'consulting' }))
-          : []}
+        {isDesignated(premises) &&
+          action('detail.startConsulting', 'list', () => start({ premises, type: 'consulting' }))}
       </ButtonRow>
     </>
   );

@@ -1,0 +1,17 @@
+import { expect } from '@playwright/test';
+
+export const main = (page) => page.getByRole('main');
+
+export const button = (within, name) => within.getByRole('button', { name, exact: true });
+
+export const searchField = (page) => page.getByLabel('Search premises');
+
+export const premisesRow = (page, name) =>
+  main(page).getByRole('button', { name: new RegExp(`^${name} `) });
+
+/** From the Premises list, by searching, to the premises' detail. */
+export async function openPremises(page, name) {
+  await searchField(page).fill(name);
+  await premisesRow(page, name).click();
+  await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+}
