@@ -49,7 +49,7 @@ test('the list shows who is due and why, filters, and leads to the detail', asyn
 
   const row = premisesRow(page, NAME);
   await expect(row).toContainText(/98\s*Self-assessment.*Follow-up evaluation.*Ineligible/);
-  await expect(row).toContainText('Next appointment');
+  await expect(row).toContainText(/Next: .* Proposed/);
   await expectAccessible(page, ALL_SIZES);
 
   await page.getByRole('tab', { name: 'Due' }).click();

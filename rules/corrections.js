@@ -25,9 +25,14 @@ export const isOverdue = ({ status, correctBy }, today) =>
 
 const AWAITED_OF = { operator: 'open', officer: 'fixed' };
 
-/** Those that wait for this role come first; then by date, and those with no date last. */
+/** Those that wait for this role come first; then non-compliance; then the earliest date. */
 export function mostPressingFirst(corrections, role) {
-  const rank = ({ status, correctBy, itemCode }) =>
-    [status === AWAITED_OF[role] ? 0 : 1, correctBy ?? '9', itemCode].join(' ');
+  const rank = ({ status, answer, correctBy, itemCode }) =>
+    [
+      status !== AWAITED_OF[role],
+      answer.verdict !== 'noncompliant',
+      correctBy ?? '9',
+      itemCode,
+    ].join();
   return [...corrections].sort((one, other) => (rank(one) < rank(other) ? -1 : 1));
 }

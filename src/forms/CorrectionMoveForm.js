@@ -13,9 +13,8 @@ import Notice from '../components/Notice';
 import { moveCorrection } from '../hooks/useCorrections';
 import { useDraftActions } from '../hooks/useDrafts';
 import useFormat from '../hooks/useFormat';
-import useLeaveGuard from '../hooks/useLeaveGuard';
+import useLeaveGuard, { confirmLeaving } from '../hooks/useLeaveGuard';
 import { releasePhotos } from '../stores/work/photoUpkeep';
-import { confirm } from '../utils/confirm';
 import { errorText } from '../utils/problems';
 import { showToast } from '../utils/toast';
 import PhotoField from './PhotoField';
@@ -35,15 +34,6 @@ export default function CorrectionMoveForm({ correction, status, onClose }) {
   const { isDirty, isSubmitting } = formState;
   const { premisesId } = correction;
   useLeaveGuard(isDirty);
-
-  const confirmLeaving = () =>
-    confirm({
-      title: t('common:leave.title'),
-      message: t('common:leave.message'),
-      confirmLabel: t('common:leave.confirm'),
-      cancelLabel: t('common:leave.cancel'),
-      danger: true,
-    });
 
   async function cancel() {
     if (isSubmitting || (isDirty && !(await confirmLeaving()))) return;

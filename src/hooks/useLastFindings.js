@@ -22,7 +22,7 @@ export default function useLastFindings(premisesId) {
     enabled: Boolean(premisesId) && user.role === 'officer',
   });
   const copy = useOfflineCopy();
-  const reportCount = copy?.findings[premisesId]?.reportCount;
+  const { reportCount, savedAt } = copy?.findings[premisesId] ?? {};
   const { data: kept } = useQuery({
     queryKey: ['offlineFindings', premisesId, reportCount],
     queryFn: () => offlineDayOf(user.id).readFindings(premisesId),
@@ -30,5 +30,5 @@ export default function useLastFindings(premisesId) {
     gcTime: 0,
     meta: { persist: false },
   });
-  return orNewerCopy(query, kept, copy?.savedAt);
+  return orNewerCopy(query, kept, savedAt);
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { RENEWAL_NOTICE_DAYS } from '../../rules/designation.js';
 import { FOLLOW_UP_MONTHS } from '../../rules/premisesViews.js';
 import AppText from '../components/AppText';
@@ -14,6 +15,7 @@ import Row from '../components/Row';
 import PremisesSearchField from '../forms/PremisesSearchField';
 import usePremisesList from '../hooks/usePremisesList';
 import { useUser } from '../stores/session';
+import { spacing } from '../theme';
 import useWideScreen from '../utils/useWideScreen';
 import OutboxBanner from './sections/OutboxBanner';
 import OfflineDayStatus from './sections/premises/OfflineDayStatus';
@@ -104,9 +106,10 @@ export default function PremisesListScreen({ navigation, route: { params = {} } 
         {view && <AppText variant="secondary">{t(`list.about.${view}`, DUE_FIGURES)}</AppText>}
         <Row justify="space-between">
           <Count query={query} />
+          {wide && <OfflineDayStatus style={styles.status} />}
           <PremisesFilters filters={filters} onChange={navigation.setParams} />
         </Row>
-        <OfflineDayStatus />
+        {!wide && <OfflineDayStatus />}
       </Column>
       {wide && query.items.length > 0 && <PremisesTableHeader />}
     </>
@@ -130,3 +133,5 @@ export default function PremisesListScreen({ navigation, route: { params = {} } 
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ status: { flex: 1, marginLeft: spacing.lg } });

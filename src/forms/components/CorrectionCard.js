@@ -18,11 +18,9 @@ import CorrectionChips, { correctionTone } from './CorrectionChips';
 import CorrectionHistory from './CorrectionHistory';
 import PhotoStrip from './PhotoStrip';
 
-const MOVE_LOOKS = {
-  fixed: { icon: 'tool' },
-  verified: { icon: 'check' },
-  open: { icon: 'rotate-ccw', variant: 'secondary' },
-};
+const MOVE_ICONS = { fixed: 'tool', verified: 'check', open: 'rotate-ccw' };
+// The move that a correction waits for. An officer's other moves are there, but quieter.
+const NEXT_STATUS = { open: 'fixed', fixed: 'verified' };
 
 function Side({ title, about, note, photoIds, itemTitle }) {
   return (
@@ -95,7 +93,8 @@ export default function CorrectionCard({ correction, onMove, form }) {
             <Button
               key={move}
               label={t(`move.${move}.action`)}
-              {...MOVE_LOOKS[move]}
+              icon={MOVE_ICONS[move]}
+              variant={move === NEXT_STATUS[status] ? 'primary' : 'secondary'}
               onPress={() => onMove(move)}
             />
           ))}

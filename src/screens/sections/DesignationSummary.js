@@ -27,7 +27,7 @@ export default function DesignationSummary({ premises, title, plain }) {
     <Card tone={warning ? 'attention' : DESIGNATION_TONES[premises.designation]}>
       <Row justify="space-between">
         <AppText variant="cardTitle" level={2}>
-          {title ?? t('common:routes.Designation')}
+          {title ?? t('designation.title')}
         </AppText>
         <DesignationChip premises={premises} />
       </Row>

@@ -15,7 +15,7 @@ const FORMAT = 1;
 /**
  * One officer's copy of the premises and of their last findings. The store's `copy` is null, or
  * `{premises, total, savedAt, findings}`, where `findings` maps the id of each premises whose
- * findings are kept to `{reportCount, versions}`.
+ * findings are kept to `{reportCount, versions, savedAt}`.
  */
 export default function createOfflineDay({ api, storage, userId }) {
   const store = createStore(() => ({ copy: null }));
@@ -69,7 +69,11 @@ export default function createOfflineDay({ api, storage, userId }) {
       for (const item of (await api.post('/api/offline-day/findings', body)).items) {
         await write(item.premisesId, JSON.stringify(item));
         const versions = [item.officer, item.self].filter(Boolean).map((it) => it.templateVersion);
-        findings[item.premisesId] = { reportCount: counts.get(item.premisesId), versions };
+        findings[item.premisesId] = {
+          reportCount: counts.get(item.premisesId),
+          versions,
+          savedAt: copy.savedAt,
+        };
       }
       // After each batch, so that a dropped connection keeps what has come.
       const { premises, ...marks } = { ...copy, findings: { ...findings } };

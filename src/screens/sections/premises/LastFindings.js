@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { photoIdsOf } from '../../../../rules/answers.js';
 import { findingsOf, violationText } from '../../../../rules/findings.js';
 import { itemInLanguage } from '../../../../rules/itemTexts.js';
@@ -14,6 +15,7 @@ import useFormat from '../../../hooks/useFormat';
 import useLastFindings from '../../../hooks/useLastFindings';
 import { keepThumbnails } from '../../../hooks/usePhotos';
 import useTemplate from '../../../hooks/useTemplate';
+import { colors, spacing } from '../../../theme';
 import { describeAnswer } from '../../../utils/itemWording';
 
 const SHOWN_AT_FIRST = 4;
@@ -22,7 +24,7 @@ function Finding({ item, answer }) {
   const { t, i18n } = useTranslation('report');
   const worded = itemInLanguage(item, i18n.language);
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={styles.finding}>
       <Row justify="space-between">
         <AppText bold>{worded.title}</AppText>
         <Chip {...describeAnswer({ ...item, answer }, t)} />
@@ -69,3 +71,7 @@ export default function LastFindings({ premisesId }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  finding: { paddingTop: spacing.sm, borderTopWidth: 1, borderColor: colors.border },
+});

@@ -36,7 +36,7 @@ function useRedrawEachMinute() {
 }
 
 /** Whether the device is ready for a day with no signal, and how old its copy is. */
-export default function OfflineDayStatus() {
+export default function OfflineDayStatus({ style }) {
   const { t } = useTranslation('premises');
   const format = useFormat();
   const work = useOfflineDay();
@@ -50,7 +50,7 @@ export default function OfflineDayStatus() {
   ];
 
   return (
-    <Row wrap={false}>
+    <Row wrap={false} style={style}>
       <Icon name={LOOKS[state].icon} tone={LOOKS[state].tone} size={16} />
       <AppText variant="secondary" tone={LOOKS[state].tone} style={styles.words}>
         {words.filter(Boolean).join('\n')}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { awaitsDecision } from '../../../../rules/designation.js';
 import { dueReasons, FOLLOW_UP_MONTHS } from '../../../../rules/premisesViews.js';
 import Chip from '../../../components/Chip';
 import { CONSULTING_TONES } from '../../../components/ConsultingStatusChip';
@@ -29,6 +30,9 @@ export default function PremisesChips({ premises }) {
       <DesignationChip premises={premises} />
       {unsent.some(({ state }) => state === 'queued') && (
         <Chip label={t('waiting')} tone="action" icon="upload-cloud" />
+      )}
+      {awaitsDecision(premises) && (
+        <Chip outlined label={t('undecided')} tone="attention" icon="help-circle" />
       )}
       {consultingStatus !== 'notStarted' && (
         <Chip

@@ -6,7 +6,7 @@ import ChoiceGroup from '../../../components/ChoiceGroup';
 import Dialog from '../../../components/Dialog';
 
 const FILTERS = [
-  { name: 'designation', label: 'common:routes.Designation', values: DESIGNATIONS },
+  { name: 'designation', label: 'designation.title', values: DESIGNATIONS },
   { name: 'consultingStatus', label: 'consulting', values: CONSULTING_STATUSES },
 ];
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { foldUnhyphenated, formatBizRegNo } from '../../../../rules/text.js';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
@@ -24,35 +24,36 @@ export default function PremisesProfile({ premises }) {
   const call = () =>
     Linking.openURL(`tel:${number}`).catch(() => showToast(t('detail.cannotCall'), 'fail'));
 
+  const edit = () => navigation.navigate('AdminPremises', { id });
+
   return (
     <Card>
-      <AppText variant="title" level={2}>
-        {name}
-      </AppText>
+      <Row wrap={false} align="flex-start" gap="xs">
+        <AppText variant="title" level={2} style={styles.name}>
+          {name}
+        </AppText>
+        {Boolean(number) && (
+          <Button variant="quiet" iconOnly icon="phone" label={t('detail.call')} onPress={call} />
+        )}
+      </Row>
       {role === 'officer' && <PremisesChips premises={premises} />}
-      <Row gap="lg" align="flex-start">
+      <Row align="flex-start">
         {Object.entries(facts)
           .filter(([, value]) => value)
           .map(([key, value]) => (
-            <Fact key={key} label={t(`detail.${key}`)} value={value} style={{ flexShrink: 1 }} />
+            <Fact key={key} label={t(`detail.${key}`)} value={value} style={styles.fact} />
           ))}
       </Row>
-      {Boolean(number || isAdmin) && (
+      {isAdmin && (
         <Row>
-          {Boolean(number) && (
-            <Button compact variant="quiet" icon="phone" label={t('detail.call')} onPress={call} />
-          )}
-          {isAdmin && (
-            <Button
-              compact
-              variant="quiet"
-              icon="edit-2"
-              label={t('detail.edit')}
-              onPress={() => navigation.navigate('AdminPremises', { id })}
-            />
-          )}
+          <Button compact variant="quiet" icon="edit-2" label={t('detail.edit')} onPress={edit} />
         </Row>
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { flex: 1, alignSelf: 'center' },
+  fact: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+});

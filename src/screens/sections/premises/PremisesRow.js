@@ -46,11 +46,19 @@ function NextVisit({ premises: { nextAppointment }, inTable }) {
   const format = useFormat();
   if (!nextAppointment) return null;
   const status = t(`common:appointmentStatus.${nextAppointment.status}`);
-  const time = `${format.dateTime(nextAppointment.startsAt)} · ${status}`;
+  const time = format.dateTime(nextAppointment.startsAt);
+  if (inTable) {
+    return (
+      <>
+        <AppText>{time}</AppText>
+        <AppText variant="secondary">{status}</AppText>
+      </>
+    );
+  }
   return (
     <Row wrap={false}>
       <Icon name="calendar" size={16} tone="action" />
-      <AppText variant="secondary">{inTable ? time : t('nextVisit', { time })}</AppText>
+      <AppText variant="secondary">{t('nextVisit', { time, status })}</AppText>
     </Row>
   );
 }
