@@ -30,7 +30,7 @@ function Matches({ onChoose }) {
   );
   return (
     <>
-      <PremisesSearchField value={search} onChange={setSearch} autoFocus />
+      <PremisesSearchField onSearch={setSearch} autoFocus />
       <PagedList
         query={query}
         renderItem={renderItem}

@@ -1,8 +1,17 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import TextField from '../components/TextField';
+import useAfterPause from '../hooks/useAfterPause';
 
-export default function PremisesSearchField(props) {
+/** Keeps its own text, so that a key redraws only the field. `onSearch` follows each pause. */
+export default function PremisesSearchField({ onSearch, ...props }) {
   const { t } = useTranslation('premises');
+  const [text, setText] = useState('');
+  const settled = useAfterPause(text);
+  useEffect(() => {
+    onSearch(settled);
+  }, [onSearch, settled]);
+
   return (
     <TextField
       label={t('search.label')}
@@ -13,6 +22,8 @@ export default function PremisesSearchField(props) {
       enterKeyHint="search"
       autoCapitalize="none"
       autoCorrect={false}
+      value={text}
+      onChange={setText}
       {...props}
     />
   );

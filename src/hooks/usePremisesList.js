@@ -2,7 +2,6 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { searchTermOf } from '../../rules/premisesSearch.js';
 import { passesFilters } from '../../rules/premisesViews.js';
-import useAfterPause from './useAfterPause';
 import useDueLines from './useDueLines';
 import useOfflineCopy from './useOfflineCopy';
 import usePagedQuery from './usePagedQuery';
@@ -21,7 +20,7 @@ function useLastError({ error, isPending, isPlaceholderData }) {
  * answers, and when it cannot, the same search runs on the device's copy.
  */
 export default function usePremisesList({ search = '', view, designation, consultingStatus }) {
-  const term = useAfterPause(searchTermOf(search));
+  const term = searchTermOf(search);
   const query = usePagedQuery({
     queryKey: ['premises', 'list'],
     path: '/api/premises',

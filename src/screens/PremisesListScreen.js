@@ -90,7 +90,7 @@ export default function PremisesListScreen({ navigation, route: { params = {} } 
 
   const toolbar = (
     <>
-      <PremisesSearchField value={search} onChange={setSearch} />
+      <PremisesSearchField onSearch={setSearch} />
       <PillTabs
         label={t('list.views')}
         tabs={['all', ...VIEWS].map((value) => ({ value, label: t(`list.view.${value}`) }))}
