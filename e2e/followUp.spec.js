@@ -45,7 +45,7 @@ test('a whole day offline gives six reports, once each, and hides no result', as
 
   for (const [index, { premises }] of places.entries()) {
     await page.goto('/premises');
-    await expect(main(page).getByText('Offline copy from')).toBeVisible();
+    await expect(main(page).getByText('No connection. This copy was saved')).toBeVisible();
     await openPremises(page, premises.name);
     await startFollowUp(page);
     if (index === 0) await expect(itemCard(page, 'B01')).toContainText(LAPSED);

@@ -17,7 +17,7 @@ function useLastError({ error, isPending, isPlaceholderData }) {
 
 /**
  * The paged query for premises that match, with their `total` where it is known. Until the server
- * answers, and when it cannot, the same search runs on the device's copy.
+ * answers, and when it cannot, the same search runs on the device's copy (then `isOffline`).
  */
 export default function usePremisesList({ search = '', view, designation, consultingStatus }) {
   const term = searchTermOf(search);
@@ -44,5 +44,5 @@ export default function usePremisesList({ search = '', view, designation, consul
 
   if (!items) return { ...query, term, total: query.data?.pages[0].total };
   const fromCopy = { items, data: items, total: items.length, dataUpdatedAt: copy.savedAt };
-  return { ...query, ...fromCopy, term, error, hasNextPage: false };
+  return { ...query, ...fromCopy, term, error, isOffline: Boolean(error), hasNextPage: false };
 }

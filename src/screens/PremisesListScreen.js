@@ -24,6 +24,8 @@ import PremisesRow, { PremisesTableHeader } from './sections/premises/PremisesRo
 
 const VIEWS = ['due', 'toVerify', 'ineligible'];
 const NO_FILTERS = { view: undefined, designation: undefined, consultingStatus: undefined };
+// A day offline is normal here: one line says so, in place of the list's own large notice.
+const UNREMARKED = { error: null, isFetching: false };
 const DUE_FIGURES = { months: FOLLOW_UP_MONTHS, days: RENEWAL_NOTICE_DAYS };
 
 function NoPremises({ searched, filtered }) {
@@ -106,10 +108,10 @@ export default function PremisesListScreen({ navigation, route: { params = {} } 
         {view && <AppText variant="secondary">{t(`list.about.${view}`, DUE_FIGURES)}</AppText>}
         <Row justify="space-between">
           <Count query={query} />
-          {wide && <OfflineDayStatus style={styles.status} />}
+          {wide && <OfflineDayStatus list={query} style={styles.status} />}
           <PremisesFilters filters={filters} onChange={navigation.setParams} />
         </Row>
-        {!wide && <OfflineDayStatus />}
+        {!wide && <OfflineDayStatus list={query} />}
       </Column>
       {wide && query.items.length > 0 && <PremisesTableHeader />}
     </>
@@ -119,7 +121,7 @@ export default function PremisesListScreen({ navigation, route: { params = {} } 
     <Page title={t('common:routes.PremisesList')} toolbar={toolbar} scroll={false}>
       <PagedList
         ref={list}
-        query={query}
+        query={query.isOffline ? { ...query, ...UNREMARKED } : query}
         header={header}
         renderItem={renderItem}
         gap={wide ? null : 'md'}

@@ -14,16 +14,18 @@ const MINUTE_MS = 60_000;
 const LOOKS = {
   ready: { icon: 'check-circle', tone: 'good' },
   preparing: { icon: 'download-cloud', tone: 'neutral' },
+  inUse: { icon: 'wifi-off', tone: 'attention' },
   kept: { icon: 'hard-drive', tone: 'neutral' },
   missing: { icon: 'alert-triangle', tone: 'attention' },
   notSaved: { icon: 'alert-triangle', tone: 'fail' },
 };
 
-function stateOf({ error, isSuccess }, copy) {
+function stateOf({ error, isSuccess }, copy, isOffline) {
+  // Only a failed call has a kind.
+  if (error && !error.kind) return 'notSaved';
+  if (isOffline) return 'inUse';
   if (isSuccess) return 'ready';
   if (!error) return 'preparing';
-  // Only a failed call has a kind.
-  if (!error.kind) return 'notSaved';
   return copy ? 'kept' : 'missing';
 }
 
@@ -36,13 +38,13 @@ function useRedrawEachMinute() {
 }
 
 /** Whether the device is ready for a day with no signal, and how old its copy is. */
-export default function OfflineDayStatus({ style }) {
+export default function OfflineDayStatus({ list, style }) {
   const { t } = useTranslation('premises');
   const format = useFormat();
   const work = useOfflineDay();
   const copy = useOfflineCopy();
   useRedrawEachMinute();
-  const state = stateOf(work, copy);
+  const state = stateOf(work, copy, list.isOffline);
   const kept = copy?.premises.length;
   const words = [
     t(`offline.${state}`, { age: copy && format.age(copy.savedAt) }),
@@ -61,7 +63,7 @@ export default function OfflineDayStatus({ style }) {
         icon="refresh-cw"
         label={t('offline.update')}
         busy={work.isFetching}
-        onPress={work.refetch}
+        onPress={() => Promise.all([work.refetch(), list.refetch()])}
       />
     </Row>
   );
