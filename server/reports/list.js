@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { addDays, startOfDay } from '../../rules/calendar.js';
 import { findPremises, inScope } from '../access.js';
 import { fetchPage } from '../http/paging.js';
@@ -5,18 +6,23 @@ import { SUMMARY_COLUMNS, toSummary } from './summary.js';
 
 const NEWEST_FIRST = { by: ['submittedAt', 'id'], direction: 'desc' };
 
+// For one premises, SQLite would otherwise walk the whole government's index on this column.
+const unindexed = (column) => sql`${sql.ref(column)} || ''`;
+
 /** `from` and `to` are days in the government's zone, both included. */
-export async function listReports(db, user, { from, to, cursor, limit, ...exact }) {
+export async function listReports(db, user, query) {
+  const { premisesId, type, verdict, from, to, cursor, limit } = query;
   const { timeZone } = user.government;
   let select = db.selectFrom('reports').select(SUMMARY_COLUMNS).where(inScope(user, 'reports'));
-  for (const column of ['premisesId', 'type', 'verdict']) {
-    if (exact[column]) select = select.where(column, '=', exact[column]);
-  }
+  if (premisesId) select = select.where('premisesId', '=', premisesId);
+  const columnOf = premisesId || user.premisesId ? unindexed : sql.ref;
+  if (type) select = select.where(columnOf('type'), '=', type);
+  if (verdict) select = select.where(columnOf('verdict'), '=', verdict);
   if (from) select = select.where('submittedAt', '>=', startOfDay(from, timeZone));
   if (to) select = select.where('submittedAt', '<', startOfDay(addDays(to, 1), timeZone));
 
   const { items, nextCursor } = await fetchPage(select, { ...NEWEST_FIRST, cursor, limit });
   // Someone else's premises is a 404, not an empty list.
-  if (items.length === 0 && exact.premisesId) await findPremises(db, user, exact.premisesId);
+  if (items.length === 0 && premisesId) await findPremises(db, user, premisesId);
   return { items: items.map(toSummary), nextCursor };
 }
