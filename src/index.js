@@ -1,4 +1,4 @@
-import './utils/polyfills';
+import './prepare';
 import { registerRootComponent } from 'expo';
 import App from './App';
 

@@ -1,5 +1,5 @@
 // What the web build needs besides Expo's export.
-import { cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
@@ -7,6 +7,8 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { filesUnder } from './files.js';
+
+const SCRIPTS = '_expo/static/js/web';
 
 const require = createRequire(import.meta.url);
 const packageFile = (name, path) => join(dirname(require.resolve(`${name}/package.json`)), path);
@@ -22,12 +24,19 @@ export function addFonts(folder) {
   copy(packageFile('@expo/vector-icons', icons), 'Feather.ttf');
 }
 
-/** See src/utils/loadSharedCode.web.js. */
-export function postponeSharedCode(folder) {
+/**
+ * Lists the scripts that src/utils/loadLateScripts.js fetches. One is the code that late chunks
+ * share, which Expo would have every first visit wait for.
+ */
+export function listLateScripts(folder) {
+  const tags = readdirSync(join(folder, SCRIPTS))
+    .filter((name) => /^(__common|Workspace)-/.test(name))
+    .map((name) => `<meta name="late-script" content="/${SCRIPTS}/${name}" />`);
   const page = join(folder, 'index.html');
-  const script = /<script src="([^"]*__common-[^"]*)" defer><\/script>/;
-  const html = readFileSync(page, 'utf8');
-  writeFileSync(page, html.replace(script, '<meta name="shared-code" content="$1" />'));
+  const html = readFileSync(page, 'utf8')
+    .replace(/<script src="[^"]*__common-[^"]*" defer><\/script>/, '')
+    .replace('</head>', `${tags.join('')}</head>`);
+  writeFileSync(page, html);
 }
 
 // Latin and the most used Korean syllables. Other ranges are kept once a page has shown them.

@@ -1,4 +1,4 @@
-import loadSharedCode from './loadSharedCode.web';
+import loadLateScripts from './loadLateScripts';
 
 /** Sentry is the largest library, so a browser fetches it only when there is an error to send. */
 export default function connectSentry({ fetchDsn, onError }) {
@@ -8,7 +8,7 @@ export default function connectSentry({ fetchDsn, onError }) {
   return async () => {
     const dsn = !send && (await fetchDsn());
     if (!dsn) return send;
-    await loadSharedCode();
+    await loadLateScripts();
     const { startSentry } = await import('./sentry');
     send ??= startSentry(dsn, { defaultIntegrations: false });
     return send;

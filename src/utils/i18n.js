@@ -1,4 +1,3 @@
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { LANGUAGES } from '../../rules/vocabulary.js';
@@ -6,13 +5,12 @@ import enAccount from '../locales/en/account.json';
 import enCommon from '../locales/en/common.json';
 import koAccount from '../locales/ko/account.json';
 import koCommon from '../locales/ko/common.json';
+import deviceLanguages from './deviceLanguages';
 
 const FALLBACK = 'en';
 
 export const deviceLanguage = () =>
-  getLocales()
-    .map(({ languageCode }) => languageCode)
-    .find((code) => LANGUAGES.includes(code)) ?? FALLBACK;
+  deviceLanguages().find((code) => LANGUAGES.includes(code)) ?? FALLBACK;
 
 // i18next searches a text again after each value goes in, so a name holding "{{count}}" or "$t(x)"
 // would be read as markup. Inside a value, those marks are held apart until the text is finished.

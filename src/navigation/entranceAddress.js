@@ -10,7 +10,7 @@ function entrancePath({ status, user }) {
 
 let wantedPath = '/';
 
-useSession.subscribe((session, previous) => {
+function setAddress(session, previous) {
   const entrance = entrancePath(session);
   // A link that was followed opens after signing in. The last user's page does not.
   if (previous.status === 'starting' && entrance && pagePath() !== entrance)
@@ -19,4 +19,8 @@ useSession.subscribe((session, previous) => {
   if (!entrancePath(previous)) return;
   setPagePath(wantedPath);
   wantedPath = '/';
-});
+}
+
+export default function followEntrance() {
+  useSession.subscribe(setAddress);
+}

@@ -1,0 +1,15 @@
+// What a browser needs before the app starts.
+import followEntrance from './navigation/entranceAddress';
+import { reportError } from './utils/crashReports';
+import { addFonts } from './utils/fonts.web';
+import loadLateScripts from './utils/loadLateScripts';
+import { keepAppOffline } from './utils/releases.web';
+
+// The content policy forbids `new Function`, which zod would try. This is its
+// `config({ jitless: true })`, without loading zod before Sign-in.
+globalThis.__zod_globalConfig = { jitless: true };
+
+// The rest of the app arrives while the user types.
+loadLateScripts().then(keepAppOffline, reportError);
+addFonts();
+followEntrance();
