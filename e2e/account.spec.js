@@ -131,6 +131,7 @@ test('the main screens have URLs, and Back leads home', async ({ page, governmen
   await expect(page).toHaveURL('/dashboard');
   await openMainScreen(page, 'Schedule');
   await expect(page).toHaveURL('/schedule');
+  await expect(page.getByRole('main')).toBeFocused();
   await openMainScreen(page, 'Admin');
   await expect(page).toHaveURL('/admin');
   await page.goBack();
@@ -150,11 +151,12 @@ test('signing out in one tab signs out the other', async ({ page, context, gover
   const other = await context.newPage();
   await other.goto('/settings');
   await expect(heading(other, 'Settings')).toBeVisible();
+  await page.bringToFront();
   await signOut(page);
   await expect(signInButton(other)).toBeVisible();
 });
 
-test('a sign-out made offline reaches the server at the next start', async ({
+test('a sign-out made offline reaches the server on reconnecting', async ({
   page,
   context,
   government,
@@ -166,7 +168,6 @@ test('a sign-out made offline reaches the server at the next start', async ({
   await page.reload();
   await expect(signInButton(page)).toBeVisible();
   await context.setOffline(false);
-  await page.reload();
   await expect
     .poll(async () => (await page.request.post('/auth/refresh', { data: {} })).status())
     .toBe(401);

@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useContext, useState } from 'react';
+import { useCallback, useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../theme';
-import { setPageTitle } from '../utils/browserPage';
+import { catchLostFocus, setPageTitle } from '../utils/browserPage';
 import KeyboardRoom from './KeyboardRoom';
 import PageSurround from './PageSurround';
 import PageWidth, { NarrowPage } from './PageWidth';
@@ -41,11 +41,13 @@ export default function Page({
   const { bottomInset } = useContext(PageSurround);
   const refreshControl = usePullToRefresh(onRefresh);
   useFocusEffect(useCallback(() => setPageTitle(`${title} · ${t('appName')}`), [title, t]));
+  const main = useRef(null);
+  useFocusEffect(useCallback(() => catchLostFocus(main.current), []));
 
   return (
     <NarrowPage value={narrow}>
       <KeyboardRoom style={desk ? styles.desk : styles.page}>
-        <View role="main" style={styles.fill}>
+        <View ref={main} role="main" style={styles.fill}>
           {!header && <TitleBar title={title} actions={actions} />}
           {!scroll && header}
           {toolbar && <PageWidth style={styles.toolbar}>{toolbar}</PageWidth>}

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { api } from '../api/client';
 import cacheStorage from '../utils/cacheStorage';
+import { onReconnect } from '../utils/connection';
 import { reportError } from '../utils/crashReports';
 import sessionVault from '../utils/sessionVault';
 import { useSettings } from './settings';
@@ -33,6 +34,11 @@ api.subscribe((user, endedBecause = null) => {
 sessionVault.watch?.(async () => {
   const kept = await sessionVault.read();
   if (kept?.user?.id !== api.user()?.id) await api.resume();
+});
+
+// A sign-out made with no connection is still to be told to the server.
+onReconnect(async () => {
+  if (!api.user() && (await sessionVault.read())?.unrevoked) await api.resume();
 });
 
 export function resumeSession() {

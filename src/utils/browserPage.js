@@ -4,3 +4,4 @@ export function setPageLanguage() {}
 export function warnBeforeClosing() {}
 export function pagePath() {}
 export function setPagePath() {}
+export function catchLostFocus() {}

@@ -16,3 +16,18 @@ export function warnBeforeClosing() {
 export const pagePath = () => `${location.pathname}${location.search}`;
 
 export const setPagePath = (path) => history.replaceState(null, '', `${location.origin}${path}`);
+
+/**
+ * The control that opened a screen is hidden with the screen before it. Keyboards and screen
+ * readers then carry on from `main`, unless something on the new screen has taken the focus.
+ */
+export function catchLostFocus(main) {
+  const frame = requestAnimationFrame(() => {
+    const focused = document.activeElement;
+    if (focused !== document.body && focused.offsetParent) return;
+    main.tabIndex = -1;
+    main.style.outline = 'none';
+    main.focus({ preventScroll: true });
+  });
+  return () => cancelAnimationFrame(frame);
+}
