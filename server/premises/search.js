@@ -24,7 +24,7 @@ function isScheduled(eb, user) {
   return eb('premises.id', 'in', visits.select('appointments.premisesId'));
 }
 
-const IN_VIEW = {
+export const IN_VIEW = {
   due: isDue,
   toVerify: (eb) => eb('correctionsToVerify', '>', 0),
   ineligible: (eb) => eb.or([eb('lastEligible', '=', 0), eb('officerEligible', '=', 0)]),
