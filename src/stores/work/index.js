@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { api, serverNow } from '../../api/client';
 import newId from '../../utils/newId';
-import { useSession } from '../session';
 import createWork from './createWork';
 import assessment from './kinds/assessment';
 import consulting from './kinds/consulting';
@@ -29,6 +28,3 @@ export function workOf(userId) {
   }
   return byUser.get(userId);
 }
-
-/** The signed-in user's drafts and outbox. */
-export const currentWork = () => workOf(useSession.getState().user?.id);
