@@ -5,7 +5,6 @@ import { shareAsync } from 'expo-sharing';
 import { completeAnswers } from '../../../rules/test/support/completeAnswers.js';
 import { renderApp, withServer } from '../../test/renderApp';
 
-jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-asset', () => ({
