@@ -2,27 +2,33 @@ import { addDays, dayInZone, startOfDay } from '../../rules/calendar.js';
 import { CONSULTING_STATUSES } from '../../rules/vocabulary.js';
 import { inScope } from '../access.js';
 import { presentPremisesList } from '../premises/present.js';
-import { matchingPremises, searchPremises } from '../premises/search.js';
+import { IN_VIEW, matchingPremises } from '../premises/search.js';
 
 const AVERAGE_DAYS = 90;
 const INELIGIBLE_LIMIT = 100;
+const COUNTED_VIEWS = ['due', 'toVerify', 'ineligible'];
 
-const counted = (eb) => eb.fn.countAll().as('count');
+/** Every count, in one pass over the premises. */
+function countPremises(db, user) {
+  return matchingPremises(db, user, {})
+    .select((eb) => {
+      const countWhere = (name, filter) => eb.fn.countAll().filterWhere(filter).as(name);
+      return [
+        ...CONSULTING_STATUSES.map((status) =>
+          countWhere(status, eb('consultingStatus', '=', status)),
+        ),
+        ...COUNTED_VIEWS.map((view) => countWhere(`${view}Count`, IN_VIEW[view](eb, user))),
+      ];
+    })
+    .executeTakeFirstOrThrow();
+}
 
-async function countByConsultingStatus(db, user) {
-  const rows = await matchingPremises(db, user, {})
-    .select(['consultingStatus', counted])
-    .groupBy('consultingStatus')
+const firstIneligible = (db, user) =>
+  matchingPremises(db, user, { view: 'ineligible' })
+    .selectAll()
+    .orderBy('searchKey')
+    .limit(INELIGIBLE_LIMIT)
     .execute();
-  const counts = Object.fromEntries(CONSULTING_STATUSES.map((status) => [status, 0]));
-  for (const { consultingStatus, count } of rows) counts[consultingStatus] = count;
-  return counts;
-}
-
-async function countInView(db, user, view) {
-  const select = matchingPremises(db, user, { view }).select(counted);
-  return (await select.executeTakeFirstOrThrow()).count;
-}
 
 /** Whole days, today included, so that the Reports list from `averageFrom` holds the same ones. */
 async function recentAverage(db, user) {
@@ -30,7 +36,7 @@ async function recentAverage(db, user) {
   const averageFrom = addDays(dayInZone(Date.now(), timeZone), 1 - AVERAGE_DAYS);
   const { average, count } = await db
     .selectFrom('reports')
-    .select([(eb) => eb.fn.avg('total').as('average'), counted])
+    .select(({ fn }) => [fn.avg('total').as('average'), fn.countAll().as('count')])
     .where(inScope(user, 'reports'))
     .where('submittedAt', '>=', startOfDay(averageFrom, timeZone))
     .executeTakeFirstOrThrow();
@@ -39,20 +45,17 @@ async function recentAverage(db, user) {
 
 /** `ineligible` holds the first of the `ineligibleCount` premises; the premises list has them all. */
 export async function dashboardFigures(db, user) {
-  const [consultingStatus, average, ineligible, dueCount, toVerifyCount] = await Promise.all([
-    countByConsultingStatus(db, user),
-    recentAverage(db, user),
-    searchPremises(db, user, { view: 'ineligible', limit: INELIGIBLE_LIMIT }),
-    countInView(db, user, 'due'),
-    countInView(db, user, 'toVerify'),
-  ]);
+  const [{ notStarted, inProgress, completed, ...viewCounts }, average, ineligible] =
+    await Promise.all([
+      countPremises(db, user),
+      recentAverage(db, user),
+      firstIneligible(db, user),
+    ]);
   return {
-    premisesCount: Object.values(consultingStatus).reduce((sum, count) => sum + count),
-    consultingStatus,
+    premisesCount: notStarted + inProgress + completed,
+    consultingStatus: { notStarted, inProgress, completed },
+    ...viewCounts,
     ...average,
-    dueCount,
-    toVerifyCount,
-    ineligibleCount: ineligible.total,
-    ineligible: await presentPremisesList(db, user, ineligible.items),
+    ineligible: await presentPremisesList(db, user, ineligible),
   };
 }
