@@ -2,6 +2,7 @@ import { seedGovernment } from '../bench/support/seed.js';
 import { inDays, makeAppointment } from '../server/test/support/appointments.js';
 import { raiseCorrection } from '../server/test/support/corrections.js';
 import { makeReport } from '../server/test/support/reports.js';
+import { expectFitsLargeText } from './support/largeText.js';
 import { button, main, openPremises, premisesRow, searchField } from './support/premises.js';
 import {
   DESKTOP,
@@ -126,4 +127,26 @@ test('a failed follow-up asks for a decision, which the operator then sees', asy
   await reason.fill('From the paper register');
   await save.click();
   await expect(main(owner).getByText('Expired on 31 Dec 2021')).toBeVisible();
+});
+
+test('the premises screens hold doubled text and a long name at 320 px', async ({
+  page,
+  server,
+}) => {
+  const name = 'The Extraordinarily Long-Named Riverside Noodle and Dumpling House';
+  const g = await server.government({ premises: { name } });
+  await raiseCorrection(g, { answer: { correctBy: '2099-01-01' } });
+  await signIn(page, g.lead);
+  const detail = `/premises/${g.premises.id}`;
+  const lastToLoad = {
+    '/premises': 'Decision needed',
+    [detail]: 'To fix',
+    [`${detail}/designation`]: 'Entered with the premises',
+    [`${detail}/corrections`]: 'To fix',
+  };
+  for (const [path, text] of Object.entries(lastToLoad)) {
+    await page.goto(path);
+    await expect(main(page).getByText(text)).toBeVisible();
+    await expectFitsLargeText(page);
+  }
 });
