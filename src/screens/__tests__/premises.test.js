@@ -2,8 +2,6 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { raiseCorrection } from '../../../server/test/support/corrections';
 import { renderApp, withServer } from '../../test/renderApp';
 
-jest.mock('@react-native-community/datetimepicker', () => () => null);
-
 const server = withServer();
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
