@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { fallsShort } from '../../rules/answers.js';
 
 const STEPS = { basic: 'Basic', general: 'General', common: 'Common' };
 const VERDICTS = {
@@ -43,8 +44,9 @@ export async function answerItem(page, item, answer) {
   else await scoreField(card).fill(String(answer.score));
 
   if (answer.note) {
-    const addNote = card.getByRole('button', { name: 'Add a note' });
-    if (await addNote.isVisible()) await addNote.click();
+    // A finding opens its note by itself.
+    const opens = !fallsShort(item, answer) && !(await noteField(card).isVisible());
+    if (opens) await card.getByRole('button', { name: 'Add a note' }).click();
     await noteField(card).fill(answer.note);
   }
   if (answer.correctBy) await card.getByLabel('Correct by').fill(answer.correctBy);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { confirm } from '../utils/confirm';
 import { errorText } from '../utils/problems';
 import { showToast } from '../utils/toast';
-import { useDraftActions, useOpenDrafts } from './useDrafts';
+import { useDraftActions } from './useDrafts';
 import useFormat from './useFormat';
 import useTemplate, { templateToStartOn } from './useTemplate';
 
@@ -17,10 +17,19 @@ export default function useStartAssessment() {
   const format = useFormat();
   const navigation = useNavigation();
   const drafts = useDraftActions();
-  const openDrafts = useOpenDrafts({ kind: 'assessment' });
   const starting = useRef(false);
   // Keeps the checklist on the device, ready for a start with no connection.
   useTemplate('current');
+
+  // Read when asked for, not watched: the caller stays mounted under the wizard as it is answered.
+  const findOpen = (premises, type) =>
+    Object.values(drafts.store.getState().entries).find(
+      ({ kind, state, content }) =>
+        kind === 'assessment' &&
+        state === 'draft' &&
+        content.premisesId === premises.id &&
+        content.type === type,
+    );
 
   async function offerToContinue({ id, updatedAt }) {
     const wanted = await confirm({
@@ -51,9 +60,7 @@ export default function useStartAssessment() {
     if (starting.current) return null;
     starting.current = true;
     try {
-      const unfinished = openDrafts.find(
-        ({ content }) => content.premisesId === premises.id && content.type === type,
-      );
+      const unfinished = findOpen(premises, type);
       const id = await (unfinished ? offerToContinue(unfinished) : begin(premises, type));
       if (id) navigation.navigate('Assessment', { id });
       return id;

@@ -5,7 +5,6 @@ import Column from '../components/Column';
 import CopyStatus from '../components/CopyStatus';
 import Page from '../components/Page';
 import QueryState from '../components/QueryState';
-import Row from '../components/Row';
 import Section from '../components/Section';
 import ReportCard from '../forms/components/ReportCard';
 import { refreshAfter } from '../hooks/refreshAfter';
@@ -50,27 +49,6 @@ export default function OperatorHomeScreen({ navigation }) {
   const name = premises.data?.name ?? premisesName;
   const hasDesignation = premises.data && premises.data.designation !== 'none';
 
-  const todo = (
-    <>
-      <NextStep
-        premises={{ id: premisesId, name }}
-        hasNoReports={Boolean(reports.data) && reports.items.length === 0}
-      />
-      <OpenCorrections premisesId={premisesId} />
-    </>
-  );
-  const visits = (
-    <>
-      <NextAppointment premisesId={premisesId} />
-      <LatestConsulting />
-    </>
-  );
-  const more = (
-    <>
-      {hasDesignation && <DesignationSummary premises={premises.data} />}
-      <Shortcuts />
-    </>
-  );
   const recent = <RecentReports query={reports} onSeeAll={() => navigation.navigate('Reports')} />;
 
   return (
@@ -81,30 +59,29 @@ export default function OperatorHomeScreen({ navigation }) {
     >
       <OutboxBanner />
       <CopyStatus query={premises} />
-      {wide ? (
-        <Row gap="xl" wrap={false} align="flex-start">
-          <Column gap="xl" style={styles.main}>
-            {todo}
-            {recent}
-          </Column>
-          <Column gap="xl" style={styles.side}>
-            {visits}
-            {more}
-          </Column>
-        </Row>
-      ) : (
-        <Column gap="xl">
-          {todo}
-          {visits}
-          {recent}
-          {more}
+      <Column gap="xl" style={wide && styles.sideBySide}>
+        <Column gap="xl" style={wide && styles.main}>
+          <NextStep
+            premises={{ id: premisesId, name }}
+            hasNoReports={Boolean(reports.data) && reports.items.length === 0}
+          />
+          <OpenCorrections premisesId={premisesId} />
+          {wide && recent}
         </Column>
-      )}
+        <Column gap="xl" style={wide && styles.side}>
+          <NextAppointment premisesId={premisesId} />
+          <LatestConsulting />
+          {!wide && recent}
+          {hasDesignation && <DesignationSummary premises={premises.data} />}
+          <Shortcuts />
+        </Column>
+      </Column>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
   main: { flex: 3 },
   side: { flex: 2 },
 });

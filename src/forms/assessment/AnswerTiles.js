@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
@@ -9,46 +10,58 @@ import { KeyCap, useShowsKeys } from './KeyGuide';
 const TILE_HEIGHT = 68;
 const NARROWEST_TILE = 72;
 
+const Face = memo(function Face({ choice, number, chosen }) {
+  const { text, icon } = tones[choice.tone];
+  return (
+    <>
+      {number && <KeyCap name={number} aria-hidden style={styles.key} />}
+      <Icon name={icon} size={20} color={chosen ? colors.text : text} />
+      <AppText variant="label" align="center" style={styles.words}>
+        {choice.label}
+      </AppText>
+      {choice.description && (
+        <AppText variant="caption" align="center" style={chosen && styles.onFill}>
+          {choice.description}
+        </AppText>
+      )}
+    </>
+  );
+});
+
 /** An item's one-tap answers, as equal tiles that keep their places from card to card. */
-export default function AnswerTiles({ label, choices, value, onChange }) {
+function AnswerTiles({ label, choices, value, onChange }) {
   const { fontScale } = useWindowDimensions();
   const showsKeys = useShowsKeys();
   // Tiles wrap onto more rows before large text would break inside a word.
   const minWidth = Platform.OS === 'web' ? 'min-content' : NARROWEST_TILE * fontScale;
+  const choose = (wanted) => onChange(choices.find((choice) => choice.value === wanted).patch);
   return (
     <View role="radiogroup" aria-label={label} style={styles.tiles}>
       {choices.map((choice, index) => {
-        const { fill, text, icon } = tones[choice.tone];
+        const { fill, text } = tones[choice.tone];
         const chosen = choice.value === value;
         return (
           <Touchable
             key={choice.label}
             role="radio"
             aria-checked={chosen}
-            onPress={() => onChange(choice.value)}
-            {...arrowKeys(choices, index, value, onChange)}
+            onPress={() => choose(choice.value)}
+            {...arrowKeys(choices, index, value, choose)}
             style={[
               styles.tile,
               { minWidth },
               chosen && { backgroundColor: fill, borderColor: text },
             ]}
           >
-            {showsKeys && <KeyCap name={index + 1} aria-hidden style={styles.key} />}
-            <Icon name={icon} size={20} color={chosen ? colors.text : text} />
-            <AppText variant="label" align="center" style={styles.words}>
-              {choice.label}
-            </AppText>
-            {choice.description && (
-              <AppText variant="caption" align="center" style={chosen && styles.onFill}>
-                {choice.description}
-              </AppText>
-            )}
+            <Face choice={choice} number={showsKeys && index + 1} chosen={chosen} />
           </Touchable>
         );
       })}
     </View>
   );
 }
+
+export default memo(AnswerTiles);
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm - 2 },

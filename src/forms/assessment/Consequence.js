@@ -1,14 +1,13 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { fallsShort } from '../../../rules/answers.js';
 import AppText from '../../components/AppText';
 import Notice from '../../components/Notice';
 import { BASIC_TONES } from '../../utils/verdictTones';
 
 /** What a Basic finding means for the designation, said as soon as it is chosen. */
-export default function Consequence({ item, answer }) {
+function Consequence({ item, verdict }) {
   const { t } = useTranslation('wizard');
-  if (item.area !== 'basic' || !fallsShort(item, answer)) return null;
-  const { verdict } = answer;
+  if (!verdict || verdict === 'compliant') return null;
   return (
     <Notice tone={BASIC_TONES[verdict]} title={t(`consequence.${verdict}`)}>
       {verdict === 'noncompliant' && Boolean(item.actionGuidance) && (
@@ -18,3 +17,5 @@ export default function Consequence({ item, answer }) {
     </Notice>
   );
 }
+
+export default memo(Consequence);

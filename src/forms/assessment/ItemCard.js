@@ -1,8 +1,6 @@
-import { memo, useLayoutEffect, useRef, useState } from 'react';
+import { memo, useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { fallsShort } from '../../../rules/answers.js';
 import { answerFormValues } from '../../../rules/schemas/answerForm.js';
-import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
 import { useAnswer, useDraftActions } from '../../hooks/useDrafts';
@@ -11,8 +9,8 @@ import AnswerTiles from './AnswerTiles';
 import { choicesOf, chosenValue } from './choices';
 import Consequence from './Consequence';
 import EarlierAnswers from './EarlierAnswers';
-import FindingFields from './FindingFields';
 import ItemQuestion from './ItemQuestion';
+import Remarks from './Remarks';
 import ScoreField from './ScoreField';
 import SideBySide from './SideBySide';
 import Stop from './Stop';
@@ -24,59 +22,44 @@ function ItemCard({ item }) {
   const { t: reportText } = useTranslation('report');
   const { id, reader, byOfficer, moves } = useWizard();
   const drafts = useDraftActions();
-  const answer = useAnswer(id, item.code);
-  const wrong = useProgress(({ problems }) => problems.has(item.code));
-  const values = answerFormValues(item, answer);
-  const { control } = useDraftForm(reader.schemaFor(item.maxScore), values, wrong);
-
+  const { code, area } = item;
+  const answer = useAnswer(id, code);
+  const wrong = useProgress(({ problems }) => problems.has(code));
+  const schema = reader.schemaFor(item.maxScore);
+  const { control } = useDraftForm(schema, answerFormValues(item, answer), wrong);
+  const choices = useMemo(() => choicesOf(item, t), [item, t]);
   const scoreInput = useRef(null);
-  const noteInput = useRef(null);
-  const [noteRequests, setNoteRequests] = useState(0);
-  const [noteTouched, setNoteTouched] = useState(false);
-  const openNote = () => setNoteRequests((count) => count + 1);
-  useLayoutEffect(() => {
-    if (noteRequests > 0) noteInput.current.focus();
-  }, [noteRequests]);
+  const remarks = useRef(null);
 
-  const change = (patch) => {
-    drafts.answer(id, item.code, { ...patch, touchedAt: Date.now() });
-    moves.touch(item.code);
-  };
-
-  const choices = choicesOf(item, t);
-  const value = chosenValue(answer) ?? null;
-  const takesNote = item.area !== 'common';
-  const showsNote =
-    noteRequests > 0 ||
-    noteTouched ||
-    fallsShort(item, answer) ||
-    values.note !== '' ||
-    answer?.photoIds?.length > 0;
-
-  function typeScore() {
-    scoreInput.current.focus();
-    scoreInput.current.select();
-  }
+  const change = useCallback(
+    (patch) => {
+      drafts.answer(id, code, { ...patch, touchedAt: Date.now() });
+      moves.touch(code);
+    },
+    [drafts, id, code, moves],
+  );
+  const goOn = useCallback(() => moves.step(code, 1), [moves, code]);
 
   const commands = {
-    choose: (index, withNote) => {
+    choose(index, withNote) {
       if (!choices[index]) return;
       change(choices[index].patch);
-      if (withNote && takesNote) openNote();
-      else moves.step(item.code, 1);
+      if (withNote && remarks.current) remarks.current.openNote();
+      else goOn();
     },
-    next: () => moves.step(item.code, 1),
-    enter: () => moves.step(item.code, 1),
-    previous: () => moves.step(item.code, -1),
-    unanswered: () => moves.toNextOpen(item.code),
-    note: takesNote ? openNote : undefined,
-    score: item.area === 'general' ? typeScore : undefined,
+    next: goOn,
+    enter: goOn,
+    previous: () => moves.step(code, -1),
+    unanswered: () => moves.toNextOpen(code),
+    note: () => remarks.current?.openNote(),
+    score: () => scoreInput.current?.focus(),
   };
 
+  const value = chosenValue(answer) ?? null;
   const tone = value === null ? 'neutral' : describeAnswer({ ...item, answer }, reportText).tone;
 
   return (
-    <Stop name={item.code} label={`${item.code} ${item.title}`} commands={commands}>
+    <Stop name={code} label={`${code} ${item.title}`} commands={commands}>
       <Card tone={wrong ? 'fail' : tone}>
         <SideBySide>
           <Column gap="sm">
@@ -84,40 +67,25 @@ function ItemCard({ item }) {
             {byOfficer && <EarlierAnswers item={item} answer={answer} />}
           </Column>
           <Column>
-            <AnswerTiles
-              label={item.criterion}
-              choices={choices}
-              value={value}
-              onChange={(chosen) => change(choices.find((one) => one.value === chosen).patch)}
-            />
-            {item.area === 'general' && (
+            <AnswerTiles label={item.criterion} choices={choices} value={value} onChange={change} />
+            {area === 'basic' && <Consequence item={item} verdict={value} />}
+            {area === 'general' && (
               <ScoreField
                 ref={scoreInput}
                 item={item}
                 score={value}
                 control={control}
                 onChange={change}
-                onDone={wrong ? undefined : commands.next}
+                onDone={wrong ? undefined : goOn}
               />
             )}
-            <Consequence item={item} answer={answer} />
-            {takesNote && showsNote && (
-              <FindingFields
-                noteRef={noteInput}
+            {area !== 'common' && (
+              <Remarks
+                ref={remarks}
                 item={item}
                 answer={answer}
                 control={control}
                 onChange={change}
-                onNoteFocus={() => setNoteTouched(true)}
-              />
-            )}
-            {takesNote && !showsNote && (
-              <Button
-                label={t('note.add')}
-                icon="edit-3"
-                variant="quiet"
-                compact
-                onPress={openNote}
               />
             )}
           </Column>

@@ -7,7 +7,7 @@ import { EarlierUnavailable } from './EarlierAnswers';
 import ItemCard from './ItemCard';
 import { pageTitle } from './pages';
 
-const FIRST_SCREENFUL = 3;
+const FIRST_SCREENFUL = 2;
 
 /** One page of items. Those below the screen are drawn just after it, so turning a page is quick. */
 function ItemsPage({ page, target }) {

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
+import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
 import { colors, layout, radius, spacing, tones } from '../../theme';
 import { pageTitle } from './pages';
 import { useProgress, useWizard } from './WizardContext';
 
 /** A section with how much of it is answered. */
-function PageLink({ page, current, outlined }) {
+function PageLink({ page, current, asTile }) {
   const { t } = useTranslation('wizard');
   const { moves } = useWizard();
   const done = useProgress(({ doneOf }) => doneOf(page.items));
@@ -19,17 +20,17 @@ function PageLink({ page, current, outlined }) {
       role="button"
       aria-current={current ? 'step' : undefined}
       onPress={() => moves.toPage(page)}
-      style={[styles.link, outlined && styles.outlined, current && styles.current]}
+      style={[styles.link, asTile ? styles.tile : styles.line, current && styles.current]}
     >
-      <Icon
-        name={complete ? 'check-circle' : 'circle'}
-        size={16}
-        tone={complete ? 'good' : 'neutral'}
-      />
-      <AppText variant="label" bold={current} style={styles.name}>
+      <AppText variant={asTile ? 'secondary' : 'label'} bold style={styles.name}>
         {pageTitle(page, t)}
       </AppText>
-      <AppText variant="secondary">{`${done}/${page.items.length}`}</AppText>
+      <Row gap="xs" wrap={false}>
+        {complete && <Icon name="check-circle" size={14} tone="good" />}
+        <AppText variant="secondary" tone={complete ? 'good' : undefined}>
+          {`${done}/${page.items.length}`}
+        </AppText>
+      </Row>
     </Touchable>
   );
 }
@@ -37,15 +38,22 @@ function PageLink({ page, current, outlined }) {
 export default memo(PageLink);
 
 const styles = StyleSheet.create({
-  link: {
+  link: { minHeight: layout.target, justifyContent: 'space-between', borderRadius: radius.chip },
+  line: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: layout.target,
     paddingHorizontal: spacing.md,
-    borderRadius: radius.chip,
   },
-  outlined: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  tile: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   current: { borderColor: colors.blue, backgroundColor: tones.action.wash },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { color: colors.text },
 });

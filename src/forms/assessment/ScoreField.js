@@ -1,5 +1,6 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { typedScore } from '../../../rules/schemas/answerForm.js';
 import { SCORE_STEP } from '../../../rules/scoreInput.js';
 import Button from '../../components/Button';
@@ -7,7 +8,7 @@ import FormField from '../../components/FormField';
 import Row from '../../components/Row';
 
 /** A score between the quick choices: stepped by half points, or typed. */
-export default function ScoreField({ item: { maxScore }, score, control, onChange, onDone, ref }) {
+function ScoreField({ item: { maxScore }, score, control, onChange, onDone, ref }) {
   const { t } = useTranslation('wizard');
   const stepTo = (next) => onChange({ score: next, scoreText: '' });
   return (
@@ -31,7 +32,9 @@ export default function ScoreField({ item: { maxScore }, score, control, onChang
         problemValues={{ max: maxScore }}
         inputMode="decimal"
         autoComplete="off"
-        selectTextOnFocus
+        // A browser would select a moment later, and so swallow the first key of a quick typist.
+        selectTextOnFocus={Platform.OS !== 'web'}
+        onFocus={({ target }) => target.select?.()}
         blurOnSubmit={false}
         onChange={(text) => onChange(typedScore(text, maxScore))}
         onSubmitEditing={onDone}
@@ -49,6 +52,8 @@ export default function ScoreField({ item: { maxScore }, score, control, onChang
     </Row>
   );
 }
+
+export default memo(ScoreField);
 
 const styles = StyleSheet.create({
   field: { flex: 1 },

@@ -1,37 +1,16 @@
-import { useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import Row from '../../components/Row';
 import PageLink from './PageLink';
 import { useWizard } from './WizardContext';
 
-/** On phones, the sections of the open step in one sliding row. */
+/** On phones, the sections of the open step. */
 export default function SectionLinks({ page }) {
   const sections = useWizard().pages.filter(({ step }) => step === page.step);
-  const row = useRef(null);
   if (sections.length < 2) return null;
-
-  const slideIntoView = ({ nativeEvent }) =>
-    row.current?.scrollTo({ x: Math.max(nativeEvent.layout.x - spacing.xxl, 0), animated: false });
-
   return (
-    <ScrollView
-      key={page.key}
-      ref={row}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.links}
-    >
+    <Row align="stretch" gap="xs">
       {sections.map((section) => (
-        <View key={section.key} onLayout={section === page ? slideIntoView : undefined}>
-          <PageLink page={section} current={section === page} outlined />
-        </View>
+        <PageLink key={section.key} page={section} current={section === page} asTile />
       ))}
-    </ScrollView>
+    </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  links: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

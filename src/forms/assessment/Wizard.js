@@ -1,6 +1,6 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { itemInLanguage } from '../../../rules/itemTexts.js';
 import ActionBar from '../../components/ActionBar';
 import Page from '../../components/Page';
@@ -19,11 +19,8 @@ import SectionLinks from './SectionLinks';
 import SidePanel from './SidePanel';
 import StepTabs from './StepTabs';
 import useMoves from './useMoves';
+import usePinning from './usePinning';
 import { WizardContext } from './WizardContext';
-
-// On a shorter screen, or with large text, these scroll away to leave room for the item.
-const ROOM_TO_PIN_STEPS = 640;
-const ROOM_TO_PIN_STATUS = 480;
 
 function useChecklist(id, template) {
   const { language } = useTranslation().i18n;
@@ -47,7 +44,7 @@ export default function Wizard(props) {
   const { pageKey, onPageChange, onSubmitted, onDiscard } = props;
   const wide = useWideScreen();
   const showsKeys = useShowsKeys();
-  const { height, fontScale } = useWindowDimensions();
+  const { pinsSteps, pinsStatus, measureSteps } = usePinning();
   const scrollRef = useRef(null);
   const checklist = useChecklist(id, template);
   const { place, moves } = useMoves(checklist, pageKey, scrollRef);
@@ -57,12 +54,15 @@ export default function Wizard(props) {
   );
   const { page } = place;
 
-  useEffect(() => onPageChange(page.key), [page.key, onPageChange]);
+  // Changing the URL redraws the navigator, which can wait until the page has been painted.
+  const settledKey = useDeferredValue(page.key);
+  useEffect(() => onPageChange(settledKey), [settledKey, onPageChange]);
 
-  const room = height / fontScale;
-  const pinsSteps = room >= ROOM_TO_PIN_STEPS;
-  const pinsStatus = room >= ROOM_TO_PIN_STATUS;
-  const steps = <StepTabs page={page} />;
+  const steps = (
+    <View onLayout={measureSteps}>
+      <StepTabs page={page} />
+    </View>
+  );
   // On lines of their own, so that the bar keeps its height as the words change.
   const status = !wide && (
     <View>

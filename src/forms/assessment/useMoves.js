@@ -57,6 +57,7 @@ export default function useMoves(checklist, pageKey, scrollRef) {
   useLayoutEffect(() => {
     const atTop = place.name === firstStop(place.page);
     if (atTop) scrollRef.current?.scrollTo({ y: 0, animated: false });
+    else moves.touch(place.name);
     moves.reveal(place.name, { scroll: !atTop });
   }, [place, moves, scrollRef]);
 

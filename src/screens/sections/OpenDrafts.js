@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { scoreAssessment } from '../../../rules/scoring.js';
@@ -52,15 +53,19 @@ function OpenDraft({ draft: { id, content, updatedAt }, namesPremises }) {
   );
 }
 
+// Under the wizard a card is hidden, and need not follow each answer.
+const RestingDraft = memo(OpenDraft, (_, next) => next.hidden);
+
 /** The user's unfinished assessments, of one premises or of all. Draws nothing without any. */
 export default function OpenDrafts({ premisesId }) {
   const drafts = useOpenDrafts({ kind: 'assessment', premisesId });
   const namesPremises = useUser()?.role === 'officer' && !premisesId;
+  const hidden = !useIsFocused();
   if (drafts.length === 0) return null;
   return (
     <Column>
       {drafts.map((draft) => (
-        <OpenDraft key={draft.id} draft={draft} namesPremises={namesPremises} />
+        <RestingDraft hidden={hidden} key={draft.id} draft={draft} namesPremises={namesPremises} />
       ))}
     </Column>
   );

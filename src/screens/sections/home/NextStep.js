@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
@@ -7,40 +8,40 @@ import { useOpenDrafts, useOutbox } from '../../../hooks/useDrafts';
 import useStartAssessment from '../../../hooks/useStartAssessment';
 import OpenDrafts from '../OpenDrafts';
 
-/** Home's one filled button: continue the open assessment, or else start one. */
-export default function NextStep({ premises, hasNoReports }) {
+const StartButton = memo(function StartButton({ premises, variant }) {
   const { t } = useTranslation('home');
   const start = useStartAssessment();
-  const own = { kind: 'assessment', premisesId: premises.id };
-  const hasDraft = useOpenDrafts(own).length > 0;
-  const hasWaiting = useOutbox(own).length > 0;
-
-  const startButton = (
+  return (
     <Button
       label={t('start')}
       icon="plus"
-      variant={hasDraft ? 'quiet' : 'primary'}
+      variant={variant}
       onPress={() => start({ premises, type: 'self' })}
     />
   );
+});
 
-  if (hasNoReports && !hasDraft && !hasWaiting) {
-    return (
-      <Card tone="action">
-        <Column>
+/** Home's one filled button: continue the open assessment, or else start one. */
+export default function NextStep({ premises, hasNoReports }) {
+  const { t } = useTranslation('home');
+  const own = { kind: 'assessment', premisesId: premises.id };
+  const hasDraft = useOpenDrafts(own).length > 0;
+  const hasWaiting = useOutbox(own).length > 0;
+  const isFirst = hasNoReports && !hasDraft && !hasWaiting;
+
+  // The button keeps its place in the tree, so a press is not lost when the reports arrive.
+  return (
+    <Column gap={hasDraft ? 'sm' : 'md'}>
+      {isFirst && (
+        <Card tone="action">
           <AppText variant="cardTitle" level={2}>
             {t('first.title')}
           </AppText>
           <AppText tone="neutral">{t('first.message')}</AppText>
-          {startButton}
-        </Column>
-      </Card>
-    );
-  }
-  return (
-    <Column gap="sm">
+        </Card>
+      )}
       <OpenDrafts premisesId={premises.id} />
-      {startButton}
+      <StartButton premises={premises} variant={hasDraft ? 'quiet' : 'primary'} />
     </Column>
   );
 }

@@ -1,0 +1,101 @@
+import {
+  memo,
+  useDeferredValue,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { fallsShort } from '../../../rules/answers.js';
+import { NOTE_LIMIT, PHOTOS_PER_ANSWER } from '../../../rules/limits.js';
+import { typedCorrectBy } from '../../../rules/schemas/answerForm.js';
+import Button from '../../components/Button';
+import Checkbox from '../../components/Checkbox';
+import DateField from '../../components/DateField';
+import FormField from '../../components/FormField';
+import PhotoField from '../PhotoField';
+import { useWizard } from './WizardContext';
+
+const Photos = memo(function Photos({ label, photoIds, onChange }) {
+  return (
+    <PhotoField
+      premisesId={useWizard().premisesId}
+      photoIds={photoIds}
+      onChange={(ids) => onChange({ photoIds: ids })}
+      limit={PHOTOS_PER_ANSWER}
+      label={label}
+    />
+  );
+});
+
+const Remedy = memo(function Remedy({ onSite, control, onChange }) {
+  const { t } = useTranslation('wizard');
+  const { firstDay } = useWizard();
+  return (
+    <>
+      <Checkbox
+        label={t('finding.onSite')}
+        value={onSite}
+        onChange={(correctedOnSite) => onChange({ correctedOnSite })}
+      />
+      {!onSite && (
+        <FormField
+          as={DateField}
+          control={control}
+          name="correctBy"
+          ns="wizard"
+          label={t('finding.correctBy')}
+          min={firstDay}
+          optional
+          onChange={(text) => onChange(typedCorrectBy(text, firstDay))}
+        />
+      )}
+    </>
+  );
+});
+
+/**
+ * An answer's note and photos and, for an officer's finding, what is to be done about it. They
+ * unfold by themselves for a finding, just after the tap has shown. `ref` gets `openNote()`.
+ */
+export default function Remarks({ item, answer, control, onChange, ref }) {
+  const { t } = useTranslation('wizard');
+  const { byOfficer } = useWizard();
+  const finding = useDeferredValue(fallsShort(item, answer));
+  const noteInput = useRef(null);
+  const [requests, setRequests] = useState(0);
+  // Once written in, the note stays open even while it is empty.
+  const [visited, setVisited] = useState(false);
+
+  const openNote = () => setRequests((count) => count + 1);
+  useImperativeHandle(ref, () => ({ openNote }), []);
+  useLayoutEffect(() => {
+    if (requests > 0) noteInput.current.focus();
+  }, [requests]);
+
+  const holdsSomething = Boolean(answer?.note || answer?.photoIds?.length);
+  if (!(finding || holdsSomething || visited || requests > 0)) {
+    return (
+      <Button label={t('note.add')} icon="edit-3" variant="quiet" compact onPress={openNote} />
+    );
+  }
+  return (
+    <>
+      <FormField
+        ref={noteInput}
+        control={control}
+        name="note"
+        label={t(finding ? 'note.finding' : 'note.remark')}
+        multiline
+        limit={NOTE_LIMIT}
+        onChange={(note) => onChange({ note })}
+        onFocus={() => setVisited(true)}
+      />
+      <Photos label={item.title} photoIds={answer?.photoIds} onChange={onChange} />
+      {byOfficer && finding && (
+        <Remedy onSite={Boolean(answer?.correctedOnSite)} control={control} onChange={onChange} />
+      )}
+    </>
+  );
+}
