@@ -206,6 +206,28 @@ test('the author amends a record; the operator sees that, and the earlier text',
   await expectAccessible(owner);
 });
 
+test('an amendment that waited offline never undoes a later one, and its text is kept', async ({
+  page,
+  server,
+  government: g,
+}) => {
+  const { id } = await recordSession(g);
+  await signIn(page, g.officer, `/consulting/${id}`);
+  await button(page, 'Amend').click();
+  await textbox(page, 'Findings').fill(FINDINGS);
+  server.fault('offline', { method: 'PUT' });
+  await saveRecord(page);
+  await expect(main(page).getByText('Will send when online')).toBeVisible();
+  await recordSession(g, { id, findings: 'Amended at the desk' });
+  server.clearFaults();
+  await page.reload();
+
+  await expect(main(page).getByRole('alert')).toContainText(/later/);
+  await expect(main(page).getByText(FINDINGS)).toBeVisible();
+  await expect(main(page).getByText('Amended at the desk')).toBeVisible();
+  expect(await stored(g)).toMatchObject([{ findings: 'Amended at the desk', revision: 2 }]);
+});
+
 test('a draft is kept until it is discarded, and a form only looked at leaves none', async ({
   page,
   government: g,

@@ -28,7 +28,14 @@ export function useConsultingRecord(id) {
   const unsent = waiting ?? (submission?.state === 'refused' ? submission : null);
   if (!unsent) return query;
   const author = { officerId: user.id, officerName: user.displayName };
-  const data = { ...unsent.content, ...author, id, versions: [], unsent: unsent.state };
+  const data = {
+    ...unsent.content,
+    ...author,
+    id,
+    versions: [],
+    unsent: unsent.state,
+    later: unsent.refusal?.current,
+  };
   return { data, error: null, refetch: query.refetch };
 }
 

@@ -81,10 +81,17 @@ export default function ConsultingRecordScreen({ route, navigation }) {
     >
       <DraftNotice id={id} />
       <QueryState query={query}>
-        {({ unsent, readAt, photoIds, versions }) => (
+        {({ unsent, readAt, photoIds, versions, later }) => (
           <>
             {user.role === 'officer' && !unsent && <Receipt readAt={readAt} />}
             <ConsultingSheet title={sessionTitle(session, t)} {...{ words, photoIds, controls }} />
+            {later && (
+              <ConsultingSheet
+                title={t('record.later')}
+                words={describeSession(later, t, format)}
+                photoIds={later.photoIds}
+              />
+            )}
             <EarlierVersions versions={versions} />
           </>
         )}
