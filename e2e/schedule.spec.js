@@ -1,6 +1,6 @@
 import { addDays, dayInZone, instantInZone } from '../rules/calendar.js';
 import { inDays, makeAppointment } from '../server/test/support/appointments.js';
-import { expect, expectAccessible, screenshot, signIn, test } from './support/test.js';
+import { PHONE, expect, expectAccessible, screenshot, signIn, test } from './support/test.js';
 
 const ZONE = 'Asia/Seoul';
 const DAY = addDays(dayInZone(Date.now(), ZONE), 40);
@@ -57,7 +57,7 @@ test('acceptance 8: the operator confirms a proposal, and an edit of the time pr
   expect(await stored(government)).toMatchObject([{ startsAt: at('16:00'), status: 'proposed' }]);
 });
 
-test('on Home, the operator asks for another time, and a failed send keeps the note', async ({
+test('on Home, the operator asks for another time, and the note outlasts a failed send and a turn of the phone', async ({
   page,
   government,
   server,
@@ -74,6 +74,7 @@ test('on Home, the operator asks for another time, and a failed send keeps the n
   await expect(page.getByRole('dialog').getByText('The server has a problem')).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'reschedule');
+  await page.setViewportSize({ width: PHONE.height, height: PHONE.width });
   await button(page, 'Send request').click();
   await expect(status(page, 'Another time requested')).toBeVisible();
   expect(await stored(government)).toMatchObject([{ operatorNote: 'After 3 pm' }]);

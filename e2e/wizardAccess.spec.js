@@ -1,21 +1,11 @@
 import { completeAnswers } from '../rules/test/support/completeAnswers.js';
 import starter from '../server/checklists/starter.js';
 import { makeReport } from '../server/test/support/reports.js';
+import { doubleText } from './support/largeText.js';
 import { DESKTOP, expect, expectAccessible, screenshot, signIn, test } from './support/test.js';
 import { answerItem, itemCard, openStep, storeDraft, submitWizard } from './support/wizard.js';
 
 const NARROW = { width: 320, height: 800 };
-
-// A phone's text size setting, which a browser's zoom is not: only the letters grow.
-const doubleText = (page) =>
-  page.evaluate(() => {
-    const sheets = [...document.styleSheets];
-    for (const { style } of sheets.flatMap((sheet) => [...sheet.cssRules])) {
-      for (const name of ['fontSize', 'lineHeight']) {
-        if (style?.[name].endsWith('px')) style[name] = `${parseFloat(style[name]) * 2}px`;
-      }
-    }
-  });
 
 test('an evaluation can be completed and submitted from the keyboard alone', async ({
   page,
@@ -93,7 +83,7 @@ test('Home and the wizard can be used at 320 px with text at 200%', async ({
   await signIn(page, government.operator);
   await page.getByRole('button', { name: 'Continue, 46 of 47' }).click();
   await itemCard(page, 'B01').waitFor();
-  await doubleText(page);
+  await page.evaluate(doubleText);
   const check = async (name) => {
     await expectAccessible(page, [NARROW]);
     await screenshot(page, `large-text-${name}`, [NARROW]);

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { SMALL_PHONE } from './screens.js';
 
 // What a phone's largest text setting does: words grow, and nothing around them does.
-function doubleText() {
+export function doubleText() {
   const rules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]);
   for (const { style } of rules.filter((rule) => rule.selectorText)) {
     for (const property of ['fontSize', 'lineHeight']) {
