@@ -21,8 +21,26 @@ export const connectionSettings = (url) => ({
   types,
 });
 
+const PREPARED_LIMIT = 200;
+const PREPARED_PARAMETER_LIMIT = 40;
+
+/** Has PostgreSQL parse and plan each statement once a connection, not once a call. */
+class PreparingClient extends pg.Client {
+  #names = new Map();
+
+  query(text, values, ...rest) {
+    // Statements with long lists differ from call to call, and would use up the names.
+    const recurs = values?.length > 0 && values.length <= PREPARED_PARAMETER_LIMIT;
+    if (recurs && !this.#names.has(text) && this.#names.size < PREPARED_LIMIT) {
+      this.#names.set(text, `statement${this.#names.size}`);
+    }
+    const name = this.#names.get(text);
+    return super.query(name ? { name, text } : text, values, ...rest);
+  }
+}
+
 export function postgresDialect(url, onConnectionLost) {
-  const pool = new pg.Pool({ ...connectionSettings(url), max: 10 });
+  const pool = new pg.Pool({ ...connectionSettings(url), Client: PreparingClient, max: 10 });
   // Unheard, these events would end the process whenever PostgreSQL restarts.
   pool.on('error', onConnectionLost);
   pool.on('connect', (client) => client.on('error', onConnectionLost));

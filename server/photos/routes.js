@@ -3,7 +3,6 @@ import { PHOTO_MEGABYTE_LIMIT } from '../../rules/limits.js';
 import { choice, recordId } from '../../rules/schemas/fields.js';
 import { findPremises } from '../access.js';
 import { idParams } from '../http/validation.js';
-import { encodePhoto } from './encode.js';
 import { readPhoto, storePhoto, withdrawPhoto } from './store.js';
 
 const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
@@ -26,6 +25,8 @@ export default async function photoRoutes(app) {
   app.put('/api/photos/:id', uploadRoute, async ({ user, params: { id }, query, body: upload }) => {
     // Before decoding, which is the costly part.
     const { id: premisesId, localGovId } = await findPremises(app.db, user, query.premisesId);
+    // Loaded on first use: the image library is the server's largest.
+    const { encodePhoto } = await import('./encode.js');
     const encoded = await encodePhoto(upload);
     const awaited = await app.db
       .transaction()
