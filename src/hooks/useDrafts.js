@@ -67,7 +67,7 @@ export function useOutbox(filter = {}) {
   const { kinds } = useDraftActions();
   function pick(entry) {
     if (kinds[entry.kind].isHousekeeping?.(entry.content)) return null;
-    return isInOutbox(entry) ? entry : entry.earlier;
+    return isInOutbox(entry) ? entry : waitingIn(entry);
   }
   return useEntries(filter, pick, 'sentAt');
 }

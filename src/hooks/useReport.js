@@ -44,7 +44,8 @@ function useProvisionalReport({ id, content, sentAt } = {}) {
  */
 export default function useReport(id) {
   const submission = useSubmission(id);
-  const isWaiting = Boolean(submission) && submission.state !== 'done';
+  // A refused copy is not waited for: another device may have made the report of this id.
+  const isWaiting = submission?.state === 'queued';
   const stored = useStoredReport(id, useDraftsReady() && !isWaiting);
   const provisional = useProvisionalReport(submission);
   return submission && !stored.data ? provisional : stored;

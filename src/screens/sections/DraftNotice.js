@@ -16,7 +16,7 @@ const outline = (entry) =>
     refusal: entry.refusal,
     ending: entry.ending,
     copy: entry.copies[0],
-    isAmending: Boolean(entry.earlier),
+    isAmending: entry.earlier?.state === 'queued',
   };
 
 function noticesFor({ state, refusal, copy, isAmending }, { isForm }) {

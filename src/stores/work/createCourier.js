@@ -50,9 +50,8 @@ export default function createCourier({ shelf, store, server, kinds, clock, emit
       const call = kind.serverDrafts.remove;
       return { sent: entry, call, accepted: discardHeard, refused: discardHeard };
     }
-    if (entry.state !== 'draft' || !kind.serverDrafts || entry.onServer || entry.refusal) {
-      return null;
-    }
+    const isRefused = entry.refusal && !entry.refusal.isOfOlderCopy;
+    if (entry.state !== 'draft' || !kind.serverDrafts || entry.onServer || isRefused) return null;
     const { draftStored: accepted, draftRefused: refused } = steps;
     return { sent: entry, call: kind.serverDrafts.store, accepted, refused };
   }

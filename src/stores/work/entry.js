@@ -20,13 +20,13 @@ export const newEntry = (id, kind, content, updatedAt) => ({
   sentAt: null,
   editedHere: false,
   onServer: false,
-  // The server's {error, status, message, fields, current}.
+  // The server's {error, status, message, fields, current}; `isOfOlderCopy` once the user goes on.
   refusal: null,
   // Of a closed or done entry: 'sent', 'alreadySubmitted', 'discarded' or 'elsewhere'.
   ending: null,
   // Losing copies, newest first, each {content, updatedAt, reason}.
   copies: [],
-  // A saved record that still waits to be sent while this draft amends it.
+  // A saved record, still waiting or refused, that this draft amends.
   earlier: null,
 });
 
@@ -50,7 +50,8 @@ export function finishUnlessCopies(entry, ending) {
 }
 
 /** The submission that the entry still owes the server, if any. */
-export const waitingIn = (entry) => (entry.state === 'queued' ? entry : entry.earlier);
+export const waitingIn = (entry) =>
+  [entry, entry.earlier].find((copy) => copy?.state === 'queued') ?? null;
 
 export const isInOutbox = ({ state }) => ['queued', 'refused', 'closed'].includes(state);
 

@@ -30,11 +30,17 @@ export function meetDraft(entry, current, kind) {
 }
 
 /** The server lacks this copy. Sending it again either stores it or tells how the draft ended. */
-export const missFromServer = (entry) =>
-  entry.state === 'draft' && entry.onServer ? { ...entry, onServer: false } : entry;
+export function missFromServer(entry) {
+  if (entry.state === 'refused' && entry.refusal.error === 'staleDraft') {
+    return { ...entry, state: 'queued', refusal: null };
+  }
+  return entry.state === 'draft' && entry.onServer ? { ...entry, onServer: false } : entry;
+}
 
 export const draftStored = (entry, sent, reply) =>
-  isStill(entry, sent) ? { ...entry, updatedAt: reply.updatedAt, onServer: true } : entry;
+  isStill(entry, sent)
+    ? { ...entry, updatedAt: reply.updatedAt, onServer: true, refusal: null }
+    : entry;
 
 export function draftRefused(entry, sent, refusal, kind) {
   const { error, current } = refusal;
@@ -54,9 +60,10 @@ export function delivered(entry, sent) {
 
 export function submissionRefused(entry, sent, refusal) {
   if (!isStill(waitingIn(entry), sent)) return entry;
-  if (entry.earlier) return { ...entry, earlier: null, refusal };
+  const refused = (copy) => ({ ...copy, state: 'refused', refusal });
+  if (entry.earlier) return { ...entry, earlier: refused(entry.earlier), refusal };
   const hasEnded = refusal.error === 'alreadySubmitted' || refusal.error === 'discarded';
-  return hasEnded ? close(entry, refusal.error) : { ...entry, state: 'refused', refusal };
+  return hasEnded ? close(entry, refusal.error) : refused(entry);
 }
 
 export const discardHeard = (entry) =>

@@ -15,7 +15,16 @@ const stamped = (entry, time, after = entry.updatedAt) => ({
   refusal: null,
 });
 
-const edited = (entry, content, time) => ({ ...stamped(entry, time), content, editedHere: true });
+// The reason stays in view until the server takes a copy. A notice that left at each answer and
+// came back would move the form under the user's thumb.
+const pastRefusal = ({ refusal }) => refusal && { ...refusal, isOfOlderCopy: true };
+
+const edited = (entry, content, time) => ({
+  ...stamped(entry, time),
+  content,
+  editedHere: true,
+  refusal: pastRefusal(entry),
+});
 
 const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
 
@@ -103,7 +112,7 @@ export function reopen(entry, { time, kind }) {
     state: 'draft',
     sentAt: null,
     onServer: false,
-    refusal: null,
+    refusal: pastRefusal(entry),
   };
   return error === 'staleDraft' ? meetDraft(draft, current, kind) : draft;
 }
