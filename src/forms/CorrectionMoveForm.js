@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { NOTE_LIMIT, PHOTOS_PER_CORRECTION } from '../../rules/limits.js';
@@ -14,7 +14,8 @@ import { moveCorrection } from '../hooks/useCorrections';
 import { useDraftActions } from '../hooks/useDrafts';
 import useFormat from '../hooks/useFormat';
 import useLeaveGuard, { confirmLeaving } from '../hooks/useLeaveGuard';
-import { releasePhotos } from '../stores/work/photoUpkeep';
+import { usePreparingPhotos } from '../hooks/usePhotoActions';
+import { releasePhotos, resendRefusedPhotos } from '../stores/work/photoUpkeep';
 import { errorText } from '../utils/problems';
 import { showToast } from '../utils/toast';
 import PhotoField from './PhotoField';
@@ -33,11 +34,18 @@ export default function CorrectionMoveForm({ correction, status, onClose }) {
   });
   const { isDirty, isSubmitting } = formState;
   const { premisesId } = correction;
+  const isPreparing = usePreparingPhotos();
+  const isSent = useRef(false);
   useLeaveGuard(isDirty);
+
+  // However the form is left, photos that went with no move are cleared away.
+  useEffect(
+    () => () => void (isSent.current || releasePhotos(work, premisesId, getValues('photoIds'))),
+    [work, premisesId, getValues],
+  );
 
   async function cancel() {
     if (isSubmitting || (isDirty && !(await confirmLeaving()))) return;
-    releasePhotos(work, premisesId, getValues('photoIds'));
     onClose();
   }
 
@@ -47,10 +55,13 @@ export default function CorrectionMoveForm({ correction, status, onClose }) {
       return;
     }
     try {
+      isSent.current = true;
       await moveCorrection(correction.id, { ...move, revision });
+      resendRefusedPhotos(work, move.photoIds);
       showToast(t(`move.${status}.done`));
       onClose();
     } catch (error) {
+      isSent.current = false;
       setFailure(errorText(error, 'corrections'));
       if (error.body?.current) setRevision(error.body.current.revision);
     }
@@ -94,7 +105,11 @@ export default function CorrectionMoveForm({ correction, status, onClose }) {
       {failure && <Notice tone="fail">{failure}</Notice>}
       <ButtonRow>
         <Button variant="secondary" label={t('common:actions.cancel')} onPress={cancel} />
-        <Button label={t(`move.${status}.send`)} busy={isSubmitting} onPress={handleSubmit(send)} />
+        <Button
+          label={t(`move.${status}.send`)}
+          busy={isSubmitting || isPreparing}
+          onPress={() => handleSubmit(send)()}
+        />
       </ButtonRow>
     </Column>
   );

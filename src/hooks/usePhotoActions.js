@@ -1,16 +1,27 @@
 import { useState } from 'react';
+import { create } from 'zustand';
 import { releasePhotos } from '../stores/work/photoUpkeep';
 import newId from '../utils/newId';
 import photoFiles from '../utils/photoFiles';
 import { choosePictures, failingAs, takePicture, toPhoto } from '../utils/pickPhotos';
 import { useDraftActions } from './useDrafts';
 
+const usePreparingFields = create(() => 0);
+
+/** Whether a picked photo has yet to reach its form, which would be sent without it. */
+export const usePreparingPhotos = () => usePreparingFields((count) => count > 0);
+
 /** Adds photos to a list of ids and takes them out. `problem` is the code of the last failure. */
 export default function usePhotoActions({ premisesId, photoIds, onChange, limit }) {
   const work = useDraftActions();
-  const [busy, setBusy] = useState(false);
+  const [busy, showBusy] = useState(false);
   const [problem, setProblem] = useState(null);
   const room = limit - photoIds.length;
+
+  function setBusy(isBusy) {
+    showBusy(isBusy);
+    usePreparingFields.setState((count) => count + (isBusy ? 1 : -1));
+  }
 
   // The bytes and the job come first, so that no answer ever names a photo that was not kept.
   async function keep(picture) {

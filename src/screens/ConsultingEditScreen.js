@@ -10,6 +10,7 @@ import Page from '../components/Page';
 import useSessionForm from '../forms/consulting/useSessionForm';
 import ConsultingForm from '../forms/ConsultingForm';
 import { useDraft, useDraftActions, useDraftRevision, useDraftsReady } from '../hooks/useDrafts';
+import { usePreparingPhotos } from '../hooks/usePhotoActions';
 import { confirm } from '../utils/confirm';
 import { showToast } from '../utils/toast';
 import DraftNotice from './sections/DraftNotice';
@@ -37,6 +38,7 @@ function Editor({ id, draft: { premisesId, premisesName, amending }, navigation 
   const { t } = useTranslation('consulting');
   const drafts = useDraftActions();
   const form = useSessionForm(id);
+  const isPreparing = usePreparingPhotos();
   const toRecord = () => navigation[amending ? 'popTo' : 'replace']('ConsultingRecord', { id });
 
   const save = form.handleSubmit(
@@ -65,7 +67,7 @@ function Editor({ id, draft: { premisesId, premisesName, amending }, navigation 
             label={t('form.discard')}
             onPress={discard}
           />
-          <Button icon="send" label={t('common:actions.save')} onPress={save} />
+          <Button icon="send" label={t('common:actions.save')} busy={isPreparing} onPress={save} />
         </ActionBar>
       }
     >

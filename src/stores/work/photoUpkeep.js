@@ -1,6 +1,8 @@
 import { reportError } from '../../utils/crashReports';
 import photoFiles from '../../utils/photoFiles';
 
+const isRefused = (work, id) => work.read(id)?.state === 'refused';
+
 /** Asks the server to clear these photos away, but for those that unsent work still names. */
 export function releasePhotos(work, premisesId, photoIds) {
   const inUse = work.photoIdsInUse();
@@ -9,21 +11,25 @@ export function releasePhotos(work, premisesId, photoIds) {
   }
 }
 
+/** A photo refused at the account's bound is taken once a record uses it. */
+export function resendRefusedPhotos(work, photoIds) {
+  photoIds.filter((id) => isRefused(work, id)).forEach(work.sendAgain);
+}
+
 /** Keeps photos in step with the drafts and records that name them. */
 export function watchPhotos(work) {
   const namedBy = ({ kind }, copies) =>
     copies.flatMap(({ content }) => work.kinds[kind].photoIds?.(content) ?? []);
 
-  work.subscribe(({ type, entry }) => {
+  work.subscribe(({ type, entry, reply }) => {
     if (type === 'discarded') {
       if (entry.kind === 'photo') photoFiles.remove(entry.id).catch(reportError);
       releasePhotos(work, entry.content.premisesId, namedBy(entry, [entry, ...entry.copies]));
     }
-    // A photo refused at the account's bound is taken once a record uses it.
     if (type === 'delivered') {
-      namedBy(entry, [entry])
-        .filter((id) => work.read(id)?.state === 'refused')
-        .forEach(work.sendAgain);
+      resendRefusedPhotos(work, namedBy(entry, [entry]));
+      // No record wants it, so its refusal asks nothing more of the user.
+      if (isRefused(work, reply.withdrawn)) work.discard(reply.withdrawn);
     }
   });
 }

@@ -13,9 +13,10 @@ async function withdraw({ id, content: { withdraws } }, server) {
   try {
     await server.delete(`/api/photos/${withdraws}`);
   } catch (error) {
-    if (error.code !== 'notFound' && error.code !== 'photoInUse') throw error;
+    if (error.code === 'photoInUse') return { id };
+    if (error.code !== 'notFound') throw error;
   }
-  return { id };
+  return { id, withdrawn: withdraws };
 }
 
 /**
