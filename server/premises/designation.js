@@ -63,7 +63,7 @@ export function registerDesignation(trx, user, premises, designation) {
 const repeats = (request, last, { user, premises }) =>
   last !== undefined &&
   dayOf(last.decidedAt, user) === dayOf(Date.now(), user) &&
-  last.decidedAt > (premises.officerSubmittedAt ?? '') &&
+  premises.designationDecidedAt > (premises.officerSubmittedAt ?? '') &&
   Object.entries(request).every(([name, value]) => value == null || value === last[name]);
 
 /** Designates, renews, keeps or revokes, and returns the row. */

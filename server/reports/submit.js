@@ -41,12 +41,16 @@ function premisesChanges(premises, row) {
       [`${prefix}SubmittedAt`]: row.submittedAt,
     };
   const isLastFollowUp = row.type === 'followUp' && isLatest(premises.lastFollowUpAt);
+  // A decision taken while a failed follow-up waited on a device did not know of it.
+  const outdatesDecision =
+    isLastFollowUp && !row.eligible && premises.designationDecidedAt > row.submittedAt;
   return {
     reportCount: row.arrival,
     changedAt: row.createdAt,
     ...result('last'),
     ...(row.type !== 'self' && result('officer')),
     ...(isLastFollowUp && { lastFollowUpAt: row.submittedAt }),
+    ...(outdatesDecision && { designationDecidedAt: null }),
   };
 }
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays, dayInZone } from '../../rules/calendar.js';
+import { awaitsDecision } from '../../rules/designation.js';
 import { unpackRows } from '../../rules/offlineDay.js';
 import { dueLines, passesFilters, PREMISES_VIEWS } from '../../rules/premisesViews.js';
 import { inDays, makeAppointment } from './support/appointments.js';
@@ -141,6 +142,16 @@ onEachEngine('designation', (server) => {
     await raiseCorrection(g);
     const { designation, designationExpired, lastEligible } = await read(g);
     assert.deepEqual([designation, designationExpired, lastEligible], ['designated', true, false]);
+  });
+
+  test('is asked about after a failed follow-up that arrives later than the last decision', async () => {
+    const g = await server.government();
+    const keep = () => decide(g, 'designated', { validUntil: dayIn(90) });
+    await keep();
+    await raiseCorrection(g, { at: inDays(-1) });
+    assert.equal(awaitsDecision(await read(g)), true);
+    await keep();
+    assert.equal(awaitsDecision(await read(g)), false);
   });
 
   test('once revoked, lets in only the follow-ups that were begun before', async () => {
