@@ -22,9 +22,10 @@ export default async function reportsRoutes(app) {
     },
   );
 
-  app.get('/api/reports', { schema: { querystring: listQuery } }, ({ user, query }) =>
-    listReports(app.db, user, query),
-  );
+  app.get('/api/reports', { schema: { querystring: listQuery } }, async (request, reply) => {
+    const json = await listReports(app.db, request.user, request.query);
+    return reply.type('application/json').send(json);
+  });
 
   app.get('/api/reports/:id', { schema: { params: idParams } }, ({ user, params }) =>
     readReport(app.db, user, params.id),
