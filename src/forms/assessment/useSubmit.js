@@ -26,6 +26,8 @@ export default function useSubmit() {
   }
 
   async function submit() {
+    const revision = () => drafts.store.getState().revisions[id];
+    const reviewed = revision();
     // Submit takes the place of "Next", so a double tap must not be enough.
     const sure = await confirm({
       title: t('submit.title'),
@@ -33,7 +35,7 @@ export default function useSubmit() {
       confirmLabel: t('submit.confirm'),
     });
     // Another device may have changed the draft while the question was open.
-    if (!sure || !isReady(drafts.read(id), reader)) return;
+    if (!sure || revision() !== reviewed || !isReady(drafts.read(id), reader)) return;
     const stored = drafts.send(id, { answers: finalAnswers() });
     onSubmitted();
     await stored;
