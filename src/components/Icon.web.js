@@ -1,6 +1,7 @@
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json';
 import { StyleSheet, View } from 'react-native';
 import { colors, tones } from '../theme';
+import unlayered from './unlayered';
 
 // A rule in public/index.html draws the glyph. So it waits for no script, and is not copied or
 // searched along with the text.
@@ -16,4 +17,6 @@ export default function Icon({ name, size = 20, tone, color, style }) {
   );
 }
 
-const styles = StyleSheet.create({ icon: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  icon: { ...unlayered, alignItems: 'center', justifyContent: 'center' },
+});

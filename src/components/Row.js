@@ -1,20 +1,23 @@
-import { View } from 'react-native';
-import { spacing } from '../theme';
+import { StyleSheet, View } from 'react-native';
+import { arranged } from './Column';
 
-export default function Row({
-  gap = 'sm',
-  wrap = true,
-  align = 'center',
-  justify,
-  style,
-  ...props
-}) {
-  const arrangement = {
-    flexDirection: 'row',
-    flexWrap: wrap ? 'wrap' : 'nowrap',
-    alignItems: align,
-    justifyContent: justify,
-    gap: spacing[gap],
-  };
-  return <View {...props} style={[arrangement, style]} />;
+export default function Row({ gap = 'sm', wrap = true, align, justify, style, ...props }) {
+  return (
+    <View
+      {...props}
+      style={[
+        styles.row,
+        arranged[gap],
+        wrap && styles.wrap,
+        align && { alignItems: align },
+        justify && { justifyContent: justify },
+        style,
+      ]}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+});

@@ -1,4 +1,5 @@
 // The screens' way to drafts and the outbox. stores/work/entry.js describes an entry.
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -43,14 +44,18 @@ export function useDraftLookup(id) {
   });
 }
 
-function useEntries({ kind, premisesId }, pick, timeField) {
-  return useWork((work) =>
+const ignoreChanges = () => () => {};
+
+function useEntries({ kind, premisesId }, pick, timeField, resting) {
+  const { store } = useDraftActions();
+  const select = useShallow((work) =>
     Object.values(work.entries)
       .map(pick)
       .filter((entry) => entry && (!kind || entry.kind === kind))
       .filter((entry) => !premisesId || entry.content.premisesId === premisesId)
       .sort((one, other) => timeOf(other, timeField) - timeOf(one, timeField)),
   );
+  return useStore(resting ? { ...store, subscribe: ignoreChanges } : store, select);
 }
 
 const timeOf = (entry, field) => Date.parse(entry[field] ?? entry.updatedAt);
@@ -59,7 +64,9 @@ const timeOf = (entry, field) => Date.parse(entry[field] ?? entry.updatedAt);
 export function useOpenDrafts(filter = {}) {
   const enabled = filter.kind !== 'consulting';
   usePolledQuery({ ...checkOf(useDraftActions()), enabled, notifyOnChangeProps: [] });
-  return useEntries(filter, (entry) => entry.state === 'draft' && entry, 'updatedAt');
+  // A screen hidden under a form need not follow each answer. It catches up on return.
+  const resting = !useIsFocused();
+  return useEntries(filter, (entry) => entry.state === 'draft' && entry, 'updatedAt', resting);
 }
 
 /** What waits to be sent or needs the user's decision, newest first. */

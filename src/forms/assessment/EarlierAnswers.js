@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, memo, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { answersByCode, fallsShort, isAnswered } from '../../../rules/answers.js';
@@ -47,7 +47,10 @@ export function EarlierUnavailable() {
   return <Notice icon="cloud-off">{t('earlier.unavailable')}</Notice>;
 }
 
-function EarlierAnswer({ source, earlier: { item, answer, submittedAt } }) {
+const EarlierAnswer = memo(function EarlierAnswer({
+  source,
+  earlier: { item, answer, submittedAt },
+}) {
   const { t } = useTranslation('wizard');
   const { t: reportText } = useTranslation('report');
   const format = useFormat();
@@ -62,7 +65,7 @@ function EarlierAnswer({ source, earlier: { item, answer, submittedAt } }) {
       {answer.photoIds?.length > 0 && <PhotoStrip photoIds={answer.photoIds} label={heading} />}
     </View>
   );
-}
+});
 
 /** What the last officer and the operator said of this item. It is shown, and never filled in. */
 export default function EarlierAnswers({ item, answer }) {

@@ -1,9 +1,9 @@
 import { memo, useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { answerFormValues } from '../../../rules/schemas/answerForm.js';
+import { Platform, StyleSheet } from 'react-native';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
-import { useAnswer, useDraftActions } from '../../hooks/useDrafts';
+import { useDraftActions } from '../../hooks/useDrafts';
 import { describeAnswer } from '../../utils/itemWording';
 import AnswerTiles from './AnswerTiles';
 import { choicesOf, chosenValue } from './choices';
@@ -14,19 +14,24 @@ import Remarks from './Remarks';
 import ScoreField from './ScoreField';
 import SideBySide from './SideBySide';
 import Stop from './Stop';
-import useDraftForm from './useDraftForm';
 import { useProgress, useWizard } from './WizardContext';
+
+// An answer without its remarks, so that typing a note redraws the note alone.
+const markOf = ({ verdict, score, scoreText, bonusApplied } = {}) => ({
+  verdict,
+  score,
+  scoreText,
+  bonusApplied,
+});
 
 function ItemCard({ item }) {
   const { t } = useTranslation('wizard');
   const { t: reportText } = useTranslation('report');
-  const { id, reader, byOfficer, moves } = useWizard();
+  const { id, byOfficer, moves } = useWizard();
   const drafts = useDraftActions();
   const { code, area } = item;
-  const answer = useAnswer(id, code);
+  const mark = useProgress(({ byCode }) => markOf(byCode.get(code)));
   const wrong = useProgress(({ problems }) => problems.has(code));
-  const schema = reader.schemaFor(item.maxScore);
-  const { control } = useDraftForm(schema, answerFormValues(item, answer), wrong);
   const choices = useMemo(() => choicesOf(item, t), [item, t]);
   const scoreInput = useRef(null);
   const remarks = useRef(null);
@@ -55,16 +60,17 @@ function ItemCard({ item }) {
     score: () => scoreInput.current?.focus(),
   };
 
-  const value = chosenValue(answer) ?? null;
-  const tone = value === null ? 'neutral' : describeAnswer({ ...item, answer }, reportText).tone;
+  const value = chosenValue(mark) ?? null;
+  const tone =
+    value === null ? 'neutral' : describeAnswer({ ...item, answer: mark }, reportText).tone;
 
   return (
     <Stop name={code} label={`${code} ${item.title}`} commands={commands}>
-      <Card tone={wrong ? 'fail' : tone}>
+      <Card tone={wrong ? 'fail' : tone} style={styles.card}>
         <SideBySide>
           <Column gap="sm">
             <ItemQuestion item={item} />
-            {byOfficer && <EarlierAnswers item={item} answer={answer} />}
+            {byOfficer && <EarlierAnswers item={item} answer={mark} />}
           </Column>
           <Column>
             <AnswerTiles label={item.criterion} choices={choices} value={value} onChange={change} />
@@ -73,20 +79,14 @@ function ItemCard({ item }) {
               <ScoreField
                 ref={scoreInput}
                 item={item}
-                score={value}
-                control={control}
+                mark={mark}
+                wrong={wrong}
                 onChange={change}
                 onDone={wrong ? undefined : goOn}
               />
             )}
             {area !== 'common' && (
-              <Remarks
-                ref={remarks}
-                item={item}
-                answer={answer}
-                control={control}
-                onChange={change}
-              />
+              <Remarks ref={remarks} item={item} wrong={wrong} onChange={change} />
             )}
           </Column>
         </SideBySide>
@@ -96,3 +96,8 @@ function ItemCard({ item }) {
 }
 
 export default memo(ItemCard);
+
+const styles = StyleSheet.create({
+  // When one card grows, a browser then moves those below it without painting them again.
+  card: Platform.select({ web: { contain: 'content' } }),
+});

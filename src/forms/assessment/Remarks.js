@@ -1,5 +1,6 @@
 import {
   memo,
+  useCallback,
   useDeferredValue,
   useImperativeHandle,
   useLayoutEffect,
@@ -14,8 +15,10 @@ import Button from '../../components/Button';
 import Checkbox from '../../components/Checkbox';
 import DateField from '../../components/DateField';
 import FormField from '../../components/FormField';
+import { useAnswer } from '../../hooks/useDrafts';
 import PhotoField from '../PhotoField';
-import { useWizard } from './WizardContext';
+import useAnswerForm from './useAnswerForm';
+import { useProgress, useWizard } from './WizardContext';
 
 const Photos = memo(function Photos({ label, photoIds, onChange }) {
   return (
@@ -55,42 +58,22 @@ const Remedy = memo(function Remedy({ onSite, control, onChange }) {
   );
 });
 
-/**
- * An answer's note and photos and, for an officer's finding, what is to be done about it. They
- * unfold by themselves for a finding, just after the tap has shown. `ref` gets `openNote()`.
- */
-export default function Remarks({ item, answer, control, onChange, ref }) {
+function Fields({ item, finding, wrong, onChange, onFocus, noteRef }) {
   const { t } = useTranslation('wizard');
-  const { byOfficer } = useWizard();
-  const finding = useDeferredValue(fallsShort(item, answer));
-  const noteInput = useRef(null);
-  const [requests, setRequests] = useState(0);
-  // Once written in, the note stays open even while it is empty.
-  const [visited, setVisited] = useState(false);
-
-  const openNote = () => setRequests((count) => count + 1);
-  useImperativeHandle(ref, () => ({ openNote }), []);
-  useLayoutEffect(() => {
-    if (requests > 0) noteInput.current.focus();
-  }, [requests]);
-
-  const holdsSomething = Boolean(answer?.note || answer?.photoIds?.length);
-  if (!(finding || holdsSomething || visited || requests > 0)) {
-    return (
-      <Button label={t('note.add')} icon="edit-3" variant="quiet" compact onPress={openNote} />
-    );
-  }
+  const { id, byOfficer } = useWizard();
+  const answer = useAnswer(id, item.code);
+  const control = useAnswerForm(item, answer, wrong);
   return (
     <>
       <FormField
-        ref={noteInput}
+        ref={noteRef}
         control={control}
         name="note"
         label={t(finding ? 'note.finding' : 'note.remark')}
         multiline
         limit={NOTE_LIMIT}
         onChange={(note) => onChange({ note })}
-        onFocus={() => setVisited(true)}
+        onFocus={onFocus}
       />
       <Photos label={item.title} photoIds={answer?.photoIds} onChange={onChange} />
       {byOfficer && finding && (
@@ -99,3 +82,43 @@ export default function Remarks({ item, answer, control, onChange, ref }) {
     </>
   );
 }
+
+const AddNote = memo(function AddNote({ onPress }) {
+  const { t } = useTranslation('wizard');
+  return <Button label={t('note.add')} icon="edit-3" variant="quiet" compact onPress={onPress} />;
+});
+
+const holdsRemarks = (answer) => Boolean(answer?.note || answer?.photoIds?.length);
+
+/**
+ * An answer's note and photos and, for an officer's finding, what is to be done about it. They
+ * unfold by themselves for a finding, just after the tap has shown. `ref` gets `openNote()`.
+ */
+function Remarks({ item, wrong, onChange, ref }) {
+  const finding = useDeferredValue(
+    useProgress(({ byCode }) => fallsShort(item, byCode.get(item.code))),
+  );
+  const holdsSomething = useProgress(({ byCode }) => holdsRemarks(byCode.get(item.code)));
+  const noteInput = useRef(null);
+  const [requests, setRequests] = useState(0);
+  // Once written in, the note stays open even while it is empty.
+  const [visited, setVisited] = useState(false);
+
+  const openNote = useCallback(() => setRequests((count) => count + 1), []);
+  useImperativeHandle(ref, () => ({ openNote }), [openNote]);
+  useLayoutEffect(() => {
+    if (requests > 0) noteInput.current.focus();
+  }, [requests]);
+
+  if (!(finding || holdsSomething || visited || requests > 0))
+    return <AddNote onPress={openNote} />;
+  return (
+    <Fields
+      {...{ item, finding, wrong, onChange }}
+      noteRef={noteInput}
+      onFocus={() => setVisited(true)}
+    />
+  );
+}
+
+export default memo(Remarks);

@@ -6,10 +6,44 @@ import { SCORE_STEP } from '../../../rules/scoreInput.js';
 import Button from '../../components/Button';
 import FormField from '../../components/FormField';
 import Row from '../../components/Row';
+import useAnswerForm from './useAnswerForm';
+
+function ScoreInput({ item, mark, wrong, onChange, onDone, ref }) {
+  const { t } = useTranslation('wizard');
+  const { maxScore } = item;
+  const control = useAnswerForm(item, mark, wrong);
+  return (
+    <FormField
+      control={control}
+      name="score"
+      ref={ref}
+      label={t('score.label', { max: maxScore })}
+      hideLabel
+      placeholder={t('score.placeholder', { max: maxScore })}
+      ns="wizard"
+      problemValues={{ max: maxScore }}
+      inputMode="decimal"
+      autoComplete="off"
+      // A browser would select a moment later, and so swallow the first key of a quick typist.
+      selectTextOnFocus={Platform.OS !== 'web'}
+      onFocus={({ target }) => target.select?.()}
+      blurOnSubmit={false}
+      onChange={(text) => onChange(typedScore(text, maxScore))}
+      onSubmitEditing={onDone}
+      style={styles.field}
+      inputStyle={styles.input}
+    />
+  );
+}
 
 /** A score between the quick choices: stepped by half points, or typed. */
-function ScoreField({ item: { maxScore }, score, control, onChange, onDone, ref }) {
+function ScoreField(props) {
   const { t } = useTranslation('wizard');
+  const {
+    item: { maxScore },
+    mark: { score },
+    onChange,
+  } = props;
   const stepTo = (next) => onChange({ score: next, scoreText: '' });
   return (
     <Row wrap={false} align="flex-start">
@@ -21,26 +55,7 @@ function ScoreField({ item: { maxScore }, score, control, onChange, onDone, ref 
         disabled={score === 0}
         onPress={() => stepTo((score ?? maxScore) - SCORE_STEP)}
       />
-      <FormField
-        control={control}
-        name="score"
-        ref={ref}
-        label={t('score.label', { max: maxScore })}
-        hideLabel
-        placeholder={t('score.placeholder', { max: maxScore })}
-        ns="wizard"
-        problemValues={{ max: maxScore }}
-        inputMode="decimal"
-        autoComplete="off"
-        // A browser would select a moment later, and so swallow the first key of a quick typist.
-        selectTextOnFocus={Platform.OS !== 'web'}
-        onFocus={({ target }) => target.select?.()}
-        blurOnSubmit={false}
-        onChange={(text) => onChange(typedScore(text, maxScore))}
-        onSubmitEditing={onDone}
-        style={styles.field}
-        inputStyle={styles.input}
-      />
+      <ScoreInput {...props} />
       <Button
         label={t('score.more')}
         icon="plus"

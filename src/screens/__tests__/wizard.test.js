@@ -115,7 +115,9 @@ test.each([47, 300])('of %i items, an answer redraws its own and the totals', as
   fireEvent.press(tile);
   const drawn = mockDrawn.filter((text) => typeof text === 'string');
 
-  expect(drawn).toContain(size === 300 ? '1/180' : '1/10');
+  expect(screen.getByRole('tab', { name: /^Basic/ })).toHaveTextContent(
+    size === 300 ? /1\/180$/ : /1\/10$/,
+  );
   expect(drawn.filter((text) => text === 'Compliant')).toHaveLength(1);
   expect(items.filter(({ title }) => drawn.includes(title))).toEqual([]);
   // Neither the title nor Home, which stays mounted underneath.
