@@ -65,6 +65,20 @@ test('after one sign-in an officer also evaluates and records a session, offline
   expect((await g.operator.get('/api/consulting-sessions')).body.items).toHaveLength(1);
 });
 
+test('with a server that never answers, an assessment begins on the kept checklist', async ({
+  page,
+  server,
+  government: g,
+}) => {
+  await signIn(page, g.operator);
+  await readyForOffline(page);
+  await page.waitForLoadState('networkidle');
+  server.fault('timeout');
+  await page.reload();
+  await button(page, 'New assessment').click();
+  await expect(itemCard(page, 'B01')).toBeVisible();
+});
+
 test('a refused copy never stands in for the report that another device made', async ({
   page,
   server,
@@ -109,4 +123,22 @@ test('unsent work outlasts a disabled account and a new temporary password', asy
   expect(await totals(g)).toEqual([]);
   await button(page, 'Change password').click();
   await expect.poll(() => totals(g)).toEqual([82]);
+});
+
+test('a later copy that arrives while Submit asks is shown, and not sent unseen', async ({
+  page,
+  government: g,
+}) => {
+  const path = await storeDraft(g, scoring(g, 82));
+  await signIn(page, g.operator, `${path}?step=review`);
+  await button(page, 'Submit').click();
+  await g.operator.put(`/api${path}`, submission(g, { general: 78 }));
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  const verdict = page.getByText('Ineligible', { exact: true }).first();
+  await expect(verdict).toBeAttached();
+  await button(page, 'Yes, submit').click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(button(page, 'Submit')).toBeEnabled();
+  expect(await totals(g)).toEqual([]);
 });

@@ -24,13 +24,16 @@ const PATIENCE_MS = 1500;
 /** The newest checklist, or the copy on this device when the server does not answer promptly. */
 export async function templateToStartOn() {
   const kept = queryClient.getQueryData(keyOf('current'));
-  try {
-    return await fetchTemplate('current', kept && { timeout: PATIENCE_MS });
-  } catch (error) {
-    if (!kept || !error.transient) throw error;
-    queryClient.setQueryData(keyOf(kept.version), kept);
-    return kept;
-  }
+  const newest = fetchTemplate('current');
+  if (!kept) return newest;
+  queryClient.setQueryData(keyOf(kept.version), kept);
+  return new Promise((resolve, reject) => {
+    // Not the request's own time limit, which does not count a renewal of the sign-in before it.
+    const timer = setTimeout(resolve, PATIENCE_MS, kept);
+    newest
+      .then(resolve, (error) => (error.transient ? resolve(kept) : reject(error)))
+      .finally(() => clearTimeout(timer));
+  });
 }
 
 /** The query for a checklist, by version number or 'current'. It waits while there is no version. */
