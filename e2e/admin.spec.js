@@ -1,3 +1,4 @@
+import { button, main, textbox } from './support/locators.js';
 import {
   expect,
   expectAccessible,
@@ -8,9 +9,6 @@ import {
   test,
 } from './support/test.js';
 
-const main = (page) => page.getByRole('main');
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const openTask = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
 const agree = (page, name) => button(page.getByRole('dialog'), name).click();
 
@@ -65,11 +63,11 @@ test('a new premises gets a temporary password that is shown once and kept nowhe
   await expectAccessible(page);
   await screenshot(page, 'admin');
   await openTask(page, 'New premises');
-  await field(page, 'Premises name').fill('Harbour Porridge');
-  await field(page, 'Type of business').fill('Porridge');
+  await textbox(page, 'Premises name').fill('Harbour Porridge');
+  await textbox(page, 'Type of business').fill('Porridge');
 
   const tryNumber = async (number) => {
-    await field(page, 'Business registration number').fill(number);
+    await textbox(page, 'Business registration number').fill(number);
     await button(page, 'Create premises and account').click();
   };
   await tryNumber('123-45-678');
@@ -110,13 +108,13 @@ test('the lead officer issues accounts and passwords, and edits a profile and th
     (await page.request.post(`${server.url}/auth/login`, { data: account })).ok();
   await signIn(page, government.lead, '/admin');
   await openTask(page, 'New officer');
-  await field(page, 'Name').fill('Second Lead');
-  await field(page, 'Sign-in ID').fill(government.officer.loginId.toUpperCase());
+  await textbox(page, 'Name').fill('Second Lead');
+  await textbox(page, 'Sign-in ID').fill(government.officer.loginId.toUpperCase());
   await page.getByRole('checkbox', { name: /Lead officer/ }).click();
   await button(page, 'Create account').click();
   await expect(page.getByText('This ID is taken.')).toBeVisible();
   await expectAccessible(page);
-  await field(page, 'Sign-in ID').fill('second');
+  await textbox(page, 'Sign-in ID').fill('second');
   await button(page, 'Create account').click();
   const first = await readIssued(page);
   await button(page, 'Done').click();
@@ -132,7 +130,7 @@ test('the lead officer issues accounts and passwords, and edits a profile and th
   expect([await signsIn(first), await signsIn(second)]).toEqual([false, true]);
 
   await button(page, 'Edit profile: Sample Kitchen').click();
-  await field(page, 'Premises name').fill('Renamed Kitchen');
+  await textbox(page, 'Premises name').fill('Renamed Kitchen');
   await button(page, 'Back').click();
   await agree(page, 'Keep editing');
   await button(page, 'Save').click();
@@ -140,12 +138,12 @@ test('the lead officer issues accounts and passwords, and edits a profile and th
 
   await button(page, 'Back').click();
   await openTask(page, 'Local government');
-  await field(page, 'Name').fill('Hillside District');
-  await field(page, 'Time zone').fill('Seoul');
+  await textbox(page, 'Name').fill('Hillside District');
+  await textbox(page, 'Time zone').fill('Seoul');
   await button(page, 'Save').click();
   await expect(page.getByText('This is not a known time zone.')).toBeVisible();
   await expectAccessible(page);
-  await field(page, 'Time zone').fill('europe/london');
+  await textbox(page, 'Time zone').fill('europe/london');
   await button(page, 'Save').click();
   await openTask(page, 'Admin log');
   await expect(page.getByText('Local government edited: Hillside District')).toBeVisible();

@@ -1,8 +1,7 @@
 import { itemInLanguage } from '../rules/itemTexts.js';
+import { button, textbox } from './support/locators.js';
 import { expect, expectAccessible, screenshot, signIn, test } from './support/test.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const dialog = (page) => page.getByRole('dialog');
 const currentOf = async ({ lead }) => (await lead.get('/api/templates/current')).body;
 
@@ -25,17 +24,17 @@ test('edits survive a reload, and are published once each cause of refusal is me
   await button(dialog(page), 'Remove').click();
   await expect(page.getByText('General: 98 of 100 points')).toBeVisible();
   await button(page, 'Edit: G02').click();
-  await field(page, 'Title (English)').fill('Fresh air');
+  await textbox(page, 'Title (English)').fill('Fresh air');
   await expect(page.getByText('The English has changed, but the Korean has not.')).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'checklist-item');
 
   await button(page, 'Add an item').click();
-  await expect(field(page, 'Code')).toHaveValue('G31');
-  await field(page, 'Code').fill('g05');
-  await field(page, 'Points').fill('1');
+  await expect(textbox(page, 'Code')).toHaveValue('G31');
+  await textbox(page, 'Code').fill('g05');
+  await textbox(page, 'Points').fill('1');
   for (const text of ['Title', 'Criterion', 'Standard']) {
-    await field(page, `${text} (Korean)`).fill('손 소독제');
+    await textbox(page, `${text} (Korean)`).fill('손 소독제');
   }
 
   await page.reload();
@@ -47,13 +46,13 @@ test('edits survive a reload, and are published once each cause of refusal is me
   await screenshot(page, 'checklist-refused');
 
   await button(page, 'Go to g05').click();
-  await expect(field(page, 'Code')).toBeInViewport();
-  await field(page, 'Code').fill('G30');
+  await expect(textbox(page, 'Code')).toBeInViewport();
+  await textbox(page, 'Code').fill('G30');
   await expect(page.getByText('This code belonged to a removed item')).toBeVisible();
-  await field(page, 'Code').fill('G31');
-  await field(page, 'Points').fill('2');
+  await textbox(page, 'Code').fill('G31');
+  await textbox(page, 'Points').fill('2');
   await button(page, 'Edit: G02').click();
-  await field(page, 'Title (Korean)').fill('맑은 공기');
+  await textbox(page, 'Title (Korean)').fill('맑은 공기');
   await publish(page, 2);
 
   const { items, retiredCodes } = await currentOf(government);

@@ -3,7 +3,8 @@ import { makeAppointment } from '../server/test/support/appointments.js';
 import { recordSession } from '../server/test/support/consulting.js';
 import { plainPicture } from '../server/test/support/pictures.js';
 import { makeReport } from '../server/test/support/reports.js';
-import { button, main, radio, saveRecord, textbox, writeRecord } from './support/consulting.js';
+import { radio, saveRecord, writeRecord } from './support/consulting.js';
+import { button, main, textbox } from './support/locators.js';
 import { expect, expectAccessible, readyForOffline, signIn, test } from './support/test.js';
 import { openStep, submitWizard } from './support/wizard.js';
 

@@ -2,18 +2,13 @@ import { makeAppointment } from '../server/test/support/appointments.js';
 import { recordSession } from '../server/test/support/consulting.js';
 import { uploadPhoto } from '../server/test/support/pictures.js';
 import { makeReport } from '../server/test/support/reports.js';
-import { button, main } from './support/consulting.js';
+import { button, main } from './support/locators.js';
+import { printedPage, sharedText, watchOutput } from './support/output.js';
 import { DESKTOP, expect, expectAccessible, signIn, SMALL_PHONE, test } from './support/test.js';
 
 const SHARE = 'Share progress and schedule';
 
-async function sharedBy(page, name) {
-  await page.evaluate(() => {
-    window.shared = new Promise((resolve) => (navigator.share = async ({ text }) => resolve(text)));
-  });
-  await button(page, name).click();
-  return page.evaluate(() => window.shared);
-}
+test.beforeEach(({ page }) => watchOutput(page));
 
 test('fault 17: a record dated 1 March is read as 1 March in Los Angeles', async ({
   government: g,
@@ -24,10 +19,12 @@ test('fault 17: a record dated 1 March is read as 1 March in Los Angeles', async
     path: '/history',
     timezoneId: 'America/Los_Angeles',
   });
+  await watchOutput(page);
+  await page.reload();
   await expect(page.getByRole('heading', { name: '1 Mar 2026' })).toBeVisible();
   await page.getByRole('button', { name: findings }).click();
   await expect(main(page).getByText('1 Mar 2026', { exact: true })).toBeVisible();
-  expect(await sharedBy(page, 'Share')).toContain('Date of visit: 1 Mar 2026');
+  expect(await sharedText(page)).toContain('Date of visit: 1 Mar 2026');
 });
 
 test('what an officer typed is the same on screen, in print and in the shared text', async ({
@@ -38,9 +35,8 @@ test('what an officer typed is the same on screen, in print and in the shared te
   const { id } = await recordSession(g, { step: typed, findings: typed });
   await signIn(page, g.operator, `/consulting/${id}`);
   await expect(main(page).getByText(typed, { exact: true })).toHaveCount(2);
-  expect(await sharedBy(page, 'Share')).toContain(`[Findings]\n${typed}`);
-  await button(page, 'Print').click();
-  const printed = page.frameLocator('#printed-page');
+  expect(await sharedText(page)).toContain(`[Findings]\n${typed}`);
+  const printed = await printedPage(page);
   await expect(printed.getByText(typed, { exact: true })).toHaveCount(2);
 });
 
@@ -84,7 +80,7 @@ test('an operator sees the four programmes with their steps, and shares only the
     'Shelving1 Mar 2026',
   ]);
   await expectAccessible(page);
-  const [, ...premises] = (await sharedBy(page, SHARE)).split('\n\n');
+  const [, ...premises] = (await sharedText(page, SHARE)).split('\n\n');
   expect(premises.map((text) => text.split('\n'))).toEqual([
     [
       g.premises.name,
@@ -109,7 +105,7 @@ test('an officer lists the premises under consulting, and shares them all, past 
   await signIn(page, g.officer, '/consulting');
   const row = page.getByRole('button', { name: g.premises.name });
   await expect(row).toContainText(/Kitchen cleaningDiagnosis.*2 May 2040 10:30/);
-  expect((await sharedBy(page, SHARE)).match(/^- Kitchen cleaning/gm)).toHaveLength(count);
+  expect((await sharedText(page, SHARE)).match(/^- Kitchen cleaning/gm)).toHaveLength(count);
 
   await page.getByRole('tab', { name: 'Completed' }).click();
   await expect(page.getByRole('button', { name: /^Stall/ })).toHaveCount(0);

@@ -1,4 +1,5 @@
 import { completeAnswers } from '../rules/test/support/completeAnswers.js';
+import { button } from './support/locators.js';
 import { DESKTOP, expect, expectAccessible, screenshot, signIn, test } from './support/test.js';
 import {
   answerItem,
@@ -12,7 +13,6 @@ import {
 const SAVED = 'Saved on this device and the server';
 const OVERTAKEN = 'This draft was changed later on another device';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const choice = (page, name) => itemCard(page, 'B01').getByRole('radio', { name, exact: true });
 const totals = async (g) => (await g.lead.get('/api/reports')).body.items.map(({ total }) => total);
 const storedDrafts = async (g) => (await g.operator.get('/api/assessments')).body.items;

@@ -4,7 +4,8 @@ import { makeAppointment } from '../server/test/support/appointments.js';
 import { correctionsOf, raiseCorrection } from '../server/test/support/corrections.js';
 import { plainPicture } from '../server/test/support/pictures.js';
 import { makeReport } from '../server/test/support/reports.js';
-import { button, main, openPremises, premisesRow, searchField } from './support/premises.js';
+import { button, main } from './support/locators.js';
+import { openPremises, premisesRow, searchField } from './support/premises.js';
 import { expect, expectAccessible, readyForOffline, signIn, test } from './support/test.js';
 import { fillInWizard, itemCard, submitWizard } from './support/wizard.js';
 

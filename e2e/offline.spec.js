@@ -1,5 +1,6 @@
 import { completeAnswers } from '../rules/test/support/completeAnswers.js';
 import { makeReport } from '../server/test/support/reports.js';
+import { button, shown } from './support/locators.js';
 import {
   expect,
   expectAccessible,
@@ -16,8 +17,6 @@ import { openStep, storeDraft, submitButton, submitWizard } from './support/wiza
 const WAITING = 'Will send when online';
 const SUBMIT = { path: '/submit$' };
 
-const shown = (page, text) => page.getByRole('main').getByText(text).first();
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const totals = async (g) => (await g.lead.get('/api/reports')).body.items.map(({ total }) => total);
 
 async function openReview(page, g, account = g.operator) {

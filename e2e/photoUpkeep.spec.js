@@ -1,6 +1,7 @@
 import { correctionsOf, raiseCorrection } from '../server/test/support/corrections.js';
 import { plainPicture } from '../server/test/support/pictures.js';
-import { button, main, saveRecord, writeRecord } from './support/consulting.js';
+import { saveRecord, writeRecord } from './support/consulting.js';
+import { button, main } from './support/locators.js';
 import { printedPage, watchOutput } from './support/output.js';
 import { expect, readyForOffline, signIn, test } from './support/test.js';
 

@@ -3,7 +3,8 @@ import { inDays, makeAppointment } from '../server/test/support/appointments.js'
 import { raiseCorrection } from '../server/test/support/corrections.js';
 import { makeReport } from '../server/test/support/reports.js';
 import { expectFitsLargeText } from './support/largeText.js';
-import { button, main, openPremises, premisesRow, searchField } from './support/premises.js';
+import { button, main } from './support/locators.js';
+import { openPremises, premisesRow, searchField } from './support/premises.js';
 import {
   DESKTOP,
   expect,

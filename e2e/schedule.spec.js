@@ -1,5 +1,6 @@
 import { addDays, dayInZone, instantInZone } from '../rules/calendar.js';
 import { inDays, makeAppointment } from '../server/test/support/appointments.js';
+import { button, main } from './support/locators.js';
 import { PHONE, expect, expectAccessible, screenshot, signIn, test } from './support/test.js';
 
 const ZONE = 'Asia/Seoul';
@@ -7,8 +8,6 @@ const DAY = addDays(dayInZone(Date.now(), ZONE), 40);
 const SCHEDULE = `/schedule?month=${DAY.slice(0, 7)}`;
 const at = (time) => instantInZone(DAY, time, ZONE);
 
-const main = (page) => page.getByRole('main');
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const status = (page, label) => main(page).getByText(label, { exact: true });
 const stored = async ({ officer }) => (await officer.get('/api/appointments')).body.items;
 

@@ -1,6 +1,7 @@
 import { completeAnswers } from '../rules/test/support/completeAnswers.js';
 import { submission, submitPath } from '../server/test/support/reports.js';
-import { button, main, saveRecord, writeRecord } from './support/consulting.js';
+import { saveRecord, writeRecord } from './support/consulting.js';
+import { button, main } from './support/locators.js';
 import { openPremises } from './support/premises.js';
 import {
   expect,

@@ -1,5 +1,6 @@
 import { completeAnswers } from '../rules/test/support/completeAnswers.js';
 import starter from '../server/checklists/starter.js';
+import { main } from './support/locators.js';
 import { expect, expectAccessible, screenshot, signIn, test } from './support/test.js';
 import {
   answerItem,
@@ -18,7 +19,6 @@ const WORTH_TEN = itemOf('G14');
 
 const allBut = (...codes) =>
   completeAnswers(starter).filter(({ itemCode }) => !codes.includes(itemCode));
-const main = (page) => page.getByRole('main');
 const button = (page, name) => page.getByRole('button', { name });
 const savedEverywhere = (page) => main(page).getByText('Saved on this device and the server');
 

@@ -1,7 +1,7 @@
 import { countCharacters, foldPassword } from './text.js';
 
 export const PASSWORD_MIN = 10;
-export const PASSWORD_MAX = 256;
+const PASSWORD_MAX = 256;
 
 export function passwordLengthProblem(password) {
   const length = countCharacters(foldPassword(password));

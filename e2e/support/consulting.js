@@ -1,8 +1,4 @@
-export const main = (page) => page.getByRole('main');
-
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
-
-export const textbox = (page, name) => page.getByRole('textbox', { name, exact: true });
+import { button, textbox } from './locators.js';
 
 export const radio = (page, name) => page.getByRole('radio', { name: new RegExp(`^${name}`) });
 

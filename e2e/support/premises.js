@@ -1,8 +1,5 @@
 import { expect } from '@playwright/test';
-
-export const main = (page) => page.getByRole('main');
-
-export const button = (within, name) => within.getByRole('button', { name, exact: true });
+import { main } from './locators.js';
 
 export const searchField = (page) => page.getByLabel('Search premises');
 

@@ -4,7 +4,7 @@ import { ASSESSMENT_TYPES, BASIC_VERDICTS } from '../vocabulary.js';
 import * as field from './fields.js';
 
 // The shape only: `answerProblems` checks answers against their template.
-export const answerSchema = z.object({
+const answerSchema = z.object({
   itemCode: field.itemCode,
   verdict: field.choice(BASIC_VERDICTS).nullish(),
   score: z.number('scoreNotANumber').nullish(),

@@ -10,7 +10,7 @@ export async function hasData(db) {
   return Boolean(await db.selectFrom('governments').select('id').limit(1).executeTakeFirst());
 }
 
-export async function openConfigured(settings) {
+async function openConfigured(settings) {
   try {
     if (!settings.database.url) prepareDataDir(settings.dataDir);
     return await openDatabase(settings.database);

@@ -5,20 +5,11 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 /** The whole row is the target. A switch acts at once; a checkbox waits for its form. */
-export default function Checkbox({
-  label,
-  description,
-  value,
-  onChange,
-  asSwitch,
-  disabled,
-  style,
-}) {
+export default function Checkbox({ label, description, value, onChange, asSwitch, style }) {
   return (
     <Touchable
       role={asSwitch ? 'switch' : 'checkbox'}
       aria-checked={Boolean(value)}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       style={[styles.row, style]}
     >

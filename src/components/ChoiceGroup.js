@@ -6,7 +6,7 @@ import FieldFrame from './FieldFrame';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-function Choice({ option, chosen, large, stacked, ...props }) {
+function Choice({ option, chosen, stacked, ...props }) {
   const { fill, onFill, text } = tones[option.tone ?? 'action'];
   const ink = { color: chosen ? onFill : colors.text };
   const icon = option.icon ?? (chosen ? 'check-circle' : 'circle');
@@ -19,13 +19,12 @@ function Choice({ option, chosen, large, stacked, ...props }) {
       style={[
         styles.choice,
         !stacked && styles.inRow,
-        large && styles.large,
         chosen && { backgroundColor: fill, borderColor: text },
       ]}
     >
       <Icon name={icon} size={18} color={chosen ? onFill : text} />
       <View style={styles.words}>
-        <AppText variant={large ? 'body' : 'label'} bold style={ink}>
+        <AppText variant="label" bold style={ink}>
           {option.label}
         </AppText>
         {option.description ? (
@@ -39,15 +38,7 @@ function Choice({ option, chosen, large, stacked, ...props }) {
 }
 
 /** One of a few options, all in view. */
-export default function ChoiceGroup({
-  options,
-  value,
-  onChange,
-  stacked,
-  large,
-  disabled,
-  ...frame
-}) {
+export default function ChoiceGroup({ options, value, onChange, stacked, ...frame }) {
   return (
     <FieldFrame {...frame}>
       {(ties) => (
@@ -55,7 +46,7 @@ export default function ChoiceGroup({
           {options.map((option, index) => (
             <Choice
               key={String(option.value)}
-              {...{ option, large, stacked, disabled }}
+              {...{ option, stacked }}
               chosen={option.value === value}
               onPress={() => onChange(option.value)}
               {...arrowKeys(options, index, value, onChange)}
@@ -84,6 +75,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   inRow: { flexGrow: 1, justifyContent: 'center' },
-  large: { minHeight: layout.target + spacing.sm },
   words: { flexShrink: 1 },
 });

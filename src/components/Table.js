@@ -43,36 +43,19 @@ export function TableHeader({ columns, inTable }) {
   );
 }
 
-export function TableRow({ columns, row, onPress, label, inTable }) {
+export function TableRow({ columns, row, onPress, inTable }) {
   const cells = columns.map((column) => (
     <Cell key={column.key} column={column} role={inTable ? 'cell' : undefined}>
       {column.render ? column.render(row) : row[column.key]}
     </Cell>
   ));
   return onPress ? (
-    <Touchable aria-label={label} onPress={() => onPress(row)} style={styles.row}>
+    <Touchable onPress={() => onPress(row)} style={styles.row}>
       {cells}
     </Touchable>
   ) : (
     <View role={inTable ? 'row' : undefined} style={styles.row}>
       {cells}
-    </View>
-  );
-}
-
-export default function Table({ label, columns, rows, keyOf, onRowPress, rowLabel, style }) {
-  const inTable = !onRowPress;
-  return (
-    <View role={inTable ? 'table' : 'group'} aria-label={label} style={style}>
-      <TableHeader columns={columns} inTable={inTable} />
-      {rows.map((row) => (
-        <TableRow
-          key={keyOf(row)}
-          {...{ columns, row, inTable }}
-          onPress={onRowPress}
-          label={rowLabel?.(row)}
-        />
-      ))}
     </View>
   );
 }

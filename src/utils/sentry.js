@@ -28,7 +28,7 @@ const codeFrames = (frames = []) =>
  * A report says what kind of error arose where in the code, and no more. It is rebuilt from a list
  * of what may go, since messages, addresses and breadcrumbs can all hold what a user typed.
  */
-export function withoutContents(event) {
+function withoutContents(event) {
   const values = (event.exception?.values ?? []).map(({ type, mechanism, stacktrace }) => ({
     type,
     value: '(message withheld)',

@@ -1,6 +1,5 @@
 // The real command, as separate processes on a database of their own.
-import { execFile, spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { execFile } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -10,6 +9,7 @@ import { prepareDataDir } from '../../settings.js';
 import { asActor } from './actor.cjs';
 import { WITHOUT_POSTGRES } from './engines.js';
 import { createPostgresDatabase, openServer } from './server.js';
+import { spawnServer } from './spawnServer.js';
 
 const CLI = [process.execPath, fileURLToPath(new URL('../../cli.js', import.meta.url))];
 
@@ -19,7 +19,7 @@ export const testOnEachEngine = (title, run) => {
 };
 
 /** The same account, calling the server at `base` over HTTP. */
-export const over = (base, account = {}) =>
+const over = (base, account = {}) =>
   asActor(account, async ({ method, url, body, accessToken }) => {
     const reply = await fetch(base + url, {
       method: method.toUpperCase(),
@@ -30,25 +30,10 @@ export const over = (base, account = {}) =>
   });
 
 async function startServing([program, ...args], env, cleanups) {
-  const child = spawn(program, [...args, 'serve'], { env });
-  const exited = once(child, 'close');
-  let output = '';
-  async function stop(signal = 'SIGTERM') {
-    child.kill(signal);
-    return (await exited)[0];
-  }
+  const { listening, stop, output } = spawnServer(program, [...args, 'serve'], { env });
   cleanups.push(() => stop('SIGKILL'));
-  const url = await new Promise((resolve, reject) => {
-    const collect = (text) => {
-      output += text;
-      const [, address] = /Listening on (\S+)\n/.exec(output) ?? [];
-      if (address) resolve(address);
-    };
-    child.stdout.on('data', collect);
-    child.stderr.on('data', collect);
-    exited.then(() => reject(new Error(`The server stopped: ${output}`)));
-  });
-  return { url, stop, output: () => output, as: (account) => over(url, account) };
+  const url = await listening;
+  return { url, stop, output, as: (account) => over(url, account) };
 }
 
 /** An empty installation, cleared away with all its processes when the test ends. */

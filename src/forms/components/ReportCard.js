@@ -10,8 +10,8 @@ import Column from '../../components/Column';
 import Row from '../../components/Row';
 import VerdictChip from '../../components/VerdictChip';
 
-/** A listed report. It opens the report unless given `onPress`; children join its chips. */
-function ReportCard({ report, showPremises, underDayHeading, onPress, children }) {
+/** A listed report. Children join its chips. */
+function ReportCard({ report, showPremises, underDayHeading, children }) {
   const { t } = useTranslation('report');
   const format = useFormat();
   const navigation = useNavigation();
@@ -24,7 +24,7 @@ function ReportCard({ report, showPremises, underDayHeading, onPress, children }
   const open = () => navigation.navigate('Report', { id: report.id });
 
   return (
-    <Card tone={VERDICT_TONES[report.verdict]} onPress={onPress ?? open}>
+    <Card tone={VERDICT_TONES[report.verdict]} onPress={open}>
       <Row wrap={false} gap="md">
         <Column gap="xs" style={styles.about}>
           <AppText variant="cardTitle">{showPremises ? report.premisesName : type}</AppText>

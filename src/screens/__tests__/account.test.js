@@ -5,6 +5,7 @@ import App from '../../App';
 import AppText from '../../components/AppText';
 import CrashGuard from '../../components/CrashGuard';
 import { useSession } from '../../stores/session';
+import { press } from '../../test/actions';
 import { renderApp, withServer } from '../../test/renderApp';
 import i18n from '../../utils/i18n';
 
@@ -15,8 +16,6 @@ jest.mock('expo-local-authentication', () => ({
 }));
 
 const server = withServer();
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function signInByForm({ loginId, password }) {
   fireEvent.changeText(await screen.findByLabelText('ID'), loginId);

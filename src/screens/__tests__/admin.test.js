@@ -11,6 +11,7 @@ import {
   vouchFor,
   withText,
 } from '../../forms/checklist/entries';
+import { press, type } from '../../test/actions';
 import { renderApp, withServer } from '../../test/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -22,9 +23,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 const server = withServer();
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function pickTime(time) {
   const face = new Date(`2000-01-15T${time}:00`);

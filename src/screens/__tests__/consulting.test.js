@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { recordSession } from '../../../server/test/support/consulting';
+import { press, type } from '../../test/actions';
 import { renderApp, withServer } from '../../test/renderApp';
 
 // The Android preset has no native module for the date dialog, which these tests never open.
@@ -7,8 +8,6 @@ jest.mock('@react-native-community/datetimepicker', () => () => null);
 
 const server = withServer();
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const stored = async (g) => (await g.operator.get('/api/consulting-sessions')).body.items;
 
 test('an officer saves a session offline, amends it while it waits, and one record arrives', async () => {
@@ -22,12 +21,12 @@ test('an officer saves a session offline, amends it while it waits, and one reco
   await server.fault('offline');
   await press('Save');
   await screen.findByText('This is required.');
-  type('Findings', 'The filters are clean.');
+  await type('Findings', 'The filters are clean.');
   await press('Save');
   await screen.findByText('Will send when online');
   await press('Amend');
   await screen.findByText('Amend consulting record');
-  type('Findings', 'The filters and ducts are clean.');
+  await type('Findings', 'The filters and ducts are clean.');
   await press('Save');
   await screen.findByText('The filters and ducts are clean.');
 

@@ -2,14 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { completeAnswers } from '../../../rules/test/support/completeAnswers.js';
 import { workOf } from '../../stores/work';
+import { press } from '../../test/actions';
 import { renderApp, withServer } from '../../test/renderApp';
 
 const server = withServer();
-
-// The handler's result is not awaited: it may be waiting for the answer to a question.
-async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 const storedWork = async () =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('work:'));
@@ -52,7 +48,8 @@ test('a refused submission shows why, and is discarded only after a question', a
   await submit(g, { extras: { G14: { score: 7.3 } } });
   await screen.findByText('G14: Use steps of 0.5, such as 7 or 7.5.');
 
-  await press('Discard my copy');
+  // Not awaited: its handler waits for the answer to the question.
+  fireEvent.press(screen.getByRole('button', { name: 'Discard my copy' }));
   await screen.findByText('Discard the kept copy?');
   expect(await storedWork()).toHaveLength(1);
   await press('Discard');

@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import sharp from 'sharp';
 import { completeAnswers } from '../../../rules/test/support/completeAnswers.js';
+import { press } from '../../test/actions';
 import { renderApp, withServer } from '../../test/renderApp';
 
 jest.mock('expo-image-picker', () => ({
@@ -31,8 +32,6 @@ async function openFinding() {
   await renderApp(operator, 'Assessment', { id, step: 'basic' });
   return { operator, id };
 }
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('refused camera permission is explained, with a way to the settings', async () => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });

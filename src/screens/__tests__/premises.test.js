@@ -1,11 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { raiseCorrection } from '../../../server/test/support/corrections';
+import { press, type } from '../../test/actions';
 import { renderApp, withServer } from '../../test/renderApp';
 
 const server = withServer();
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 test('with no signal, an officer finds a premises and sees what was wrong last time', async () => {
   const g = await server.government({ premises: { name: '김밥 천국', bizRegNo: '1234567890' } });

@@ -3,6 +3,7 @@ import { File } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { completeAnswers } from '../../../rules/test/support/completeAnswers.js';
+import { press } from '../../test/actions';
 import { renderApp, withServer } from '../../test/renderApp';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
@@ -21,8 +22,6 @@ jest.mock('expo-asset', () => ({
 const NOTE = '<script>{{count}} $t(x)</script> 보건증 만료';
 
 const server = withServer();
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function governmentWithFailedReport() {
   const government = await server.government();
