@@ -5,6 +5,7 @@ import {
   statusChangeSchema,
 } from '../../rules/schemas/appointment.js';
 import * as field from '../../rules/schemas/fields.js';
+import { findPremises } from '../access.js';
 import { pageQuery } from '../http/paging.js';
 import { idParams } from '../http/validation.js';
 import { findAppointment, listAppointments } from './read.js';
@@ -29,9 +30,10 @@ export default async function appointmentRoutes(app) {
     return appointment;
   }
 
-  app.get('/api/appointments', { schema: { querystring: listQuery } }, ({ user, query }) =>
-    listAppointments(app.db, user, query),
-  );
+  app.get('/api/appointments', { schema: { querystring: listQuery } }, async ({ user, query }) => {
+    if (query.premisesId) await findPremises(app.db, user, query.premisesId);
+    return listAppointments(app.db, user, query);
+  });
 
   app.get('/api/appointments/:id', { schema: { params: idParams } }, ({ user, params }) =>
     findAppointment(app.db, user, params.id),

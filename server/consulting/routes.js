@@ -38,6 +38,7 @@ export default async function consultingRoutes(app) {
     '/api/consulting-sessions',
     { schema: { querystring: sessionsQuery } },
     async ({ user, query }) => {
+      if (query.premisesId) await findPremises(db, user, query.premisesId);
       const page = await sessionPage(db, user, query);
       return { ...page, items: page.items.map(toSession) };
     },

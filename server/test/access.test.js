@@ -62,6 +62,15 @@ onEachEngine('who may call what', (server) => {
     assert.deepEqual(listed.sort(), declared.sort());
   });
 
+  test("a list filtered by someone else's premises is a 404", async () => {
+    const [g, foreign] = [await server.government(), await server.government()];
+    for (const list of ['reports', 'appointments', 'consulting-sessions']) {
+      const url = `/api/${list}?premisesId=${g.premises.id}`;
+      assert.equal((await g.officer.get(url)).status, 200, list);
+      assert.equal((await foreign.officer.get(url)).status, 404, list);
+    }
+  });
+
   for (const row of accessRows) {
     test(row.route, async () => {
       const isPublic = row.allow.includes('anyone');

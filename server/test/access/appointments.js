@@ -7,7 +7,7 @@ export default [
     scope: 'list',
     async prepare(g) {
       await makeAppointment(g, { startsAt: '2099-03-10T01:00:00Z' });
-      return { url: `/api/appointments?premisesId=${g.premises.id}&month=2099-03&upcoming=true` };
+      return { url: '/api/appointments?month=2099-03&upcoming=true' };
     },
   },
   {

@@ -26,11 +26,7 @@ export default [
     }),
   },
   reading('/api/consulting-sessions/:id', 'premises', ({ id }) => sessionUrl(id)),
-  reading(
-    '/api/consulting-sessions',
-    'list',
-    ({ premisesId }) => `/api/consulting-sessions?premisesId=${premisesId}&limit=10`,
-  ),
+  reading('/api/consulting-sessions', 'list', () => '/api/consulting-sessions?limit=10'),
   reading('/api/consulting-progress', 'list', () => '/api/consulting-progress?status=inProgress'),
   reading(
     '/api/premises/:id/programmes',
