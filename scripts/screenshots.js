@@ -1,0 +1,111 @@
+// With no argument, writes the manual's pictures to docs/screenshots/. Given a folder, writes
+// every screen there, in each role, at each width, in both languages.
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { chromium } from '@playwright/test';
+import sharp from 'sharp';
+import buildWebApp from '../e2e/support/build.js';
+import { findChromium } from '../e2e/support/chromium.js';
+import { DESKTOP, PHONE, SMALL_PHONE, TABLET } from '../e2e/support/screens.js';
+import { signIn } from '../e2e/support/session.js';
+import { TOURS, visit } from '../e2e/support/tour.js';
+import { DEFAULT_TIME_ZONE } from '../rules/calendar.js';
+import { LANGUAGES } from '../rules/vocabulary.js';
+import { startStandIn } from '../server/test/support/standIn.js';
+import { seedDemo } from './demo/seedDemo.js';
+
+const MANUAL_FOLDER = fileURLToPath(new URL('../docs/screenshots', import.meta.url));
+const LOCALES = { en: 'en-GB', ko: 'ko-KR' };
+const GAP = 24;
+const TALLEST = 4000;
+
+await buildWebApp();
+const server = await startStandIn();
+const { password, governments } = await seedDemo(server.app);
+const browser = await chromium.launch({ executablePath: findChromium() });
+
+async function openAs(role, language, viewport) {
+  const { loginId, stops } = TOURS[role](governments[language]);
+  const page = await browser.newPage({
+    baseURL: server.url,
+    locale: LOCALES[language],
+    timezoneId: DEFAULT_TIME_ZONE,
+    viewport,
+  });
+  if (loginId) await signIn(page, { loginId, password });
+  return { page, stops };
+}
+
+async function picture(role, name, language, viewport) {
+  const { page, stops } = await openAs(role, language, viewport);
+  const stop = stops.find((each) => each.name === name);
+  await visit(page, stop, language);
+  const image = await page.screenshot();
+  await page.close();
+  return image;
+}
+
+function sideBySide(phones) {
+  const step = PHONE.width + GAP;
+  const size = { width: phones.length * step + GAP, height: PHONE.height + 2 * GAP };
+  return sharp({ create: { ...size, channels: 3, background: '#dbe4ea' } }).composite(
+    phones.map((input, index) => ({ input, left: GAP + index * step, top: GAP })),
+  );
+}
+
+async function writeManualPictures(folder) {
+  const save = (name, image) => image.png({ palette: true }).toFile(join(folder, `${name}.png`));
+  const phones = [
+    await picture('operator', 'home', 'en', PHONE),
+    await picture('operator', 'wizard-general', 'en', PHONE),
+    await picture('operator', 'report', 'en', PHONE),
+    await picture('operator', 'report', 'ko', PHONE),
+  ];
+  await save('overview', sideBySide(phones));
+  for (const name of ['premises', 'evaluation']) {
+    await save(name, sharp(await picture('officer', name, 'en', DESKTOP)));
+  }
+}
+
+// A page scrolls inside the window, so the window is made as tall as what it hides.
+function hiddenHeight() {
+  const scrollers = [...document.querySelectorAll('[role="main"] div')].filter(
+    (box) => getComputedStyle(box).overflowY === 'auto',
+  );
+  return Math.max(0, ...scrollers.map((box) => box.scrollHeight - box.clientHeight));
+}
+
+async function writeTour(folder, role, language) {
+  const { page, stops } = await openAs(role, language, PHONE);
+  for (const stop of stops) {
+    await visit(page, stop, language);
+    for (const { width, height } of [DESKTOP, TABLET, SMALL_PHONE, PHONE]) {
+      await page.setViewportSize({ width, height });
+      await page.screenshot(); // Waits for the new layout.
+      const whole = Math.min(TALLEST, height + (await page.evaluate(hiddenHeight)));
+      await page.setViewportSize({ width, height: whole });
+      await page.screenshot({
+        path: join(folder, `${language}-${width}-${role}-${stop.name}.png`),
+      });
+    }
+  }
+  await page.close();
+}
+
+async function writeEveryScreen(folder) {
+  for (const role of Object.keys(TOURS)) {
+    await Promise.all(LANGUAGES.map((language) => writeTour(folder, role, language)));
+  }
+}
+
+const [chosenFolder] = process.argv.slice(2);
+const folder = chosenFolder ?? MANUAL_FOLDER;
+try {
+  await mkdir(folder, { recursive: true });
+  await (chosenFolder ? writeEveryScreen : writeManualPictures)(folder);
+  console.log(`Screenshots are in ${folder}`);
+} finally {
+  await browser.close();
+  await server.close();
+}
