@@ -104,7 +104,7 @@ test('Settings changes the password and the language, and both last', async ({
   await screenshot(page, 'settings');
   await page.getByRole('button', { name: 'Change password' }).click();
   await fillPasswords(page, 'Current password', 'not the password', NEW_PASSWORD);
-  await expect(page.getByText('This password is not right.')).toBeVisible();
+  await expect(page.getByText('Wrong password.')).toBeVisible();
   await screenshot(page, 'change-password');
   await fillPasswords(page, 'Current password', operator.password, NEW_PASSWORD);
 

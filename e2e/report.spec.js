@@ -95,7 +95,9 @@ test('the result names the fewest fixes, the cap that bites, and only problems o
 
   await expect(text(page, `The total of ${total} is below 80`)).toBeVisible();
   await expect(text(page, 'Bonus 13, 10 counted')).toBeVisible();
-  await expect(heading(page, 'Full marks on this item reach 80')).toBeVisible();
+  await expect(
+    heading(page, 'Full marks on this item bring the total to 80 or more'),
+  ).toBeVisible();
   await expect(text(page, '+10 points')).toBeVisible();
 
   await expect(itemCard(page, 'C07')).toBeVisible();

@@ -42,7 +42,7 @@ test('an officer filters reports, and the address keeps the filters', async ({
   await expectTotals(page, [70]);
 
   await page.getByRole('radio', { name: 'Follow-up evaluation' }).click();
-  await expect(page.getByText('None matches these filters.')).toBeVisible();
+  await expect(page.getByText('No report matches these filters.')).toBeVisible();
   await page.getByRole('button', { name: 'Clear filters' }).click();
   await expect(page).toHaveURL('/reports');
 
