@@ -1,13 +1,14 @@
 import { Pressable, StyleSheet } from 'react-native';
 
-// In a browser, Pressable answers the Space key for buttons only.
-const SPACE_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
+// In a browser, Pressable answers Space for buttons only, and leaves a link's Enter to an anchor
+// that is not there.
+const UNANSWERED_KEYS = { checkbox: ' ', radio: ' ', switch: ' ', tab: ' ', link: 'Enter' };
 
 /** Whatever can be pressed, with the look of being pressed. */
 export default function Touchable({ role = 'button', style, onKeyDown, ...props }) {
   function handleKey(event) {
     onKeyDown?.(event);
-    if (event.key !== ' ' || !SPACE_ROLES.includes(role) || props.disabled) return;
+    if (event.key !== UNANSWERED_KEYS[role] || props.disabled) return;
     event.preventDefault();
     props.onPress(event);
   }
