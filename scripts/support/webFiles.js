@@ -40,7 +40,7 @@ export function listLateScripts(folder) {
 }
 
 // Latin and the most used Korean syllables. Other ranges are kept once a page has shown them.
-const COMMON_RANGES = 'fonts/*/*.subset.{8,9}?.woff2';
+const COMMON_RANGES = 'fonts/*/*.subset.{78,79,8?,9?}.woff2';
 
 export async function addServiceWorker(folder) {
   const { warnings } = await generateSW({

@@ -19,7 +19,7 @@ export default function FieldFrame({ label, hideLabel, hint, error, aside, style
         'aria-describedby': note ? noteId : undefined,
       })}
       {note || aside ? (
-        <Row wrap={false} align="flex-start" gap="xs">
+        <Row wrap={false} align="flex-start">
           {error ? <Icon name="alert-circle" size={16} tone="fail" style={styles.icon} /> : null}
           <AppText
             key={error ? 'error' : 'hint'}

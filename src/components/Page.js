@@ -1,9 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../theme';
 import { catchLostFocus, setPageTitle } from '../utils/browserPage';
+import { keepToastsBelow } from '../utils/toast';
 import KeyboardRoom from './KeyboardRoom';
 import PageSurround from './PageSurround';
 import PageWidth, { NarrowPage } from './PageWidth';
@@ -17,6 +18,17 @@ function usePullToRefresh(onRefresh) {
     setRefreshing(false);
   }
   return onRefresh && <RefreshControl refreshing={refreshing} onRefresh={refresh} />;
+}
+
+function useToolbarLayout() {
+  const navigation = useNavigation();
+  const height = useRef(0);
+  useFocusEffect(useCallback(() => keepToastsBelow(height.current), []));
+  return function onLayout({ nativeEvent }) {
+    if (!navigation.isFocused()) return;
+    height.current = nativeEvent.layout.height;
+    keepToastsBelow(height.current);
+  };
 }
 
 /**
@@ -41,6 +53,7 @@ export default function Page({
   const { bottomInset } = useContext(PageSurround);
   const refreshControl = usePullToRefresh(onRefresh);
   useFocusEffect(useCallback(() => setPageTitle(`${title} · ${t('appName')}`), [title, t]));
+  const onToolbarLayout = useToolbarLayout();
   const main = useRef(null);
   useFocusEffect(useCallback(() => catchLostFocus(main.current), []));
 
@@ -50,7 +63,11 @@ export default function Page({
         <View ref={main} role="main" style={styles.fill}>
           {!header && <TitleBar title={title} actions={actions} />}
           {!scroll && header}
-          {toolbar && <PageWidth style={styles.toolbar}>{toolbar}</PageWidth>}
+          {toolbar && (
+            <PageWidth style={styles.toolbar} onLayout={onToolbarLayout}>
+              {toolbar}
+            </PageWidth>
+          )}
           {scroll ? (
             <ScrollView
               ref={scrollRef}

@@ -2,21 +2,35 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, spacing } from '../theme';
+import useWideScreen from '../utils/useWideScreen';
 import AppText from './AppText';
 import Button from './Button';
 import PageSurround from './PageSurround';
 import PageWidth from './PageWidth';
 
+// The bar is pinned: grown any further, its title would push the page off a small phone.
+const LARGEST_SCALE = 1.3;
+// Characters that fill a line of a phone.
+const LONG_TITLE = 20;
+
 export default function TitleBar({ title, actions }) {
   const { t } = useTranslation();
   const { goBack, goHome, topInset } = useContext(PageSurround);
+  const wide = useWideScreen();
   const iconButton = (icon, label, onPress) =>
     onPress && <Button variant="quiet" iconOnly {...{ icon, label, onPress }} />;
   return (
     <View style={[styles.bar, { paddingTop: topInset }]}>
       <PageWidth style={[styles.line, goBack && styles.withBack, goHome && styles.withHome]}>
         {iconButton('arrow-left', t('actions.back'), goBack)}
-        <AppText variant="title" level={1} numberOfLines={2} style={styles.title}>
+        <AppText
+          variant={!wide && title.length > LONG_TITLE ? 'cardTitle' : 'title'}
+          level={1}
+          numberOfLines={2}
+          maxFontSizeMultiplier={LARGEST_SCALE}
+          adjustsFontSizeToFit
+          style={styles.title}
+        >
           {title}
         </AppText>
         {actions}

@@ -7,13 +7,13 @@ import Notice from './Notice';
 const KINDS = {
   message: ({ isVisible, text1, props }) =>
     isVisible && (
-      <Notice tone={props.tone} style={styles.toast}>
+      <Notice tone={props.tone} style={[styles.toast, { marginTop: props.toolbarHeight }]}>
         {text1}
       </Notice>
     ),
 };
 
-/** Shows what `showToast` says, under the title bar and clear of the keyboard. Mounted once. */
+/** Shows what `showToast` says, under the page's bars and clear of the keyboard. Mounted once. */
 export default function ToastHost() {
   const { top } = useSafeAreaInsets();
   return <Toast config={KINDS} type="message" topOffset={top + layout.target + spacing.xl} />;

@@ -22,6 +22,7 @@ export default function DestinationLink({ label, icon, current, asTab, ...props 
         variant={asTab ? 'caption' : 'label'}
         bold={current}
         numberOfLines={asTab ? 1 : undefined}
+        adjustsFontSizeToFit={asTab}
         maxFontSizeMultiplier={asTab ? 1.2 : undefined}
         style={{ color: ink }}
       >

@@ -62,7 +62,7 @@ function ReportList({ filters, showPremises, ...list }) {
       getItemType={(row) => (row.heading ? 'day' : 'report')}
       renderItem={({ item }) =>
         item.heading ? (
-          <DatePill label={`${format.day(item.heading)} (${format.weekday(item.heading)})`} />
+          <DatePill label={format.dayWithWeekday(item.heading)} />
         ) : (
           <ReportCard report={item} showPremises={showPremises} underDayHeading />
         )

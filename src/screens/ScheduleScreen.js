@@ -33,10 +33,11 @@ export default function ScheduleScreen({ navigation, route }) {
     const day = format.dayOf(item.startsAt);
     const previous = query.items[index - 1];
     const startsDay = !previous || format.dayOf(previous.startsAt) !== day;
-    const date = { day: format.day(day), weekday: format.weekday(day) };
+    const label =
+      day === format.today() ? t('today', { day: format.day(day) }) : format.dayWithWeekday(day);
     return (
       <Column gap="sm">
-        {startsDay && <DatePill label={t(day === format.today() ? 'today' : 'date', date)} />}
+        {startsDay && <DatePill label={label} />}
         <ListedAppointment appointment={item} named={isOfficer} underDate />
       </Column>
     );

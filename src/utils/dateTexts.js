@@ -4,8 +4,10 @@ import i18n from './i18n';
 const LOCALES = { en: 'en-GB', ko: 'ko-KR' };
 const STYLES = {
   day: { year: 'numeric', month: 'short', day: 'numeric' },
+  dayOfYear: { month: 'short', day: 'numeric' },
+  year: { year: 'numeric' },
   month: { year: 'numeric', month: 'long' },
-  weekday: { weekday: 'short' },
+  dayWithWeekday: { weekday: 'short', year: 'numeric', month: 'short', day: 'numeric' },
 };
 const MINUTES_IN = { days: 1440, hours: 60, minutes: 1 };
 const formatters = new Map();
@@ -48,7 +50,9 @@ export function dateTexts({ language, timeZone, now }) {
     dayOf,
     today: () => dayOf(now()),
     day: (day) => dayText(day, language),
-    weekday: (day) => calendarText('weekday', day, language),
+    dayOfYear: (day) => calendarText('dayOfYear', day, language),
+    year: (day) => calendarText('year', day, language),
+    dayWithWeekday: (day) => calendarText('dayWithWeekday', day, language),
     month: (month) => calendarText('month', `${month}-01`, language),
     date,
     time,

@@ -49,6 +49,8 @@ export default function ScoreTrend({ reports, style }) {
     y: yOf(report.total),
     byOfficer: report.type !== 'self',
   }));
+  const stackedDay = (day) =>
+    t('trend.day', { day: format.dayOfYear(day), year: format.year(day) });
   const spoken = shown.map(
     ({ submittedAt, type, total }) =>
       `${format.date(submittedAt)}, ${t(`common:assessmentType.${type}`)}, ${total}`,
@@ -83,7 +85,7 @@ export default function ScoreTrend({ reports, style }) {
                 {total}
               </AppText>
               <AppText variant="caption" align="center">
-                {format.date(submittedAt)}
+                {stackedDay(format.dayOf(submittedAt))}
               </AppText>
             </View>
           ))}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
 import Row from '../../components/Row';
@@ -74,7 +75,7 @@ export default function AccountCard({ account, onIssued }) {
       {isOwn ? (
         <AppText variant="secondary">{t('accounts.own')}</AppText>
       ) : (
-        <Row>
+        <ButtonRow>
           {premisesId &&
             action('editProfile', {
               onPress: () => navigation.navigate('AdminPremises', { id: premisesId }),
@@ -85,7 +86,7 @@ export default function AccountCard({ account, onIssued }) {
             busy: setActive.isPending,
             onPress: toggle,
           })}
-        </Row>
+        </ButtonRow>
       )}
     </Card>
   );

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { canMove } from '../../../rules/appointments.js';
 import { NOTE_LIMIT } from '../../../rules/limits.js';
 import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
 import { confirm } from '../../components/ConfirmHost';
 import Notice from '../../components/Notice';
-import Row from '../../components/Row';
 import RescheduleDialog from '../../forms/RescheduleDialog';
 import { useMoveAppointment } from '../../hooks/useAppointments';
 import useFormat from '../../hooks/useFormat';
@@ -79,7 +79,7 @@ export default function AppointmentActions({ appointment }) {
     <>
       {problem && !asking ? <Notice tone="fail">{problem}</Notice> : null}
       {offers.length > 0 && (
-        <Row>
+        <ButtonRow>
           {offers.map(({ status, label, ...look }) => (
             <Button
               key={status}
@@ -90,7 +90,7 @@ export default function AppointmentActions({ appointment }) {
               {...look}
             />
           ))}
-        </Row>
+        </ButtonRow>
       )}
       {role === 'operator' && (
         <RescheduleDialog

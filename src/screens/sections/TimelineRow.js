@@ -13,7 +13,7 @@ export default function TimelineRow({ entry, previous, level }) {
   const navigation = useNavigation();
   return (
     <Column>
-      {day !== previous?.day && <DatePill label={format.day(day)} level={level} />}
+      {day !== previous?.day && <DatePill label={format.dayWithWeekday(day)} level={level} />}
       {kind === 'report' ? (
         <ReportCard report={record}>
           {record.type !== 'self' && <ReadMark unread={unread} />}
