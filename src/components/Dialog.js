@@ -1,25 +1,20 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, layout, radius, shadow, spacing } from '../theme';
+import { rememberFocus } from '../utils/browserPage';
 import AppText from './AppText';
 import Button from './Button';
 import ButtonRow from './ButtonRow';
 import KeyboardRoom from './KeyboardRoom';
 import Row from './Row';
 
-/** With `scroll` off it takes the full height, for a child that scrolls by itself. */
-export default function Dialog({
-  visible,
-  title,
-  onClose,
-  actions,
-  scroll = true,
-  style,
-  children,
-}) {
+function OpenDialog({ title, onClose, actions, scroll = true, style, children }) {
   const { t } = useTranslation();
-  if (!visible) return null;
+  // Modal looks for its opener too late, when a field inside has already taken the focus.
+  const [returnFocus] = useState(rememberFocus);
+  useEffect(() => returnFocus, [returnFocus]);
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardRoom style={styles.scrim}>
@@ -50,6 +45,11 @@ export default function Dialog({
       </KeyboardRoom>
     </Modal>
   );
+}
+
+/** With `scroll` off it takes the full height, for a child that scrolls by itself. */
+export default function Dialog({ visible, ...props }) {
+  return visible ? <OpenDialog {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -5,3 +5,5 @@ export function warnBeforeClosing() {}
 export function pagePath() {}
 export function setPagePath() {}
 export function catchLostFocus() {}
+
+export const rememberFocus = () => () => {};
