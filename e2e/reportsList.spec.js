@@ -25,7 +25,7 @@ test('an officer filters reports, and the address keeps the filters', async ({
   await page.setViewportSize(DESKTOP);
   await signIn(page, government.officer, '/reports');
   await expectTotals(page, [60, 70, 90]);
-  await expect(page.getByRole('heading', { name: /^2 Mar 2024/ })).toBeVisible();
+  await expect(page.getByRole('heading', { name: /^Sat, 2 Mar 2024/ })).toBeVisible();
   await screenshot(page, 'reports');
   await expectAccessible(page);
 
