@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { attendeesFormSchema, withoutStaleMarks } from '../../../rules/schemas/answerForm.js';
 import { confirm } from '../../utils/confirm';
 import { useDraft, useDraftActions } from '../../hooks/useDrafts';
+import { usePreparingPhotos } from '../../hooks/usePhotoActions';
 import { useWizard } from './WizardContext';
 
 function isReady(draft, reader) {
@@ -18,6 +19,8 @@ export default function useSubmit() {
   const { id, items, reader, byOfficer, onSubmitted } = useWizard();
   const drafts = useDraftActions();
   const ready = useDraft(id, (draft) => isReady(draft, reader));
+  // A photo that is still being shrunk would be left out.
+  const preparing = usePreparingPhotos();
 
   function finalAnswers() {
     const itemsByCode = new Map(items.map((item) => [item.code, item]));
@@ -41,5 +44,5 @@ export default function useSubmit() {
     await stored;
   }
 
-  return { ready, submit };
+  return { ready: ready && !preparing, submit };
 }
