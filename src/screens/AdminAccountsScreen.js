@@ -6,10 +6,9 @@ import EmptyState from '../components/EmptyState';
 import Page from '../components/Page';
 import PagedList from '../components/PagedList';
 import PillTabs from '../components/PillTabs';
-import TextField from '../components/TextField';
 import IssuedAccount from '../forms/components/IssuedAccount';
+import SearchField from '../forms/SearchField';
 import { useAccounts } from '../hooks/useAdmin';
-import useAfterPause from '../hooks/useAfterPause';
 import AccountCard from './sections/AccountCard';
 
 export default function AdminAccountsScreen() {
@@ -17,7 +16,7 @@ export default function AdminAccountsScreen() {
   const [search, setSearch] = useState('');
   const [role, setRole] = useState('');
   const [issued, setIssued] = useState(null);
-  const query = useAccounts({ q: useAfterPause(search), role });
+  const query = useAccounts({ q: search, role });
   const forget = () => setIssued(null);
 
   const tabs = [
@@ -33,16 +32,10 @@ export default function AdminAccountsScreen() {
       narrow
       toolbar={
         <>
-          <TextField
+          <SearchField
             label={t('accounts.search')}
             placeholder={t('accounts.search')}
-            hideLabel
-            icon="search"
-            inputMode="search"
-            autoCapitalize="none"
-            autoCorrect={false}
-            value={search}
-            onChange={setSearch}
+            onSearch={setSearch}
           />
           <PillTabs label={t('accounts.kind')} tabs={tabs} value={role} onChange={setRole} />
         </>

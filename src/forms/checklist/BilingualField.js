@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { countCharacters } from '../../../rules/text.js';
@@ -9,15 +10,13 @@ import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import TextField from '../../components/TextField';
 import { problemText } from '../../utils/problems';
-import { staleLanguage, vouchFor, withText } from './entries';
+import { vouchFor, withText } from './entries';
 
 const SINGLE_LINE = ['section', 'title'];
 
 /** One text of an item, in both languages. `onEdit` takes a function of the entry. */
-export default function BilingualField({ entry, field, problem, autoFocus, onEdit }) {
+function BilingualField({ field, wording, stale, problem, autoFocus, onEdit }) {
   const { t, i18n } = useTranslation('admin');
-  const wording = entry.texts[field];
-  const stale = staleLanguage(entry, field);
   const labelIn = (language) =>
     `${t(`checklist.fields.${field}`)} (${t(`checklist.languages.${language}`)})`;
 
@@ -64,6 +63,8 @@ export default function BilingualField({ entry, field, problem, autoFocus, onEdi
     </Column>
   );
 }
+
+export default memo(BilingualField);
 
 const styles = StyleSheet.create({
   half: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },

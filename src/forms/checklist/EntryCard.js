@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -22,8 +22,13 @@ function EntryCard({ entry, problems, isOpen, isFirst, isLast, onOpen, changeEnt
   const facts = [shownText(entry, 'section', i18n.language), points].filter(Boolean).join(' · ');
   const tone = problems && (isOnlyStale(problems) ? 'attention' : 'fail');
 
-  const replaceWith = (update) =>
-    changeEntries((entries) => entries.map((each) => (each.key === key ? update(each) : each)));
+  const edit = useCallback(
+    (update) =>
+      changeEntries((entries) =>
+        entries.map((each) => (each.key === key ? { ...update(each), edited: true } : each)),
+      ),
+    [changeEntries, key],
+  );
 
   async function remove() {
     const agreed = await confirm({
@@ -81,13 +86,7 @@ function EntryCard({ entry, problems, isOpen, isFirst, isLast, onOpen, changeEnt
           {tone && <Chip label={t(`checklist.flags.${tone}`)} tone={tone} />}
         </Row>
       )}
-      {isOpen && (
-        <EntryFields
-          entry={entry}
-          problems={problems}
-          onEdit={(update) => replaceWith((old) => ({ ...update(old), edited: true }))}
-        />
-      )}
+      {isOpen && <EntryFields entry={entry} problems={problems} onEdit={edit} />}
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import Column from '../../components/Column';
 import TextField from '../../components/TextField';
 import { problemText } from '../../utils/problems';
 import BilingualField from './BilingualField';
+import { staleLanguage } from './entries';
 
 export default function EntryFields({ entry, problems = {}, onEdit }) {
   const { t } = useTranslation('admin');
@@ -37,7 +38,9 @@ export default function EntryFields({ entry, problems = {}, onEdit }) {
       {texts.map((field) => (
         <BilingualField
           key={field}
-          {...{ entry, field, onEdit }}
+          {...{ field, onEdit }}
+          wording={entry.texts[field]}
+          stale={staleLanguage(entry, field)}
           problem={problems[field]}
           autoFocus={field === focused}
         />
