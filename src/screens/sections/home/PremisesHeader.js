@@ -11,6 +11,7 @@ import VerdictChip from '../../../components/VerdictChip';
 import DesignationChip from '../../../forms/components/DesignationChip';
 import useFormat from '../../../hooks/useFormat';
 import { colors, layout, spacing } from '../../../theme';
+import { latestResults } from '../premises/results';
 
 function Result({ label, id, total, verdict, type, submittedAt, large }) {
   const { t } = useTranslation();
@@ -37,29 +38,18 @@ function Result({ label, id, total, verdict, type, submittedAt, large }) {
   );
 }
 
-const resultOf = (premises, whose) => ({
-  id: premises[`${whose}ReportId`],
-  total: premises[`${whose}Total`],
-  verdict: premises[`${whose}Verdict`],
-  type: premises[`${whose}Type`],
-  submittedAt: premises[`${whose}SubmittedAt`],
-});
-
 /** Who this is and how they stand. A later self-assessment never hides the officer's result. */
 export default function PremisesHeader({ name, government, premises }) {
   const { t } = useTranslation('home');
-  const officerApart =
-    premises?.officerReportId && premises.officerReportId !== premises.lastReportId;
+  const [latest, officerResult] = premises ? latestResults(premises) : [];
   return (
     <IdentityHeader
       title={name}
       subtitle={government}
       aside={premises && <DesignationChip premises={premises} />}
     >
-      {premises?.lastReportId && (
-        <Result label={t('latest')} {...resultOf(premises, 'last')} large />
-      )}
-      {officerApart && <Result label={t('officerResult')} {...resultOf(premises, 'officer')} />}
+      {latest && <Result label={t('latest')} {...latest} large />}
+      {officerResult && <Result label={t('officerResult')} {...officerResult} />}
     </IdentityHeader>
   );
 }
