@@ -4,6 +4,7 @@ import Button from '../../components/Button';
 import QueryState from '../../components/QueryState';
 import Section from '../../components/Section';
 import { useAppointments } from '../../hooks/useAppointments';
+import useFormat from '../../hooks/useFormat';
 import ListedAppointment from './ListedAppointment';
 
 const SHOWN_AT_ONCE = 5;
@@ -11,6 +12,11 @@ const SHOWN_AT_ONCE = 5;
 export default function PremisesAppointments({ premisesId }) {
   const { t } = useTranslation('schedule');
   const query = useAppointments({ premisesId, limit: SHOWN_AT_ONCE });
+  const { dayOf, today } = useFormat();
+  // The list comes latest first, but the visit that matters is the next one.
+  const isPast = ({ startsAt }) => dayOf(startsAt) < today();
+  const coming = query.items.filter((each) => !isPast(each)).reverse();
+  const listed = [...coming, ...query.items.filter(isPast)];
 
   return (
     <Section title={t('atPremises.title')}>
@@ -20,7 +26,7 @@ export default function PremisesAppointments({ premisesId }) {
         isEmpty={() => query.items.length === 0}
         empty={<AppText variant="secondary">{t('atPremises.none')}</AppText>}
       >
-        {() => query.items.map((each) => <ListedAppointment key={each.id} appointment={each} />)}
+        {() => listed.map((each) => <ListedAppointment key={each.id} appointment={each} />)}
       </QueryState>
       {query.hasNextPage && (
         <Button
