@@ -95,8 +95,16 @@ export default function ConsultingEditScreen({ route, navigation }) {
   const draft = useDraft(id, outline);
   const revision = useDraftRevision(id);
 
-  // A form that was only looked at leaves no draft behind.
-  useEffect(() => () => void (holdsNothing(drafts.read(id)) && drafts.discard(id)), [drafts, id]);
+  // A form that was only looked at leaves no draft behind. A closing screen lingers while it slides
+  // away, by which time another may have opened the same record.
+  useEffect(() => {
+    const reopens = (other) =>
+      other.key !== route.key && other.name === route.name && other.params.id === id;
+    return () => {
+      const isReopened = navigation.getState()?.routes.some(reopens);
+      if (!isReopened && holdsNothing(drafts.read(id))) drafts.discard(id);
+    };
+  }, [drafts, id, navigation, route.key, route.name]);
 
   if (draft?.state === 'draft') {
     return <Editor key={`${id} ${revision}`} id={id} draft={draft} navigation={navigation} />;

@@ -3,9 +3,6 @@ import { recordSession } from '../../../server/test/support/consulting';
 import { press, type } from '../../test/actions';
 import { renderApp, withServer } from '../../test/renderApp';
 
-// The Android preset has no native module for the date dialog, which these tests never open.
-jest.mock('@react-native-community/datetimepicker', () => () => null);
-
 const server = withServer();
 
 const stored = async (g) => (await g.operator.get('/api/consulting-sessions')).body.items;
