@@ -24,14 +24,17 @@ export const connectionSettings = (url) => ({
 const PREPARED_LIMIT = 200;
 const PREPARED_PARAMETER_LIMIT = 40;
 
+// The best plan for a search or a range depends on its values. Statements with long lists differ
+// from call to call, and would use up the names.
+const suitsOnePlan = (text, values) =>
+  values?.length > 0 && values.length <= PREPARED_PARAMETER_LIMIT && !/ like |[<>]/.test(text);
+
 /** Has PostgreSQL parse and plan each statement once a connection, not once a call. */
 class PreparingClient extends pg.Client {
   #names = new Map();
 
   query(text, values, ...rest) {
-    // Statements with long lists differ from call to call, and would use up the names.
-    const recurs = values?.length > 0 && values.length <= PREPARED_PARAMETER_LIMIT;
-    if (recurs && !this.#names.has(text) && this.#names.size < PREPARED_LIMIT) {
+    if (!this.#names.has(text) && this.#names.size < PREPARED_LIMIT && suitsOnePlan(text, values)) {
       this.#names.set(text, `statement${this.#names.size}`);
     }
     const name = this.#names.get(text);
