@@ -17,12 +17,11 @@ export const allowsFollowUp = (premises, startedAt) =>
   isDesignated(premises) ||
   (Boolean(premises.designationEndedAt) && startedAt < premises.designationEndedAt);
 
-/** A failed follow-up asks an officer for a decision, until one is recorded. */
+/** A failed follow-up asks for a decision, until one is recorded or a later follow-up passes. */
 export const awaitsDecision = (premises) =>
   isDesignated(premises) &&
-  premises.officerType === 'followUp' &&
-  premises.officerEligible === false &&
-  premises.officerSubmittedAt >= (premises.designationDecidedAt ?? '');
+  Boolean(premises.failedFollowUpAt) &&
+  premises.failedFollowUpAt >= (premises.designationDecidedAt ?? '');
 
 const lastDayOfTerm = (firstDay) => addDays(addMonths(firstDay, DESIGNATION_MONTHS), -1);
 

@@ -73,13 +73,11 @@ test('a follow-up begun before a revocation is allowed, and one begun after it i
 test('a failed follow-up awaits a decision until a later one is recorded', () => {
   const failed = {
     ...until('2028-01-01'),
-    officerType: 'followUp',
-    officerEligible: false,
-    officerSubmittedAt: '2027-03-10T03:00:00.000Z',
+    failedFollowUpAt: '2027-03-10T03:00:00.000Z',
     designationDecidedAt: '2026-01-01T00:00:00.000Z',
   };
   assert.equal(awaitsDecision(failed), true);
-  assert.equal(awaitsDecision({ ...failed, officerEligible: true }), false);
+  assert.equal(awaitsDecision({ ...failed, failedFollowUpAt: null }), false);
   assert.equal(awaitsDecision({ ...failed, designationDecidedAt: '2027-03-11T00:00Z' }), false);
 });
 

@@ -49,7 +49,10 @@ function premisesChanges(premises, row) {
     changedAt: row.createdAt,
     ...result('last'),
     ...(row.type !== 'self' && result('officer')),
-    ...(isLastFollowUp && { lastFollowUpAt: row.submittedAt }),
+    ...(isLastFollowUp && {
+      lastFollowUpAt: row.submittedAt,
+      failedFollowUpAt: row.eligible ? null : row.submittedAt,
+    }),
     ...(outdatesDecision && { designationDecidedAt: null }),
   };
 }

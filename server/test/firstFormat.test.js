@@ -36,6 +36,16 @@ testOnEachEngine('a database of the first format opens whole', async (t, engine)
   const advice = 'A migration was edited. Add a new one instead.';
   assert.deepEqual(await columnsOf(db), await columnsOf(fresh.db), advice);
 
+  const failed = await db
+    .selectFrom('premises')
+    .selectAll()
+    .where('officerEligible', '=', 0)
+    .executeTakeFirstOrThrow();
+  assert.deepEqual(
+    [failed.officerType, failed.failedFollowUpAt],
+    ['followUp', failed.officerSubmittedAt],
+  );
+
   const { madeAt, answers } = JSON.parse(fixture('format-1.json'));
   t.mock.timers.enable({ apis: ['Date'], now: madeAt });
   for (const { loginId, password, url, body } of answers) {

@@ -154,6 +154,21 @@ onEachEngine('designation', (server) => {
     assert.equal(awaitsDecision(await read(g)), false);
   });
 
+  test('is asked about until a later follow-up passes, whatever else is assessed', async () => {
+    const g = await server.government();
+    const awaitsAfter = async (type, general, at) => {
+      await makeReport(g, { type, general, at });
+      return awaitsDecision(await read(g));
+    };
+    assert.equal(await awaitsAfter('followUp', 60), true);
+    assert.equal(await awaitsAfter('consulting', 60), true);
+    assert.equal(await awaitsAfter('consulting', 90), true);
+    assert.equal(await awaitsAfter('self', 90), true);
+    assert.equal(await awaitsAfter('followUp', 90, inDays(-1)), true);
+    assert.equal(await awaitsAfter('followUp', 90), false);
+    assert.equal(await awaitsAfter('consulting', 60), false);
+  });
+
   test('once revoked, lets in only the follow-ups that were begun before', async () => {
     const g = await server.government();
     await decide(g, 'revoked');

@@ -26,7 +26,7 @@ export default function DesignationPrompt({ premisesId, plain }) {
   );
   return (
     <Notice tone="attention" title={t('prompt.title')} actions={!plain && decide}>
-      {t('prompt.message', { date: format.date(premises.officerSubmittedAt) })}
+      {t('prompt.message', { date: format.date(premises.failedFollowUpAt) })}
     </Notice>
   );
 }
