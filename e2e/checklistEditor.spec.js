@@ -79,3 +79,29 @@ test("edits begun before a colleague's version say so, and can be discarded", as
   await expect(page.getByRole('listitem').first()).toContainText('B01');
   await expect(page.getByText('was published after you began')).toBeHidden();
 });
+
+test('two tabs keep each other’s typing, also past a publishing that did not see it', async ({
+  page,
+  context,
+  government,
+}) => {
+  await signIn(page, government.lead, '/admin/checklist');
+  await button(page, 'Edit: B01').click();
+  const other = await context.newPage();
+  await other.goto(page.url());
+  await button(other, 'Edit: B02').click();
+  for (const language of ['English', 'Korean']) {
+    await textbox(page, `Title (${language})`).fill('First tab');
+    await textbox(other, `Title (${language})`).fill('Second tab');
+  }
+  await expect(page.getByText('B02 Second tab')).toBeVisible();
+
+  await button(page, 'Publish').click();
+  await textbox(other, 'Title (English)').fill('Typed late');
+  await button(dialog(page), 'Publish').click();
+  await expect(page.getByText('Version 2, published')).toBeVisible();
+  const { items } = await currentOf(government);
+  expect(items.slice(0, 2).map(({ title }) => title)).toEqual(['First tab', 'Second tab']);
+  await page.reload();
+  await expect(page.getByText('B02 Typed late')).toBeVisible();
+});

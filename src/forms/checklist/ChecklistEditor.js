@@ -61,8 +61,9 @@ export default function ChecklistEditor({ current, edits, unsaved, change }) {
     open(entry.key);
   }
 
+  // What was typed after the question was asked, here or in another tab, stays.
   function finish() {
-    change(() => null);
+    change((latest) => (JSON.stringify(latest) === JSON.stringify(edits) ? null : latest));
     setOpenKey(null);
   }
 
