@@ -144,3 +144,28 @@ test('a later copy that arrives while Submit asks is shown, and not sent unseen'
   await expect(button(page, 'Submit')).toBeEnabled();
   expect(await totals(g)).toEqual([]);
 });
+
+test('closing the tab asks first while work is saved nowhere, and only then', async ({
+  page,
+  server,
+  government: g,
+}) => {
+  await signIn(page, g.operator, `${await storeDraft(g, scoring(g, 82))}?step=basic`);
+  await itemCard(page, 'B01').waitFor();
+  const asksFirst = () =>
+    page.evaluate(() => !window.dispatchEvent(new Event('beforeunload', { cancelable: true })));
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  server.fault('offline');
+  await itemCard(page, 'B01')
+    .getByRole('radio', { name: /^Non-compliant/ })
+    .click();
+  await expect.poll(asksFirst).toBe(true);
+
+  server.clearFaults();
+  await expect(page.getByText('Saved on the server only')).toBeVisible();
+  expect(await asksFirst()).toBe(false);
+});

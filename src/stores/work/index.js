@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { api, serverNow } from '../../api/client';
 import newId from '../../utils/newId';
 import createWork from './createWork';
+import guardClosing from './guardClosing';
 import assessment from './kinds/assessment';
 import consulting from './kinds/consulting';
 import photo from './kinds/photo';
@@ -24,6 +25,7 @@ export function workOf(userId) {
   if (!byUser.has(userId)) {
     const work = createWork({ userId, storage: AsyncStorage, api, clock, kinds, newId });
     watchPhotos(work);
+    guardClosing(work);
     byUser.set(userId, work);
   }
   return byUser.get(userId);
