@@ -6,6 +6,7 @@ import {
   uploadPhoto,
 } from '../server/test/support/pictures.js';
 import { makeReport } from '../server/test/support/reports.js';
+import { countedPhotos, finishShrinking, holdShrinking, storedPhotos } from './support/photos.js';
 import {
   expect,
   expectAccessible,
@@ -14,7 +15,14 @@ import {
   signIn,
   test,
 } from './support/test.js';
-import { itemCard, noteField, openStep, storeDraft, submitWizard } from './support/wizard.js';
+import {
+  itemCard,
+  noteField,
+  openStep,
+  storeDraft,
+  submitButton,
+  submitWizard,
+} from './support/wizard.js';
 
 const NOTE = 'Two certificates have run out';
 
@@ -46,8 +54,6 @@ const photosOnDevice = (page) =>
     const count = database.transaction('photos').objectStore('photos').count();
     return (await settled(count)).target.result;
   });
-
-const storedPhotos = (server) => server.db.selectFrom('photoFiles').select('image').execute();
 
 test('fault 19: a photo attached offline outlives a reload and reaches the officer upright', async ({
   page,
@@ -115,7 +121,7 @@ test('what is no photo, or too large, is refused with its cause and the answer i
   await expect(card.getByRole('radio', { name: /^Needs correction/ })).toBeChecked();
 });
 
-test('three photos of any format fit; removed and discarded ones leave the server', async ({
+test('three photos of any format fit; removed and discarded ones stop counting', async ({
   page,
   server,
   government,
@@ -128,7 +134,7 @@ test('three photos of any format fit; removed and discarded ones leave the serve
 
   await card.getByRole('button', { name: /^Remove: Photo 2/ }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
-  await expect.poll(() => storedPhotos(server)).toHaveLength(2);
+  await expect.poll(() => countedPhotos(server)).toHaveLength(2);
 
   await openStep(page, 'Review');
   await page.getByRole('button', { name: /^Discard/ }).click();
@@ -136,8 +142,21 @@ test('three photos of any format fit; removed and discarded ones leave the serve
     .getByRole('dialog')
     .getByRole('button', { name: /^Discard/ })
     .click();
-  await expect.poll(() => storedPhotos(server)).toHaveLength(0);
+  await expect.poll(() => countedPhotos(server)).toHaveLength(0);
+  expect(await storedPhotos(server)).toHaveLength(3);
   expect(await photosOnDevice(page)).toBe(0);
+});
+
+test('Submit waits for a photo that is being prepared', async ({ page, government }) => {
+  const card = await openFinding(page, government);
+  await holdShrinking(page);
+  await choose(page, card, await small('jpeg'));
+  await expect(card.getByRole('button', { name: /^Choose photos/ })).toBeDisabled();
+  await openStep(page, 'Review');
+  await expect(submitButton(page)).toBeDisabled();
+  await finishShrinking(page);
+  await submitWizard(page);
+  await expect(thumbnails(page).first()).toBeVisible();
 });
 
 test("a follow-up shows last time's photo beside the item", async ({ page, government }) => {

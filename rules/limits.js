@@ -12,3 +12,6 @@ export const PHOTO_LONGEST_SIDE = 1600;
 export const PHOTO_MEGABYTE_LIMIT = 20;
 export const PHOTO_MEGAPIXEL_LIMIT = 64;
 export const UNUSED_PHOTO_LIMIT = 500;
+export const SPARE_PHOTO_LIMIT = 500;
+export const SPARE_PHOTO_DAYS = 90;
+export const PHOTO_WAIT_DAYS = 7;

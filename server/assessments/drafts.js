@@ -1,7 +1,7 @@
 import { photoIdsOf } from '../../rules/answers.js';
 import { lockPremises } from '../access.js';
 import { notFound } from '../http/errors.js';
-import { clearUnusedPhotos } from '../photos/links.js';
+import { sparePhotos } from '../photos/spares.js';
 import { acceptAssessment } from './accept.js';
 import { alreadySubmitted, discarded, findAssessment, staleDraft } from './stored.js';
 
@@ -51,6 +51,6 @@ export async function discardDraft(trx, { user, id }) {
   const updatedAt = new Date().toISOString();
   const emptied = { status: 'discarded', answers: '[]', attendees: '', updatedAt };
   await writeOpenDraft(trx, user, id, emptied);
-  await clearUnusedPhotos(trx, { user, photoIds: photoIdsOf(stored?.answers ?? []) });
+  await sparePhotos(trx, { user, photoIds: photoIdsOf(stored?.answers ?? []) });
   return { id, status: 'discarded' };
 }

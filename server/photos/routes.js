@@ -9,7 +9,10 @@ const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
 const uploadRoute = {
   bodyLimit: PHOTO_MEGABYTE_LIMIT * 1024 * 1024,
-  schema: { params: idParams, querystring: z.object({ premisesId: recordId }) },
+  schema: {
+    params: idParams,
+    querystring: z.object({ premisesId: recordId, spare: choice(['true', 'false']).optional() }),
+  },
 };
 
 const downloadRoute = {
@@ -28,9 +31,10 @@ export default async function photoRoutes(app) {
     // Loaded on first use: the image library is the server's largest.
     const { encodePhoto } = await import('./encode.js');
     const encoded = await encodePhoto(upload);
+    const spare = query.spare === 'true';
     const awaited = await app.db
       .transaction()
-      .execute((trx) => storePhoto(trx, { id, user, premisesId, upload, ...encoded }));
+      .execute((trx) => storePhoto(trx, { id, user, premisesId, spare, upload, ...encoded }));
     if (awaited) app.announce('photos', { localGovId, premisesId });
     return { id };
   });

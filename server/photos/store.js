@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
-import { UNUSED_PHOTO_LIMIT } from '../../rules/limits.js';
+import { PHOTO_WAIT_DAYS, UNUSED_PHOTO_LIMIT } from '../../rules/limits.js';
 import { inScope, lockPremises } from '../access.js';
 import { lockKey } from '../db/engine.js';
 import { ApiError, conflict, notFound } from '../http/errors.js';
 import { photoRow } from './links.js';
+import { clearOldSpares, daysAgo, sparePhotos } from './spares.js';
 
 const selectPhoto = (db, id) =>
   db
@@ -17,6 +18,7 @@ async function refuseAtBound(trx, user) {
     .select((eb) => eb.fn.countAll().as('unused'))
     .where('authorId', '=', user.id)
     .where('used', '=', 0)
+    .where('spareSince', 'is', null)
     .executeTakeFirstOrThrow();
   if (unused < UNUSED_PHOTO_LIMIT) return;
   throw conflict(
@@ -26,7 +28,7 @@ async function refuseAtBound(trx, user) {
 }
 
 /** Stores a photo once. Returns whether a record was waiting for it. */
-export async function storePhoto(trx, { id, user, premisesId, upload, image, thumbnail }) {
+export async function storePhoto(trx, { id, user, premisesId, spare, upload, image, thumbnail }) {
   await lockPremises(trx, user, premisesId);
   // The bound is the account's, across premises.
   await lockKey(trx, `photos of ${user.id}`);
@@ -36,10 +38,11 @@ export async function storePhoto(trx, { id, user, premisesId, upload, image, thu
     .executeTakeFirst();
 
   if (!known) {
-    await refuseAtBound(trx, user);
+    if (!spare) await refuseAtBound(trx, user);
+    const spareSince = spare ? new Date().toISOString() : null;
     await trx
       .insertInto('photos')
-      .values(photoRow({ id, user, premisesId, used: 0 }))
+      .values(photoRow({ id, user, premisesId, used: 0, spareSince }))
       .onConflict((onId) => onId.doNothing())
       .returning('id')
       .executeTakeFirstOrThrow(() => notFound('photo'));
@@ -51,30 +54,33 @@ export async function storePhoto(trx, { id, user, premisesId, upload, image, thu
     throw conflict('photoAlreadyStored', 'Another photo is stored under this id.');
   }
   await trx.insertInto('photoFiles').values({ id, uploadDigest, image, thumbnail }).execute();
+  await clearOldSpares(trx, user);
   return known?.used === 1;
 }
 
 /** The bytes in `column`, for the uploader or, once a record uses it, for the record's readers. */
 export async function readPhoto(db, user, id, column) {
-  const { bytes } = await selectPhoto(db, id)
-    .select(`${column} as bytes`)
+  const { bytes, spareSince, createdAt } = await selectPhoto(db, id)
+    .select([`${column} as bytes`, 'spareSince', 'createdAt'])
     .where(inScope(user, 'photos'))
     .where((eb) => eb('used', '=', 1).or('authorId', '=', user.id))
     .executeTakeFirstOrThrow(() => notFound('photo'));
-  if (!bytes) throw new ApiError(404, 'photoOnItsWay', 'This photo has not arrived yet.');
-  return bytes;
+  if (bytes) return bytes;
+  // The device that held it may be lost. Should it arrive after all, it is taken.
+  if (spareSince || createdAt < daysAgo(PHOTO_WAIT_DAYS)) {
+    throw new ApiError(404, 'photoMissing', 'This photo was removed, or never arrived.');
+  }
+  throw new ApiError(404, 'photoOnItsWay', 'This photo has not arrived yet.');
 }
 
-/** Deletes a photo that its uploader took out of a draft. One that a record uses stays. */
+/** Makes a spare of a photo that its uploader took out of a draft. */
 export async function withdrawPhoto(db, user, id) {
-  const own = (query) => query.where('id', '=', id).where('authorId', '=', user.id);
-  const deleted = await own(db.deleteFrom('photos'))
-    .where('used', '=', 0)
-    .returning('id')
-    .executeTakeFirst();
-  if (deleted) return;
-  await own(db.selectFrom('photos'))
+  if (await sparePhotos(db, { user, photoIds: [id] })) return;
+  await db
+    .selectFrom('photos')
     .select('id')
+    .where('id', '=', id)
+    .where('authorId', '=', user.id)
     .executeTakeFirstOrThrow(() => notFound('photo'));
   throw conflict('photoInUse', 'A record uses this photo, so it stays.');
 }

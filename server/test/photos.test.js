@@ -1,8 +1,15 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { PHOTO_MEGABYTE_LIMIT, UNUSED_PHOTO_LIMIT } from '../../rules/limits.js';
+import {
+  PHOTO_MEGABYTE_LIMIT,
+  PHOTO_WAIT_DAYS,
+  SPARE_PHOTO_DAYS,
+  SPARE_PHOTO_LIMIT,
+  UNUSED_PHOTO_LIMIT,
+} from '../../rules/limits.js';
 import { photoRow } from '../photos/links.js';
+import { daysAgo } from '../photos/spares.js';
 import { onEachEngine } from './support/engines.js';
 import {
   describePicture,
@@ -26,6 +33,9 @@ onEachEngine('photos', (server) => {
     });
     return { g, upload };
   }
+
+  const backdate = (ids, times) =>
+    server.db.updateTable('photos').set(times).where('id', 'in', ids).execute();
 
   test('fault 19: a portrait photo with a place is stored upright, smaller and without it', async () => {
     const { g, upload } = await setUp();
@@ -117,15 +127,57 @@ onEachEngine('photos', (server) => {
     assert.equal(server.announced.at(-1).changed, 'photos');
   });
 
-  test("a discarded draft's photos go, but for one that another draft names", async () => {
+  test('a photo that never comes stops being awaited, and is still taken', async () => {
     const { g, upload } = await setUp();
-    const [own, shared] = [(await upload()).id, (await upload()).id];
-    const discarded = `/api/assessments/${randomUUID()}`;
-    await g.operator.put(discarded, submission(g, naming(own, shared)));
-    await g.operator.put(`/api/assessments/${randomUUID()}`, submission(g, naming(shared)));
-    await g.operator.delete(discarded);
-    assert.equal((await get(g.operator, own)).status, 404);
-    assert.equal((await get(g.operator, shared)).status, 200);
+    const id = randomUUID();
+    await makeReport(g, naming(id));
+    await backdate([id], { createdAt: daysAgo(PHOTO_WAIT_DAYS + 1) });
+    assert.equal((await get(g.officer, id)).body.error, 'photoMissing');
+    await upload({ id });
+    assert.equal((await get(g.officer, id)).status, 200);
+  });
+
+  test("photos let go on one device still reach the report of another's copy", async () => {
+    const { g, upload } = await setUp();
+    const ids = [(await upload()).id, (await upload()).id];
+    const draft = `/api/assessments/${randomUUID()}`;
+    await g.operator.put(draft, submission(g, naming(ids[0])));
+    await g.operator.delete(draft);
+    await g.operator.delete(`/api/photos/${ids[1]}`);
+    await backdate(ids, { spareSince: daysAgo(SPARE_PHOTO_DAYS - 1) });
+    await upload();
+    await makeReport(g, naming(...ids));
+    for (const id of ids) assert.equal((await get(g.officer, id)).status, 200);
+  });
+
+  test('an old spare goes and then reads as missing, unless a draft or record names it', async () => {
+    const { g, upload } = await setUp();
+    const ids = [randomUUID(), randomUUID(), randomUUID()];
+    const [dropped, drafted, reported] = ids;
+    for (const id of ids) await upload({ id, spare: true });
+    await g.operator.put(`/api/assessments/${randomUUID()}`, submission(g, naming(drafted)));
+    await makeReport(g, naming(reported));
+    await backdate(ids, { spareSince: daysAgo(SPARE_PHOTO_DAYS + 1) });
+    await upload();
+    await makeReport(g, naming(...ids));
+    assert.equal((await get(g.officer, dropped)).body.error, 'photoMissing');
+    for (const id of [drafted, reported]) assert.equal((await get(g.officer, id)).status, 200);
+  });
+
+  test('spares take none of the bound, and past their own only the oldest goes', async () => {
+    const { g, upload } = await setUp();
+    const spare = { user: g.operator.user, premisesId: g.premises.id, used: 0 };
+    const rows = Array.from({ length: SPARE_PHOTO_LIMIT + 1 }, (_, place) =>
+      photoRow({ id: randomUUID(), ...spare, spareSince: daysAgo(place / 100) }),
+    );
+    const file = { uploadDigest: 'x', image: Buffer.from('x'), thumbnail: Buffer.from('x') };
+    const files = rows.map(({ id }) => ({ id, ...file }));
+    await server.db.insertInto('photos').values(rows).execute();
+    await server.db.insertInto('photoFiles').values(files).execute();
+
+    assert.equal((await upload()).status, 200);
+    assert.equal((await get(g.operator, rows.at(-2).id)).status, 200);
+    assert.equal((await get(g.operator, rows.at(-1).id)).body.error, 'photoMissing');
   });
 
   test('at the bound a new photo is refused and none is evicted, until a record uses it', async () => {
@@ -139,6 +191,7 @@ onEachEngine('photos', (server) => {
 
     const { id, body } = await upload();
     assert.equal(body.error, 'tooManyUnusedPhotos');
+    assert.equal((await upload({ spare: true })).status, 200);
     assert.equal((await get(g.operator, first.id)).status, 200);
     await makeReport(g, naming(id));
     assert.equal((await upload({ id })).status, 200);

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { NOTE_LIMIT, PHOTOS_PER_CORRECTION } from '../../rules/limits.js';
@@ -11,11 +11,9 @@ import DateField from '../components/DateField';
 import FormField from '../components/FormField';
 import Notice from '../components/Notice';
 import { moveCorrection } from '../hooks/useCorrections';
-import { useDraftActions } from '../hooks/useDrafts';
 import useFormat from '../hooks/useFormat';
 import useLeaveGuard, { confirmLeaving } from '../hooks/useLeaveGuard';
 import { usePreparingPhotos } from '../hooks/usePhotoActions';
-import { releasePhotos, resendRefusedPhotos } from '../stores/work/photoUpkeep';
 import { errorText } from '../utils/problems';
 import { showToast } from '../utils/toast';
 import PhotoField from './PhotoField';
@@ -24,25 +22,16 @@ import PhotoField from './PhotoField';
 export default function CorrectionMoveForm({ correction, status, onClose }) {
   const { t } = useTranslation('corrections');
   const today = useFormat().today();
-  const work = useDraftActions();
   // The one that the user began with: a change while they type must be pointed out first.
   const [revision, setRevision] = useState(correction.revision);
   const [failure, setFailure] = useState(null);
-  const { control, handleSubmit, getValues, setError, formState } = useForm({
+  const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(correctionMoveSchema),
     defaultValues: { status, note: '', photoIds: [], correctBy: null },
   });
   const { isDirty, isSubmitting } = formState;
-  const { premisesId } = correction;
   const isPreparing = usePreparingPhotos();
-  const isSent = useRef(false);
   useLeaveGuard(isDirty);
-
-  // However the form is left, photos that went with no move are cleared away.
-  useEffect(
-    () => () => void (isSent.current || releasePhotos(work, premisesId, getValues('photoIds'))),
-    [work, premisesId, getValues],
-  );
 
   async function cancel() {
     if (isSubmitting || (isDirty && !(await confirmLeaving()))) return;
@@ -55,13 +44,10 @@ export default function CorrectionMoveForm({ correction, status, onClose }) {
       return;
     }
     try {
-      isSent.current = true;
       await moveCorrection(correction.id, { ...move, revision });
-      resendRefusedPhotos(work, move.photoIds);
       showToast(t(`move.${status}.done`));
       onClose();
     } catch (error) {
-      isSent.current = false;
       setFailure(errorText(error, 'corrections'));
       if (error.body?.current) setRevision(error.body.current.revision);
     }
@@ -93,7 +79,8 @@ export default function CorrectionMoveForm({ correction, status, onClose }) {
           name="photoIds"
           render={({ field }) => (
             <PhotoField
-              premisesId={premisesId}
+              spare
+              premisesId={correction.premisesId}
               photoIds={field.value}
               onChange={field.onChange}
               limit={PHOTOS_PER_CORRECTION}

@@ -15,9 +15,9 @@ import PhotoStrip from './components/PhotoStrip';
 const LIMITS = { megabytes: PHOTO_MEGABYTE_LIMIT, megapixels: PHOTO_MEGAPIXEL_LIMIT };
 
 /** `label` names what the photos are of, for screen readers. */
-export default function PhotoField({ premisesId, photoIds = [], onChange, limit, label }) {
+export default function PhotoField({ premisesId, photoIds = [], onChange, limit, label, spare }) {
   const { t } = useTranslation('photos');
-  const photos = usePhotoActions({ premisesId, photoIds, onChange, limit });
+  const photos = usePhotoActions({ premisesId, photoIds, onChange, limit, spare });
   // In a computer's browser both buttons would open the same file dialog.
   const hasCameraButton = !useWideScreen() || Platform.OS !== 'web';
 

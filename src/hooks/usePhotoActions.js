@@ -11,8 +11,11 @@ const usePreparingFields = create(() => 0);
 /** Whether a picked photo has yet to reach its form, which would be sent without it. */
 export const usePreparingPhotos = () => usePreparingFields((count) => count > 0);
 
-/** Adds photos to a list of ids and takes them out. `problem` is the code of the last failure. */
-export default function usePhotoActions({ premisesId, photoIds, onChange, limit }) {
+/**
+ * Adds photos to a list of ids and takes them out. `problem` is the code of the last failure.
+ * A form with no draft can vanish without a word, so it sends its photos as `spare`.
+ */
+export default function usePhotoActions({ premisesId, photoIds, onChange, limit, spare }) {
   const work = useDraftActions();
   const [busy, showBusy] = useState(false);
   const [problem, setProblem] = useState(null);
@@ -27,7 +30,7 @@ export default function usePhotoActions({ premisesId, photoIds, onChange, limit 
   async function keep(picture) {
     const id = newId();
     await photoFiles.keep(id, await toPhoto(picture)).catch(failingAs('notKept'));
-    await work.queue('photo', { premisesId }, id);
+    await work.queue('photo', { premisesId, spare }, id);
     return id;
   }
 

@@ -7,6 +7,7 @@ import { useDraft } from './useDrafts';
 
 const RECHECK_MS = 15_000;
 const FULL_SIZE_KEPT_MS = 60_000;
+const STATUS_BY_ERROR = { photoOnItsWay: 'onItsWay', photoMissing: 'missing' };
 
 async function readAsUri(id, size, isOnDevice) {
   let bytes = isOnDevice && (await photoFiles.read(id));
@@ -28,7 +29,8 @@ function photoQuery(id, size, isOnDevice) {
 
 /**
  * A photo at 'thumbnail' or 'full' size, from the device while it waits there. `status` is
- * 'waiting' or 'refused' for such a one; otherwise 'stored', 'loading', 'onItsWay' or 'unavailable'.
+ * 'waiting' or 'refused' for such a one; otherwise 'stored', 'loading', 'onItsWay', 'missing'
+ * or 'unavailable'.
  */
 export function usePhoto(id, size) {
   const job = useDraft(id, (entry) => entry?.state);
@@ -41,7 +43,7 @@ export function usePhoto(id, size) {
   if (isOnDevice) return { uri: data, status: job === 'queued' ? 'waiting' : 'refused' };
   if (data) return { uri: data, status: 'stored' };
   if (!error) return { status: 'loading' };
-  return { status: error.code === 'photoOnItsWay' ? 'onItsWay' : 'unavailable' };
+  return { status: STATUS_BY_ERROR[error.code] ?? 'unavailable' };
 }
 
 /** Puts thumbnails on the device, for when there is no signal. */

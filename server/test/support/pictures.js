@@ -26,7 +26,11 @@ export async function describePicture(bytes) {
   return { width, height, format, hasMetadata, top: red > blue ? 'red' : 'blue' };
 }
 
-export async function uploadPhoto(actor, { id, premisesId, bytes, type = 'image/jpeg' }) {
+export async function uploadPhoto(
+  actor,
+  { id, premisesId, spare = false, bytes, type = 'image/jpeg' },
+) {
   const body = bytes ?? (await plainPicture(64, 48).jpeg().toBuffer());
-  return actor.put(`/api/photos/${id}?premisesId=${premisesId}`, body, { 'content-type': type });
+  const path = `/api/photos/${id}?premisesId=${premisesId}&spare=${spare}`;
+  return actor.put(path, body, { 'content-type': type });
 }

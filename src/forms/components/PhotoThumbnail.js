@@ -10,7 +10,7 @@ import { colors, radius, spacing } from '../../theme';
 import PhotoViewer from './PhotoViewer';
 
 const SIDE = 92;
-const ICONS = { loading: 'image', onItsWay: 'clock', unavailable: 'cloud-off' };
+const ICONS = { loading: 'image', onItsWay: 'clock', missing: 'slash', unavailable: 'cloud-off' };
 const SILENT_STATUSES = ['stored', 'loading'];
 
 export default function PhotoThumbnail({ id, name, onRemove }) {

@@ -112,7 +112,10 @@ export default function createWork({ userId, storage, api, clock, kinds: kindLis
       if (!isDraft(id)) return false;
       const draft = shelf.get(id);
       const seen = { ...draft, content: { ...draft.content, ...lastTouches } };
-      return act(id, steps.send, { seen, shown: draft.content });
+      const stored = await act(id, steps.send, { seen, shown: draft.content });
+      // Sending lets the losing copies go.
+      if (draft.copies.length > 0) emit({ type: 'discarded', entry: draft });
+      return stored;
     },
 
     /** Queues a job that has no draft. Resolves to whether the device stored it. */

@@ -3,7 +3,7 @@ import photoFiles from '../../utils/photoFiles';
 
 const isRefused = (work, id) => work.read(id)?.state === 'refused';
 
-/** Asks the server to clear these photos away, but for those that unsent work still names. */
+/** Tells the server that these photos are let go, but for those that unsent work still names. */
 export function releasePhotos(work, premisesId, photoIds) {
   const inUse = work.photoIdsInUse();
   for (const id of new Set(photoIds)) {
@@ -12,7 +12,7 @@ export function releasePhotos(work, premisesId, photoIds) {
 }
 
 /** A photo refused at the account's bound is taken once a record uses it. */
-export function resendRefusedPhotos(work, photoIds) {
+function resendRefusedPhotos(work, photoIds) {
   photoIds.filter((id) => isRefused(work, id)).forEach(work.sendAgain);
 }
 

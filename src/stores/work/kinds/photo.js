@@ -1,14 +1,14 @@
 import ApiError from '../../../api/ApiError';
 import photoFiles from '../../../utils/photoFiles';
 
-async function upload({ id, content: { premisesId } }, server) {
+async function upload({ id, content: { premisesId, spare } }, server) {
   const bytes = await photoFiles.read(id);
   if (!bytes) throw new ApiError('refused', { body: { error: 'photoGone' } });
-  const options = { contentType: 'image/jpeg', params: { premisesId } };
+  const options = { contentType: 'image/jpeg', params: { premisesId, spare } };
   return server.upload(`/api/photos/${id}`, bytes, options);
 }
 
-// Only the server knows whether a record uses the photo, and it keeps one that is in use.
+// The server keeps a photo that a record uses, and any other for a time, as a spare.
 async function withdraw({ id, content: { withdraws } }, server) {
   try {
     await server.delete(`/api/photos/${withdraws}`);

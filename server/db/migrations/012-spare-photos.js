@@ -1,0 +1,3 @@
+export async function up(db, type) {
+  await db.schema.alterTable('photos').addColumn('spareSince', type.text).execute();
+}
