@@ -1,6 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { finish } from './entry.js';
 import oneAtATime from './oneAtATime.js';
+import storageMark from './storageMark.js';
 
 const FORMAT = 1;
 
@@ -30,8 +31,9 @@ function takeOver(known, text) {
  */
 export default function createShelf({ storage, userId, store, emit }) {
   const prefix = `work:${userId}:`;
-  // By id: the stored `text` and `entry` as last seen, and the `steps` made since.
+  // By id: the stored `text`, `entry` and storage `mark` as last seen, and the `steps` made since.
   const slots = new Map();
+  const readMark = storageMark(storage);
 
   const get = (id) => store.getState().entries[id];
 
@@ -56,8 +58,11 @@ export default function createShelf({ storage, userId, store, emit }) {
   async function settle(id) {
     const slot = slotOf(id);
     const text = await storage.getItem(prefix + id);
+    const mark = await readMark();
+    const wasCleared = text === null && mark !== slot.mark;
+    slot.mark = mark;
     if (text !== slot.text) {
-      const base = takeOver(slot.entry, text);
+      const base = wasCleared ? slot.entry : takeOver(slot.entry, text);
       if (base === slot.entry) slot.steps.push((entry) => entry);
       Object.assign(slot, { text, entry: base });
       const replayed = slot.steps.reduce((entry, step) => step(entry), base);

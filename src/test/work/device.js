@@ -6,6 +6,7 @@ import createClient from '../../api/createClient.js';
 import createWork from '../../stores/work/createWork.js';
 import assessment from '../../stores/work/kinds/assessment.js';
 import consulting from '../../stores/work/kinds/consulting.js';
+import { MARK_KEY } from '../../stores/work/storageMark.js';
 
 const never = () => new Promise(() => {});
 const lost = () => Promise.reject(new TypeError('Network request failed'));
@@ -88,6 +89,9 @@ export function createDevice(app, account, { kinds = [], newId = randomUUID } = 
     storageFault: null,
     writesUntilDeath: Infinity,
     clockErrorMs: 0,
+
+    /** What storage holds but for its mark, as [key, text]. */
+    kept: () => [...device.stored].filter(([key]) => key !== MARK_KEY),
 
     async release() {
       held.splice(0).forEach((run) => run());

@@ -80,6 +80,16 @@ test('the losing copy can be restored, and then wins', async (t) => {
   }
 });
 
+test('submitting lets the losing copy go, so that its photos stop counting', async (t) => {
+  const { id, onPhone, onComputer, answers } = await onTwoDevices(t);
+  onComputer.edit(id, { answers: answers() });
+  await onComputer.sync();
+  await onPhone.sync();
+  await onPhone.send(id);
+  const { type, entry } = onPhone.events.at(-1);
+  assert.deepEqual([type, scoreOf(entry.copies[0])], ['discarded', 3]);
+});
+
 test('a submission older than the stored draft waits for the user’s choice', async (t) => {
   const { id, onPhone, onComputer, answers, totals } = await onTwoDevices(t);
   onPhone.edit(id, { answers: answers({ general: 82 }) });
@@ -103,7 +113,7 @@ test('a draft that was finished elsewhere, with all its answers, leaves quietly'
   await onComputer.send(id, { answers: answers({ extras: { G14: { score: 3 } } }) });
   await onComputer.sync();
   await onPhone.sync();
-  assert.deepEqual([onPhone.read(id).state, phone.stored.size], ['done', 0]);
+  assert.deepEqual([onPhone.read(id).state, phone.kept().length], ['done', 0]);
 });
 
 test('a draft discarded elsewhere stays discarded, and edits made here can be carried on', async (t) => {
@@ -125,7 +135,7 @@ test('a draft discarded elsewhere stays discarded, and edits made here can be ca
 
 test('a tab’s late bookkeeping cannot undo another tab’s newer edit', async (t) => {
   const { id, phone, onPhone } = await onTwoDevices(t);
-  const [[key, older]] = phone.stored;
+  const [[key, older]] = phone.kept();
   onPhone.answer(id, 'G14', { score: 7 });
   await settled();
   phone.stored.set(key, older);
@@ -156,7 +166,7 @@ test('a consulting record is sent only by Save, and a late retry never undoes it
   await tab.send(id);
   await tab.sync();
   await tablet.release();
-  assert.deepEqual([await findings(), tablet.stored.size], [['Amended'], 0]);
+  assert.deepEqual([await findings(), tablet.kept().length], [['Amended'], 0]);
 });
 
 test('discarding an amendment keeps the saved record that still waits', async () => {

@@ -30,14 +30,14 @@ test('fault 1: dying at any write of Submit leaves a whole draft or one submissi
     tab.send(id);
     await tab.sync();
     tab.kill();
-    const left = [...phone.stored.values()].map((text) => JSON.parse(text));
+    const left = phone.kept().map(([, text]) => JSON.parse(text));
     survivors.push(left.map(({ state }) => state).join());
     left.forEach(({ content }) => assert.deepEqual(content.answers, answers({ general: 82 })));
 
     const restarted = await phone.open();
     await restarted.send(id);
     await restarted.sync();
-    assert.deepEqual([await totals(), phone.stored.size], [[82], 0]);
+    assert.deepEqual([await totals(), phone.kept().length], [[82], 0]);
   }
   assert.deepEqual(survivors, ['draft', 'queued', '']);
 });
@@ -98,7 +98,7 @@ test('fault 4: a second tab that never heard of the first one’s Submit keeps i
 
     await second.send(second.carryOn(id));
     await second.sync();
-    assert.deepEqual([(await totals()).sort(), computer.stored.size], [[78, 82], 0]);
+    assert.deepEqual([(await totals()).sort(), computer.kept().length], [[78, 82], 0]);
   }
 });
 

@@ -69,5 +69,5 @@ test('an entry of a later format, or a damaged one, is left alone and stops noth
   const tab = await phone.open();
   await tab.send(begin(tab, { answers: answers({ general: 82 }) }));
   await tab.sync();
-  assert.deepEqual([await totals(), [...phone.stored]], [[82], foreign]);
+  assert.deepEqual([await totals(), phone.kept()], [[82], foreign]);
 });
