@@ -32,13 +32,16 @@ export const signInWithPassword = (db, attempt) =>
 export async function changePassword(db, { signInId, address, ...change }) {
   const problem = await newPasswordProblem(change);
   if (problem) throw badInput({ newPassword: problem });
-  const changes = { passwordHash: await hashPassword(change.newPassword), mustChangePassword: 0 };
   const attempt = { loginId: change.loginId, password: change.currentPassword, address };
-  await withPassword(db, attempt, {
+  // The new password is hashed on one thread while the current one is checked on another.
+  const hashing = hashPassword(change.newPassword);
+  const storing = withPassword(db, attempt, {
     refusal: wrongCurrentPassword,
     async act(trx, { id }) {
+      const changes = { passwordHash: await hashing, mustChangePassword: 0 };
       await trx.updateTable('users').set(changes).where('id', '=', id).execute();
       await endSignInsOf(trx, id, { except: signInId });
     },
   });
+  await Promise.all([hashing, storing]);
 }
