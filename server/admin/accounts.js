@@ -23,7 +23,7 @@ async function updateAccount(trx, id, changes) {
 
 export async function listAccounts(db, actor, { q, role, premisesId, ...page }) {
   let select = accountsOf(db, actor);
-  if (q) select = select.where(contains('searchKey', foldUnhyphenated(q)));
+  if (q) select = select.where(contains(db, 'searchKey', foldUnhyphenated(q)));
   if (role) select = select.where('role', '=', role);
   if (premisesId) select = select.where('premisesId', '=', premisesId);
   const { items, nextCursor } = await fetchPage(select, { ...page, by: ['loginId'] });

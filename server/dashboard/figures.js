@@ -1,34 +1,27 @@
 import { addDays, dayInZone, startOfDay } from '../../rules/calendar.js';
-import { CONSULTING_STATUSES } from '../../rules/vocabulary.js';
 import { inScope } from '../access.js';
 import { presentPremisesList } from '../premises/present.js';
-import { IN_VIEW, matchingPremises } from '../premises/search.js';
+import { countPremises, premisesPage } from '../premises/search.js';
 
 const AVERAGE_DAYS = 90;
 const INELIGIBLE_LIMIT = 100;
-const COUNTED_VIEWS = ['due', 'toVerify', 'ineligible'];
 
-/** Every count, in one pass over the premises. */
-function countPremises(db, user) {
-  return matchingPremises(db, user, {})
-    .select((eb) => {
-      const countWhere = (name, filter) => eb.fn.countAll().filterWhere(filter).as(name);
-      return [
-        ...CONSULTING_STATUSES.map((status) =>
-          countWhere(status, eb('consultingStatus', '=', status)),
-        ),
-        ...COUNTED_VIEWS.map((view) => countWhere(`${view}Count`, IN_VIEW[view](eb, user))),
-      ];
-    })
+const COUNTS = {
+  premisesCount: {},
+  inProgress: { consultingStatus: 'inProgress' },
+  completed: { consultingStatus: 'completed' },
+  dueCount: { view: 'due' },
+  toVerifyCount: { view: 'toVerify' },
+  ineligibleCount: { view: 'ineligible' },
+};
+
+/** Each count reads its own index, and one statement gives them all as of the same moment. */
+const countAll = (db, user) =>
+  db
+    .selectNoFrom(
+      Object.entries(COUNTS).map(([name, filters]) => countPremises(db, user, filters).as(name)),
+    )
     .executeTakeFirstOrThrow();
-}
-
-const firstIneligible = (db, user) =>
-  matchingPremises(db, user, { view: 'ineligible' })
-    .selectAll()
-    .orderBy('searchKey')
-    .limit(INELIGIBLE_LIMIT)
-    .execute();
 
 /** Whole days, today included, so that the Reports list from `averageFrom` holds the same ones. */
 async function recentAverage(db, user) {
@@ -45,17 +38,16 @@ async function recentAverage(db, user) {
 
 /** `ineligible` holds the first of the `ineligibleCount` premises; the premises list has them all. */
 export async function dashboardFigures(db, user) {
-  const [{ notStarted, inProgress, completed, ...viewCounts }, average, ineligible] =
-    await Promise.all([
-      countPremises(db, user),
-      recentAverage(db, user),
-      firstIneligible(db, user),
-    ]);
+  const [{ inProgress, completed, ...counts }, average, ineligible] = await Promise.all([
+    countAll(db, user),
+    recentAverage(db, user),
+    premisesPage(db, user, { view: 'ineligible', limit: INELIGIBLE_LIMIT }),
+  ]);
+  const notStarted = counts.premisesCount - inProgress - completed;
   return {
-    premisesCount: notStarted + inProgress + completed,
+    ...counts,
     consultingStatus: { notStarted, inProgress, completed },
-    ...viewCounts,
     ...average,
-    ineligible: await presentPremisesList(db, user, ineligible),
+    ineligible: await presentPremisesList(db, user, ineligible.items),
   };
 }

@@ -26,6 +26,6 @@ export async function lockKey(trx, key) {
   if (isPostgres(trx)) await sql`select pg_advisory_xact_lock(hashtext(${key}))`.execute(trx);
 }
 
-/** A filter for text that holds `part` as typed: `%` and `_` are no wildcards. */
-export const contains = (column, part) =>
-  sql`${sql.ref(column)} like ${`%${part.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+/** A filter for text that holds `part` exactly. */
+export const contains = (db, column, part) =>
+  sql`${sql.raw(isPostgres(db) ? 'strpos' : 'instr')}(${sql.ref(column)}, ${part}) > 0`;

@@ -27,7 +27,7 @@ const PREPARED_PARAMETER_LIMIT = 40;
 // The best plan for a search or a range depends on its values. Statements with long lists differ
 // from call to call, and would use up the names.
 const suitsOnePlan = (text, values) =>
-  values?.length > 0 && values.length <= PREPARED_PARAMETER_LIMIT && !/ like |[<>]/.test(text);
+  values?.length > 0 && values.length <= PREPARED_PARAMETER_LIMIT && !/[<>]/.test(text);
 
 /** Has PostgreSQL parse and plan each statement once a connection, not once a call. */
 class PreparingClient extends pg.Client {

@@ -16,7 +16,7 @@ export const encodeCursor = (keys) => Buffer.from(JSON.stringify(keys)).toString
 
 const cursorKeys = z.array(freeText(4000));
 
-export function decodeCursor(cursor, keyCount) {
+function decodeCursor(cursor, keyCount) {
   try {
     const keys = JSON.parse(Buffer.from(cursor, 'base64url').toString());
     return cursorKeys.length(keyCount).parse(keys);
@@ -27,13 +27,13 @@ export function decodeCursor(cursor, keyCount) {
 
 /**
  * One page of a select, by keyset. `by` names selected text columns that are never null and are
- * unique together, such as `['reports.submittedAt', 'reports.id']`.
+ * unique together, such as `['reports.submittedAt', 'reports.id']`. `select` may be a function,
+ * which is given the means to cut its subqueries down to the page as well.
  */
 export async function fetchPage(select, { by, direction = 'asc', cursor, limit = PAGE_SIZE }) {
   const keys = cursor && decodeCursor(cursor, by.length);
-  const rows = await orderedAfter(select, by, keys, direction)
-    .limit(limit + 1)
-    .execute();
+  const paged = (query) => orderedAfter(query, by, keys, direction).limit(limit + 1);
+  const rows = await paged(typeof select === 'function' ? select(paged) : select).execute();
   const items = rows.slice(0, limit);
   const keysOf = (row) => by.map((column) => row[column.split('.').at(-1)]);
   return { items, nextCursor: rows.length > limit ? encodeCursor(keysOf(items.at(-1))) : null };

@@ -4,19 +4,23 @@ import { nextAppointments } from '../appointments/next.js';
 
 const asBoolean = (flag) => (flag === null ? null : flag === 1);
 
-/** Whole `premises` rows as the API's Premises, in the same order. */
-export async function presentPremisesList(db, user, rows) {
+/**
+ * Turns whole `premises` rows into the API's Premises, in place: copying rows this wide takes
+ * longer than reading them. Only a device's offline copy needs the `searchKey`.
+ */
+export async function presentPremisesList(db, user, rows, { withSearchKey = false } = {}) {
   const today = dayInZone(Date.now(), user.government.timeZone);
   const ids = rows.map((row) => row.id);
   const appointments = await nextAppointments(db, ids);
-  return rows.map(({ searchKey, ...row }) => ({
-    ...row,
-    lastEligible: asBoolean(row.lastEligible),
-    officerEligible: asBoolean(row.officerEligible),
-    designationExpired: hasExpired(row, today),
-    nextAppointment: appointments.get(row.id) ?? null,
-  }));
+  for (const row of rows) {
+    row.lastEligible = asBoolean(row.lastEligible);
+    row.officerEligible = asBoolean(row.officerEligible);
+    row.designationExpired = hasExpired(row, today);
+    row.nextAppointment = appointments.get(row.id) ?? null;
+    if (!withSearchKey) row.searchKey = undefined;
+  }
+  return rows;
 }
 
 export const presentPremises = async (db, user, row) =>
-  (await presentPremisesList(db, user, [row]))[0];
+  (await presentPremisesList(db, user, [{ ...row }]))[0];

@@ -83,8 +83,7 @@ export default async function premisesRoutes(app) {
       const nextSince = new Date(Date.now() - COMMIT_ALLOWANCE_MS).toISOString();
       const filters = { ...query, limit: PREMISES_PER_REQUEST };
       const { items, ...page } = await searchPremises(db, user, filters);
-      const premises = await presentPremisesList(db, user, items);
-      premises.forEach((one, index) => Object.assign(one, { searchKey: items[index].searchKey }));
+      const premises = await presentPremisesList(db, user, items, { withSearchKey: true });
       return { ...page, nextSince, ...packRows(premises) };
     },
   );

@@ -1,4 +1,5 @@
 // The SQL twin of rules/premisesViews.js, which filters a device's offline copy.
+import { sql } from 'kysely';
 import { searchTermOf } from '../../rules/premisesSearch.js';
 import { dueLines } from '../../rules/premisesViews.js';
 import { inScope } from '../access.js';
@@ -6,61 +7,90 @@ import { upcomingAppointments } from '../appointments/next.js';
 import { contains } from '../db/engine.js';
 import { fetchPage } from '../http/paging.js';
 
+const premisesOf = (db, user) => db.selectFrom('premises').where(inScope(user, 'premises'));
+
+// A view's index is used only if its condition stands here as it does there, values included.
+const ZERO = sql.lit(0);
+
 function isDue(eb, user) {
   const { today, followUpSince, endingBy } = dueLines(Date.now(), user.government.timeZone);
+  const isDesignated = eb('designation', '=', sql.lit('designated'));
   const needsVisit = eb.or([
     eb('validUntil', '<=', endingBy),
     eb('lastFollowUpAt', 'is', null),
     eb('lastFollowUpAt', '<', followUpSince),
   ]);
-  return eb.or([
-    eb('earliestCorrectionDue', '<', today),
-    eb.and([eb('designation', '=', 'designated'), needsVisit]),
+  const isIndexed = eb('earliestCorrectionDue', 'is not', null).or(isDesignated);
+  return eb.and([
+    isIndexed,
+    eb('earliestCorrectionDue', '<', today).or(isDesignated.and(needsVisit)),
   ]);
 }
 
-function isScheduled(eb, user) {
-  const visits = upcomingAppointments(eb).where(inScope(user, 'appointments'));
-  return eb('premises.id', 'in', visits.select('appointments.premisesId'));
-}
-
-export const IN_VIEW = {
+const IN_VIEW = {
   due: isDue,
-  toVerify: (eb) => eb('correctionsToVerify', '>', 0),
-  ineligible: (eb) => eb.or([eb('lastEligible', '=', 0), eb('officerEligible', '=', 0)]),
-  scheduled: isScheduled,
+  toVerify: (eb) => eb('correctionsToVerify', '>', ZERO),
+  ineligible: (eb) => eb('lastEligible', '=', ZERO).or('officerEligible', '=', ZERO),
 };
 
-/** The user's premises that pass the filters, with no columns selected yet. */
-export function matchingPremises(db, user, filters) {
-  const { q = '', view, designation, consultingStatus, changedSince } = filters;
-  const term = searchTermOf(q);
-  let query = db.selectFrom('premises').where(inScope(user, 'premises'));
-  if (term) query = query.where(contains('searchKey', term));
-  if (view) query = query.where((eb) => IN_VIEW[view](eb, user));
-  if (designation) query = query.where('designation', '=', designation);
-  if (consultingStatus) query = query.where('consultingStatus', '=', consultingStatus);
+/** Where to look for keys: selects that share none. Joined by `or`, they could use no index. */
+function sources(db, user, { view, changedSince }) {
+  const listed = premisesOf(db, user).select('searchKey');
+  const scheduled = upcomingAppointments(db)
+    .innerJoin('premises', 'premises.id', 'appointments.premisesId')
+    .select('searchKey')
+    .distinct()
+    .where(inScope(user, 'appointments'));
+  if (view === 'scheduled') return [scheduled];
+  if (!changedSince) return [listed];
   // An appointment leaves no mark on the row, so scheduled premises always count as changed.
-  if (changedSince) {
-    query = query.where((eb) =>
-      eb.or([eb('changedAt', '>=', changedSince), isScheduled(eb, user)]),
-    );
-  }
-  return query;
+  return [
+    listed.where('changedAt', '>=', changedSince),
+    scheduled.where('changedAt', '<', changedSince),
+  ];
 }
 
-async function count(query) {
-  const counted = query.select((eb) => eb.fn.countAll().as('total'));
-  return (await counted.executeTakeFirstOrThrow()).total;
+/** Selects of the keys of the user's premises that pass the filters. */
+function matchingKeys(db, user, filters) {
+  const { q = '', view, designation, consultingStatus } = filters;
+  const term = searchTermOf(q);
+  return sources(db, user, filters).map((source) => {
+    let query = source;
+    if (term) query = query.where(contains(db, 'searchKey', term));
+    if (IN_VIEW[view]) query = query.where((eb) => IN_VIEW[view](eb, user));
+    if (designation) query = query.where('designation', '=', designation);
+    if (consultingStatus) query = query.where('consultingStatus', '=', consultingStatus);
+    return query;
+  });
+}
+
+const allOf = (db, selects) =>
+  selects
+    .map((select) => db.selectFrom(select.as('part')).selectAll())
+    .reduce((all, part) => all.unionAll(part));
+
+/** A select of how many pass the filters, as `total`. */
+export const countPremises = (db, user, filters) =>
+  db
+    .selectFrom(allOf(db, matchingKeys(db, user, filters)).as('matching'))
+    .select((eb) => eb.fn.countAll().as('total'));
+
+/** A page of rows by name. Its keys are found first, which an index can do alone. */
+export function premisesPage(db, user, { cursor, limit, ...filters }) {
+  const rows = (paged) => {
+    const keys = allOf(db, matchingKeys(db, user, filters).map(paged));
+    return premisesOf(db, user).selectAll().where('searchKey', 'in', keys);
+  };
+  return fetchPage(rows, { by: ['searchKey'], cursor, limit });
 }
 
 /**
- * A page of rows by name. The first page also has the `total`, but for a search that fills it:
- * counting its matches would read every name on each keystroke.
+ * The first page also has the `total`, but for a search that fills it: counting its matches would
+ * read every name on each keystroke.
  */
-export async function searchPremises(db, user, { cursor, limit, ...filters }) {
-  const matching = matchingPremises(db, user, filters);
-  const page = await fetchPage(matching.selectAll(), { by: ['premises.searchKey'], cursor, limit });
-  if (cursor || (page.nextCursor && filters.q)) return page;
-  return { ...page, total: page.nextCursor ? await count(matching) : page.items.length };
+export async function searchPremises(db, user, query) {
+  const page = await premisesPage(db, user, query);
+  if (query.cursor || (page.nextCursor && query.q)) return page;
+  if (!page.nextCursor) return { ...page, total: page.items.length };
+  return { ...page, ...(await countPremises(db, user, query).executeTakeFirstOrThrow()) };
 }
