@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, layout, spacing } from '../theme';
 import useWideScreen from '../utils/useWideScreen';
 import ButtonRow from './ButtonRow';
 import PageWidth from './PageWidth';
+import View from './View';
 
 export default function ActionBar({ status, style, children }) {
   const wide = useWideScreen();

@@ -1,7 +1,7 @@
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, tones, type } from '../theme';
 import { fontStyle } from '../utils/fonts';
-import unlayered from './unlayered';
+import Text from './Text';
 
 /** All text. With a `level` it is a heading. */
 export default function AppText({ variant = 'body', tone, bold, level, align, style, ...props }) {
@@ -23,7 +23,7 @@ export default function AppText({ variant = 'body', tone, bold, level, align, st
 }
 
 const styles = StyleSheet.create({
-  base: { ...unlayered, ...fontStyle, color: colors.text, flexShrink: 1 },
+  base: { ...fontStyle, color: colors.text, flexShrink: 1 },
   bold: { fontWeight: '700' },
   caption: { ...type.caption, color: colors.muted },
   secondary: { ...type.secondary, color: colors.muted },

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, layout, radius, spacing } from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
+import View from './View';
 
 /** The whole row is the target. A switch acts at once; a checkbox waits for its form. */
 export default function Checkbox({ label, description, value, onChange, asSwitch, style }) {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, layout, radius, shadow, spacing } from '../theme';
 import { rememberFocus } from '../utils/browserPage';
@@ -9,6 +9,7 @@ import Button from './Button';
 import ButtonRow from './ButtonRow';
 import KeyboardRoom from './KeyboardRoom';
 import Row from './Row';
+import View from './View';
 
 function OpenDialog({ title, onClose, actions, scroll = true, style, children }) {
   const { t } = useTranslation();

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, spacing, tones } from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
+import View from './View';
 
 export default function EmptyState({ icon = 'inbox', title, message, action, style }) {
   return (

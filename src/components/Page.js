@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { View as MeasuredView, RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { colors, spacing } from '../theme';
 import { catchLostFocus, setPageTitle } from '../utils/browserPage';
 import { keepToastsBelow } from '../utils/toast';
@@ -9,6 +9,7 @@ import KeyboardRoom from './KeyboardRoom';
 import PageSurround from './PageSurround';
 import PageWidth, { NarrowPage } from './PageWidth';
 import TitleBar from './TitleBar';
+import View from './View';
 
 function usePullToRefresh(onRefresh) {
   const [refreshing, setRefreshing] = useState(false);
@@ -64,9 +65,9 @@ export default function Page({
           {!header && <TitleBar title={title} actions={actions} />}
           {!scroll && header}
           {toolbar && (
-            <PageWidth style={styles.toolbar} onLayout={onToolbarLayout}>
-              {toolbar}
-            </PageWidth>
+            <MeasuredView onLayout={onToolbarLayout}>
+              <PageWidth style={styles.toolbar}>{toolbar}</PageWidth>
+            </MeasuredView>
           )}
           {scroll ? (
             <ScrollView

@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../theme';
 import Busy from './Busy';
 import CopyStatus from './CopyStatus';
 import QueryState, { hasData } from './QueryState';
+import View from './View';
 
 const byId = (item) => item.id;
 const NO_ROWS = [];

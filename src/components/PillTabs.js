@@ -1,8 +1,9 @@
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { colors, layout, radius, spacing } from '../theme';
 import arrowKeys from '../utils/arrowKeys';
 import AppText from './AppText';
 import Touchable from './Touchable';
+import View from './View';
 
 export default function PillTabs({ label, tabs, value, onChange, style }) {
   return (

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, spacing, tones } from '../theme';
+import View from './View';
 
 export default function ProgressBar({ value, max, tone = 'good', label, style }) {
   const share = max > 0 ? Math.min(value / max, 1) : 0;

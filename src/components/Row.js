@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { arranged } from './Column';
+import View from './View';
 
 export default function Row({ gap = 'sm', wrap = true, align, justify, style, ...props }) {
   return (

@@ -1,8 +1,9 @@
 import { isValidElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, layout, radius, spacing } from '../theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
+import View from './View';
 
 const EDGES = { right: 'flex-end', center: 'center' };
 

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 import { countCharacters } from '../../rules/text.js';
 import { colors, layout, spacing, type } from '../theme';
 import AppText from './AppText';
 import Button from './Button';
 import FieldFrame, { fieldStyles } from './FieldFrame';
 import Icon from './Icon';
+import View from './View';
 
 function RoomLeft({ room }) {
   const { t } = useTranslation();
@@ -78,7 +79,7 @@ export default function TextField({
 }
 
 const styles = StyleSheet.create({
-  line: { justifyContent: 'center' },
+  line: { position: 'relative', justifyContent: 'center' },
   multiline: { minHeight: 96, lineHeight: type.body.lineHeight, textAlignVertical: 'top' },
   afterIcon: { paddingLeft: layout.target - spacing.xs },
   beforeButton: { paddingRight: layout.target + spacing.xs },

@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { isOpen } from '../../rules/appointments.js';
 import { programmeProgress } from '../../rules/consulting.js';
 import { LONG_TEXT_LIMIT, PHOTOS_PER_SESSION } from '../../rules/limits.js';
 import Card from '../components/Card';
 import FormField from '../components/FormField';
+import View from '../components/View';
 import { useAppointments } from '../hooks/useAppointments';
 import useProgrammes from '../hooks/useProgrammes';
 import { spacing } from '../theme';

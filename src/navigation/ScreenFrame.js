@@ -1,8 +1,9 @@
 import { CommonActions } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import PageSurround from '../components/PageSurround';
+import View from '../components/View';
 import { useUser } from '../stores/session';
 import useWideScreen from '../utils/useWideScreen';
 import { destinationsFor } from './destinations';

@@ -29,10 +29,58 @@
         src: url(/fonts/Feather.ttf);
         font-display: block;
       }
-      [data-icon]::before {
-        content: attr(data-icon);
+      /* React Native's defaults, for the twins in components/. Any other style outweighs :where. */
+      :where(.view, .text) {
+        box-sizing: border-box;
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
+      }
+      :where(.view) {
+        display: flex;
+        flex: none;
+        flex-direction: column;
+        align-content: flex-start;
+        align-items: stretch;
+        min-width: 0;
+        min-height: 0;
+      }
+      :where(.text) {
+        font-weight: normal;
+        white-space: pre-wrap;
+      }
+      :where(.text .text) {
+        font-weight: inherit;
+      }
+      :where(.touchable) {
+        font: inherit;
+        text-align: start;
+        background: none;
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      @media (hover: hover) {
+        .touchable:hover {
+          background-image: linear-gradient(#0c20340a, #0c20340a);
+        }
+      }
+      .touchable:enabled:active {
+        background-image: linear-gradient(#0c203429, #0c203429);
+      }
+      .touchable:disabled {
+        background-image: none;
+        opacity: 0.45;
+        cursor: default;
+      }
+      :where(.icon) {
+        flex: none;
+        width: 1em;
+        height: 1em;
         font-family: Feather;
         line-height: 1;
+      }
+      .icon::before {
+        content: attr(data-icon);
       }
     </style>
   </head>

@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Page from '../components/Page';
 import QueryState, { hasData } from '../components/QueryState';
 import Row from '../components/Row';
 import Touchable from '../components/Touchable';
+import View from '../components/View';
 import ReportDocument from '../forms/components/ReportDocument';
 import ReportResult from '../forms/components/ReportResult';
 import useFormat from '../hooks/useFormat';

@@ -1,8 +1,9 @@
 import { memo } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
+import View from '../../components/View';
 import { colors, radius, spacing, tones } from '../../theme';
 import arrowKeys from '../../utils/arrowKeys';
 import { KeyCap, useShowsKeys } from './KeyGuide';
@@ -66,6 +67,7 @@ export default memo(AnswerTiles);
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm - 2 },
   tile: {
+    position: 'relative',
     flexGrow: 1,
     flexBasis: 0,
     alignItems: 'center',

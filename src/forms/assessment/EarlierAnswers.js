@@ -1,11 +1,12 @@
 import { createContext, memo, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { answersByCode, fallsShort, isAnswered } from '../../../rules/answers.js';
 import AppText from '../../components/AppText';
 import Chip from '../../components/Chip';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
+import View from '../../components/View';
 import useFormat from '../../hooks/useFormat';
 import useLastFindings from '../../hooks/useLastFindings';
 import useTemplate from '../../hooks/useTemplate';

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Row from '../../components/Row';
+import View from '../../components/View';
 import { colors, radius, spacing } from '../../theme';
 import useWideScreen from '../../utils/useWideScreen';
 

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import View from '../../components/View';
 import { spacing } from '../../theme';
 
 const NARROWEST_HALF = 310;

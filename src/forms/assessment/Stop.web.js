@@ -1,5 +1,6 @@
 import { useLayoutEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import View from '../../components/View';
 import { colors, radius, spacing } from '../../theme';
 import useWideScreen from '../../utils/useWideScreen';
 import { useWizard } from './WizardContext';

@@ -1,9 +1,10 @@
 import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { View as MeasuredView, ScrollView, StyleSheet } from 'react-native';
 import { itemInLanguage } from '../../../rules/itemTexts.js';
 import ActionBar from '../../components/ActionBar';
 import Page from '../../components/Page';
+import View from '../../components/View';
 import { useDraftActions } from '../../hooks/useDrafts';
 import useFormat from '../../hooks/useFormat';
 import { spacing } from '../../theme';
@@ -59,9 +60,9 @@ export default function Wizard(props) {
   useEffect(() => onPageChange(settledKey), [settledKey, onPageChange]);
 
   const steps = (
-    <View onLayout={measureSteps}>
+    <MeasuredView onLayout={measureSteps}>
       <StepTabs page={page} />
-    </View>
+    </MeasuredView>
   );
   // On lines of their own, so that the bar keeps its height as the words change.
   const status = !wide && (

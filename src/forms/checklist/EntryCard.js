@@ -1,11 +1,12 @@
 import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
 import Row from '../../components/Row';
+import View from '../../components/View';
 import { confirm } from '../../utils/confirm';
 import { itemOf, moved, shownText } from './entries';
 import EntryFields from './EntryFields';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
@@ -7,6 +7,7 @@ import Column from '../../components/Column';
 import Fact from '../../components/Fact';
 import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
+import View from '../../components/View';
 import useFormat from '../../hooks/useFormat';
 import { spacing } from '../../theme';
 import { sessionTitle } from '../../utils/consultingWording';

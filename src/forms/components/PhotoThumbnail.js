@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
+import View from '../../components/View';
 import { usePhoto } from '../../hooks/usePhotos';
 import { colors, radius, spacing } from '../../theme';
 import PhotoViewer from './PhotoViewer';

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { programmeSteps } from '../../../rules/consulting.js';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
+import View from '../../components/View';
 import useFormat from '../../hooks/useFormat';
 import { colors, layout, radius, spacing } from '../../theme';
 import { stepText } from '../../utils/consultingWording';

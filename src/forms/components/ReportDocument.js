@@ -1,11 +1,12 @@
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Checkbox from '../../components/Checkbox';
 import Column from '../../components/Column';
 import DocumentSheet from '../../components/DocumentSheet';
 import EmptyState from '../../components/EmptyState';
+import View from '../../components/View';
 import { spacing } from '../../theme';
 import { problemsIn } from '../../utils/itemWording';
 import useWideScreen from '../../utils/useWideScreen';

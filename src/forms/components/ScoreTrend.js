@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { TREND_LENGTH } from '../../../rules/report.js';
 import { PASS_MARK, TOTAL_CAP } from '../../../rules/scoring.js';
@@ -9,6 +9,7 @@ import { colors, spacing } from '../../theme';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
 import Row from '../../components/Row';
+import View from '../../components/View';
 
 const HEIGHT = 84;
 const DOT = 6;

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { itemInLanguage } from '../../../rules/itemTexts.js';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
+import View from '../../components/View';
 import { radius, spacing, tones } from '../../theme';
 import { describeVerdict } from '../../utils/resultWording';
 

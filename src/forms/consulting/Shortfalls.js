@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { findingsOf, violationText } from '../../../rules/findings.js';
 import { itemInLanguage } from '../../../rules/itemTexts.js';
 import AppText from '../../components/AppText';
@@ -9,6 +9,7 @@ import Button from '../../components/Button';
 import Column from '../../components/Column';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
+import View from '../../components/View';
 import useFormat from '../../hooks/useFormat';
 import useLastFindings from '../../hooks/useLastFindings';
 import useTemplate from '../../hooks/useTemplate';

@@ -1,0 +1,2 @@
+// Browsers have a lighter twin.
+export { Text as default } from 'react-native';
