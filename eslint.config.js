@@ -87,6 +87,16 @@ export default defineConfig([
     rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
   },
   {
+    files: ['src/**'],
+    ignores: ['src/utils/{i18n,useTranslation}.js'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'react-i18next', message: 'Take utils/useTranslation, which is far lighter.' },
+      ],
+    },
+  },
+  {
     files: TESTS,
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
     rules: { 'import/no-restricted-paths': 'off' },

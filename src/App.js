@@ -9,6 +9,7 @@ import { fetchSentryDsn } from './stores/appSettings';
 import { resumeSession, useSession } from './stores/session';
 import { loadSettings } from './stores/settings';
 import { startCrashReports } from './utils/crashReports';
+import { FollowLanguage } from './utils/useTranslation';
 
 function Entrance() {
   const status = useSession((session) => session.status);
@@ -26,9 +27,11 @@ export default function App() {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="dark" />
-      <CrashGuard>
-        <Entrance />
-      </CrashGuard>
+      <FollowLanguage>
+        <CrashGuard>
+          <Entrance />
+        </CrashGuard>
+      </FollowLanguage>
     </SafeAreaProvider>
   );
 }

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useQuestion } from '../utils/confirm';
+import useTranslation from '../utils/useTranslation';
 import AppText from './AppText';
 import Button from './Button';
 import Dialog from './Dialog';

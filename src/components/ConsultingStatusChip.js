@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import useTranslation from '../utils/useTranslation';
 import Chip from './Chip';
 
 export const CONSULTING_TONES = { notStarted: 'neutral', inProgress: 'info', completed: 'good' };

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ageText } from '../utils/dateTexts';
 import { errorText } from '../utils/problems';
+import useTranslation from '../utils/useTranslation';
 import Busy from './Busy';
 import Button from './Button';
 import Notice from './Notice';

@@ -1,7 +1,7 @@
 import { Component } from 'react';
-import { useTranslation } from 'react-i18next';
 import { setPagePath } from '../utils/browserPage';
 import { reportError } from '../utils/crashReports';
+import useTranslation from '../utils/useTranslation';
 import Button from './Button';
 import EntranceCard from './EntranceCard';
 

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, layout, radius, shadow, spacing } from '../theme';
 import { rememberFocus } from '../utils/browserPage';
+import useTranslation from '../utils/useTranslation';
 import AppText from './AppText';
 import Button from './Button';
 import ButtonRow from './ButtonRow';

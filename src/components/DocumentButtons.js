@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import printDocument from '../utils/printDocument';
 import shareText from '../utils/shareText';
 import { showToast } from '../utils/toast';
+import useTranslation from '../utils/useTranslation';
 import Button from './Button';
 
 // A share sheet speaks for itself; these two would otherwise go unnoticed.

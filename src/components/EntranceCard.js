@@ -1,10 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, gradients, layout, radius, shadow, spacing } from '../theme';
 import { setPageTitle } from '../utils/browserPage';
+import useTranslation from '../utils/useTranslation';
 import AppText from './AppText';
 import Card from './Card';
 import Column from './Column';

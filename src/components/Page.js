@@ -1,10 +1,10 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useContext, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View as MeasuredView, RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { colors, spacing } from '../theme';
 import { catchLostFocus, setPageTitle } from '../utils/browserPage';
 import { keepToastsBelow } from '../utils/toast';
+import useTranslation from '../utils/useTranslation';
 import KeyboardRoom from './KeyboardRoom';
 import PageSurround from './PageSurround';
 import PageWidth, { NarrowPage } from './PageWidth';

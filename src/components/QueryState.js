@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { errorText } from '../utils/problems';
+import useTranslation from '../utils/useTranslation';
 import AppText from './AppText';
 import Busy from './Busy';
 import Button from './Button';

@@ -10,11 +10,12 @@ const clampedTo = (lines) => ({
 
 /** A bare element, as View.web.js is. It leaves out the props that only phones know. */
 export default function Text({ id, role, numberOfLines, testID, style, children, ...props }) {
-  const Tag = role === 'heading' ? `h${props['aria-level']}` : 'span';
+  const isHeading = role === 'heading';
+  const Tag = isHeading ? `h${props['aria-level']}` : 'span';
   return (
     <Tag
       id={id}
-      role={role}
+      role={isHeading ? undefined : role}
       aria-label={props['aria-label']}
       aria-hidden={props['aria-hidden']}
       aria-live={props['aria-live']}

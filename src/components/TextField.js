@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { countCharacters } from '../../rules/text.js';
 import { colors, layout, spacing, type } from '../theme';
+import useTranslation from '../utils/useTranslation';
 import AppText from './AppText';
 import Button from './Button';
 import FieldFrame, { fieldStyles } from './FieldFrame';

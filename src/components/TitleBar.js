@@ -1,7 +1,7 @@
 import { useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, layout, spacing } from '../theme';
+import useTranslation from '../utils/useTranslation';
 import useWideScreen from '../utils/useWideScreen';
 import AppText from './AppText';
 import Button from './Button';

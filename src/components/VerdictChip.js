@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import useTranslation from '../utils/useTranslation';
 import { VERDICT_TONES } from '../utils/verdictTones';
 import Chip from './Chip';
 

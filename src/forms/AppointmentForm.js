@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { instantInZone, wallClock } from '../../rules/calendar.js';
 import { NOTE_LIMIT } from '../../rules/limits.js';
 import { appointmentFormSchema } from '../../rules/schemas/appointment.js';
@@ -14,6 +13,7 @@ import FormField from '../components/FormField';
 import TimeField from '../components/TimeField';
 import useFormat from '../hooks/useFormat';
 import { problemText } from '../utils/problems';
+import useTranslation from '../utils/useTranslation';
 import FormPage from './FormPage';
 import PremisesPicker from './PremisesPicker';
 

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isOpen } from '../../rules/appointments.js';
 import { programmeProgress } from '../../rules/consulting.js';
@@ -10,6 +9,7 @@ import View from '../components/View';
 import { useAppointments } from '../hooks/useAppointments';
 import useProgrammes from '../hooks/useProgrammes';
 import { spacing } from '../theme';
+import useTranslation from '../utils/useTranslation';
 import useWideScreen from '../utils/useWideScreen';
 import AppointmentLink from './consulting/AppointmentLink';
 import AssessmentLink from './consulting/AssessmentLink';

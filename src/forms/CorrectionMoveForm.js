@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { NOTE_LIMIT, PHOTOS_PER_CORRECTION } from '../../rules/limits.js';
 import { correctionMoveSchema } from '../../rules/schemas/correction.js';
 import Button from '../components/Button';
@@ -16,6 +15,7 @@ import useLeaveGuard, { confirmLeaving } from '../hooks/useLeaveGuard';
 import { usePreparingPhotos } from '../hooks/usePhotoActions';
 import { errorText } from '../utils/problems';
 import { showToast } from '../utils/toast';
+import useTranslation from '../utils/useTranslation';
 import PhotoField from './PhotoField';
 
 /** Asks for the note that goes with marking a correction as fixed, verifying or reopening it. */

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { defaultValidUntil, isDesignated } from '../../rules/designation.js';
 import { NOTE_LIMIT } from '../../rules/limits.js';
 import { IN_VIEW } from '../../rules/premisesViews.js';
@@ -18,6 +17,7 @@ import useLeaveGuard from '../hooks/useLeaveGuard';
 import { confirm } from '../utils/confirm';
 import { putErrorsOnForm } from '../utils/problems';
 import { showToast } from '../utils/toast';
+import useTranslation from '../utils/useTranslation';
 
 const CHOICE_TONES = { designate: 'good', renew: 'good', keep: 'action', revoke: 'fail' };
 

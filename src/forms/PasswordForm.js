@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { PASSWORD_MIN } from '../../rules/passwords.js';
 import { passwordChangeSchema } from '../../rules/schemas/account.js';
@@ -11,6 +10,7 @@ import FormField from '../components/FormField';
 import { changePassword } from '../stores/session';
 import { putErrorsOnForm } from '../utils/problems';
 import { showToast } from '../utils/toast';
+import useTranslation from '../utils/useTranslation';
 
 const schema = passwordChangeSchema
   .safeExtend({ repeated: z.string() })

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { PHOTO_MEGABYTE_LIMIT, PHOTO_MEGAPIXEL_LIMIT } from '../../rules/limits.js';
 import AppText from '../components/AppText';
@@ -9,6 +8,7 @@ import Notice from '../components/Notice';
 import Row from '../components/Row';
 import usePhotoActions from '../hooks/usePhotoActions';
 import { confirm } from '../utils/confirm';
+import useTranslation from '../utils/useTranslation';
 import useWideScreen from '../utils/useWideScreen';
 import PhotoStrip from './components/PhotoStrip';
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatBizRegNo } from '../../rules/text.js';
 import AppText from '../components/AppText';
@@ -14,6 +13,7 @@ import Row from '../components/Row';
 import Touchable from '../components/Touchable';
 import usePremisesList from '../hooks/usePremisesList';
 import { spacing } from '../theme';
+import useTranslation from '../utils/useTranslation';
 import PremisesSearchField from './PremisesSearchField';
 
 function Matches({ onChoose }) {

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import useTranslation from '../utils/useTranslation';
 import SearchField from './SearchField';
 
 export default function PremisesSearchField(props) {

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { confirm } from '../utils/confirm';
+import useTranslation from '../utils/useTranslation';
 import { useDraftActions } from './useDrafts';
 
 /** Returns `discard(id)`, which asks first and resolves to whether the draft was discarded. */

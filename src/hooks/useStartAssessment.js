@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { confirm } from '../utils/confirm';
 import { errorText } from '../utils/problems';
 import { showToast } from '../utils/toast';
+import useTranslation from '../utils/useTranslation';
 import { useDraftActions } from './useDrafts';
 import useFormat from './useFormat';
 import useTemplate, { templateToStartOn } from './useTemplate';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Dialog from '../components/Dialog';
@@ -7,6 +6,7 @@ import PageWidth from '../components/PageWidth';
 import View from '../components/View';
 import { useUser } from '../stores/session';
 import { colors, layout, spacing } from '../theme';
+import useTranslation from '../utils/useTranslation';
 import DestinationLink from './DestinationLink';
 import { destinationsFor } from './destinations';
 

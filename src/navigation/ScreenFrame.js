@@ -1,10 +1,13 @@
 import { CommonActions } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import PageSurround from '../components/PageSurround';
+import TitleBar from '../components/TitleBar';
 import View from '../components/View';
 import { useUser } from '../stores/session';
+import { colors } from '../theme';
+import useTranslation from '../utils/useTranslation';
 import useWideScreen from '../utils/useWideScreen';
 import { destinationsFor } from './destinations';
 import MainNavigation from './MainNavigation';
@@ -19,6 +22,15 @@ function openMainScreen(navigation, home, name) {
   navigation.dispatch(CommonActions.reset({ ...state, index: stack.length - 1, routes: stack }));
 }
 
+function Opening({ name }) {
+  const { t } = useTranslation();
+  return (
+    <View aria-hidden inert style={styles.opening}>
+      <TitleBar title={t(`routes.${name}`)} />
+    </View>
+  );
+}
+
 /** Puts the main navigation around a screen, and tells its page the ways out. */
 export default function ScreenFrame({ route, navigation, children }) {
   const user = useUser();
@@ -28,6 +40,8 @@ export default function ScreenFrame({ route, navigation, children }) {
     navigation.getState().routes.findIndex(({ key }) => key === route.key),
   );
   const home = homeOf(user);
+  // A tap is answered at once by the new screen's title, and its contents follow.
+  const isDue = useDeferredValue(true, route.name === home);
   const isMain = destinationsFor(user).all.some(({ name }) => name === route.name);
   const hasTabs = isMain && !wide;
 
@@ -52,11 +66,16 @@ export default function ScreenFrame({ route, navigation, children }) {
   return (
     <View style={[styles.frame, { paddingLeft: left, paddingRight: right }]}>
       {wide && bar}
-      <PageSurround value={surround}>{children}</PageSurround>
+      <PageSurround value={surround}>
+        {isDue ? children : <Opening name={route.name} />}
+      </PageSurround>
       {isMain && <ReleaseNotice />}
       {hasTabs && bar}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1 } });
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: colors.page },
+  opening: { flex: 1 },
+});

@@ -1,18 +1,14 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import useKeptCopies from '../hooks/useKeptCopies';
 import { useUser } from '../stores/session';
-import { colors } from '../theme';
 import BackgroundWork from './BackgroundWork';
 import linkingFor from './linking';
 import { homeOf, routesFor } from './routes';
 import ScreenFrame from './ScreenFrame';
+import Stack from './Stack';
 
-const Stack = createStackNavigator();
-
-// In a browser, nothing scrolls inside a card without `flex: 1`.
-const OPTIONS = { headerShown: false, cardStyle: { flex: 1, backgroundColor: colors.page } };
+const OPTIONS = { headerShown: false };
 // Each page sets its own title.
 const NO_TITLE = { enabled: false };
 

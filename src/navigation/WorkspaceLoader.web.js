@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Busy from '../components/Busy';
 import Button from '../components/Button';
 import EntranceCard from '../components/EntranceCard';
 import { reportError } from '../utils/crashReports';
 import loadLateScripts from '../utils/loadLateScripts';
+import useTranslation from '../utils/useTranslation';
 
 // A stored app is ready sooner than this, and a spinner would only flash.
 const SLOW_MS = 400;

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import Button from '../components/Button';
 import Dialog from '../components/Dialog';
 import EmptyState from '../components/EmptyState';
@@ -9,6 +8,7 @@ import PillTabs from '../components/PillTabs';
 import IssuedAccount from '../forms/components/IssuedAccount';
 import SearchField from '../forms/SearchField';
 import { useAccounts } from '../hooks/useAdmin';
+import useTranslation from '../utils/useTranslation';
 import AccountCard from './sections/AccountCard';
 
 export default function AdminAccountsScreen() {

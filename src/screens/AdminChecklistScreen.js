@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import ChecklistEditor from '../forms/checklist/ChecklistEditor';
 import useChecklistEdits from '../hooks/useChecklistEdits';
 import useTemplate from '../hooks/useTemplate';
+import useTranslation from '../utils/useTranslation';
 import WhenLoaded from './sections/WhenLoaded';
 
 export default function AdminChecklistScreen() {

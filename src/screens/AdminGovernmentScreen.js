@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import GovernmentForm from '../forms/admin/GovernmentForm';
 import { useEditGovernment, useGovernment } from '../hooks/useAdmin';
+import useTranslation from '../utils/useTranslation';
 import WhenLoaded from './sections/WhenLoaded';
 
 export default function AdminGovernmentScreen({ navigation }) {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import AppText from '../components/AppText';
 import Card from '../components/Card';
 import EmptyState from '../components/EmptyState';
@@ -6,6 +5,7 @@ import Page from '../components/Page';
 import PagedList from '../components/PagedList';
 import { useAdminLog } from '../hooks/useAdmin';
 import useFormat from '../hooks/useFormat';
+import useTranslation from '../utils/useTranslation';
 
 function LoggedAct({ entry: { act, subject, actorName, createdAt } }) {
   const { t } = useTranslation('admin');

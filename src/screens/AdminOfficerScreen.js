@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import OfficerForm from '../forms/admin/OfficerForm';
 import { useCreateOfficer } from '../hooks/useAdmin';
+import useTranslation from '../utils/useTranslation';
 import IssuedAccountPage from './sections/IssuedAccountPage';
 
 export default function AdminOfficerScreen() {

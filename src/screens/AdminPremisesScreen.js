@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import PremisesForm from '../forms/admin/PremisesForm';
 import { useCreatePremises, useEditPremises } from '../hooks/useAdmin';
 import usePremises from '../hooks/usePremises';
+import useTranslation from '../utils/useTranslation';
 import IssuedAccountPage from './sections/IssuedAccountPage';
 import WhenLoaded from './sections/WhenLoaded';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../components/AppText';
 import Card from '../components/Card';
@@ -6,6 +5,7 @@ import Icon from '../components/Icon';
 import Page from '../components/Page';
 import Row from '../components/Row';
 import View from '../components/View';
+import useTranslation from '../utils/useTranslation';
 
 const TASKS = [
   { route: 'AdminPremises', params: { id: 'new' }, icon: 'plus-square', title: 'premises.new' },

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isOpen } from '../../rules/appointments.js';
 import AppText from '../components/AppText';
 import CopyStatus from '../components/CopyStatus';
@@ -13,6 +12,7 @@ import useFormat from '../hooks/useFormat';
 import usePremises from '../hooks/usePremises';
 import { useUser } from '../stores/session';
 import newId from '../utils/newId';
+import useTranslation from '../utils/useTranslation';
 import AppointmentActions from './sections/AppointmentActions';
 import WhenLoaded from './sections/WhenLoaded';
 

@@ -1,5 +1,4 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import Busy from '../components/Busy';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
@@ -10,6 +9,7 @@ import Wizard from '../forms/assessment/Wizard';
 import useDiscardAssessment from '../hooks/useDiscardAssessment';
 import { useDraft, useDraftActions, useDraftLookup } from '../hooks/useDrafts';
 import useTemplate from '../hooks/useTemplate';
+import useTranslation from '../utils/useTranslation';
 import DraftNotice from './sections/DraftNotice';
 import SaveStatus from './sections/SaveStatus';
 
@@ -45,7 +45,7 @@ function NoDraft({ lookup, navigation }) {
 
 export default function AssessmentScreen({ navigation, route }) {
   const { id, step } = route.params;
-  const { t, i18n } = useTranslation('wizard');
+  const { t, language } = useTranslation('wizard');
   const lookup = useDraftLookup(id);
   const draft = useDraft(id, outline);
   const template = useTemplate(draft.templateVersion);
@@ -67,7 +67,7 @@ export default function AssessmentScreen({ navigation, route }) {
   if (draft.state === 'draft' && template.data) {
     const wizard = (
       <Wizard
-        key={`${id} ${i18n.language}`}
+        key={`${id} ${language}`}
         id={id}
         template={template.data}
         title={title}

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import AppText from '../components/AppText';
 import Card from '../components/Card';
 import Page from '../components/Page';
 import PasswordForm from '../forms/PasswordForm';
+import useTranslation from '../utils/useTranslation';
 
 export default function ChangePasswordScreen({ navigation }) {
   const { t } = useTranslation('account');

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import ActionBar from '../components/ActionBar';
 import AppText from '../components/AppText';
 import Busy from '../components/Busy';
@@ -13,6 +12,7 @@ import { useDraft, useDraftActions, useDraftRevision, useDraftsReady } from '../
 import { usePreparingPhotos } from '../hooks/usePhotoActions';
 import { confirm } from '../utils/confirm';
 import { showToast } from '../utils/toast';
+import useTranslation from '../utils/useTranslation';
 import DraftNotice from './sections/DraftNotice';
 import SaveStatus from './sections/SaveStatus';
 

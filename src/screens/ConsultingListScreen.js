@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
 import Page from '../components/Page';
@@ -8,6 +7,7 @@ import PillTabs from '../components/PillTabs';
 import { TableHeader, TableRow } from '../components/Table';
 import ConsultingOverviewRow, { overviewColumns } from '../forms/components/ConsultingOverviewRow';
 import { useConsultingOverview } from '../hooks/useConsulting';
+import useTranslation from '../utils/useTranslation';
 import useWideScreen from '../utils/useWideScreen';
 import ShareProgress from './sections/ShareProgress';
 import UnsentConsulting from './sections/UnsentConsulting';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Button from '../components/Button';
 import Chip from '../components/Chip';
@@ -14,6 +13,7 @@ import { useMarkSessionRead } from '../hooks/useMarkRead';
 import { useAmendConsulting } from '../hooks/useStartConsulting';
 import { useUser } from '../stores/session';
 import { describeSession, sessionTitle } from '../utils/consultingWording';
+import useTranslation from '../utils/useTranslation';
 import ConsultingActions from './sections/ConsultingActions';
 import DraftNotice from './sections/DraftNotice';
 import EarlierVersions from './sections/EarlierVersions';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { mostPressingFirst } from '../../rules/corrections.js';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
@@ -12,6 +11,7 @@ import CorrectionMoveForm from '../forms/CorrectionMoveForm';
 import useCorrections from '../hooks/useCorrections';
 import usePremises from '../hooks/usePremises';
 import { useUser } from '../stores/session';
+import useTranslation from '../utils/useTranslation';
 
 const STATES = ['current', 'closed'];
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import AppText from '../components/AppText';
 import Busy from '../components/Busy';
 import Card from '../components/Card';
@@ -13,6 +12,7 @@ import usePremises from '../hooks/usePremises';
 import { useUser } from '../stores/session';
 import { termText } from '../utils/designationWording';
 import { errorText } from '../utils/problems';
+import useTranslation from '../utils/useTranslation';
 import DesignationPrompt from './sections/DesignationPrompt';
 import DesignationSummary from './sections/DesignationSummary';
 

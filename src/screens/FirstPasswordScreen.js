@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import Button from '../components/Button';
 import EntranceCard from '../components/EntranceCard';
 import PasswordForm from '../forms/PasswordForm';
 import { signOut } from '../stores/session';
+import useTranslation from '../utils/useTranslation';
 
 /** All that a temporary password opens. */
 export default function FirstPasswordScreen() {

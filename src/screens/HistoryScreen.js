@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import EmptyState from '../components/EmptyState';
 import Page from '../components/Page';
 import PagedList from '../components/PagedList';
 import useHistory from '../hooks/useHistory';
 import { useUser } from '../stores/session';
+import useTranslation from '../utils/useTranslation';
 import TimelineRow from './sections/TimelineRow';
 
 export default function HistoryScreen() {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Button from '../components/Button';
 import ButtonRow from '../components/ButtonRow';
@@ -12,6 +11,7 @@ import Row from '../components/Row';
 import Section from '../components/Section';
 import useDashboard from '../hooks/useDashboard';
 import { useUser } from '../stores/session';
+import useTranslation from '../utils/useTranslation';
 import { ConsultingFigures, KeyFigures } from './sections/AreaFigures';
 import IneligiblePremises from './sections/IneligiblePremises';
 import OpenDrafts from './sections/OpenDrafts';

@@ -1,5 +1,4 @@
 import { useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Button from '../components/Button';
 import Column from '../components/Column';
@@ -12,6 +11,7 @@ import { refreshAfter } from '../hooks/refreshAfter';
 import usePremises from '../hooks/usePremises';
 import useReports from '../hooks/useReports';
 import { useUser } from '../stores/session';
+import useTranslation from '../utils/useTranslation';
 import useWideScreen from '../utils/useWideScreen';
 import DesignationSummary from './sections/DesignationSummary';
 import NextStep from './sections/home/NextStep';

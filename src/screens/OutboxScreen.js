@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import ActionBar from '../components/ActionBar';
 import AppText from '../components/AppText';
 import Busy from '../components/Busy';
@@ -11,6 +10,7 @@ import Row from '../components/Row';
 import PhotoStrip from '../forms/components/PhotoStrip';
 import { useDraftsReady, useHasUnstoredWork, useOutbox } from '../hooks/useDrafts';
 import useFormat from '../hooks/useFormat';
+import useTranslation from '../utils/useTranslation';
 import DraftNotice from './sections/DraftNotice';
 import NotStoredNotice from './sections/work/NotStoredNotice';
 import SendNowButton from './sections/work/SendNowButton';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Column from '../components/Column';
 import Page from '../components/Page';
@@ -7,6 +6,7 @@ import Row from '../components/Row';
 import { refreshAfter } from '../hooks/refreshAfter';
 import usePremises from '../hooks/usePremises';
 import { useUser } from '../stores/session';
+import useTranslation from '../utils/useTranslation';
 import useWideScreen from '../utils/useWideScreen';
 import DesignationPrompt from './sections/DesignationPrompt';
 import DesignationSummary from './sections/DesignationSummary';

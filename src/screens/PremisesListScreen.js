@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RENEWAL_NOTICE_DAYS } from '../../rules/designation.js';
 import { FOLLOW_UP_MONTHS } from '../../rules/premisesViews.js';
@@ -16,6 +15,7 @@ import PremisesSearchField from '../forms/PremisesSearchField';
 import usePremisesList from '../hooks/usePremisesList';
 import { useUser } from '../stores/session';
 import { spacing } from '../theme';
+import useTranslation from '../utils/useTranslation';
 import useWideScreen from '../utils/useWideScreen';
 import OutboxBanner from './sections/OutboxBanner';
 import OfflineDayStatus from './sections/premises/OfflineDayStatus';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PROGRAMMES } from '../../rules/vocabulary.js';
 import ActionBar from '../components/ActionBar';
@@ -10,6 +9,7 @@ import Row from '../components/Row';
 import usePremises from '../hooks/usePremises';
 import useProgrammes from '../hooks/useProgrammes';
 import { useUser } from '../stores/session';
+import useTranslation from '../utils/useTranslation';
 import useWideScreen from '../utils/useWideScreen';
 import ProgrammeCard from './sections/ProgrammeCard';
 import ShareProgress from './sections/ShareProgress';

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
@@ -16,13 +15,13 @@ import useReport from '../hooks/useReport';
 import { useUser } from '../stores/session';
 import { layout } from '../theme';
 import describeReport from '../utils/reportWording';
+import useTranslation from '../utils/useTranslation';
 import DesignationPrompt from './sections/DesignationPrompt';
 import DraftNotice from './sections/DraftNotice';
 import ReportActions from './sections/ReportActions';
 
 function useReportWords(report) {
-  const { t, i18n } = useTranslation('report');
-  const { language } = i18n;
+  const { t, language } = useTranslation('report');
   const format = useFormat();
   return useMemo(
     () => report && describeReport(report, { t, format, language }),

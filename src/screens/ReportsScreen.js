@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { REPORT_FILTERS, usableFilters } from '../../rules/schemas/reportFilters.js';
 import Button from '../components/Button';
@@ -15,6 +14,7 @@ import useReports from '../hooks/useReports';
 import { useUser } from '../stores/session';
 import { spacing } from '../theme';
 import underDayHeadings from '../utils/underDayHeadings';
+import useTranslation from '../utils/useTranslation';
 import useWideScreen from '../utils/useWideScreen';
 import OutboxBanner from './sections/OutboxBanner';
 import ReportFilters from './sections/ReportFilters';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { addMonths } from '../../rules/calendar.js';
 import ActionBar from '../components/ActionBar';
@@ -13,6 +12,7 @@ import Row from '../components/Row';
 import { useAppointments } from '../hooks/useAppointments';
 import useFormat from '../hooks/useFormat';
 import { useUser } from '../stores/session';
+import useTranslation from '../utils/useTranslation';
 import ListedAppointment from './sections/ListedAppointment';
 import ShareProgress from './sections/ShareProgress';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { LANGUAGES } from '../../rules/vocabulary.js';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
@@ -11,6 +10,7 @@ import Section from '../components/Section';
 import { signOut, useUser } from '../stores/session';
 import { changeSettings, useSettings } from '../stores/settings';
 import { confirm } from '../utils/confirm';
+import useTranslation from '../utils/useTranslation';
 import UnlockSetting from './sections/UnlockSetting';
 
 export default function SettingsScreen({ navigation }) {

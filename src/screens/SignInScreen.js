@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { LANGUAGES } from '../../rules/vocabulary.js';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
 import EntranceCard from '../components/EntranceCard';
 import SignInForm from '../forms/SignInForm';
 import { changeSettings } from '../stores/settings';
+import useTranslation from '../utils/useTranslation';
 
 export default function SignInScreen() {
-  const { t, i18n } = useTranslation('account');
-  const otherLanguage = LANGUAGES.find((language) => language !== i18n.language);
+  const { t, language } = useTranslation('account');
+  const otherLanguage = LANGUAGES.find((other) => other !== language);
   return (
     <EntranceCard
       icon="shield"

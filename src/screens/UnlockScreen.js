@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import Button from '../components/Button';
 import EntranceCard from '../components/EntranceCard';
 import SignInForm from '../forms/SignInForm';
 import { unlock, useUser } from '../stores/session';
 import { confirmOwner } from '../utils/deviceUnlock';
+import useTranslation from '../utils/useTranslation';
 
 async function askDevice(prompt) {
   if (await confirmOwner(prompt)) unlock();

@@ -10,6 +10,7 @@ import { homeOf } from '../navigation/routes';
 import { signIn, signOut } from '../stores/session';
 import { changeSettings } from '../stores/settings';
 import serverAddress from '../utils/serverAddress';
+import { FollowLanguage } from '../utils/useTranslation';
 
 // Expo replaces this file's `fetch` with one that needs a phone.
 const nodeFetch = runInThisContext('fetch');
@@ -69,7 +70,7 @@ export async function renderApp({ loginId, password }, name, params) {
   const home = { name: homeOf(user) };
   const routes = name && name !== home.name ? [home, { name, params }] : [home];
   const navigation = createNavigationContainerRef();
-  render(<Workspace ref={navigation} initialState={{ routes }} />);
+  render(<Workspace ref={navigation} initialState={{ routes }} />, { wrapper: FollowLanguage });
   await waitFor(() => expect(navigation.isReady()).toBe(true));
   return navigation;
 }

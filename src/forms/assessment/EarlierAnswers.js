@@ -1,5 +1,4 @@
 import { createContext, memo, useContext, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { answersByCode, fallsShort, isAnswered } from '../../../rules/answers.js';
 import AppText from '../../components/AppText';
@@ -12,6 +11,7 @@ import useLastFindings from '../../hooks/useLastFindings';
 import useTemplate from '../../hooks/useTemplate';
 import { colors, radius, spacing } from '../../theme';
 import { describeAnswer } from '../../utils/itemWording';
+import useTranslation from '../../utils/useTranslation';
 import PhotoStrip from '../components/PhotoStrip';
 
 const EarlierContext = createContext({});

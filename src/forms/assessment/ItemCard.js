@@ -1,10 +1,10 @@
 import { memo, useCallback, useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
 import { useDraftActions } from '../../hooks/useDrafts';
 import { describeAnswer } from '../../utils/itemWording';
+import useTranslation from '../../utils/useTranslation';
 import AnswerTiles from './AnswerTiles';
 import { choicesOf, chosenValue } from './choices';
 import Consequence from './Consequence';

@@ -1,8 +1,8 @@
 import { memo, useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BONUS_CAP } from '../../../rules/scoring.js';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
+import useTranslation from '../../utils/useTranslation';
 import useWideScreen from '../../utils/useWideScreen';
 import { EarlierUnavailable } from './EarlierAnswers';
 import ItemCard from './ItemCard';

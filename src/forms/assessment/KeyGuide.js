@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Row from '../../components/Row';
 import View from '../../components/View';
 import { colors, radius, spacing } from '../../theme';
+import useTranslation from '../../utils/useTranslation';
 import useWideScreen from '../../utils/useWideScreen';
 
 const MOVE = { move: ['↑', '↓'], unanswered: ['U'] };

@@ -7,7 +7,6 @@ import {
   useRef,
   useState,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { fallsShort } from '../../../rules/answers.js';
 import { NOTE_LIMIT, PHOTOS_PER_ANSWER } from '../../../rules/limits.js';
 import { typedCorrectBy } from '../../../rules/schemas/answerForm.js';
@@ -16,6 +15,7 @@ import Checkbox from '../../components/Checkbox';
 import DateField from '../../components/DateField';
 import FormField from '../../components/FormField';
 import { useAnswer } from '../../hooks/useDrafts';
+import useTranslation from '../../utils/useTranslation';
 import PhotoField from '../PhotoField';
 import useAnswerForm from './useAnswerForm';
 import { useProgress, useWizard } from './WizardContext';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import { describeScores } from '../../utils/resultWording';
+import useTranslation from '../../utils/useTranslation';
 import ScoreCard from '../components/report/ScoreCard';
 import VerdictSummary from '../components/VerdictSummary';
 import SideBySide from './SideBySide';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -9,6 +8,7 @@ import Section from '../../components/Section';
 import Touchable from '../../components/Touchable';
 import View from '../../components/View';
 import { colors, radius, spacing, tones } from '../../theme';
+import useTranslation from '../../utils/useTranslation';
 import { useWizard } from './WizardContext';
 
 const SHOWN_AT_FIRST = 12;

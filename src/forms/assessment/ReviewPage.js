@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { fallsShort, needsAnswer } from '../../../rules/answers.js';
 import { NOTE_LIMIT } from '../../../rules/limits.js';
 import { attendeesFormSchema } from '../../../rules/schemas/answerForm.js';
@@ -10,6 +9,7 @@ import Notice from '../../components/Notice';
 import { useDraft, useDraftActions } from '../../hooks/useDrafts';
 import { describeAnswer } from '../../utils/itemWording';
 import { problemText } from '../../utils/problems';
+import useTranslation from '../../utils/useTranslation';
 import { REVIEW } from './pages';
 import ResultPreview from './ResultPreview';
 import ReviewList from './ReviewList';

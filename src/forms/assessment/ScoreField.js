@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { typedScore } from '../../../rules/schemas/answerForm.js';
 import { SCORE_STEP } from '../../../rules/scoreInput.js';
 import Button from '../../components/Button';
 import FormField from '../../components/FormField';
 import Row from '../../components/Row';
+import useTranslation from '../../utils/useTranslation';
 import useAnswerForm from './useAnswerForm';
 
 function ScoreInput({ item, mark, wrong, onChange, onDone, ref }) {

@@ -1,5 +1,4 @@
 import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View as MeasuredView, ScrollView, StyleSheet } from 'react-native';
 import { itemInLanguage } from '../../../rules/itemTexts.js';
 import ActionBar from '../../components/ActionBar';
@@ -8,6 +7,7 @@ import View from '../../components/View';
 import { useDraftActions } from '../../hooks/useDrafts';
 import useFormat from '../../hooks/useFormat';
 import { spacing } from '../../theme';
+import useTranslation from '../../utils/useTranslation';
 import useWideScreen from '../../utils/useWideScreen';
 import ItemsPage from './ItemsPage';
 import KeyGuide, { useShowsKeys } from './KeyGuide';
@@ -24,7 +24,7 @@ import usePinning from './usePinning';
 import { WizardContext } from './WizardContext';
 
 function useChecklist(id, template) {
-  const { language } = useTranslation().i18n;
+  const { language } = useTranslation();
   const drafts = useDraftActions();
   const { premisesId, type, startedAt } = drafts.read(id).content;
   const firstDay = useFormat().dayOf(startedAt);

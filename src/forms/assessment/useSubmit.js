@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { attendeesFormSchema, withoutStaleMarks } from '../../../rules/schemas/answerForm.js';
 import { confirm } from '../../utils/confirm';
 import { useDraft, useDraftActions } from '../../hooks/useDrafts';
 import { usePreparingPhotos } from '../../hooks/usePhotoActions';
+import useTranslation from '../../utils/useTranslation';
 import { useWizard } from './WizardContext';
 
 function isReady(draft, reader) {

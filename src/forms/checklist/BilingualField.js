@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { countCharacters } from '../../../rules/text.js';
 import { ITEM_TEXT_LIMIT } from '../../../rules/schemas/template.js';
@@ -10,13 +9,14 @@ import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import TextField from '../../components/TextField';
 import { problemText } from '../../utils/problems';
+import useTranslation from '../../utils/useTranslation';
 import { vouchFor, withText } from './entries';
 
 const SINGLE_LINE = ['section', 'title'];
 
 /** One text of an item, in both languages. `onEdit` takes a function of the entry. */
 function BilingualField({ field, wording, stale, problem, autoFocus, onEdit }) {
-  const { t, i18n } = useTranslation('admin');
+  const { t, language: readerLanguage } = useTranslation('admin');
   const labelIn = (language) =>
     `${t(`checklist.fields.${field}`)} (${t(`checklist.languages.${language}`)})`;
 
@@ -36,7 +36,7 @@ function BilingualField({ field, wording, stale, problem, autoFocus, onEdit }) {
             key={language}
             label={labelIn(language)}
             multiline={!SINGLE_LINE.includes(field)}
-            autoFocus={autoFocus && language === (stale ?? i18n.language)}
+            autoFocus={autoFocus && language === (stale ?? readerLanguage)}
             value={wording[language]}
             error={errorIn(language)}
             onChange={(text) => onEdit((old) => withText(old, field, language, text))}

@@ -1,5 +1,4 @@
 import { useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AREAS } from '../../../rules/vocabulary.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -10,6 +9,7 @@ import PillTabs from '../../components/PillTabs';
 import useFormat from '../../hooks/useFormat';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import newId from '../../utils/newId';
+import useTranslation from '../../utils/useTranslation';
 import { entryOf, newEntry, settled } from './entries';
 import EntryCard from './EntryCard';
 import PublishBar from './PublishBar';

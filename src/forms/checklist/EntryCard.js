@@ -1,5 +1,4 @@
 import { memo, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -8,6 +7,7 @@ import Chip from '../../components/Chip';
 import Row from '../../components/Row';
 import View from '../../components/View';
 import { confirm } from '../../utils/confirm';
+import useTranslation from '../../utils/useTranslation';
 import { itemOf, moved, shownText } from './entries';
 import EntryFields from './EntryFields';
 
@@ -16,11 +16,11 @@ const isOnlyStale = (problems) =>
 
 /** `changeEntries` takes a function of the whole list. */
 function EntryCard({ entry, problems, isOpen, isFirst, isLast, onOpen, changeEntries }) {
-  const { t, i18n } = useTranslation('admin');
+  const { t, language } = useTranslation('admin');
   const { key, code, area } = entry;
-  const title = `${code} ${shownText(entry, 'title', i18n.language)}`.trim();
+  const title = `${code} ${shownText(entry, 'title', language)}`.trim();
   const points = area !== 'basic' && t('common:points', { count: itemOf(entry).maxScore || 0 });
-  const facts = [shownText(entry, 'section', i18n.language), points].filter(Boolean).join(' · ');
+  const facts = [shownText(entry, 'section', language), points].filter(Boolean).join(' · ');
   const tone = problems && (isOnlyStale(problems) ? 'attention' : 'fail');
 
   const edit = useCallback(

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { ITEM_TEXT_FIELDS } from '../../../rules/itemTexts.js';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
 import TextField from '../../components/TextField';
 import { problemText } from '../../utils/problems';
+import useTranslation from '../../utils/useTranslation';
 import BilingualField from './BilingualField';
 import { staleLanguage } from './entries';
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GENERAL_TOTAL } from '../../../rules/templates.js';
 import ActionBar from '../../components/ActionBar';
 import Button from '../../components/Button';
@@ -9,6 +8,7 @@ import { usePublishChecklist } from '../../hooks/useAdmin';
 import { confirm } from '../../utils/confirm';
 import { errorText } from '../../utils/problems';
 import { showToast } from '../../utils/toast';
+import useTranslation from '../../utils/useTranslation';
 import Obstacles from './Obstacles';
 
 export default function PublishBar({

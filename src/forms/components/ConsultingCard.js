@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -11,6 +10,7 @@ import View from '../../components/View';
 import useFormat from '../../hooks/useFormat';
 import { spacing } from '../../theme';
 import { sessionTitle } from '../../utils/consultingWording';
+import useTranslation from '../../utils/useTranslation';
 import PhotoStrip from './PhotoStrip';
 import ReadMark from './ReadMark';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
@@ -8,6 +7,7 @@ import Fact from '../../components/Fact';
 import Row from '../../components/Row';
 import useFormat from '../../hooks/useFormat';
 import { lastStepText } from '../../utils/consultingWording';
+import useTranslation from '../../utils/useTranslation';
 
 function Status({ row }) {
   const { t } = useTranslation('consulting');

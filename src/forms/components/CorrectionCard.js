@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { correctionMoves, isClosed } from '../../../rules/corrections.js';
 import { itemInLanguage } from '../../../rules/itemTexts.js';
@@ -14,6 +13,7 @@ import Row from '../../components/Row';
 import useFormat from '../../hooks/useFormat';
 import { useUser } from '../../stores/session';
 import { colors, radius, spacing } from '../../theme';
+import useTranslation from '../../utils/useTranslation';
 import CorrectionChips, { correctionTone } from './CorrectionChips';
 import CorrectionHistory from './CorrectionHistory';
 import PhotoStrip from './PhotoStrip';
@@ -70,12 +70,12 @@ function BeforeAndAfter({ correction, item }) {
 
 /** A correction with its evidence. With `onMove(status)`, it offers the user's moves. */
 export default function CorrectionCard({ correction, onMove, form }) {
-  const { t, i18n } = useTranslation('corrections');
+  const { t, language } = useTranslation('corrections');
   const format = useFormat();
   const navigation = useNavigation();
   const [showHistory, setShowHistory] = useState(false);
   const { status, history, reportId } = correction;
-  const item = itemInLanguage(correction.item, i18n.language);
+  const item = itemInLanguage(correction.item, language);
   const moves = correctionMoves(useUser().role, status);
 
   return (

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { isClosed, isOverdue } from '../../../rules/corrections.js';
 import Chip from '../../components/Chip';
 import Row from '../../components/Row';
 import useFormat from '../../hooks/useFormat';
+import useTranslation from '../../utils/useTranslation';
 
 const LOOKS = {
   open: { tone: 'attention' },

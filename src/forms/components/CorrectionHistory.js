@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
 import useFormat from '../../hooks/useFormat';
 import { colors, spacing } from '../../theme';
+import useTranslation from '../../utils/useTranslation';
 import PhotoStrip from './PhotoStrip';
 
 function Entry({ entry: { kind, reportType, at, actorName, note, photoIds, correctBy } }) {

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { hasExpired, isDesignated } from '../../../rules/designation.js';
 import Chip from '../../components/Chip';
 import useFormat from '../../hooks/useFormat';
+import useTranslation from '../../utils/useTranslation';
 
 export const DESIGNATION_TONES = { none: 'neutral', designated: 'good', revoked: 'fail' };
 

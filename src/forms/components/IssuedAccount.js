@@ -1,5 +1,4 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
@@ -10,6 +9,7 @@ import Notice from '../../components/Notice';
 import { reportError } from '../../utils/crashReports';
 import html from '../../utils/html';
 import { showToast } from '../../utils/toast';
+import useTranslation from '../../utils/useTranslation';
 
 /** A sign-in ID with its temporary password, to copy or to print and hand over. */
 export default function IssuedAccount({ issued: { user, temporaryPassword } }) {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -8,6 +7,7 @@ import Touchable from '../../components/Touchable';
 import View from '../../components/View';
 import { usePhoto } from '../../hooks/usePhotos';
 import { colors, radius, spacing } from '../../theme';
+import useTranslation from '../../utils/useTranslation';
 import PhotoViewer from './PhotoViewer';
 
 const SIDE = 92;

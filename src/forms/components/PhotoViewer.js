@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import Busy from '../../components/Busy';
 import Dialog from '../../components/Dialog';
 import Notice from '../../components/Notice';
 import { usePhoto } from '../../hooks/usePhotos';
 import { layout } from '../../theme';
+import useTranslation from '../../utils/useTranslation';
 
 /** The photo at full size. Its thumbnail stands in until then, and where there is no signal. */
 export default function PhotoViewer({ id, name, thumbnail, onClose }) {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { programmeSteps } from '../../../rules/consulting.js';
 import AppText from '../../components/AppText';
@@ -8,6 +7,7 @@ import View from '../../components/View';
 import useFormat from '../../hooks/useFormat';
 import { colors, layout, radius, spacing } from '../../theme';
 import { stepText } from '../../utils/consultingWording';
+import useTranslation from '../../utils/useTranslation';
 
 const DOT = 26;
 

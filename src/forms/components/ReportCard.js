@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import useFormat from '../../hooks/useFormat';
 import { VERDICT_TONES } from '../../utils/verdictTones';
@@ -9,6 +8,7 @@ import Card from '../../components/Card';
 import Column from '../../components/Column';
 import Row from '../../components/Row';
 import VerdictChip from '../../components/VerdictChip';
+import useTranslation from '../../utils/useTranslation';
 
 /** A listed report. Children join its chips. */
 function ReportCard({ report, showPremises, underDayHeading, children }) {

@@ -1,5 +1,4 @@
 import { memo, useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Checkbox from '../../components/Checkbox';
@@ -9,6 +8,7 @@ import EmptyState from '../../components/EmptyState';
 import View from '../../components/View';
 import { spacing } from '../../theme';
 import { problemsIn } from '../../utils/itemWording';
+import useTranslation from '../../utils/useTranslation';
 import useWideScreen from '../../utils/useWideScreen';
 import { ItemCard, ItemTableHeader, ItemTableRow } from './report/ItemRows';
 

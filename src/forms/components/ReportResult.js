@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Chip from '../../components/Chip';
@@ -7,6 +6,7 @@ import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
 import { layout } from '../../theme';
+import useTranslation from '../../utils/useTranslation';
 import useWideScreen from '../../utils/useWideScreen';
 import { FindingChanges, SelfDifferences, TotalChange } from './report/Comparisons';
 import ScoreCard from './report/ScoreCard';

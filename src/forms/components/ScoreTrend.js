@@ -1,5 +1,4 @@
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { TREND_LENGTH } from '../../../rules/report.js';
@@ -10,6 +9,7 @@ import AppText from '../../components/AppText';
 import Column from '../../components/Column';
 import Row from '../../components/Row';
 import View from '../../components/View';
+import useTranslation from '../../utils/useTranslation';
 
 const HEIGHT = 84;
 const DOT = 6;

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { itemInLanguage } from '../../../rules/itemTexts.js';
 import AppText from '../../components/AppText';
@@ -8,14 +7,15 @@ import Row from '../../components/Row';
 import View from '../../components/View';
 import { radius, spacing, tones } from '../../theme';
 import { describeVerdict } from '../../utils/resultWording';
+import useTranslation from '../../utils/useTranslation';
 
 /**
  * The verdict with every reason. `result` is a report, or what `scoreAssessment` gives for complete
  * answers; `items` are its template's. Children go below the reasons.
  */
 export default function VerdictSummary({ result, items, title, level = 2, children, style }) {
-  const { t, i18n } = useTranslation('report');
-  const readable = items.map((item) => itemInLanguage(item, i18n.language));
+  const { t, language } = useTranslation('report');
+  const readable = items.map((item) => itemInLanguage(item, language));
   const { tone, label, lead, reasons } = describeVerdict(result, readable, t);
 
   return (

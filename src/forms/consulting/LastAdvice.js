@@ -1,5 +1,4 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { lastVisit } from '../../../rules/consulting.js';
 import AppText from '../../components/AppText';
@@ -7,6 +6,7 @@ import Column from '../../components/Column';
 import useFormat from '../../hooks/useFormat';
 import { radius, spacing, tones } from '../../theme';
 import { lastStepText } from '../../utils/consultingWording';
+import useTranslation from '../../utils/useTranslation';
 
 /** What the chosen programme's last visit recommended, to check against what is found today. */
 export default function LastAdvice({ form, progress }) {

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { findingsOf, violationText } from '../../../rules/findings.js';
 import { itemInLanguage } from '../../../rules/itemTexts.js';
@@ -14,12 +13,13 @@ import useFormat from '../../hooks/useFormat';
 import useLastFindings from '../../hooks/useLastFindings';
 import useTemplate from '../../hooks/useTemplate';
 import { colors, layout, spacing } from '../../theme';
+import useTranslation from '../../utils/useTranslation';
 
 const withLine = (text, line) =>
   text.includes(line) ? text : `${text}${/(^|\n)$/.test(text) ? '' : '\n'}${line}`;
 
 function useLatestShortfalls(premisesId) {
-  const { language } = useTranslation().i18n;
+  const { language } = useTranslation();
   const { officer, self } = useLastFindings(premisesId).data ?? {};
   const report = !officer || self?.submittedAt > officer.submittedAt ? self : officer;
   const items = useTemplate(report?.templateVersion).data?.items;

@@ -1,5 +1,4 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { suggestedStep } from '../../../rules/consulting.js';
 import { NAME_LIMIT } from '../../../rules/limits.js';
 import { PROGRAMMES } from '../../../rules/vocabulary.js';
@@ -9,6 +8,7 @@ import DateField from '../../components/DateField';
 import FormField from '../../components/FormField';
 import useFormat from '../../hooks/useFormat';
 import { lastStepText, stepText } from '../../utils/consultingWording';
+import useTranslation from '../../utils/useTranslation';
 import StepField from './StepField';
 import { appointmentOn } from './useSuggestions';
 

@@ -8,6 +8,7 @@ import { useSession } from '../../stores/session';
 import { press } from '../../test/actions';
 import { renderApp, withServer } from '../../test/renderApp';
 import i18n from '../../utils/i18n';
+import { FollowLanguage } from '../../utils/useTranslation';
 
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0 },
@@ -102,6 +103,7 @@ test('a crash shows a screen from which the user can go on', async () => {
     <CrashGuard>
       <Fragile />
     </CrashGuard>,
+    { wrapper: FollowLanguage },
   );
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   broken = false;

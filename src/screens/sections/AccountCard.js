@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
@@ -11,6 +10,7 @@ import { useUser } from '../../stores/session';
 import { confirm } from '../../utils/confirm';
 import { errorText } from '../../utils/problems';
 import { showToast } from '../../utils/toast';
+import useTranslation from '../../utils/useTranslation';
 
 const showFailure = (error) => showToast(errorText(error, 'admin'), 'fail');
 

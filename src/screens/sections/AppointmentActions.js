@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { canMove } from '../../../rules/appointments.js';
 import { NOTE_LIMIT } from '../../../rules/limits.js';
 import Button from '../../components/Button';
@@ -12,6 +11,7 @@ import useFormat from '../../hooks/useFormat';
 import { useUser } from '../../stores/session';
 import { errorText, problemText } from '../../utils/problems';
 import { showToast } from '../../utils/toast';
+import useTranslation from '../../utils/useTranslation';
 
 const OFFERS = {
   operator: [

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { awaitsDecision } from '../../../rules/designation.js';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import useFormat from '../../hooks/useFormat';
 import usePremises from '../../hooks/usePremises';
 import { useUser } from '../../stores/session';
+import useTranslation from '../../utils/useTranslation';
 
 /** Asks an officer to decide on the designation after a failed follow-up. It decides nothing. */
 export default function DesignationPrompt({ premisesId, plain }) {

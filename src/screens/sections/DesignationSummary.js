@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { dueReasons } from '../../../rules/premisesViews.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -10,6 +9,7 @@ import useDueLines from '../../hooks/useDueLines';
 import useFormat from '../../hooks/useFormat';
 import { useUser } from '../../stores/session';
 import { termText } from '../../utils/designationWording';
+import useTranslation from '../../utils/useTranslation';
 
 /** The designation with its term. With `plain`, it has no link to the Designation screen. */
 export default function DesignationSummary({ premises, title, plain }) {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Section from '../../components/Section';
 import useFormat from '../../hooks/useFormat';
+import useTranslation from '../../utils/useTranslation';
 
 const SHOWN = 5;
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { mostPressingFirst } from '../../../rules/corrections.js';
 import { itemInLanguage } from '../../../rules/itemTexts.js';
 import AppText from '../../components/AppText';
@@ -11,12 +10,13 @@ import CorrectionChips, { correctionTone } from '../../forms/components/Correcti
 import useCorrections from '../../hooks/useCorrections';
 import useFormat from '../../hooks/useFormat';
 import { useUser } from '../../stores/session';
+import useTranslation from '../../utils/useTranslation';
 
 const SHOWN = 3;
 
 /** The most pressing corrections. With none it draws nothing, unless it is to show `always`. */
 export default function OpenCorrections({ premisesId, always }) {
-  const { t, i18n } = useTranslation('corrections');
+  const { t, language } = useTranslation('corrections');
   const format = useFormat();
   const navigation = useNavigation();
   const { role } = useUser();
@@ -28,7 +28,7 @@ export default function OpenCorrections({ premisesId, always }) {
   const seeAll = items.length > SHOWN ? t('seeAll', { total: items.length }) : t('seeEvery');
   const cardOf = (correction) => (
     <Card key={correction.id} tone={correctionTone(correction, format.today())} onPress={open}>
-      <AppText bold>{itemInLanguage(correction.item, i18n.language).title}</AppText>
+      <AppText bold>{itemInLanguage(correction.item, language).title}</AppText>
       {Boolean(correction.answer.note) && (
         <AppText variant="secondary" numberOfLines={2}>
           {correction.answer.note}

@@ -1,6 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { scoreAssessment } from '../../../rules/scoring.js';
 import AppText from '../../components/AppText';
@@ -14,6 +13,7 @@ import { useOpenDrafts } from '../../hooks/useDrafts';
 import useFormat from '../../hooks/useFormat';
 import useTemplate from '../../hooks/useTemplate';
 import { useUser } from '../../stores/session';
+import useTranslation from '../../utils/useTranslation';
 
 function OpenDraft({ draft: { id, content, updatedAt }, namesPremises }) {
   const { t } = useTranslation('wizard');

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import { useHasUnstoredWork, useOutbox } from '../../hooks/useDrafts';
+import useTranslation from '../../utils/useTranslation';
 import NotStoredNotice from './work/NotStoredNotice';
 import SendNowButton from './work/SendNowButton';
 

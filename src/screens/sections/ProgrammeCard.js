@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import ConsultingStatusChip, { CONSULTING_TONES } from '../../components/ConsultingStatusChip';
 import Row from '../../components/Row';
 import ProgrammeSteps from '../../forms/components/ProgrammeSteps';
+import useTranslation from '../../utils/useTranslation';
 
 /** A programme. With its `progress` at a premises, also its status and steps. */
 export default function ProgrammeCard({ programme, progress, level, style, children }) {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { photoIdsOf } from '../../../rules/answers.js';
 import ActionBar from '../../components/ActionBar';
 import { PrintButton, ShareButton } from '../../components/DocumentButtons';
@@ -6,6 +5,7 @@ import useFormat from '../../hooks/useFormat';
 import { loadPhotosForPrint } from '../../hooks/usePhotos';
 import reportHtml from '../../utils/reportHtml';
 import reportText from '../../utils/reportText';
+import useTranslation from '../../utils/useTranslation';
 
 export default function ReportActions({ report, words }) {
   const { t } = useTranslation('report');

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { usableFilters } from '../../../rules/schemas/reportFilters.js';
 import { ASSESSMENT_TYPES, REPORT_VERDICTS } from '../../../rules/vocabulary.js';
 import ChoiceGroup from '../../components/ChoiceGroup';
@@ -6,6 +5,7 @@ import Column from '../../components/Column';
 import DateField from '../../components/DateField';
 import PremisesPicker from '../../forms/PremisesPicker';
 import usePremises from '../../hooks/usePremises';
+import useTranslation from '../../utils/useTranslation';
 
 /** `onChange` takes the filters that changed. */
 export default function ReportFilters({ filters, onChange }) {

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import Checkbox from '../../components/Checkbox';
 import { useUser } from '../../stores/session';
 import { changeSettings, useSettings } from '../../stores/settings';
 import { reportError } from '../../utils/crashReports';
 import { canUnlock, confirmOwner } from '../../utils/deviceUnlock';
 import { showToast } from '../../utils/toast';
+import useTranslation from '../../utils/useTranslation';
 
 export default function UnlockSetting() {
   const { t } = useTranslation('account');

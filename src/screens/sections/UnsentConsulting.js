@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
 import { useOpenDrafts, useOutbox } from '../../hooks/useDrafts';
 import useFormat from '../../hooks/useFormat';
 import { sessionTitle } from '../../utils/consultingWording';
+import useTranslation from '../../utils/useTranslation';
 
 const MARKS = {
   draft: { name: 'draft', tone: 'action', icon: 'edit-3', route: 'ConsultingEdit' },

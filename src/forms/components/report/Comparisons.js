@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
@@ -7,6 +6,7 @@ import Column from '../../../components/Column';
 import Row from '../../../components/Row';
 import ScoreTrend from '../ScoreTrend';
 import { colors, spacing } from '../../../theme';
+import useTranslation from '../../../utils/useTranslation';
 import ShortList from './ShortList';
 
 const ARROWS = {

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Chip from '../../../components/Chip';
@@ -7,6 +6,7 @@ import Column from '../../../components/Column';
 import Row from '../../../components/Row';
 import { TableHeader, TableRow } from '../../../components/Table';
 import { itemName } from '../../../utils/resultWording';
+import useTranslation from '../../../utils/useTranslation';
 import PhotoStrip from '../PhotoStrip';
 import Remark from './Remark';
 

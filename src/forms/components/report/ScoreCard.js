@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BONUS_CAP, PASS_MARK, TOTAL_CAP } from '../../../../rules/scoring.js';
 import { AREAS } from '../../../../rules/vocabulary.js';
@@ -8,6 +7,7 @@ import Column from '../../../components/Column';
 import Row from '../../../components/Row';
 import View from '../../../components/View';
 import { colors, radius, spacing, tones } from '../../../theme';
+import useTranslation from '../../../utils/useTranslation';
 
 const percentOf = (value, max) => `${value && (value / max) * 100}%`;
 

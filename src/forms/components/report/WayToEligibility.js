@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
@@ -8,6 +7,7 @@ import Row from '../../../components/Row';
 import { colors, spacing } from '../../../theme';
 import { actionRemark } from '../../../utils/itemWording';
 import { itemName } from '../../../utils/resultWording';
+import useTranslation from '../../../utils/useTranslation';
 import Remark from './Remark';
 import ShortList from './ShortList';
 

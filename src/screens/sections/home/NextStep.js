@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import { useOpenDrafts, useOutbox } from '../../../hooks/useDrafts';
 import useStartAssessment from '../../../hooks/useStartAssessment';
+import useTranslation from '../../../utils/useTranslation';
 import OpenDrafts from '../OpenDrafts';
 
 const StartButton = memo(function StartButton({ premises, variant }) {

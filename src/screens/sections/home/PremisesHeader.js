@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
@@ -11,6 +10,7 @@ import VerdictChip from '../../../components/VerdictChip';
 import DesignationChip from '../../../forms/components/DesignationChip';
 import useFormat from '../../../hooks/useFormat';
 import { colors, layout, spacing } from '../../../theme';
+import useTranslation from '../../../utils/useTranslation';
 import { latestResults } from '../premises/results';
 
 function Result({ label, id, total, verdict, type, submittedAt, large }) {

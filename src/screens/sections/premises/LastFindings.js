@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { photoIdsOf } from '../../../../rules/answers.js';
 import { findingsOf, violationText } from '../../../../rules/findings.js';
@@ -17,12 +16,13 @@ import { keepThumbnails } from '../../../hooks/usePhotos';
 import useTemplate from '../../../hooks/useTemplate';
 import { colors, spacing } from '../../../theme';
 import { describeAnswer } from '../../../utils/itemWording';
+import useTranslation from '../../../utils/useTranslation';
 
 const SHOWN_AT_FIRST = 4;
 
 function Finding({ item, answer }) {
-  const { t, i18n } = useTranslation('report');
-  const worded = itemInLanguage(item, i18n.language);
+  const { t, language } = useTranslation('report');
+  const worded = itemInLanguage(item, language);
   return (
     <Column gap="xs" style={styles.finding}>
       <Row justify="space-between">

@@ -1,5 +1,4 @@
 import { useEffect, useReducer } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
@@ -8,6 +7,7 @@ import Row from '../../../components/Row';
 import useFormat from '../../../hooks/useFormat';
 import useOfflineCopy from '../../../hooks/useOfflineCopy';
 import useOfflineDay from '../../../hooks/useOfflineDay';
+import useTranslation from '../../../utils/useTranslation';
 
 const MINUTE_MS = 60_000;
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { awaitsDecision } from '../../../../rules/designation.js';
 import { dueReasons, FOLLOW_UP_MONTHS } from '../../../../rules/premisesViews.js';
 import Chip from '../../../components/Chip';
@@ -8,6 +7,7 @@ import DesignationChip from '../../../forms/components/DesignationChip';
 import { useOutbox } from '../../../hooks/useDrafts';
 import useDueLines from '../../../hooks/useDueLines';
 import useFormat from '../../../hooks/useFormat';
+import useTranslation from '../../../utils/useTranslation';
 
 // An expired designation is left out, since the designation's own chip says so.
 const DUE_LOOKS = {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CONSULTING_STATUSES, DESIGNATIONS } from '../../../../rules/vocabulary.js';
 import Button from '../../../components/Button';
 import ChoiceGroup from '../../../components/ChoiceGroup';
 import Dialog from '../../../components/Dialog';
+import useTranslation from '../../../utils/useTranslation';
 
 const FILTERS = [
   { name: 'designation', label: 'designation.title', values: DESIGNATIONS },

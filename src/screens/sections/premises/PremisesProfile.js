@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 import { foldUnhyphenated, formatBizRegNo } from '../../../../rules/text.js';
 import AppText from '../../../components/AppText';
@@ -9,6 +8,7 @@ import Fact from '../../../components/Fact';
 import Row from '../../../components/Row';
 import { useUser } from '../../../stores/session';
 import { showToast } from '../../../utils/toast';
+import useTranslation from '../../../utils/useTranslation';
 import PremisesChips from './PremisesChips';
 
 // The first number only: an entry may list two, or end in a remark.

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { TREND_LENGTH } from '../../../../rules/report.js';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
@@ -8,6 +7,7 @@ import Section from '../../../components/Section';
 import ReportCard from '../../../forms/components/ReportCard';
 import ScoreTrend from '../../../forms/components/ScoreTrend';
 import useReports from '../../../hooks/useReports';
+import useTranslation from '../../../utils/useTranslation';
 import { latestResults } from './results';
 
 export default function PremisesResults({ premises }) {

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatBizRegNo } from '../../../../rules/text.js';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
@@ -9,6 +8,7 @@ import Row from '../../../components/Row';
 import { TableHeader, TableRow } from '../../../components/Table';
 import VerdictChip from '../../../components/VerdictChip';
 import useFormat from '../../../hooks/useFormat';
+import useTranslation from '../../../utils/useTranslation';
 import { VERDICT_TONES } from '../../../utils/verdictTones';
 import PremisesChips from './PremisesChips';
 import { latestResults } from './results';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { isDesignated } from '../../../../rules/designation.js';
 import ActionBar from '../../../components/ActionBar';
 import Button from '../../../components/Button';
@@ -7,6 +6,7 @@ import ButtonRow from '../../../components/ButtonRow';
 import Notice from '../../../components/Notice';
 import useStartAssessment from '../../../hooks/useStartAssessment';
 import useStartConsulting from '../../../hooks/useStartConsulting';
+import useTranslation from '../../../utils/useTranslation';
 
 /** The main action: a follow-up where there may be one, and else a consulting assessment. */
 export function EvaluationBar({ premises }) {

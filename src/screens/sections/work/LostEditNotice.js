@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
 import { useDraftActions } from '../../../hooks/useDrafts';
 import useFormat from '../../../hooks/useFormat';
+import useTranslation from '../../../utils/useTranslation';
 import DiscardButton from './DiscardButton';
 
 export default function LostEditNotice({ entry: { id, copy } }) {

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
 import { useDraftActions } from '../../../hooks/useDrafts';
 import { errorText, problemText } from '../../../utils/problems';
+import useTranslation from '../../../utils/useTranslation';
 import DiscardButton from './DiscardButton';
 
 const NAMESPACES = { assessment: 'sync', consulting: 'consulting', photo: 'photos' };

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 import { useDraftActions } from '../../../hooks/useDrafts';
 import { showToast } from '../../../utils/toast';
+import useTranslation from '../../../utils/useTranslation';
 
 export default function SendNowButton(props) {
   const { t } = useTranslation('sync');
