@@ -15,19 +15,20 @@ function memoryVault() {
 }
 
 /**
- * One device's connection to the server. The vault keeps `{user, refreshToken, clockOffset}`
- * between launches; after signing out it keeps `{unrevoked}` until the server has been told.
+ * One device's connection to the server. The vault keeps `{user, refreshToken, clockOffset,
+ * heardAt}` between launches; after signing out it keeps `{unrevoked}` until the server is told.
  */
 export default function createClient({ baseUrl, fetch, vault = memoryVault(), now = Date.now }) {
   const { useCookie } = vault;
   const listeners = new Set();
   let session = null;
   let clockOffset = 0;
+  let heardAt = 0;
   let renewal = null;
   let passwordChange = null;
   let revocation = Promise.resolve();
 
-  const remember = () => vault.write({ ...session, clockOffset });
+  const remember = () => vault.write({ ...session, clockOffset, heardAt });
   const announce = (reason) => listeners.forEach((tell) => tell(session?.user ?? null, reason));
 
   const exchange = createTransport({
@@ -35,6 +36,7 @@ export default function createClient({ baseUrl, fetch, vault = memoryVault(), no
     fetch,
     onServerTime(serverTime) {
       const previous = clockOffset;
+      heardAt = serverTime;
       clockOffset = serverTime - now();
       if (session && Math.abs(clockOffset - previous) > CLOCK_TOLERANCE_MS) remember();
     },
@@ -123,7 +125,8 @@ export default function createClient({ baseUrl, fetch, vault = memoryVault(), no
       call('GET', path, { timeout: PHOTO_TIMEOUT_MS, ...options, wantsImage: true }),
     socketUrl: (path) => `${baseUrl || globalThis.location.origin}${path}`.replace(/^http/, 'ws'),
 
-    serverNow: () => now() + clockOffset,
+    // A clock that is set back offline must not date new work before the server's last reply.
+    serverNow: () => Math.max(now() + clockOffset, heardAt),
     user: () => session?.user ?? null,
     accessToken: ({ renew: wantsNew } = {}) =>
       tokenFor(session?.user.id, wantsNew ? session?.accessToken : undefined),
@@ -136,7 +139,9 @@ export default function createClient({ baseUrl, fetch, vault = memoryVault(), no
 
     /** Takes up the sign-in that the vault holds. Needs no connection. */
     async resume() {
-      const { clockOffset: keptOffset, unrevoked, ...kept } = (await vault.read()) ?? {};
+      const record = (await vault.read()) ?? {};
+      const { clockOffset: keptOffset, heardAt: keptHeardAt = 0, unrevoked, ...kept } = record;
+      heardAt = Math.max(heardAt, keptHeardAt);
       clockOffset = keptOffset ?? clockOffset;
       if (unrevoked) revocation = revoke(unrevoked);
       session = kept.user ? kept : null;
