@@ -9,17 +9,18 @@ import Row from '../components/Row';
 import usePhotoActions from '../hooks/usePhotoActions';
 import { confirm } from '../utils/confirm';
 import useTranslation from '../utils/useTranslation';
-import useWideScreen from '../utils/useWideScreen';
 import PhotoStrip from './components/PhotoStrip';
 
 const LIMITS = { megabytes: PHOTO_MEGABYTE_LIMIT, megapixels: PHOTO_MEGAPIXEL_LIMIT };
+
+// In a computer's browser both buttons would open the same file dialog.
+const HAS_CAMERA_BUTTON =
+  Platform.OS !== 'web' || window.matchMedia('(any-pointer: coarse)').matches;
 
 /** `label` names what the photos are of, for screen readers. */
 export default function PhotoField({ premisesId, photoIds = [], onChange, limit, label, spare }) {
   const { t } = useTranslation('photos');
   const photos = usePhotoActions({ premisesId, photoIds, onChange, limit, spare });
-  // In a computer's browser both buttons would open the same file dialog.
-  const hasCameraButton = !useWideScreen() || Platform.OS !== 'web';
 
   async function askToRemove(id) {
     const question = { title: t('removeQuestion'), confirmLabel: t('common:actions.remove') };
@@ -44,7 +45,7 @@ export default function PhotoField({ premisesId, photoIds = [], onChange, limit,
       <PhotoStrip photoIds={photoIds} label={label} onRemove={photos.busy ? null : askToRemove} />
       {photos.room > 0 && (
         <Row>
-          {hasCameraButton && addButton('take', 'camera')}
+          {HAS_CAMERA_BUTTON && addButton('take', 'camera')}
           {addButton('choose', 'image')}
         </Row>
       )}
