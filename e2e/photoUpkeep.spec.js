@@ -84,18 +84,20 @@ test('an amendment that removes a photo and is discarded leaves the record its p
   await expect((await printedPage(owner)).locator('img')).toHaveJSProperty('naturalWidth', 640);
 });
 
-test('a refused photo that is removed from its draft leaves the outbox', async ({
+test('a refused photo that is removed from its draft leaves the outbox as a spare', async ({
   page,
   server,
   government: g,
 }) => {
-  server.fault(409, AT_BOUND);
+  server.fault(409, { ...AT_BOUND, times: 1 });
   await openRecordForm(page, g);
   await addPhoto(page);
   await expect(main(page).getByText('Not sent')).toBeVisible();
   await removePhoto(page);
   const keptEntries = () => Object.keys(localStorage).filter((key) => key.startsWith('work:'));
   await expect.poll(() => page.evaluate(keptEntries)).toHaveLength(1);
+  expect(await storedPhotos(server)).toHaveLength(1);
+  expect(await countedPhotos(server)).toEqual([]);
   await page.goto('/outbox');
   await expect(main(page).getByText('Nothing is waiting')).toBeVisible();
 });

@@ -125,7 +125,7 @@ export default function createWork({ userId, storage, api, clock, kinds: kindLis
     dropCopy: (id) => letGo(id, steps.dropCopy),
     restore: (id) => act(id, steps.restore),
     reopen: (id) => act(id, steps.reopen),
-    sendAgain: (id) => act(id, steps.sendAgain),
+    sendAgain: (id, changes) => act(id, steps.sendAgain, { changes }),
 
     /** Moves what an ended entry holds into a new draft, and returns the new id. */
     carryOn(id, changes) {

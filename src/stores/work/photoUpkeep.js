@@ -13,7 +13,13 @@ export function releasePhotos(work, premisesId, photoIds) {
 
 /** A photo refused at the account's bound is taken once a record uses it. */
 function resendRefusedPhotos(work, photoIds) {
-  photoIds.filter((id) => isRefused(work, id)).forEach(work.sendAgain);
+  photoIds.filter((id) => isRefused(work, id)).forEach((id) => work.sendAgain(id));
+}
+
+// Its refusal asks nothing more of the user. Spares are outside the bound, so one can still go.
+function letRefusedPhotoGo(work, id) {
+  if (work.read(id).refusal.error === 'tooManyUnusedPhotos') work.sendAgain(id, { spare: true });
+  else work.discard(id);
 }
 
 /** Keeps photos in step with the drafts and records that name them. */
@@ -28,8 +34,7 @@ export function watchPhotos(work) {
     }
     if (type === 'delivered') {
       resendRefusedPhotos(work, namedBy(entry, [entry]));
-      // No record wants it, so its refusal asks nothing more of the user.
-      if (isRefused(work, reply.withdrawn)) work.discard(reply.withdrawn);
+      if (isRefused(work, reply.withdrawn)) letRefusedPhotoGo(work, reply.withdrawn);
     }
   });
 }

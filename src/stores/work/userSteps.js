@@ -118,9 +118,10 @@ export function reopen(entry, { time, kind }) {
 }
 
 /** Queues a refused submission again, as later than whatever beat it. */
-export function sendAgain(entry, { time }) {
+export function sendAgain(entry, { time, changes }) {
   if (entry.state !== 'refused') return entry;
-  return { ...stamped(entry, time, entry.refusal.current?.updatedAt), state: 'queued' };
+  const content = changes ? { ...entry.content, ...changes } : entry.content;
+  return { ...stamped(entry, time, entry.refusal.current?.updatedAt), state: 'queued', content };
 }
 
 export const carryOn = (entry, { from, ...draft }) =>
