@@ -59,7 +59,7 @@ test('the list shows who is due and why, filters, and leads to the detail', asyn
   await expect(row).toContainText('Corrections overdue');
   await button(page, 'Filters').click();
   await page.getByRole('radio', { name: 'Not designated' }).click();
-  await button(page, 'Done').click();
+  await button(page, 'Show results').click();
   await button(page, 'Show all premises').click();
 
   await openPremises(page, NAME);

@@ -65,7 +65,7 @@ test('on a phone the filters are in a dialog, and an operator sees only their ow
   await expectTotals(page, [60, 70]);
   await page.getByRole('button', { name: 'Filters (1)' }).click();
   await page.getByRole('radio', { name: 'Follow-up evaluation' }).click();
-  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('button', { name: 'Show results' }).click();
   await expectTotals(page, [90]);
   await expectFitsLargeText(page);
 

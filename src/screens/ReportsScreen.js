@@ -1,9 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { REPORT_FILTERS, usableFilters } from '../../rules/schemas/reportFilters.js';
 import Button from '../components/Button';
 import DatePill from '../components/DatePill';
-import Dialog from '../components/Dialog';
 import EmptyState from '../components/EmptyState';
 import Page from '../components/Page';
 import PagedList from '../components/PagedList';
@@ -16,36 +15,12 @@ import { spacing } from '../theme';
 import underDayHeadings from '../utils/underDayHeadings';
 import useTranslation from '../utils/useTranslation';
 import useWideScreen from '../utils/useWideScreen';
+import FilterDialog from './sections/FilterDialog';
 import OutboxBanner from './sections/OutboxBanner';
 import ReportFilters from './sections/ReportFilters';
 
 const NO_FILTERS = Object.fromEntries(Object.keys(REPORT_FILTERS).map((name) => [name, undefined]));
 const PANEL_WIDTH = 300;
-
-function FilterDialog({ inUse, children }) {
-  const { t } = useTranslation('report');
-  const [open, setOpen] = useState(false);
-  const close = () => setOpen(false);
-  return (
-    <>
-      <Button
-        compact
-        variant={inUse ? 'primary' : 'secondary'}
-        icon="filter"
-        label={inUse ? t('list.filtersInUse', { number: inUse }) : t('list.filters')}
-        onPress={() => setOpen(true)}
-      />
-      <Dialog
-        visible={open}
-        title={t('list.filters')}
-        onClose={close}
-        actions={<Button label={t('common:actions.done')} onPress={close} />}
-      >
-        {children}
-      </Dialog>
-    </>
-  );
-}
 
 function ReportList({ filters, showPremises, ...list }) {
   const format = useFormat();

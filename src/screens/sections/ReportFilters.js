@@ -1,22 +1,18 @@
 import { usableFilters } from '../../../rules/schemas/reportFilters.js';
 import { ASSESSMENT_TYPES, REPORT_VERDICTS } from '../../../rules/vocabulary.js';
-import ChoiceGroup from '../../components/ChoiceGroup';
 import Column from '../../components/Column';
 import DateField from '../../components/DateField';
 import PremisesPicker from '../../forms/PremisesPicker';
 import usePremises from '../../hooks/usePremises';
 import useTranslation from '../../utils/useTranslation';
+import FilterChoice from './FilterChoice';
 
 /** `onChange` takes the filters that changed. */
 export default function ReportFilters({ filters, onChange }) {
   const { t } = useTranslation('report');
   const usable = usableFilters(filters);
-  const { premisesId, type = '', verdict = '', from, to } = usable;
+  const { premisesId, type, verdict, from, to } = usable;
   const premises = usePremises(premisesId);
-  const optionsOf = (values, group) => [
-    { value: '', label: t('common:all') },
-    ...values.map((value) => ({ value, label: t(`common:${group}.${value}`) })),
-  ];
   const setter = (name) => (value) => onChange({ [name]: value || undefined });
   const dayField = (name) => ({
     optional: true,
@@ -34,15 +30,17 @@ export default function ReportFilters({ filters, onChange }) {
         value={(premisesId && premises.data) || null}
         onChange={(chosen) => onChange({ premisesId: chosen?.id })}
       />
-      <ChoiceGroup
+      <FilterChoice
         label={t('fields.type')}
-        options={optionsOf(ASSESSMENT_TYPES, 'assessmentType')}
+        group="assessmentType"
+        values={ASSESSMENT_TYPES}
         value={type}
         onChange={setter('type')}
       />
-      <ChoiceGroup
+      <FilterChoice
         label={t('verdict.title')}
-        options={optionsOf(REPORT_VERDICTS, 'verdict')}
+        group="verdict"
+        values={REPORT_VERDICTS}
         value={verdict}
         onChange={setter('verdict')}
       />
