@@ -127,7 +127,7 @@ test('a failed follow-up asks for a decision, which the operator then sees', asy
   await main(page).getByLabel('Last day').fill('2021-12-31');
   await reason.fill('From the paper register');
   await save.click();
-  await expect(main(owner).getByText('Expired on 31 Dec 2021')).toBeVisible();
+  await expect(main(owner).getByText('Designation expired on 31 Dec 2021')).toBeVisible();
 });
 
 test('the premises screens hold doubled text and a long name at 320 px', async ({

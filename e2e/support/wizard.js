@@ -33,7 +33,7 @@ export async function showItem(page, item) {
 function choiceFor({ area, maxScore }, { verdict, score, bonusApplied }) {
   if (area === 'basic') return VERDICTS[verdict];
   if (area === 'common') return bonusApplied ? 'Applied' : 'Not applied';
-  return { [maxScore]: 'Full', [maxScore / 2]: 'Half', 0: 'None' }[score];
+  return { [maxScore]: 'Full', [maxScore / 2]: 'Half', 0: 'Not met' }[score];
 }
 
 /** Gives an answer, in the API's shape, through the item's card. */

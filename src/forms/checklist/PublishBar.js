@@ -78,7 +78,7 @@ export default function PublishBar({
     <>
       <ActionBar status={status}>
         <Button
-          label={t('common:actions.discard')}
+          label={t('checklist.discard')}
           variant="secondary"
           disabled={!edits}
           onPress={discard}

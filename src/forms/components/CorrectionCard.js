@@ -56,7 +56,7 @@ function BeforeAndAfter({ correction, item }) {
   return (
     <Row align="stretch">
       <Side
-        title={t('before')}
+        title={t(fix ? 'before' : 'finding')}
         about={[judged, source, format.date(foundAt)].join(' · ')}
         note={answer.note.trim() ? answer.note : t('unmet', { standard: item.standard })}
         photoIds={answer.photoIds}
