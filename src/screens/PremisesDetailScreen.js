@@ -40,6 +40,8 @@ function Sections({ premises, isOfficer }) {
           <DesignationSummary premises={premises} />
           <PremisesAppointments premisesId={premisesId} />
           <ProgrammeProgress premisesId={premisesId} />
+        </Column>
+        <Column style={styles.whole}>
           <PremisesTimeline premisesId={premisesId} />
         </Column>
       </Row>

@@ -19,11 +19,13 @@ export default function AppointmentCard({ appointment, underDate, named, onPress
   const { t } = useTranslation('schedule');
   const format = useFormat();
   const { startsAt, status, programme, premisesName, note, operatorNote } = appointment;
-  const when = underDate ? format.time(startsAt) : format.dateTime(startsAt);
+  const time = format.time(startsAt);
+  const when = underDate ? time : `${format.dayWithWeekday(format.dayOf(startsAt))} ${time}`;
+  const title = named ? [when, premisesName].join(underDate ? ' · ' : '\n') : when;
 
   return (
     <Card tone={STATUS_LOOKS[status].tone} onPress={onPress}>
-      <AppText variant="cardTitle">{named ? `${when} · ${premisesName}` : when}</AppText>
+      <AppText variant="cardTitle">{title}</AppText>
       <Row>
         <Chip label={t(`common:appointmentStatus.${status}`)} {...STATUS_LOOKS[status]} />
         <Chip label={t(`common:programme.${programme}`)} tone="action" icon={null} outlined />

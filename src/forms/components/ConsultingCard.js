@@ -17,7 +17,7 @@ import ReadMark from './ReadMark';
 const PREVIEW_LINES = 3;
 
 /** A consulting record in a list, with the start of what was found and recommended. */
-export default function ConsultingCard({ session, onPress }) {
+export default function ConsultingCard({ session, underDayHeading, onPress }) {
   const { t } = useTranslation('consulting');
   const format = useFormat();
   const passages = ['findings', 'recommendations'].filter((name) => session[name].trim());
@@ -26,7 +26,10 @@ export default function ConsultingCard({ session, onPress }) {
       <Touchable onPress={() => onPress()} style={styles.summary}>
         <Column gap="xs">
           <AppText variant="cardTitle">{sessionTitle(session, t)}</AppText>
-          <AppText variant="secondary">{`${session.officerName} · ${format.day(session.date)}`}</AppText>
+          <AppText variant="secondary">
+            {session.officerName}
+            {!underDayHeading && ` · ${format.day(session.date)}`}
+          </AppText>
         </Column>
         {passages.map((name) => (
           <Fact key={name} label={t(`fields.${name}`)}>

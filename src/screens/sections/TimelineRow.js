@@ -15,12 +15,13 @@ export default function TimelineRow({ entry, previous, level }) {
     <Column>
       {day !== previous?.day && <DatePill label={format.dayWithWeekday(day)} level={level} />}
       {kind === 'report' ? (
-        <ReportCard report={record}>
+        <ReportCard report={record} underDayHeading>
           {record.type !== 'self' && <ReadMark unread={unread} />}
         </ReportCard>
       ) : (
         <ConsultingCard
           session={record}
+          underDayHeading
           onPress={() => navigation.navigate('ConsultingRecord', { id })}
         />
       )}

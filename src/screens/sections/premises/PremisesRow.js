@@ -15,14 +15,14 @@ import { latestResults } from './results';
 
 const WORST_FIRST = ['ineligible', 'eligibleAfterCorrection', 'eligible'];
 
-function Identity({ premises, variant }) {
+function Identity({ premises, inTable }) {
   const details = [formatBizRegNo(premises.bizRegNo), premises.address || premises.category];
   return (
     <Column gap="xs">
-      <AppText variant={variant} bold>
+      <AppText variant={inTable ? undefined : 'cardTitle'} bold>
         {premises.name}
       </AppText>
-      <AppText variant="secondary">{details.join(' · ')}</AppText>
+      <AppText variant="secondary">{details.join(inTable ? '\n' : ' · ')}</AppText>
     </Column>
   );
 }
@@ -64,7 +64,7 @@ function NextVisit({ premises: { nextAppointment }, inTable }) {
 }
 
 const COLUMNS = [
-  { key: 'premises', flex: 5, render: (row) => <Identity premises={row} /> },
+  { key: 'premises', flex: 5, render: (row) => <Identity premises={row} inTable /> },
   { key: 'status', flex: 5, render: (row) => <PremisesChips premises={row} /> },
   { key: 'score', flex: 6, render: (row) => <Scores premises={row} /> },
   { key: 'appointment', flex: 4, render: (row) => <NextVisit premises={row} inTable /> },
@@ -82,7 +82,7 @@ function PremisesRow({ premises, wide, onOpen }) {
   const worst = WORST_FIRST.find((verdict) => verdicts.includes(verdict));
   return (
     <Card tone={VERDICT_TONES[worst] ?? 'neutral'} onPress={() => onOpen(premises)}>
-      <Identity premises={premises} variant="cardTitle" />
+      <Identity premises={premises} />
       <PremisesChips premises={premises} />
       <Scores premises={premises} />
       <NextVisit premises={premises} />
