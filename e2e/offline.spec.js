@@ -190,3 +190,15 @@ test('fault 16: five of six go, and the refused one says why and can be mended',
   await page.goto('/outbox');
   await expect(shown(page, 'Nothing is waiting')).toBeVisible();
 });
+
+test('on a new device with the server down, Home claims no saved copy', async ({
+  page,
+  server,
+  government: g,
+}) => {
+  server.fault('503', { path: '^/api/' });
+  await signIn(page, g.operator);
+  await expect(button(page, 'Try again')).toHaveCount(2);
+  await page.waitForLoadState('networkidle');
+  await expect(page.getByText(/This copy was saved/)).toBeHidden();
+});

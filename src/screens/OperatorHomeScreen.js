@@ -4,7 +4,7 @@ import Button from '../components/Button';
 import Column from '../components/Column';
 import CopyStatus from '../components/CopyStatus';
 import Page from '../components/Page';
-import QueryState from '../components/QueryState';
+import QueryState, { hasData } from '../components/QueryState';
 import Section from '../components/Section';
 import ReportCard from '../forms/components/ReportCard';
 import { refreshAfter } from '../hooks/refreshAfter';
@@ -61,7 +61,7 @@ export default function OperatorHomeScreen({ navigation }) {
       onRefresh={refresh}
     >
       <OutboxBanner />
-      <CopyStatus query={premises} />
+      {hasData(premises) && <CopyStatus query={premises} />}
       <Column gap="xl" style={wide && styles.sideBySide}>
         <Column gap="xl" style={wide && styles.main}>
           <NextStep
