@@ -26,7 +26,7 @@ export async function loadTokenSecret(db) {
   return row[0].value;
 }
 
-export const issueTokens = (jwt, signInId) => ({
+const issueTokens = (jwt, signInId) => ({
   accessToken: jwt.sign({ signInId, use: 'access' }, { expiresIn: `${ACCESS_TOKEN_SECONDS}s` }),
   refreshToken: jwt.sign({ signInId, use: 'refresh' }),
 });

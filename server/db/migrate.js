@@ -3,7 +3,7 @@ import { columnTypes, lockKey } from './engine.js';
 
 const FOLDER = new URL('migrations/', import.meta.url);
 
-export async function migrationNames() {
+async function migrationNames() {
   const files = await readdir(FOLDER);
   return files.flatMap((file) => file.match(/^\d{3}-.+(?=\.js$)/) ?? []).sort();
 }
