@@ -1,4 +1,5 @@
 import { OPEN_STATUSES, upcomingSince } from '../../rules/appointments.js';
+import { inScope } from '../access.js';
 
 /** A select of the visits that are still to happen, with no columns chosen yet. */
 export const upcomingAppointments = (db) =>
@@ -7,15 +8,26 @@ export const upcomingAppointments = (db) =>
     .where('appointments.startsAt', '>=', upcomingSince(Date.now()))
     .where('appointments.status', 'in', OPEN_STATUSES);
 
+/** A select of the user's premises that await a visit, with no columns chosen yet. */
+export const scheduledPremises = (db, user) =>
+  upcomingAppointments(db)
+    .innerJoin('premises', 'premises.id', 'appointments.premisesId')
+    .where(inScope(user, 'appointments'))
+    .distinct();
+
+/** The visits that these premises await, the soonest first. */
+export const upcomingAt = (db, premisesIds) =>
+  upcomingAppointments(db)
+    .select(['premisesId', 'id', 'startsAt', 'programme', 'status'])
+    .where('premisesId', 'in', premisesIds)
+    .orderBy('startsAt')
+    .orderBy('id')
+    .execute();
+
 /** The next appointment of each of these premises that has one, by premises id. */
 export async function nextAppointments(db, premisesIds) {
   if (premisesIds.length === 0) return new Map();
-  const latestFirst = await upcomingAppointments(db)
-    .select(['premisesId', 'id', 'startsAt', 'programme', 'status'])
-    .where('premisesId', 'in', premisesIds)
-    .orderBy('startsAt', 'desc')
-    .orderBy('id', 'desc')
-    .execute();
+  const latestFirst = (await upcomingAt(db, premisesIds)).reverse();
   // A later entry replaces an earlier one, which leaves the soonest.
   return new Map(latestFirst.map(({ premisesId, ...appointment }) => [premisesId, appointment]));
 }

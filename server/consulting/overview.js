@@ -1,35 +1,30 @@
 import { inScope } from '../access.js';
-import { upcomingAppointments } from '../appointments/next.js';
+import { scheduledPremises, upcomingAt } from '../appointments/next.js';
+import { unionOf } from '../db/unionOf.js';
 import { fetchPage } from '../http/paging.js';
 import { byPremises, progressOf } from './progress.js';
 
-// Consulting begins with the first appointment, before there is any record.
-function underConsulting(db, user) {
-  const awaitingVisit = upcomingAppointments(db)
-    .select('premisesId')
-    .where(inScope(user, 'appointments'));
-  return (eb) => eb('consultingStatus', '!=', 'notStarted').or('id', 'in', awaitingVisit);
+const ORDER = ['premises.name', 'premises.id'];
+
+/** A select for each status, since an index gives the names in order only within one. */
+function underConsulting(db, user, status) {
+  const all = db.selectFrom('premises').where(inScope(user, 'premises'));
+  // Consulting begins with the first appointment, before there is any record.
+  const sources = { notStarted: scheduledPremises(db, user), inProgress: all, completed: all };
+  return (status ? [status] : Object.keys(sources)).map((one) =>
+    sources[one].select([...ORDER, 'consultingStatus']).where('consultingStatus', '=', one),
+  );
 }
 
 /** A page of the premises under consulting, by name, each with its progress and schedule. */
 export async function overviewPage(db, user, { status, cursor, limit }) {
-  const listed = db
-    .selectFrom('premises')
-    .select(['id', 'name', 'consultingStatus'])
-    .where(inScope(user, 'premises'))
-    .where(status ? (eb) => eb('consultingStatus', '=', status) : underConsulting(db, user));
-  const page = await fetchPage(listed, { by: ['name', 'id'], cursor, limit });
+  const parts = underConsulting(db, user, status);
+  const listed = (paged) => db.selectFrom(unionOf(db, parts.map(paged)).as('premises')).selectAll();
+  const page = await fetchPage(listed, { by: ORDER, cursor, limit });
   const ids = page.items.map(({ id }) => id);
   if (ids.length === 0) return page;
 
-  const [progress, upcoming] = await Promise.all([
-    progressOf(db, ids),
-    upcomingAppointments(db)
-      .select(['premisesId', 'id', 'startsAt', 'programme', 'status'])
-      .where('premisesId', 'in', ids)
-      .orderBy('startsAt')
-      .execute(),
-  ]);
+  const [progress, upcoming] = await Promise.all([progressOf(db, ids), upcomingAt(db, ids)]);
   const appointments = byPremises(ids, upcoming);
   const items = page.items.map((premises) => ({
     ...premises,

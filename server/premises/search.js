@@ -3,8 +3,9 @@ import { sql } from 'kysely';
 import { searchTermOf } from '../../rules/premisesSearch.js';
 import { dueLines } from '../../rules/premisesViews.js';
 import { inScope } from '../access.js';
-import { upcomingAppointments } from '../appointments/next.js';
+import { scheduledPremises } from '../appointments/next.js';
 import { contains } from '../db/engine.js';
+import { unionOf } from '../db/unionOf.js';
 import { fetchPage } from '../http/paging.js';
 
 const premisesOf = (db, user) => db.selectFrom('premises').where(inScope(user, 'premises'));
@@ -36,11 +37,7 @@ const IN_VIEW = {
 /** Where to look for keys: selects that share none. Joined by `or`, they could use no index. */
 function sources(db, user, { view, changedSince }) {
   const listed = premisesOf(db, user).select('searchKey');
-  const scheduled = upcomingAppointments(db)
-    .innerJoin('premises', 'premises.id', 'appointments.premisesId')
-    .select('searchKey')
-    .distinct()
-    .where(inScope(user, 'appointments'));
+  const scheduled = scheduledPremises(db, user).select('searchKey');
   if (view === 'scheduled') return [scheduled];
   if (!changedSince) return [listed];
   // An appointment leaves no mark on the row, so scheduled premises always count as changed.
@@ -64,21 +61,16 @@ function matchingKeys(db, user, filters) {
   });
 }
 
-const allOf = (db, selects) =>
-  selects
-    .map((select) => db.selectFrom(select.as('part')).selectAll())
-    .reduce((all, part) => all.unionAll(part));
-
 /** A select of how many pass the filters, as `total`. */
 export const countPremises = (db, user, filters) =>
   db
-    .selectFrom(allOf(db, matchingKeys(db, user, filters)).as('matching'))
+    .selectFrom(unionOf(db, matchingKeys(db, user, filters)).as('matching'))
     .select((eb) => eb.fn.countAll().as('total'));
 
 /** A page of rows by name. Its keys are found first, which an index can do alone. */
 export function premisesPage(db, user, { cursor, limit, ...filters }) {
   const rows = (paged) => {
-    const keys = allOf(db, matchingKeys(db, user, filters).map(paged));
+    const keys = unionOf(db, matchingKeys(db, user, filters).map(paged));
     return premisesOf(db, user).selectAll().where('searchKey', 'in', keys);
   };
   return fetchPage(rows, { by: ['searchKey'], cursor, limit });

@@ -3,17 +3,8 @@ import { test } from 'node:test';
 import { inDays, makeAppointment } from './support/appointments.js';
 import { recordSession } from './support/consulting.js';
 import { onEachEngine } from './support/engines.js';
+import { everyPage } from './support/everyPage.js';
 import { makeReport } from './support/reports.js';
-
-async function everyPage(actor, url) {
-  const items = [];
-  for (let cursor = ''; cursor !== null;) {
-    const { body } = await actor.get(`${url}&cursor=${cursor}`);
-    items.push(...body.items);
-    cursor = body.nextCursor;
-  }
-  return items;
-}
 
 onEachEngine('consulting progress', (server) => {
   test('the status of a premises follows the latest visit of each programme', async () => {

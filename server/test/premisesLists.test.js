@@ -10,6 +10,7 @@ import { CONSULTING_STATUSES, DESIGNATIONS } from '../../rules/vocabulary.js';
 import { countPremises, searchPremises } from '../premises/search.js';
 import { inDays } from './support/appointments.js';
 import { onEachEngine } from './support/engines.js';
+import { everyPage } from './support/everyPage.js';
 import { openServer } from './support/server.js';
 
 const SEED = 11;
@@ -107,6 +108,22 @@ onEachEngine('lists of random premises', (server) => {
       await agrees(g.operator, own, query);
     });
     await fc.assert(property, { seed: SEED, numRuns: 200 });
+  });
+
+  test('under consulting are those begun or booked, in the order of their names', async () => {
+    const { g, all } = await randomGovernment(server, 60);
+    const nameAndId = ({ name, id }) => `${name}\n${id}`;
+    const listed = async (query) =>
+      (await everyPage(g.officer, `/api/consulting-progress?limit=7${query}`)).map(nameAndId);
+    const expected = (isListed) => all.filter(isListed).map(nameAndId).sort();
+    assert.deepEqual(
+      await listed(''),
+      expected((one) => one.consultingStatus !== 'notStarted' || one.nextAppointment),
+    );
+    assert.deepEqual(
+      await listed('&status=completed'),
+      expected((one) => one.consultingStatus === 'completed'),
+    );
   });
 
   test("are what the dashboard's figures count", async () => {
