@@ -1,5 +1,5 @@
 // With no argument, writes the manual's pictures to docs/screenshots/. Given a folder, writes
-// every screen there, in each role, at each width, in both languages.
+// every screen and the main dialogs there, in each role, at each width, in both languages.
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -9,7 +9,7 @@ import buildWebApp from '../e2e/support/build.js';
 import { findChromium } from '../e2e/support/chromium.js';
 import { DESKTOP, PHONE, SMALL_PHONE, TABLET } from '../e2e/support/screens.js';
 import { signIn } from '../e2e/support/session.js';
-import { TOURS, visit } from '../e2e/support/tour.js';
+import { buttonOf, TOURS, visit } from '../e2e/support/tour.js';
 import { DEFAULT_TIME_ZONE } from '../rules/calendar.js';
 import { LANGUAGES } from '../rules/vocabulary.js';
 import { startStandIn } from '../server/test/support/standIn.js';
@@ -19,6 +19,19 @@ const MANUAL_FOLDER = fileURLToPath(new URL('../docs/screenshots', import.meta.u
 const LOCALES = { en: 'en-GB', ko: 'ko-KR' };
 const GAP = 24;
 const TALLEST = 4000;
+const SIZES = [DESKTOP, TABLET, SMALL_PHONE, PHONE];
+// By role and stop, the keys of the buttons that open a dialog there.
+const DIALOGS = {
+  'operator-schedule': ['schedule:move.rescheduleRequested'],
+  'operator-wizard-review': ['wizard:discard.action'],
+  'operator-consulting-record': ['photos:name'],
+  'operator-settings': ['common:navigation.more', 'account:signOut.action'],
+  'officer-reports': ['common:filters.title'],
+  'officer-premises-list': ['common:filters.title'],
+  'officer-appointment': ['schedule:move.cancelled'],
+  'officer-new-appointment': ['premises:picker.choose'],
+  'lead-accounts': ['admin:accounts.disable'],
+};
 
 await buildWebApp();
 const server = await startStandIn();
@@ -76,18 +89,46 @@ function hiddenHeight() {
   return Math.max(0, ...scrollers.map((box) => box.scrollHeight - box.clientHeight));
 }
 
+async function settle(page) {
+  await page.screenshot(); // Waits for the new layout, whose rows may need more of the font.
+  await page.evaluate(async () => void (await document.fonts.ready));
+}
+
+async function writePage(page, path) {
+  const size = page.viewportSize();
+  const whole = Math.min(TALLEST, size.height + (await page.evaluate(hiddenHeight)));
+  await page.setViewportSize({ ...size, height: whole });
+  await settle(page);
+  await page.screenshot({ path });
+  await page.setViewportSize(size);
+}
+
+async function writeDialog(page, opener, path) {
+  await opener.click();
+  const dialog = page.getByRole('dialog');
+  await dialog.waitFor();
+  await settle(page);
+  await page.screenshot({ path });
+  await page.keyboard.press('Escape');
+  await dialog.waitFor({ state: 'hidden' });
+}
+
 async function writeTour(folder, role, language) {
   const { page, stops } = await openAs(role, language, PHONE);
   for (const stop of stops) {
+    const name = `${role}-${stop.name}`;
     await visit(page, stop, language);
-    for (const { width, height } of [DESKTOP, TABLET, SMALL_PHONE, PHONE]) {
-      await page.setViewportSize({ width, height });
-      await page.screenshot(); // Waits for the new layout.
-      const whole = Math.min(TALLEST, height + (await page.evaluate(hiddenHeight)));
-      await page.setViewportSize({ width, height: whole });
-      await page.screenshot({
-        path: join(folder, `${language}-${width}-${role}-${stop.name}.png`),
-      });
+    for (const size of SIZES) {
+      const stem = join(folder, `${language}-${size.width}-${name}`);
+      await page.setViewportSize(size);
+      await settle(page);
+      await writePage(page, `${stem}.png`);
+      for (const key of DIALOGS[name] ?? []) {
+        const opener = buttonOf(page, key, language);
+        const path = `${stem}-${key.replace(/\W/g, '-')}.png`;
+        // A wide window has no More menu, and shows the reports' filters in place.
+        if (await opener.isVisible()) await writeDialog(page, opener, path);
+      }
     }
   }
   await page.close();

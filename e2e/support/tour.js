@@ -2,10 +2,17 @@
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 
-const textsOf = (language, namespace) =>
-  JSON.parse(
-    readFileSync(new URL(`../../src/locales/${language}/${namespace}.json`, import.meta.url)),
-  );
+function textOf(key, language) {
+  const [namespace, path] = key.split(':');
+  const file = new URL(`../../src/locales/${language}/${namespace}.json`, import.meta.url);
+  return path.split('.').reduce((texts, name) => texts[name], JSON.parse(readFileSync(file)));
+}
+
+/** The first button that holds the text of this key, up to its first value. */
+export function buttonOf(page, key, language) {
+  const [name] = textOf(key, language).split('{{');
+  return page.getByRole('button', { name }).first();
+}
 
 /** `press` names a button on the page at `path`, by its text's key, that leads to the screen. */
 const stop = (name, route, path, press) => ({ name, route, path, press });
@@ -44,8 +51,13 @@ const officerStops = ({ noodles, grill }) => [
   ...sharedStops(noodles),
   stop('failed-report', 'Report', `/reports/${grill.reportIds.at(-1)}`),
   stop('new-appointment', 'Appointment', '/appointments/new'),
-  stop('consulting-form', 'ConsultingEdit', `/premises/${noodles.id}`, 'recordConsulting'),
-  stop('evaluation', 'Assessment', `/premises/${noodles.id}`, 'startFollowUp'),
+  stop(
+    'consulting-form',
+    'ConsultingEdit',
+    `/premises/${noodles.id}`,
+    'premises:detail.recordConsulting',
+  ),
+  stop('evaluation', 'Assessment', `/premises/${noodles.id}`, 'premises:detail.startFollowUp'),
 ];
 
 const LEAD_STOPS = [
@@ -78,7 +90,7 @@ export async function visit(page, { path, press }, language = 'en') {
   await page.goto(path);
   if (press) {
     const before = page.url();
-    await page.getByRole('button', { name: textsOf(language, 'premises').detail[press] }).click();
+    await buttonOf(page, press, language).click();
     await expect(page).not.toHaveURL(before);
   }
   await page.getByRole('heading', { level: 1 }).waitFor();
