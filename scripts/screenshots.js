@@ -84,7 +84,7 @@ async function writeManualPictures(folder) {
 // A page scrolls inside the window, so the window is made as tall as what it hides.
 function hiddenHeight() {
   const scrollers = [...document.querySelectorAll('[role="main"] div')].filter(
-    (box) => getComputedStyle(box).overflowY === 'auto',
+    (box) => box.checkVisibility() && getComputedStyle(box).overflowY === 'auto',
   );
   return Math.max(0, ...scrollers.map((box) => box.scrollHeight - box.clientHeight));
 }
