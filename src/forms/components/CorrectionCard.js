@@ -57,7 +57,7 @@ function BeforeAndAfter({ correction, item }) {
     <Row align="stretch">
       <Side
         title={t(fix ? 'before' : 'finding')}
-        about={[judged, source, format.date(foundAt)].join(' · ')}
+        about={`${judged}\n${source} · ${format.date(foundAt)}`}
         note={answer.note.trim() ? answer.note : t('unmet', { standard: item.standard })}
         photoIds={answer.photoIds}
         itemTitle={item.title}
