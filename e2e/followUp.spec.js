@@ -114,7 +114,9 @@ test('a finding is fixed and verified, and the next follow-up shows it resolved 
   }
 
   await page.goto(`${detail}/corrections`);
-  await expect(card(page, B01)).toContainText(new RegExp(`Before.*${LAPSED}.*After.*Saw to B01`));
+  await expect(card(page, B01)).toContainText(
+    new RegExp(`Before.*${LAPSED}.*After.*Saw to B01`, 's'),
+  );
   await expect(card(page, B01).getByRole('button', { name: /^Photo 1: After/ })).toBeVisible();
   await expectAccessible(page);
   for (const item of [B01, B02]) {
