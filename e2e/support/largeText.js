@@ -12,7 +12,7 @@ export function doubleText() {
 }
 
 const clippedTexts = () =>
-  [...document.querySelectorAll('[role="main"] [dir="auto"]')]
+  [...document.querySelectorAll('[role="main"] .text')]
     .filter((text) => text.checkVisibility() && !text.closest('[aria-hidden="true"]'))
     .filter(
       (text) =>

@@ -31,7 +31,8 @@ async function violations(page) {
 
 const textPastTheEdge = (page) =>
   page.evaluate(() =>
-    [...document.querySelectorAll('[dir="auto"]')]
+    [...document.querySelectorAll('.text')]
+      .filter((text) => text.checkVisibility())
       .filter((text) => text.getBoundingClientRect().right > window.innerWidth + 1)
       .map((text) => text.textContent),
   );
