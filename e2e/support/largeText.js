@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { SMALL_PHONE } from './screens.js';
+import { SMALL_PHONE, TEXTS } from './screens.js';
 
 // What a phone's largest text setting does: words grow, and nothing around them does.
 export function doubleText() {
@@ -11,8 +11,8 @@ export function doubleText() {
   }
 }
 
-const clippedTexts = () =>
-  [...document.querySelectorAll('[role="main"] .text')]
+const clipped = (texts) =>
+  texts
     .filter((text) => text.checkVisibility() && !text.closest('[aria-hidden="true"]'))
     .filter(
       (text) =>
@@ -25,5 +25,7 @@ const clippedTexts = () =>
 export async function expectFitsLargeText(page) {
   await page.setViewportSize(SMALL_PHONE);
   await page.evaluate(doubleText);
-  await expect.poll(() => page.evaluate(clippedTexts)).toEqual([]);
+  const texts = page.getByRole('main').locator(TEXTS);
+  await expect(texts).not.toHaveCount(0);
+  await expect.poll(() => texts.evaluateAll(clipped)).toEqual([]);
 }

@@ -6,6 +6,9 @@ export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 820, height: 1180 };
 export const DESKTOP = { width: 1280, height: 800 };
 
+/** Every text of the app, by the class that components/Text.web.js gives it. */
+export const TEXTS = '.text';
+
 const nextPaint = (page) =>
   page.evaluate(() => new Promise((done) => requestAnimationFrame(() => setTimeout(done))));
 
@@ -30,15 +33,17 @@ async function violations(page) {
 }
 
 const textPastTheEdge = (page) =>
-  page.evaluate(() =>
-    [...document.querySelectorAll('.text')]
-      .filter((text) => text.checkVisibility())
-      .filter((text) => text.getBoundingClientRect().right > window.innerWidth + 1)
-      .map((text) => text.textContent),
-  );
+  page
+    .locator(TEXTS)
+    .evaluateAll((texts) =>
+      texts
+        .filter((text) => text.getBoundingClientRect().right > window.innerWidth + 1)
+        .map((text) => text.textContent),
+    );
 
 /** No axe violation and no text past the edge, at the page's own size and at 320 px. */
 export async function expectAccessible(page, sizes = [page.viewportSize(), SMALL_PHONE]) {
+  await expect(page.locator(TEXTS)).not.toHaveCount(0);
   for (const size of sizes) {
     await atSize(page, size, async () => {
       expect(await violations(page), `axe at ${size.width} px`).toEqual([]);
