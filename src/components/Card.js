@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { colors, layout, radius, shadow, spacing, tones } from '../theme';
 import Touchable from './Touchable';
 import View from './View';
@@ -17,5 +17,10 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     borderRadius: radius.card,
     backgroundColor: colors.surface,
+    // A browser then keeps an unchanged card's painting.
+    ...Platform.select({ web: { isolation: 'isolate' } }),
   },
 });
+
+/** For what is a card at some widths only, and must keep its children when the phone is turned. */
+export const cardStyle = styles.card;

@@ -1,49 +1,33 @@
-import { useEffect, useState } from 'react';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet } from 'react-native';
 import { colors, layout, radius, shadow, spacing } from '../theme';
-import { rememberFocus } from '../utils/browserPage';
 import useTranslation from '../utils/useTranslation';
 import AppText from './AppText';
 import Button from './Button';
 import ButtonRow from './ButtonRow';
-import KeyboardRoom from './KeyboardRoom';
+import Modal from './Modal';
 import Row from './Row';
 import View from './View';
 
 function OpenDialog({ title, onClose, actions, scroll = true, style, children }) {
   const { t } = useTranslation();
-  // Modal looks for its opener too late, when a field inside has already taken the focus.
-  const [returnFocus] = useState(rememberFocus);
-  useEffect(() => returnFocus, [returnFocus]);
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardRoom style={styles.scrim}>
-        <SafeAreaView style={styles.centre}>
-          <View style={[styles.sheet, !scroll && styles.fill, style]}>
-            <Row wrap={false} justify="space-between" style={styles.head}>
-              <AppText variant="cardTitle" level={2}>
-                {title}
-              </AppText>
-              <Button
-                variant="quiet"
-                iconOnly
-                icon="x"
-                label={t('actions.close')}
-                onPress={onClose}
-              />
-            </Row>
-            {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={[styles.body, styles.fill]}>{children}</View>
-            )}
-            {actions && <ButtonRow style={styles.actions}>{actions}</ButtonRow>}
-          </View>
-        </SafeAreaView>
-      </KeyboardRoom>
+    <Modal label={title} onClose={onClose} style={styles.centre}>
+      <View style={[styles.sheet, !scroll && styles.fill, style]}>
+        <Row wrap={false} justify="space-between" style={styles.head}>
+          <AppText variant="cardTitle" level={2}>
+            {title}
+          </AppText>
+          <Button variant="quiet" iconOnly icon="x" label={t('actions.close')} onPress={onClose} />
+        </Row>
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.body, styles.fill]}>{children}</View>
+        )}
+        {actions && <ButtonRow style={styles.actions}>{actions}</ButtonRow>}
+      </View>
     </Modal>
   );
 }
@@ -54,7 +38,6 @@ export default function Dialog({ visible, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  scrim: { backgroundColor: colors.scrim },
   centre: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
   sheet: {
     ...shadow.raised,
@@ -67,5 +50,10 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   head: { paddingLeft: spacing.lg, padding: spacing.sm, paddingBottom: 0 },
   body: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
-  actions: { padding: spacing.lg, paddingTop: 0 },
+  actions: {
+    padding: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
 });

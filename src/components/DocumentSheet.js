@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { colors, spacing } from '../theme';
 import useWideScreen from '../utils/useWideScreen';
 import AppText from './AppText';
-import Card from './Card';
+import { cardStyle } from './Card';
 import Column from './Column';
 import Fact from './Fact';
 import Row from './Row';
@@ -13,10 +13,9 @@ import Row from './Row';
  */
 export default function DocumentSheet({ title, fields, controls, children }) {
   const wide = useWideScreen();
-  const [Sheet, Head] = wide ? [Card, Column] : [Column, Card];
   return (
-    <Sheet style={[styles.sheet, wide && styles.paper]}>
-      <Head>
+    <Column style={[wide && cardStyle, styles.sheet, wide && styles.paper]}>
+      <Column style={!wide && cardStyle}>
         <AppText variant={wide ? 'title' : 'cardTitle'} level={2} align="center">
           {title}
         </AppText>
@@ -26,9 +25,9 @@ export default function DocumentSheet({ title, fields, controls, children }) {
           ))}
         </Row>
         {controls}
-      </Head>
+      </Column>
       {children}
-    </Sheet>
+    </Column>
   );
 }
 

@@ -20,18 +20,20 @@ export default function FieldFrame({ label, hideLabel, hint, error, aside, style
         'aria-describedby': note ? noteId : undefined,
       })}
       {note || aside ? (
-        <Row wrap={false} align="flex-start">
-          {error ? <Icon name="alert-circle" size={16} tone="fail" style={styles.icon} /> : null}
-          <AppText
-            key={error ? 'error' : 'hint'}
-            id={noteId}
-            role={error ? 'alert' : undefined}
-            variant="secondary"
-            tone={error ? 'fail' : undefined}
-            style={styles.note}
-          >
-            {note}
-          </AppText>
+        <Row gap="xs" align="flex-start" justify="flex-end">
+          <Row wrap={false} align="flex-start" style={styles.message}>
+            {error ? <Icon name="alert-circle" size={16} tone="fail" style={styles.icon} /> : null}
+            <AppText
+              key={error ? 'error' : 'hint'}
+              id={noteId}
+              role={error ? 'alert' : undefined}
+              variant="secondary"
+              tone={error ? 'fail' : undefined}
+              style={styles.note}
+            >
+              {note}
+            </AppText>
+          </Row>
           {aside}
         </Row>
       ) : null}
@@ -59,5 +61,7 @@ export const fieldStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   frame: { gap: spacing.xs },
   icon: { marginTop: 2 },
-  note: { flex: 1 },
+  // The count of characters moves down before it would squeeze the words.
+  message: { flexGrow: 1, flexShrink: 1 },
+  note: { flexGrow: 1 },
 });

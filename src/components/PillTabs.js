@@ -1,3 +1,4 @@
+import { startTransition, useOptimistic } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { colors, layout, radius, spacing } from '../theme';
 import arrowKeys from '../utils/arrowKeys';
@@ -6,18 +7,25 @@ import Touchable from './Touchable';
 import View from './View';
 
 export default function PillTabs({ label, tabs, value, onChange, style }) {
+  // The pill moves at once, and what it opens follows.
+  const [chosen, showChosen] = useOptimistic(value);
+  const choose = (next) =>
+    startTransition(() => {
+      showChosen(next);
+      onChange(next);
+    });
   return (
     <View role="tablist" aria-label={label} style={[styles.tabs, style]}>
       {tabs.map((tab, index) => {
-        const selected = tab.value === value;
+        const selected = tab.value === chosen;
         const ink = [styles.words, selected && styles.selectedWords];
         return (
           <Touchable
             key={tab.value}
             role="tab"
             aria-selected={selected}
-            onPress={() => onChange(tab.value)}
-            {...arrowKeys(tabs, index, value, onChange)}
+            onPress={() => choose(tab.value)}
+            {...arrowKeys(tabs, index, chosen, choose)}
             style={[styles.tab, selected && styles.selected]}
           >
             <AppText variant="label" align="center" style={ink}>

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { memo, useDeferredValue, useState } from 'react';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { countCharacters } from '../../rules/text.js';
 import { colors, layout, spacing, type } from '../theme';
 import useTranslation from '../utils/useTranslation';
@@ -9,14 +9,14 @@ import FieldFrame, { fieldStyles } from './FieldFrame';
 import Icon from './Icon';
 import View from './View';
 
-function RoomLeft({ room }) {
+const RoomLeft = memo(function RoomLeft({ room }) {
   const { t } = useTranslation();
   return (
     <AppText variant="secondary" tone={room < 0 ? 'fail' : undefined}>
       {room < 0 ? t('field.over', { count: -room }) : t('field.left', { count: room })}
     </AppText>
   );
-}
+});
 
 /**
  * Text is never cut or rewritten as it is typed, which would break a Korean syllable in the making.
@@ -39,11 +39,13 @@ export default function TextField({
   const { t } = useTranslation();
   const [revealed, setRevealed] = useState(false);
   const text = value ?? '';
-  const aside = limit ? <RoomLeft room={limit - countCharacters(text)} /> : null;
+  // A typed letter shows first, and the count follows.
+  const room = useDeferredValue(limit && limit - countCharacters(text));
+  const aside = limit ? <RoomLeft room={room} /> : null;
   return (
     <FieldFrame {...{ label, hideLabel, error, hint, aside, style }}>
       {(ties) => (
-        <View style={styles.line}>
+        <View style={props.multiline ? styles.block : styles.line}>
           <TextInput
             {...ties}
             {...(secret && { autoCapitalize: 'none', autoCorrect: false })}
@@ -80,7 +82,14 @@ export default function TextField({
 
 const styles = StyleSheet.create({
   line: { position: 'relative', justifyContent: 'center' },
-  multiline: { minHeight: 96, lineHeight: type.body.lineHeight, textAlignVertical: 'top' },
+  // Outside a flex box, typing makes a browser lay out the field alone.
+  block: Platform.select({ web: { display: 'block' } }),
+  multiline: {
+    ...Platform.select({ web: { display: 'block', width: '100%', height: 96, contain: 'strict' } }),
+    minHeight: 96,
+    lineHeight: type.body.lineHeight,
+    textAlignVertical: 'top',
+  },
   afterIcon: { paddingLeft: layout.target - spacing.xs },
   beforeButton: { paddingRight: layout.target + spacing.xs },
   icon: { position: 'absolute', left: spacing.md, pointerEvents: 'none' },

@@ -1,9 +1,10 @@
 import { CommonActions } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import PageSurround from '../components/PageSurround';
 import TitleBar from '../components/TitleBar';
+import useSecondStep from '../components/useSecondStep';
 import View from '../components/View';
 import { useUser } from '../stores/session';
 import { colors } from '../theme';
@@ -41,7 +42,7 @@ export default function ScreenFrame({ route, navigation, children }) {
   );
   const home = homeOf(user);
   // A tap is answered at once by the new screen's title, and its contents follow.
-  const isDue = useDeferredValue(true, route.name === home);
+  const isDue = useSecondStep(route.name === home);
   const isMain = destinationsFor(user).all.some(({ name }) => name === route.name);
   const hasTabs = isMain && !wide;
 

@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { addMonths } from '../../rules/calendar.js';
 import ActionBar from '../components/ActionBar';
@@ -18,16 +19,10 @@ import ShareProgress from './sections/ShareProgress';
 
 const MONTH = /^2\d{3}-(0[1-9]|1[0-2])$/;
 
-export default function ScheduleScreen({ navigation, route }) {
+const MonthList = memo(function MonthList({ month, role }) {
   const { t } = useTranslation('schedule');
   const format = useFormat();
-  const { role } = useUser();
-  const isOfficer = role === 'officer';
-  const month = MONTH.test(route.params?.month) ? route.params.month : format.today().slice(0, 7);
   const query = useAppointments({ month });
-
-  const turn = (count) =>
-    navigation.setParams({ month: addMonths(`${month}-01`, count).slice(0, 7) });
 
   function renderItem({ item, index }) {
     const day = format.dayOf(item.startsAt);
@@ -38,10 +33,29 @@ export default function ScheduleScreen({ navigation, route }) {
     return (
       <Column gap="sm">
         {startsDay && <DatePill label={label} />}
-        <ListedAppointment appointment={item} named={isOfficer} underDate />
+        <ListedAppointment appointment={item} named={role === 'officer'} underDate />
       </Column>
     );
   }
+
+  return (
+    <PagedList
+      query={query}
+      renderItem={renderItem}
+      empty={<EmptyState icon="calendar" title={t('empty.title')} message={t(`empty.${role}`)} />}
+    />
+  );
+});
+
+export default function ScheduleScreen({ navigation, route }) {
+  const { t } = useTranslation('schedule');
+  const format = useFormat();
+  const { role } = useUser();
+  const month = MONTH.test(route.params?.month) ? route.params.month : format.today().slice(0, 7);
+  const listedMonth = useDeferredValue(month);
+
+  const turn = (count) =>
+    navigation.setParams({ month: addMonths(`${month}-01`, count).slice(0, 7) });
 
   const turnButton = (count, label, icon) => (
     <Button label={t(label)} icon={icon} iconOnly variant="secondary" onPress={() => turn(count)} />
@@ -63,7 +77,7 @@ export default function ScheduleScreen({ navigation, route }) {
         </Row>
       }
       footer={
-        isOfficer && (
+        role === 'officer' && (
           <ActionBar>
             <Button
               label={t('form.new')}
@@ -74,12 +88,7 @@ export default function ScheduleScreen({ navigation, route }) {
         )
       }
     >
-      <PagedList
-        key={month}
-        query={query}
-        renderItem={renderItem}
-        empty={<EmptyState icon="calendar" title={t('empty.title')} message={t(`empty.${role}`)} />}
-      />
+      <MonthList key={listedMonth} month={listedMonth} role={role} />
     </Page>
   );
 }

@@ -5,5 +5,3 @@ export function warnBeforeClosing() {}
 export function pagePath() {}
 export function setPagePath() {}
 export function catchLostFocus() {}
-
-export const rememberFocus = () => () => {};

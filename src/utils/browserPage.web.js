@@ -31,11 +31,3 @@ export function catchLostFocus(main) {
   });
   return () => cancelAnimationFrame(frame);
 }
-
-/** Gives a function that puts a lost focus back where it is now. */
-export function rememberFocus() {
-  const focused = document.activeElement;
-  return () => {
-    if (document.activeElement === document.body) focused.focus({ preventScroll: true });
-  };
-}

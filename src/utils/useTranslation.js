@@ -4,17 +4,19 @@ import { createContext, useContext } from 'react';
 import { useTranslation as useI18next } from 'react-i18next';
 import i18n from './i18n';
 
+const TEXTS_KEPT = 1000;
+
 const LanguageContext = createContext(null);
 const translators = new Map();
 
 function createTranslator(language, namespace) {
   const translate = i18n.getFixedT(language, namespace);
-  const fixedTexts = new Map();
+  const texts = new Map();
   function t(key, values) {
-    if (values) return translate(key, values);
-    const name = String(key);
-    if (!fixedTexts.has(name)) fixedTexts.set(name, translate(key));
-    return fixedTexts.get(name);
+    const name = values ? JSON.stringify([key, values]) : String(key);
+    if (texts.size > TEXTS_KEPT) texts.clear();
+    if (!texts.has(name)) texts.set(name, translate(key, values));
+    return texts.get(name);
   }
   return { t, language };
 }

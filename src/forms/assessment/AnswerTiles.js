@@ -1,12 +1,13 @@
 import { memo } from 'react';
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import View from '../../components/View';
 import { colors, radius, spacing, tones } from '../../theme';
 import arrowKeys from '../../utils/arrowKeys';
-import { KeyCap, useShowsKeys } from './KeyGuide';
+import { KeyCap } from './KeyGuide';
+import { useWizard } from './WizardContext';
 
 const TILE_HEIGHT = 68;
 const NARROWEST_TILE = 72;
@@ -31,8 +32,7 @@ const Face = memo(function Face({ choice, number, chosen }) {
 
 /** An item's one-tap answers, as equal tiles that keep their places from card to card. */
 function AnswerTiles({ label, choices, value, onChange }) {
-  const { fontScale } = useWindowDimensions();
-  const showsKeys = useShowsKeys();
+  const { fontScale, showsKeys } = useWizard();
   // Tiles wrap onto more rows before large text would break inside a word.
   const minWidth = Platform.OS === 'web' ? 'min-content' : NARROWEST_TILE * fontScale;
   const choose = (wanted) => onChange(choices.find((choice) => choice.value === wanted).patch);

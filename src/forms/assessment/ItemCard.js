@@ -1,5 +1,6 @@
 import { memo, useCallback, useMemo, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { fallsShort } from '../../../rules/answers.js';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
 import { useDraftActions } from '../../hooks/useDrafts';
@@ -16,13 +17,12 @@ import SideBySide from './SideBySide';
 import Stop from './Stop';
 import { useProgress, useWizard } from './WizardContext';
 
-// An answer without its remarks, so that typing a note redraws the note alone.
-const markOf = ({ verdict, score, scoreText, bonusApplied } = {}) => ({
-  verdict,
-  score,
-  scoreText,
-  bonusApplied,
-});
+// An answer without the words of its remarks, so that typing a note redraws the note alone.
+function markOf(item, { byCode, problems }) {
+  const { verdict, score, scoreText, bonusApplied, note, photoIds } = byCode.get(item.code) ?? {};
+  const hasRemarks = Boolean(note || photoIds?.length);
+  return { verdict, score, scoreText, bonusApplied, hasRemarks, wrong: problems.has(item.code) };
+}
 
 function ItemCard({ item }) {
   const { t } = useTranslation('wizard');
@@ -30,8 +30,8 @@ function ItemCard({ item }) {
   const { id, byOfficer, moves } = useWizard();
   const drafts = useDraftActions();
   const { code, area } = item;
-  const mark = useProgress(({ byCode }) => markOf(byCode.get(code)));
-  const wrong = useProgress(({ problems }) => problems.has(code));
+  const mark = useProgress((progress) => markOf(item, progress));
+  const { wrong, hasRemarks } = mark;
   const choices = useMemo(() => choicesOf(item, t), [item, t]);
   const scoreInput = useRef(null);
   const remarks = useRef(null);
@@ -86,7 +86,12 @@ function ItemCard({ item }) {
               />
             )}
             {area !== 'common' && (
-              <Remarks ref={remarks} item={item} wrong={wrong} onChange={change} />
+              <Remarks
+                ref={remarks}
+                {...{ item, wrong, hasRemarks }}
+                isFinding={fallsShort(item, mark)}
+                onChange={change}
+              />
             )}
           </Column>
         </SideBySide>

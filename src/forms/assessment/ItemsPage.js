@@ -3,10 +3,10 @@ import { BONUS_CAP } from '../../../rules/scoring.js';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
 import useTranslation from '../../utils/useTranslation';
-import useWideScreen from '../../utils/useWideScreen';
 import { EarlierUnavailable } from './EarlierAnswers';
 import ItemCard from './ItemCard';
 import { pageTitle } from './pages';
+import { useWizard } from './WizardContext';
 
 /** One page of items. Those below the screen are drawn just after it, so turning a page is quick. */
 function ItemsPage({ page, target }) {
@@ -17,7 +17,7 @@ function ItemsPage({ page, target }) {
     0,
   );
   // The heading and one card fill a phone. Scrolling to a later card needs another below it.
-  const following = useWideScreen() || upToTarget > 0 ? 1 : 0;
+  const following = useWizard().wide || upToTarget > 0 ? 1 : 0;
   const items = whole ? page.items : page.items.slice(0, upToTarget + 1 + following);
   return (
     <>

@@ -4,7 +4,6 @@ import Row from '../../components/Row';
 import View from '../../components/View';
 import { colors, radius, spacing } from '../../theme';
 import useTranslation from '../../utils/useTranslation';
-import useWideScreen from '../../utils/useWideScreen';
 
 const MOVE = { move: ['↑', '↓'], unanswered: ['U'] };
 const NOTE = { note: ['N'], leaveField: ['Esc'] };
@@ -22,9 +21,8 @@ const KEYS = {
 };
 
 // A mouse is the best sign that a browser has a keyboard too.
-const HAS_KEYBOARD = Platform.OS === 'web' && window.matchMedia('(any-hover: hover)').matches;
-
-export const useShowsKeys = () => useWideScreen() && HAS_KEYBOARD;
+export const HAS_KEYBOARD =
+  Platform.OS === 'web' && window.matchMedia('(any-hover: hover)').matches;
 
 export function KeyCap({ name, style, ...props }) {
   return (

@@ -55,7 +55,7 @@ export default function PageActions({ page }) {
       )}
       {next && next !== onward && (
         <Button
-          label={labelTo(next)}
+          label={t('move.next', { page: pageTitle(next, t) })}
           icon="chevron-right"
           iconOnly
           variant="secondary"

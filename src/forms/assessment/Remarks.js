@@ -7,7 +7,6 @@ import {
   useRef,
   useState,
 } from 'react';
-import { fallsShort } from '../../../rules/answers.js';
 import { NOTE_LIMIT, PHOTOS_PER_ANSWER } from '../../../rules/limits.js';
 import { typedCorrectBy } from '../../../rules/schemas/answerForm.js';
 import Button from '../../components/Button';
@@ -18,7 +17,7 @@ import { useAnswer } from '../../hooks/useDrafts';
 import useTranslation from '../../utils/useTranslation';
 import PhotoField from '../PhotoField';
 import useAnswerForm from './useAnswerForm';
-import { useProgress, useWizard } from './WizardContext';
+import { useWizard } from './WizardContext';
 
 const Photos = memo(function Photos({ label, photoIds, onChange }) {
   return (
@@ -88,17 +87,12 @@ const AddNote = memo(function AddNote({ onPress }) {
   return <Button label={t('note.add')} icon="edit-3" variant="quiet" compact onPress={onPress} />;
 });
 
-const holdsRemarks = (answer) => Boolean(answer?.note || answer?.photoIds?.length);
-
 /**
  * An answer's note and photos and, for an officer's finding, what is to be done about it. They
  * unfold by themselves for a finding, just after the tap has shown. `ref` gets `openNote()`.
  */
-function Remarks({ item, wrong, onChange, ref }) {
-  const finding = useDeferredValue(
-    useProgress(({ byCode }) => fallsShort(item, byCode.get(item.code))),
-  );
-  const holdsSomething = useProgress(({ byCode }) => holdsRemarks(byCode.get(item.code)));
+function Remarks({ item, isFinding, hasRemarks, wrong, onChange, ref }) {
+  const finding = useDeferredValue(isFinding);
   const noteInput = useRef(null);
   const [requests, setRequests] = useState(0);
   // Once written in, the note stays open even while it is empty.
@@ -110,8 +104,7 @@ function Remarks({ item, wrong, onChange, ref }) {
     if (requests > 0) noteInput.current.focus();
   }, [requests]);
 
-  if (!(finding || holdsSomething || visited || requests > 0))
-    return <AddNote onPress={openNote} />;
+  if (!(finding || hasRemarks || visited || requests > 0)) return <AddNote onPress={openNote} />;
   return (
     <Fields
       {...{ item, finding, wrong, onChange }}

@@ -3,13 +3,13 @@ import PageLink from './PageLink';
 import { useWizard } from './WizardContext';
 
 /** On phones, the sections of the open step. */
-export default function SectionLinks({ page }) {
-  const sections = useWizard().pages.filter(({ step }) => step === page.step);
+export default function SectionLinks({ step, current }) {
+  const sections = useWizard().pages.filter((page) => page.step === step);
   if (sections.length < 2) return null;
   return (
     <Row align="stretch" gap="xs">
       {sections.map((section) => (
-        <PageLink key={section.key} page={section} current={section === page} asTile />
+        <PageLink key={section.key} page={section} current={section === current} asTile />
       ))}
     </Row>
   );

@@ -2,7 +2,6 @@ import { useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import View from '../../components/View';
 import { colors, radius, spacing } from '../../theme';
-import useWideScreen from '../../utils/useWideScreen';
 import { useWizard } from './WizardContext';
 
 // By position and not by letter, so that the keys also work while the keyboard is set to Korean.
@@ -33,8 +32,7 @@ const isChoosingStepByKeys = () => document.activeElement.matches('[role=tab]:fo
 
 /** A place that the wizard can move to, which takes the keys for its `commands`. */
 export default function Stop({ name, label, commands, children }) {
-  const { moves } = useWizard();
-  const wide = useWideScreen();
+  const { moves, wide } = useWizard();
   const view = useRef(null);
   const [current, setCurrent] = useState(false);
 

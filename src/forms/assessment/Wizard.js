@@ -1,5 +1,5 @@
 import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
-import { View as MeasuredView, ScrollView, StyleSheet } from 'react-native';
+import { View as MeasuredView, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { itemInLanguage } from '../../../rules/itemTexts.js';
 import ActionBar from '../../components/ActionBar';
 import Page from '../../components/Page';
@@ -10,7 +10,7 @@ import { spacing } from '../../theme';
 import useTranslation from '../../utils/useTranslation';
 import useWideScreen from '../../utils/useWideScreen';
 import ItemsPage from './ItemsPage';
-import KeyGuide, { useShowsKeys } from './KeyGuide';
+import KeyGuide, { HAS_KEYBOARD } from './KeyGuide';
 import PageActions from './PageActions';
 import { pagesOf, REVIEW } from './pages';
 import { createProgressReader } from './progress';
@@ -44,14 +44,15 @@ export default function Wizard(props) {
   const { id, template, title, notice, saveStatus } = props;
   const { pageKey, onPageChange, onSubmitted, onDiscard } = props;
   const wide = useWideScreen();
-  const showsKeys = useShowsKeys();
+  const showsKeys = wide && HAS_KEYBOARD;
+  const { fontScale } = useWindowDimensions();
   const { pinsSteps, pinsStatus, measureSteps } = usePinning();
   const scrollRef = useRef(null);
   const checklist = useChecklist(id, template);
-  const { place, moves } = useMoves(checklist, pageKey, scrollRef);
+  const { place, chosenPage, moves } = useMoves(checklist, pageKey, scrollRef);
   const wizard = useMemo(
-    () => ({ ...checklist, moves, scrollRef, onSubmitted }),
-    [checklist, moves, onSubmitted],
+    () => ({ ...checklist, moves, scrollRef, onSubmitted, wide, showsKeys, fontScale }),
+    [checklist, moves, onSubmitted, wide, showsKeys, fontScale],
   );
   const { page } = place;
 
@@ -61,7 +62,7 @@ export default function Wizard(props) {
 
   const steps = (
     <MeasuredView onLayout={measureSteps}>
-      <StepTabs page={page} />
+      <StepTabs page={chosenPage} />
     </MeasuredView>
   );
   // On lines of their own, so that the bar keeps its height as the words change.
@@ -82,7 +83,7 @@ export default function Wizard(props) {
         scroll={false}
         footer={
           <ActionBar status={pinsStatus && barStatus}>
-            <PageActions page={page} />
+            <PageActions page={chosenPage} />
           </ActionBar>
         }
       >
@@ -95,14 +96,14 @@ export default function Wizard(props) {
             {!pinsSteps && steps}
             {!pinsStatus && status}
             {notice}
-            {!wide && <SectionLinks page={page} />}
+            {!wide && <SectionLinks step={page.step} current={chosenPage} />}
             {page === REVIEW ? (
               <ReviewPage onDiscard={onDiscard} />
             ) : (
               <ItemsPage key={page.key} page={page} target={place.name} />
             )}
           </ScrollView>
-          {wide && <SidePanel page={page} />}
+          {wide && <SidePanel page={chosenPage} />}
         </View>
       </Page>
     </WizardContext>

@@ -3,7 +3,7 @@ import { useDraft } from '../../hooks/useDrafts';
 
 const NO_ANSWERS = [];
 
-/** What stays the same while a draft is answered: its id, items and pages, and how to move. */
+/** What stays the same while a draft is answered: its id, items, pages, moves and screen size. */
 export const WizardContext = createContext(null);
 
 export const useWizard = () => useContext(WizardContext);

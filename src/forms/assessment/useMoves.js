@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState } from 'react';
+import { startTransition, useLayoutEffect, useState } from 'react';
 import { REVIEW } from './pages';
 import { itemLeftOffAt, nextOpenItem } from './progress';
 
@@ -6,29 +6,32 @@ const holds = (page, name) => page.key === name || page.items.some(({ code }) =>
 
 const firstStop = (page) => page.items[0]?.code ?? page.key;
 
-function createMoves({ items, pages, readProgress }, setPlace) {
+function createMoves({ items, pages, readProgress }, turnTo) {
   const stops = new Map();
   let current = null;
 
   /** `name` is an item's code, or 'review'. */
-  function to(name) {
+  function to(name, { atOnce = false } = {}) {
     current = name;
     if (stops.has(name)) stops.get(name)({ scroll: true });
-    else setPlace({ page: pages.find((page) => holds(page, name)), name });
+    else turnTo({ page: pages.find((page) => holds(page, name)), name }, atOnce);
   }
+
+  // The next key may come at any moment, and must find the next item and not answer this one again.
+  const byKeyTo = (name) => to(name, { atOnce: true });
 
   return {
     to,
     toPage(page) {
       current = null;
-      setPlace({ page, name: firstStop(page) });
+      turnTo({ page, name: firstStop(page) });
     },
     step(name, by) {
       const names = [...items.map(({ code }) => code), REVIEW.key];
       const next = names[names.indexOf(name) + by];
-      if (next) to(next);
+      if (next) byKeyTo(next);
     },
-    toNextOpen: (after) => to(nextOpenItem(items, readProgress(), after)?.code ?? REVIEW.key),
+    toNextOpen: (after) => byKeyTo(nextOpenItem(items, readProgress(), after)?.code ?? REVIEW.key),
     /** Goes on from the item last answered or moved to. */
     toNextOpenOn: (page) => to(nextOpenItem(page.items, readProgress(), current)?.code ?? page.key),
     touch(name) {
@@ -49,10 +52,20 @@ function openingPlace({ items, pages, readProgress }, pageKey) {
   return { page, name: holds(page, name) ? name : firstStop(page) };
 }
 
-/** Which page is open, and the ways to move about. `moves` stays the same object. */
+/**
+ * Which page is open, and the ways to move about. `moves` stays the same object. After a tap, the
+ * tabs and buttons show the `chosenPage` at once, and the `place` follows when its cards are drawn.
+ */
 export default function useMoves(checklist, pageKey, scrollRef) {
   const [place, setPlace] = useState(() => openingPlace(checklist, pageKey));
-  const [moves] = useState(() => createMoves(checklist, setPlace));
+  const [chosenPage, setChosenPage] = useState(place.page);
+  const [moves] = useState(() =>
+    createMoves(checklist, (next, atOnce) => {
+      setChosenPage(next.page);
+      if (atOnce) setPlace(next);
+      else startTransition(() => setPlace(next));
+    }),
+  );
 
   useLayoutEffect(() => {
     const atTop = place.name === firstStop(place.page);
@@ -61,5 +74,5 @@ export default function useMoves(checklist, pageKey, scrollRef) {
     moves.reveal(place.name, { scroll: !atTop });
   }, [place, moves, scrollRef]);
 
-  return { place, moves };
+  return { place, chosenPage, moves };
 }
