@@ -53,10 +53,9 @@ test('after one sign-in an officer also evaluates and records a session, offline
   await signInOnceAndGoOffline(page, g, g.officer);
   await openMainScreen(page, 'Premises');
   await openPremises(page, g.premises.name);
-  const premisesPage = page.url();
   await button(page, 'Start follow-up evaluation').click();
   await expect(itemCard(page, 'B01')).toBeVisible();
-  await page.goto(premisesPage);
+  await button(page, 'Back').click();
   await writeRecord(page, 'Grease on the hood');
   await saveRecord(page);
   await expect(main(page).getByText(WAITING)).toBeVisible();

@@ -3,8 +3,6 @@ import { useEffect } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import CrashGuard from './components/CrashGuard';
 import WorkspaceLoader from './navigation/WorkspaceLoader';
-import SignInScreen from './screens/SignInScreen';
-import UnlockScreen from './screens/UnlockScreen';
 import { fetchSentryDsn } from './stores/appSettings';
 import { resumeSession, useSession } from './stores/session';
 import { loadSettings } from './stores/settings';
@@ -15,8 +13,12 @@ function Entrance() {
   const status = useSession((session) => session.status);
   const userId = useSession((session) => session.user?.id);
   if (status === 'starting') return null;
-  if (status === 'locked') return <UnlockScreen />;
-  return status === 'signedIn' ? <WorkspaceLoader key={userId} /> : <SignInScreen />;
+  if (status === 'signedIn') return <WorkspaceLoader key={userId} />;
+  // Required late, like every screen, so that Home does not wait for them.
+  const Screen = (
+    status === 'locked' ? require('./screens/UnlockScreen') : require('./screens/SignInScreen')
+  ).default;
+  return <Screen />;
 }
 
 export default function App() {

@@ -1,7 +1,6 @@
 // What a browser needs before the app starts.
 import followEntrance from './navigation/entranceAddress';
 import { reportError } from './utils/crashReports';
-import { addFonts } from './utils/fonts.web';
 import loadLateScripts from './utils/loadLateScripts';
 import { keepAppOffline } from './utils/releases.web';
 
@@ -11,5 +10,4 @@ globalThis.__zod_globalConfig = { jitless: true };
 
 // The rest of the app arrives while the user types.
 loadLateScripts().then(keepAppOffline, reportError);
-addFonts();
 followEntrance();

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, gradients, layout, radius, shadow, spacing } from '../theme';
 import { setPageTitle } from '../utils/browserPage';
+import { addFonts } from '../utils/fonts';
 import useTranslation from '../utils/useTranslation';
 import AppText from './AppText';
 import Card from './Card';
@@ -15,6 +16,7 @@ import KeyboardRoom from './KeyboardRoom';
 export default function EntranceCard({ title, heading = title, message, icon, children }) {
   const { t } = useTranslation();
   useEffect(() => setPageTitle(`${title} · ${t('appName')}`), [title, t]);
+  useEffect(addFonts, []);
   return (
     <LinearGradient role="main" colors={gradients.entrance} style={styles.fill}>
       <KeyboardRoom>

@@ -6,7 +6,7 @@ import Icon from './Icon';
 import Row from './Row';
 import View from './View';
 
-export default function Notice({ tone = 'info', title, icon, actions, style, children }) {
+export default function Notice({ tone = 'info', title, icon, actions, aside, style, children }) {
   const { wash, fill, icon: toneIcon } = tones[tone];
   const isPlainText = Boolean(children) && ![children].flat().some(isValidElement);
   return (
@@ -21,6 +21,7 @@ export default function Notice({ tone = 'info', title, icon, actions, style, chi
         {isPlainText ? <AppText>{children}</AppText> : children || null}
         {actions && <Row style={styles.actions}>{actions}</Row>}
       </View>
+      {aside}
     </View>
   );
 }

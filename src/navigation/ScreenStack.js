@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import useKeptCopies from '../hooks/useKeptCopies';
 import { useUser } from '../stores/session';
+import { addFonts } from '../utils/fonts';
 import BackgroundWork from './BackgroundWork';
 import linkingFor from './linking';
 import { homeOf, routesFor } from './routes';
@@ -21,7 +22,12 @@ export default function ScreenStack(containerProps) {
   const linking = useMemo(() => linkingFor(user), [user]);
   if (!copiesReady) return null;
   return (
-    <NavigationContainer linking={linking} documentTitle={NO_TITLE} {...containerProps}>
+    <NavigationContainer
+      linking={linking}
+      documentTitle={NO_TITLE}
+      onReady={addFonts}
+      {...containerProps}
+    >
       <BackgroundWork />
       <Stack.Navigator
         initialRouteName={homeOf(user)}

@@ -83,7 +83,11 @@ export default function ReportsScreen({ route, navigation }) {
             <>
               {!hasPanel && (isOfficer || clear) && (
                 <Row>
-                  {isOfficer && <FilterDialog inUse={inUse}>{fields}</FilterDialog>}
+                  {isOfficer && (
+                    <FilterDialog inUse={inUse} long>
+                      {fields}
+                    </FilterDialog>
+                  )}
                   {clear}
                 </Row>
               )}

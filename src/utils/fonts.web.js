@@ -8,11 +8,12 @@ export const fontStyle = {
   overflowWrap: 'anywhere',
 };
 
-/** Added by script, since a stylesheet in the page would hold back the first paint. */
+const link = Object.assign(document.createElement('link'), {
+  rel: 'stylesheet',
+  href: FONT_STYLESHEET,
+});
+
+/** Call once a screen is drawn. Reading the font's many ranges sooner would hold back its paint. */
 export function addFonts() {
-  const link = Object.assign(document.createElement('link'), {
-    rel: 'stylesheet',
-    href: FONT_STYLESHEET,
-  });
-  document.head.append(link);
+  if (!link.isConnected) requestAnimationFrame(() => setTimeout(() => document.head.append(link)));
 }

@@ -1,6 +1,6 @@
-import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
 
-const SHOWN_MS = { fail: 8000, other: 4000 };
+export const useToast = create(() => ({ toast: null }));
 
 let toolbarHeight = 0;
 
@@ -9,7 +9,8 @@ export function keepToastsBelow(height) {
   toolbarHeight = height;
 }
 
+export const hideToast = () => useToast.setState({ toast: null });
+
 export function showToast(text, tone = 'good') {
-  const visibilityTime = SHOWN_MS[tone] ?? SHOWN_MS.other;
-  Toast.show({ type: 'message', text1: text, props: { tone, toolbarHeight }, visibilityTime });
+  useToast.setState({ toast: { text, tone, toolbarHeight } });
 }

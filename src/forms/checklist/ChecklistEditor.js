@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { AREAS } from '../../../rules/vocabulary.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -12,10 +12,11 @@ import newId from '../../utils/newId';
 import useTranslation from '../../utils/useTranslation';
 import { entryOf, newEntry, settled } from './entries';
 import EntryCard from './EntryCard';
+import { TypedEntries } from './EntryFields';
 import PublishBar from './PublishBar';
 import review from './review';
 
-export default function ChecklistEditor({ current, edits, unsaved, change }) {
+const Editor = memo(function Editor({ current, edits, unsaved, change }) {
   const { t } = useTranslation('admin');
   const format = useFormat();
   const [area, setArea] = useState(AREAS[0]);
@@ -113,5 +114,14 @@ export default function ChecklistEditor({ current, edits, unsaved, change }) {
       </Column>
       <Button label={t('checklist.add')} icon="plus" variant="secondary" onPress={add} />
     </Page>
+  );
+});
+
+/** A typed letter shows in its field at once, and the rest of the page is checked just after. */
+export default function ChecklistEditor({ edits, ...props }) {
+  return (
+    <TypedEntries value={edits?.entries}>
+      <Editor edits={useDeferredValue(edits)} {...props} />
+    </TypedEntries>
   );
 }

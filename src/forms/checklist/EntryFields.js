@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { ITEM_TEXT_FIELDS } from '../../../rules/itemTexts.js';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
@@ -7,7 +8,11 @@ import useTranslation from '../../utils/useTranslation';
 import BilingualField from './BilingualField';
 import { staleLanguage } from './entries';
 
-export default function EntryFields({ entry, problems = {}, onEdit }) {
+/** The entries as typed, which those in the list trail by a moment. */
+export const TypedEntries = createContext(undefined);
+
+export default function EntryFields({ entry: listed, problems = {}, onEdit }) {
+  const entry = useContext(TypedEntries)?.find(({ key }) => key === listed.key) ?? listed;
   const { t } = useTranslation('admin');
   const isBasic = entry.area === 'basic';
   const texts = ITEM_TEXT_FIELDS.filter((field) => isBasic || field !== 'actionGuidance');
