@@ -13,8 +13,14 @@ const FOLLOWS = {
 
 export const LIVE_SUBJECTS = Object.keys(FOLLOWS);
 
+const isFirstFetch = ({ state }) => state.data === undefined && state.fetchStatus === 'fetching';
+
 /** Marks each subject's queries stale, and all that follow from them. Those in use refetch once. */
-export function refreshAfter(...changed) {
+export async function refreshAfter(...changed) {
   const stale = new Set(changed.flatMap((subject) => [subject, ...(FOLLOWS[subject] ?? [])]));
-  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => stale.has(queryKey[0]) });
+  const predicate = ({ queryKey }) => stale.has(queryKey[0]);
+  // react-query lets a first fetch run on, though its reply may be from before the change.
+  const overtaken = queryClient.getQueryCache().findAll({ predicate }).filter(isFirstFetch);
+  await queryClient.invalidateQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate: (query) => overtaken.includes(query) });
 }
