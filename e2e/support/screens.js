@@ -33,13 +33,12 @@ async function violations(page) {
 }
 
 const textPastTheEdge = (page) =>
-  page
-    .locator(TEXTS)
-    .evaluateAll((texts) =>
-      texts
-        .filter((text) => text.getBoundingClientRect().right > window.innerWidth + 1)
-        .map((text) => text.textContent),
-    );
+  page.locator(TEXTS).evaluateAll((texts) =>
+    texts
+      .filter((text) => text.checkVisibility())
+      .filter((text) => text.getBoundingClientRect().right > window.innerWidth + 1)
+      .map((text) => text.textContent),
+  );
 
 /** No axe violation and no text past the edge, at the page's own size and at 320 px. */
 export async function expectAccessible(page, sizes = [page.viewportSize(), SMALL_PHONE]) {

@@ -16,8 +16,11 @@ export const noteField = (card) => card.getByLabel(/^Note/);
 
 export const submitButton = (page) => page.getByRole('button', { name: 'Submit', exact: true });
 
-export const openStep = (page, name) =>
-  page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
+export async function openStep(page, name) {
+  await page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
+  // The address changes once the step's page is drawn.
+  await expect(page).toHaveURL(new RegExp(`step=${name.toLowerCase()}$`));
+}
 
 /** Opens the page that holds the item, which is the page of its section. */
 export async function showItem(page, item) {
