@@ -65,7 +65,7 @@ export default function ConsultingForm({ form, premises, amending }) {
         <FormField
           {...form.field('photoIds')}
           as={Photos}
-          label={t('record.title')}
+          label={t('common:routes.ConsultingRecord')}
           premisesId={premises.id}
           limit={PHOTOS_PER_SESSION}
         />

@@ -57,7 +57,7 @@ function Editor({ id, draft: { premisesId, premisesName, amending }, navigation 
 
   return (
     <Page
-      title={t(amending ? 'form.amendTitle' : 'form.title')}
+      title={t(amending ? 'form.amendTitle' : 'common:routes.ConsultingEdit')}
       footer={
         <ActionBar status={<SaveStatus id={id} />}>
           <Button
@@ -110,10 +110,13 @@ export default function ConsultingEditScreen({ route, navigation }) {
     return <Editor key={`${id} ${revision}`} id={id} draft={draft} navigation={navigation} />;
   }
   const toList = (
-    <Button label={t('list.title')} onPress={() => navigation.navigate('ConsultingList')} />
+    <Button
+      label={t('common:routes.ConsultingList')}
+      onPress={() => navigation.navigate('ConsultingList')}
+    />
   );
   return (
-    <Page title={t('form.title')} narrow>
+    <Page title={t('common:routes.ConsultingEdit')} narrow>
       {draft && <DraftNotice id={id} />}
       {!draft && !ready && <Busy />}
       {!draft && ready && (

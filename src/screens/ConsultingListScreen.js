@@ -32,7 +32,7 @@ export default function ConsultingListScreen({ navigation }) {
 
   return (
     <Page
-      title={t('list.title')}
+      title={t('common:routes.ConsultingList')}
       scroll={false}
       actions={<ShareProgress compact iconOnly={!wide} variant={wide ? 'secondary' : 'quiet'} />}
       toolbar={

@@ -74,7 +74,7 @@ export default function ConsultingRecordScreen({ route, navigation }) {
 
   return (
     <Page
-      title={t('record.title')}
+      title={t('common:routes.ConsultingRecord')}
       desk
       narrow
       footer={session && <ConsultingActions session={session} words={words} />}

@@ -10,7 +10,7 @@ export default function HistoryScreen() {
   const { t } = useTranslation('consulting');
   const history = useHistory(useUser().premisesId);
   return (
-    <Page title={t('history.title')} scroll={false} narrow>
+    <Page title={t('common:routes.History')} scroll={false} narrow>
       <PagedList
         query={history}
         getItemType={({ kind }) => kind}

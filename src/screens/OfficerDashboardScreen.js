@@ -84,7 +84,7 @@ export default function OfficerDashboardScreen({ navigation }) {
               key={screen}
               variant="secondary"
               icon={icon}
-              label={t(`common:routes.${screen}`)}
+              label={t([`common:navigation.${screen}`, `common:routes.${screen}`])}
               onPress={() => navigation.navigate(screen)}
             />
           ))}

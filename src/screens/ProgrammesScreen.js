@@ -34,7 +34,7 @@ export default function ProgrammesScreen({ route }) {
     </ActionBar>
   );
   return (
-    <Page title={t('programmes.title')} footer={footer}>
+    <Page title={t('common:routes.Programmes')} footer={footer}>
       {!isOperator && premisesId && <PremisesName id={premisesId} />}
       <AppText>{t('programmes.intro')}</AppText>
       {premisesId && <QueryState query={query}>{() => null}</QueryState>}

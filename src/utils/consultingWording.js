@@ -44,7 +44,7 @@ export function describeSession(session, t, format) {
       : t('consulting:record.noRecommendations'),
   };
   return {
-    title: t('consulting:record.title'),
+    title: t('common:routes.ConsultingRecord'),
     edited:
       session.edited &&
       t('consulting:record.editedOn', { time: format.dateTime(session.updatedAt) }),

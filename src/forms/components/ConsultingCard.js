@@ -37,7 +37,12 @@ export default function ConsultingCard({ session, underDayHeading, onPress }) {
           </Fact>
         ))}
         <Row>
-          <Chip label={t('record.title')} tone="info" icon="message-square" outlined />
+          <Chip
+            label={t('common:routes.ConsultingRecord')}
+            tone="info"
+            icon="message-square"
+            outlined
+          />
           {session.final && <Chip label={t('marks.final')} tone="good" />}
           {session.edited && <Chip label={t('marks.edited')} icon="edit-2" outlined />}
           <ReadMark unread={!session.readAt} />
@@ -45,7 +50,7 @@ export default function ConsultingCard({ session, underDayHeading, onPress }) {
       </Touchable>
       {session.photoIds.length > 0 && (
         <View style={styles.photos}>
-          <PhotoStrip photoIds={session.photoIds} label={t('record.title')} />
+          <PhotoStrip photoIds={session.photoIds} label={t('common:routes.ConsultingRecord')} />
         </View>
       )}
     </Card>

@@ -20,7 +20,7 @@ export default function ConsultingSheet({ title, words, photoIds, controls }) {
           <AppText selectable>{value}</AppText>
         </Part>
       ))}
-      <PhotoStrip photoIds={photoIds} label={t('record.title')} />
+      <PhotoStrip photoIds={photoIds} label={t('common:routes.ConsultingRecord')} />
     </DocumentSheet>
   );
 }

@@ -18,7 +18,7 @@ export default function LatestConsulting() {
     <Button
       variant="secondary"
       icon={unread > 0 ? 'bell' : 'clock'}
-      label={unread > 0 ? t('history.openWithNew', { unread }) : t('history.title')}
+      label={unread > 0 ? t('history.openWithNew', { unread }) : t('common:routes.History')}
       onPress={() => navigation.navigate('History')}
     />
   );
