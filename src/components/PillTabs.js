@@ -26,7 +26,7 @@ export default function PillTabs({ label, tabs, value, onChange, style }) {
             aria-selected={selected}
             onPress={() => choose(tab.value)}
             {...arrowKeys(tabs, index, chosen, choose)}
-            style={[styles.tab, selected && styles.selected]}
+            style={[styles.tab, tab.detail && styles.detailed, selected && styles.selected]}
           >
             <AppText variant="label" align="center" style={ink}>
               {tab.label}
@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     borderRadius: radius.card,
   },
+  detailed: { paddingHorizontal: spacing.sm - 2 },
   words: { color: colors.blue, ...Platform.select({ web: { overflowWrap: 'normal' } }) },
   selectedWords: { color: colors.text },
   selected: { backgroundColor: colors.mint },

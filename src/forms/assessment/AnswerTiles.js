@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   key: { position: 'absolute', top: spacing.xs, left: spacing.xs },
-  words: Platform.select({ web: { overflowWrap: 'normal' } }),
+  words: { letterSpacing: -0.4, ...Platform.select({ web: { overflowWrap: 'normal' } }) },
   onFill: { color: colors.text },
 });
