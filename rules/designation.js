@@ -1,6 +1,6 @@
 import { addDays, addMonths } from './calendar.js';
 
-export const DESIGNATION_MONTHS = 24;
+const DESIGNATION_MONTHS = 24;
 export const RENEWAL_NOTICE_DAYS = 60;
 
 export const isDesignated = (premises) => premises.designation === 'designated';

@@ -5,10 +5,10 @@ import ButtonRow from './ButtonRow';
 import PageWidth from './PageWidth';
 import View from './View';
 
-export default function ActionBar({ status, style, children }) {
+export default function ActionBar({ status, children }) {
   const wide = useWideScreen();
   return (
-    <View style={[styles.bar, style]}>
+    <View style={styles.bar}>
       <PageWidth style={[styles.contents, wide && styles.line]}>
         {(status || wide) && <View style={wide && styles.status}>{status}</View>}
         <ButtonRow style={wide && styles.buttons}>{children}</ButtonRow>

@@ -4,9 +4,9 @@ import AppText from './AppText';
 import View from './View';
 
 /** The heading of one day's or month's records in a list. */
-export default function DatePill({ label, level = 2, style }) {
+export default function DatePill({ label, level = 2 }) {
   return (
-    <View style={[styles.pill, style]}>
+    <View style={styles.pill}>
       <AppText variant="label" tone="action" level={level}>
         {label}
       </AppText>

@@ -4,9 +4,9 @@ import AppText from './AppText';
 import Icon from './Icon';
 import View from './View';
 
-export default function EmptyState({ icon = 'inbox', title, message, action, style }) {
+export default function EmptyState({ icon = 'inbox', title, message, action }) {
   return (
-    <View style={[styles.empty, style]}>
+    <View style={styles.empty}>
       <View style={styles.badge}>
         <Icon name={icon} size={28} tone="action" />
       </View>

@@ -9,12 +9,12 @@ import PageWidth from './PageWidth';
 import Row from './Row';
 import View from './View';
 
-export default function IdentityHeader({ title, subtitle, aside, style, children }) {
+export default function IdentityHeader({ title, subtitle, aside, children }) {
   const { topInset } = useContext(PageSurround);
   return (
     <LinearGradient
       colors={gradients.header}
-      style={[styles.band, { paddingTop: topInset + spacing.lg }, style]}
+      style={[styles.band, { paddingTop: topInset + spacing.lg }]}
     >
       <PageWidth>
         <Card style={styles.card}>

@@ -45,9 +45,7 @@ export default function Page({
   scroll = true,
   narrow = false,
   desk,
-  scrollRef,
   onRefresh,
-  style,
   children,
 }) {
   const { t } = useTranslation();
@@ -71,16 +69,15 @@ export default function Page({
           )}
           {scroll ? (
             <ScrollView
-              ref={scrollRef}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
             >
               {header}
-              <PageWidth style={[styles.content, style]}>{children}</PageWidth>
+              <PageWidth style={styles.content}>{children}</PageWidth>
             </ScrollView>
           ) : (
-            <PageWidth style={[styles.fill, style]}>{children}</PageWidth>
+            <PageWidth style={styles.fill}>{children}</PageWidth>
           )}
           {footer}
           <View style={[{ height: bottomInset }, footer && styles.underFooter]} />

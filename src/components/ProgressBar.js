@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { radius, spacing, tones } from '../theme';
 import View from './View';
 
-export default function ProgressBar({ value, max, tone = 'good', label, style }) {
+export default function ProgressBar({ value, max, tone = 'good', label }) {
   const share = max > 0 ? Math.min(value / max, 1) : 0;
   return (
     <View
@@ -11,7 +11,7 @@ export default function ProgressBar({ value, max, tone = 'good', label, style })
       aria-valuemin={0}
       aria-valuemax={max}
       aria-valuenow={value}
-      style={[styles.track, style]}
+      style={styles.track}
     >
       <View
         style={[styles.fill, { width: `${share * 100}%`, backgroundColor: tones[tone].fill }]}

@@ -2,11 +2,11 @@ import AppText from './AppText';
 import Column from './Column';
 import Row from './Row';
 
-export default function Section({ title, level = 2, action, children, style }) {
+export default function Section({ title, action, children }) {
   return (
-    <Column style={style}>
+    <Column>
       <Row justify="space-between">
-        <AppText variant="cardTitle" level={level}>
+        <AppText variant="cardTitle" level={2}>
           {title}
         </AppText>
         {action}

@@ -42,7 +42,7 @@ function Matches({ onChoose }) {
 }
 
 /** Chooses a premises by searching. `value` is null, or anything with the premises' `name`. */
-export default function PremisesPicker({ value, onChange, label, error, optional, style }) {
+export default function PremisesPicker({ value, onChange, label, error, optional }) {
   const { t } = useTranslation('premises');
   const [open, setOpen] = useState(false);
   const title = label ?? t('picker.label');
@@ -54,7 +54,7 @@ export default function PremisesPicker({ value, onChange, label, error, optional
   }
 
   return (
-    <FieldFrame label={title} error={error} style={style}>
+    <FieldFrame label={title} error={error}>
       {() => (
         <Row wrap={false}>
           <Touchable

@@ -67,6 +67,9 @@
       .touchable:enabled:active {
         background-image: linear-gradient(#0c203429, #0c203429);
       }
+      .touchable:enabled:active > :has(img) {
+        opacity: 0.7;
+      }
       .touchable:disabled {
         background-image: none;
         opacity: 0.45;

@@ -30,7 +30,7 @@ function routeTo(url) {
   };
 }
 
-export function setWindowWidth(width) {
+function setWindowWidth(width) {
   const size = { width, height: 844, scale: 2, fontScale: 1 };
   Dimensions.set({ window: size, screen: size });
 }

@@ -5,16 +5,14 @@ import useTranslation from '../../utils/useTranslation';
 
 export const DESIGNATION_TONES = { none: 'neutral', designated: 'good', revoked: 'fail' };
 
-export default function DesignationChip({ premises, style }) {
+export default function DesignationChip({ premises }) {
   const { t } = useTranslation('premises');
   const format = useFormat();
   if (hasExpired(premises, format.today())) {
     const label = t('designation.expiredOn', { day: format.day(premises.validUntil) });
-    return <Chip label={label} tone="attention" style={style} />;
+    return <Chip label={label} tone="attention" />;
   }
   const label = t(`common:designation.${premises.designation}`);
   const icon = isDesignated(premises) ? 'award' : undefined;
-  return (
-    <Chip label={label} tone={DESIGNATION_TONES[premises.designation]} icon={icon} style={style} />
-  );
+  return <Chip label={label} tone={DESIGNATION_TONES[premises.designation]} icon={icon} />;
 }

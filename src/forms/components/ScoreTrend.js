@@ -34,7 +34,7 @@ function LegendEntry({ label, children }) {
 }
 
 /** The latest totals against the pass mark, from reports in any order. One report draws nothing. */
-export default function ScoreTrend({ reports, style }) {
+export default function ScoreTrend({ reports }) {
   const { t } = useTranslation('report');
   const format = useFormat();
   if (reports.length < 2) return null;
@@ -59,7 +59,7 @@ export default function ScoreTrend({ reports, style }) {
 
   return (
     <View accessible role="img" aria-label={`${t('trend.title')}: ${spoken.join('; ')}`}>
-      <Column gap="xs" style={style}>
+      <Column gap="xs">
         <Svg width="100%" height={HEIGHT}>
           <Line x1="0%" x2="100%" y1={yOf(PASS_MARK)} y2={yOf(PASS_MARK)} {...PASS_LINE} />
           {points.map((point, index) => {

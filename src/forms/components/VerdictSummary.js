@@ -13,7 +13,7 @@ import useTranslation from '../../utils/useTranslation';
  * The verdict with every reason. `result` is a report, or what `scoreAssessment` gives for complete
  * answers; `items` are its template's. Children go below the reasons.
  */
-export default function VerdictSummary({ result, items, title, level = 2, children, style }) {
+export default function VerdictSummary({ result, items, title, children, style }) {
   const { t, language } = useTranslation('report');
   const readable = items.map((item) => itemInLanguage(item, language));
   const { tone, label, lead, reasons } = describeVerdict(result, readable, t);
@@ -26,7 +26,7 @@ export default function VerdictSummary({ result, items, title, level = 2, childr
         </View>
         <View style={styles.heading}>
           <AppText variant="secondary">{title ?? t('verdict.title')}</AppText>
-          <AppText variant="title" tone={tone} level={level}>
+          <AppText variant="title" tone={tone} level={2}>
             {label}
           </AppText>
         </View>

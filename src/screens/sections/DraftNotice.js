@@ -33,7 +33,7 @@ function noticesFor({ state, refusal, copy, isAmending }, { isForm }) {
 }
 
 /** Whatever the user must know or decide about a draft or a submission. Mostly that is nothing. */
-export default function DraftNotice({ id, style }) {
+export default function DraftNotice({ id }) {
   const entry = useDraft(id, outline);
   const { onDevice } = useSaveState(id);
   const places = useWorkPlaces(entry?.kind);
@@ -43,7 +43,7 @@ export default function DraftNotice({ id, style }) {
   const notices = [isUnstored && NotStoredNotice, ...noticesFor(entry, places)];
   if (!notices.some(Boolean)) return null;
   return (
-    <Column style={style}>
+    <Column>
       {notices.map((Shown, slot) => Shown && <Shown key={slot} entry={entry} places={places} />)}
     </Column>
   );
