@@ -37,4 +37,4 @@ export default function FilterDialog({ inUse, long, children }) {
 }
 
 // Its height is set, so that it stays in place when the fields arrive.
-const styles = StyleSheet.create({ long: { flexGrow: 1, maxHeight: 760 } });
+const styles = StyleSheet.create({ long: { flexGrow: 1, maxHeight: 800 } });
