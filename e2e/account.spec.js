@@ -156,6 +156,16 @@ test('signing out in one tab signs out the other', async ({ page, context, gover
   await expect(signInButton(other)).toBeVisible();
 });
 
+test('a toast is not shown to whoever signs in next', async ({ page, government }) => {
+  await signIn(page, government.operator, '/change-password');
+  await fillPasswords(page, 'Current password', government.operator.password, NEW_PASSWORD);
+  await expect(page.getByText('Password changed')).toBeVisible();
+  await signOut(page);
+  await signInByForm(page, government.officer);
+  await expect(page).toHaveURL('/dashboard');
+  expect(await page.getByText('Password changed').count()).toBe(0);
+});
+
 test('a sign-out made offline reaches the server on reconnecting', async ({
   page,
   context,

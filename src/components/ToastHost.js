@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, shadow, spacing } from '../theme';
@@ -44,6 +44,8 @@ function Toast({ toast }) {
 /** Shows what `showToast` says, under the page's bars and clear of the keyboard. Mounted once. */
 export default function ToastHost() {
   const { toast } = useToast();
+  // It mounts at each sign-in, and what was said to the last user is not for this one.
+  useLayoutEffect(hideToast, []);
   return toast && <Toast toast={toast} />;
 }
 

@@ -9,7 +9,9 @@ export function keepToastsBelow(height) {
   toolbarHeight = height;
 }
 
-export const hideToast = () => useToast.setState({ toast: null });
+export function hideToast() {
+  useToast.setState({ toast: null });
+}
 
 export function showToast(text, tone = 'good') {
   useToast.setState({ toast: { text, tone, toolbarHeight } });
