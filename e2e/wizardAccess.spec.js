@@ -100,3 +100,18 @@ test('Home and the wizard can be used at 320 px with text at 200%', async ({
   await page.getByRole('button', { name: 'New assessment' }).waitFor();
   await check('home');
 });
+
+test('the last of two quick page turns wins', async ({ page, government }) => {
+  const basics = completeAnswers(government.template.items.filter(({ area }) => area === 'basic'));
+  await signIn(page, government.operator, `${await storeDraft(government, basics)}?step=general`);
+  const previous = page.getByRole('button', { name: 'Previous page' });
+  // Both taps come before the first has drawn its page.
+  await previous.evaluate(async (button) => {
+    button.click();
+    await Promise.resolve();
+    const buttons = [...document.querySelectorAll('button')];
+    buttons.find(({ textContent }) => textContent === 'Next: General').click();
+  });
+  await expect(itemCard(page, 'G01')).toBeFocused();
+  await expect(page.getByRole('tab', { selected: true })).toContainText('General');
+});

@@ -6,14 +6,21 @@ const holds = (page, name) => page.key === name || page.items.some(({ code }) =>
 
 const firstStop = (page) => page.items[0]?.code ?? page.key;
 
-function createMoves({ items, pages, readProgress }, turnTo) {
+function createMoves({ items, pages, readProgress }, firstPage, onTurn) {
   const stops = new Map();
   let current = null;
+  // While a page turns, `stops` still holds those of the page that is leaving.
+  let latestPage = firstPage;
+
+  function turnTo(place, atOnce) {
+    latestPage = place.page;
+    onTurn(place, atOnce);
+  }
 
   /** `name` is an item's code, or 'review'. */
   function to(name, { atOnce = false } = {}) {
     current = name;
-    if (stops.has(name)) stops.get(name)({ scroll: true });
+    if (holds(latestPage, name) && stops.has(name)) stops.get(name)({ scroll: true });
     else turnTo({ page: pages.find((page) => holds(page, name)), name }, atOnce);
   }
 
@@ -53,14 +60,14 @@ function openingPlace({ items, pages, readProgress }, pageKey) {
 }
 
 /**
- * Which page is open, and the ways to move about. `moves` stays the same object. After a tap, the
- * tabs and buttons show the `chosenPage` at once, and the `place` follows when its cards are drawn.
+ * Which page is open, and the ways to move about. `moves` stays the same object. A tap sets the
+ * `chosenPage` first, for the links and buttons, and the `place` follows when its cards are drawn.
  */
 export default function useMoves(checklist, pageKey, scrollRef) {
   const [place, setPlace] = useState(() => openingPlace(checklist, pageKey));
   const [chosenPage, setChosenPage] = useState(place.page);
   const [moves] = useState(() =>
-    createMoves(checklist, (next, atOnce) => {
+    createMoves(checklist, place.page, (next, atOnce) => {
       setChosenPage(next.page);
       if (atOnce) setPlace(next);
       else startTransition(() => setPlace(next));
