@@ -13,8 +13,6 @@ export async function up(db, type) {
   await db
     .updateTable('premises')
     .set((eb) => ({ failedFollowUpAt: eb.ref('lastFollowUpAt') }))
-    // So that officers' offline copies fetch these rows again.
-    .set({ changedAt: new Date().toISOString() })
     .where(lastFollowUpPassed, '=', 0)
     .execute();
 }
