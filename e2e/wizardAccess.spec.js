@@ -102,7 +102,7 @@ test('Home and the wizard can be used at 320 px with text at 200%', async ({
 });
 
 test('the last of two quick page turns wins', async ({ page, government }) => {
-  const basics = completeAnswers(government.template.items.filter(({ area }) => area === 'basic'));
+  const basics = completeAnswers(starter).filter(({ verdict }) => verdict);
   await signIn(page, government.operator, `${await storeDraft(government, basics)}?step=general`);
   const previous = page.getByRole('button', { name: 'Previous page' });
   // Both taps come before the first has drawn its page.

@@ -8,10 +8,9 @@ import Row from '../../components/Row';
 import useTranslation from '../../utils/useTranslation';
 import useAnswerForm from './useAnswerForm';
 
-function ScoreInput({ item, mark, wrong, onChange, onDone, ref }) {
+// Memoised, since the form itself redraws it when the score changes.
+const ScoreInput = memo(function ScoreInput({ maxScore, control, onChange, onDone, ref }) {
   const { t } = useTranslation('wizard');
-  const { maxScore } = item;
-  const control = useAnswerForm(item, mark, wrong);
   return (
     <FormField
       control={control}
@@ -34,16 +33,14 @@ function ScoreInput({ item, mark, wrong, onChange, onDone, ref }) {
       inputStyle={styles.input}
     />
   );
-}
+});
 
 /** A score between the quick choices: stepped by half points, or typed. */
-function ScoreField(props) {
+function ScoreField({ item, mark, wrong, onChange, onDone, ref }) {
   const { t } = useTranslation('wizard');
-  const {
-    item: { maxScore },
-    mark: { score },
-    onChange,
-  } = props;
+  const { maxScore } = item;
+  const { score } = mark;
+  const control = useAnswerForm(item, mark, wrong);
   const stepTo = (next) => onChange({ score: next, scoreText: '' });
   return (
     <Row wrap={false} align="flex-start">
@@ -55,7 +52,7 @@ function ScoreField(props) {
         disabled={score === 0}
         onPress={() => stepTo((score ?? maxScore) - SCORE_STEP)}
       />
-      <ScoreInput {...props} />
+      <ScoreInput {...{ maxScore, control, onChange, onDone, ref }} />
       <Button
         label={t('score.more')}
         icon="plus"

@@ -9,11 +9,12 @@ import { useForm } from 'react-hook-form';
  */
 export default function useDraftForm(schema, values, wrong) {
   const form = useForm({ resolver: zodResolver(schema), mode: 'onChange', defaultValues: values });
-  const { getValues, setValue, trigger } = form;
+  const { getFieldState, getValues, setValue, trigger } = form;
 
   useLayoutEffect(() => {
     for (const [name, value] of Object.entries(values)) {
-      if (getValues(name) !== value) setValue(name, value, { shouldValidate: true });
+      if (getValues(name) === value) continue;
+      setValue(name, value, { shouldValidate: wrong || getFieldState(name).invalid });
     }
   });
 
