@@ -8,6 +8,8 @@ import { keepAppOffline } from './utils/releases.web';
 // `config({ jitless: true })`, without loading zod before Sign-in.
 globalThis.__zod_globalConfig = { jitless: true };
 
+new Worker('/warm-dates.js');
+
 // The rest of the app arrives while the user types.
 loadLateScripts().then(keepAppOffline, reportError);
 followEntrance();

@@ -50,6 +50,7 @@ export async function addServiceWorker(folder) {
       'index.html',
       'icon.svg',
       'manifest.json',
+      'warm-dates.js',
       '_expo/**/*.js',
       'fonts/*.{css,ttf}',
       COMMON_RANGES,

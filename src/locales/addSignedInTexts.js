@@ -5,6 +5,6 @@ import ko from './ko/signedIn';
 
 for (const [language, namespaces] of Object.entries({ en, ko })) {
   for (const [namespace, texts] of Object.entries(namespaces)) {
-    i18n.addResourceBundle(language, namespace, texts);
+    i18n.addResourceBundle(language, namespace, texts, false, false, { skipCopy: true });
   }
 }
