@@ -1,9 +1,10 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, layout, radius, shadow, spacing } from '../theme';
 import useTranslation from '../utils/useTranslation';
 import AppText from './AppText';
 import Button from './Button';
 import ButtonRow from './ButtonRow';
+import DialogBody from './DialogBody';
 import Modal from './Modal';
 import Row from './Row';
 import View from './View';
@@ -20,9 +21,7 @@ function OpenDialog({ title, onClose, actions, scroll = true, style, children })
           <Button variant="quiet" iconOnly icon="x" label={t('actions.close')} onPress={onClose} />
         </Row>
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            {children}
-          </ScrollView>
+          <DialogBody style={styles.body}>{children}</DialogBody>
         ) : (
           <View style={[styles.body, styles.fill]}>{children}</View>
         )}

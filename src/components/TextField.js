@@ -45,7 +45,7 @@ export default function TextField({
   return (
     <FieldFrame {...{ label, hideLabel, error, hint, aside, style }}>
       {(ties) => (
-        <View style={props.multiline ? styles.block : styles.line}>
+        <View style={icon || secret ? styles.line : styles.block}>
           <TextInput
             {...ties}
             {...(secret && { autoCapitalize: 'none', autoCorrect: false })}
@@ -56,6 +56,7 @@ export default function TextField({
             {...props}
             style={[
               fieldStyles.box,
+              styles.contained,
               props.multiline && styles.multiline,
               icon && styles.afterIcon,
               secret && styles.beforeButton,
@@ -82,10 +83,12 @@ export default function TextField({
 
 const styles = StyleSheet.create({
   line: { position: 'relative', justifyContent: 'center' },
-  // Outside a flex box, typing makes a browser lay out the field alone.
+  // Contained and outside a flex box, a field is all that a browser lays out as it is typed in.
   block: Platform.select({ web: { display: 'block' } }),
+  contained: Platform.select({
+    web: { display: 'block', width: '100%', height: 'calc(1.25em + 18px)', contain: 'strict' },
+  }),
   multiline: {
-    ...Platform.select({ web: { display: 'block', width: '100%', height: 96, contain: 'strict' } }),
     minHeight: 96,
     lineHeight: type.body.lineHeight,
     textAlignVertical: 'top',

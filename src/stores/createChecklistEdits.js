@@ -34,9 +34,11 @@ export default function createChecklistEdits(kept) {
   return {
     store,
     load: settle,
-    change(update) {
+    async change(update) {
       updates.push(update);
       store.setState(({ edits }) => ({ edits: update(edits) }));
+      // The whole checklist is read and written, which can wait until the letter has shown.
+      await new Promise((resume) => setTimeout(resume));
       return settle();
     },
   };

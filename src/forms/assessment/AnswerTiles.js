@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
@@ -35,6 +35,8 @@ function AnswerTiles({ label, choices, value, onChange }) {
   const { fontScale, showsKeys } = useWizard();
   // Tiles wrap onto more rows before large text would break inside a word.
   const minWidth = Platform.OS === 'web' ? 'min-content' : NARROWEST_TILE * fontScale;
+  // Moving the Tab stop makes a browser work out its styles an extra time, so it follows the tap.
+  const tabStop = useDeferredValue(value);
   const choose = (wanted) => onChange(choices.find((choice) => choice.value === wanted).patch);
   return (
     <View role="radiogroup" aria-label={label} style={styles.tiles}>
@@ -47,7 +49,7 @@ function AnswerTiles({ label, choices, value, onChange }) {
             role="radio"
             aria-checked={chosen}
             onPress={() => choose(choice.value)}
-            {...arrowKeys(choices, index, value, choose)}
+            {...arrowKeys(choices, index, tabStop, choose)}
             style={[
               styles.tile,
               { minWidth },
