@@ -163,5 +163,5 @@ test('a reopening that fails keeps its words, and then reaches the operator', as
   expect((await correctionsOf(g))[0].history).toHaveLength(3);
 
   const owner = await openDevice(g.operator, { path });
-  await expect(main(owner)).toContainText(/Correct by 1 Feb 2099.*One card is missing/);
+  await expect(main(owner)).toContainText(/Correct by 1 Feb 2099.*One card is missing/s);
 });
