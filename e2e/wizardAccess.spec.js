@@ -3,7 +3,14 @@ import starter from '../server/checklists/starter.js';
 import { makeReport } from '../server/test/support/reports.js';
 import { doubleText } from './support/largeText.js';
 import { DESKTOP, expect, expectAccessible, screenshot, signIn, test } from './support/test.js';
-import { answerItem, itemCard, openStep, storeDraft, submitWizard } from './support/wizard.js';
+import {
+  answerItem,
+  itemCard,
+  noteField,
+  openStep,
+  storeDraft,
+  submitWizard,
+} from './support/wizard.js';
 
 const NARROW = { width: 320, height: 800 };
 
@@ -54,6 +61,25 @@ test('an evaluation can be completed and submitted from the keyboard alone', asy
     (await government.officer.get(path.replace('/assessments', '/api/reports'))).body;
   await expect.poll(report).toMatchObject({ generalScore: 92, bonusScore: 3, basicCorrections: 1 });
   expect((await report()).items[1].answer.note).toBe('1 cook, 2 masks');
+});
+
+test('the item that the next key will answer stays in view as a finding unfolds', async ({
+  page,
+  government: g,
+}) => {
+  await page.setViewportSize(DESKTOP);
+  await signIn(page, g.officer, await storeDraft(g, [], { by: g.officer }));
+  await expect(itemCard(page, 'B01')).toBeFocused();
+  async function answer(keys, code, next) {
+    await page.keyboard.type(keys);
+    await expect(noteField(itemCard(page, code))).toBeVisible();
+    await expect(itemCard(page, next)).toBeFocused();
+    await expect(itemCard(page, next)).toBeInViewport({ ratio: 0.99 });
+  }
+  await answer('3', 'B01', 'B02');
+  await answer('22', 'B03', 'B04');
+  await answer('11111112', 'G01', 'G02');
+  await answer('s1\n', 'G02', 'G03');
 });
 
 test('a key held down answers one item, and Space and the arrows still work its choices', async ({

@@ -15,6 +15,7 @@ import Remarks from './Remarks';
 import ScoreField from './ScoreField';
 import SideBySide from './SideBySide';
 import Stop from './Stop';
+import useFocusInView from './useFocusInView';
 import { useProgress, useWizard } from './WizardContext';
 
 // An answer without the words of its remarks, so that typing a note redraws the note alone.
@@ -43,7 +44,11 @@ function ItemCard({ item }) {
     },
     [drafts, id, code, moves],
   );
-  const goOn = useCallback(() => moves.step(code, 1), [moves, code]);
+  const keepFocusInView = useFocusInView();
+  const goOn = useCallback(() => {
+    moves.step(code, 1);
+    keepFocusInView();
+  }, [moves, code, keepFocusInView]);
 
   const commands = {
     choose(index, withNote) {
