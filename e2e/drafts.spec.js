@@ -10,6 +10,7 @@ import {
   submitWizard,
 } from './support/wizard.js';
 
+const POLL_MS = 15_000;
 const SAVED = 'Saved on this device and the server';
 const OVERTAKEN = 'This draft was changed later on another device';
 
@@ -52,6 +53,25 @@ test('a draft begun on a phone continues on a computer, and the losing copy can 
   await button(phone, 'Restore my copy').click();
   await expect(choice(phone, 'Needs correction')).toBeChecked();
   await expect.poll(() => storedVerdict(g)).toBe('correction');
+});
+
+test('a draft left open on a computer takes in what a phone has added since', async ({
+  page: computer,
+  openDevice,
+  government: g,
+}) => {
+  const path = await storeDraft(g, []);
+  await computer.clock.install();
+  await signIn(computer, g.operator, path);
+  await expect(computer.getByText(SAVED)).toBeVisible();
+  await computer.waitForLoadState('networkidle');
+
+  const phone = await openDevice(g.operator, { path });
+  await choice(phone, 'Non-compliant').click();
+  await expect.poll(() => storedVerdict(g)).toBe('noncompliant');
+
+  await computer.clock.runFor(POLL_MS);
+  await expect(choice(computer, 'Non-compliant')).toBeChecked();
 });
 
 test('a slow server shows the local copy with a spinner', async ({

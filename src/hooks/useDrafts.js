@@ -6,7 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useUser } from '../stores/session';
 import { workOf } from '../stores/work';
 import { isInOutbox, waitingIn } from '../stores/work/entry';
-import usePolledQuery from './usePolledQuery';
+import usePolledQuery, { usePolling } from './usePolledQuery';
 
 /** begin, edit, answer, send, discard and the rest, as stores/work/createWork.js describes them. */
 export const useDraftActions = () => workOf(useUser()?.id);
@@ -36,7 +36,9 @@ const checkOf = ({ checkDrafts }, id = null) => ({
 
 /** Asks the server for a later copy. Gives 'loading', 'found', 'missing' or 'unreachable'. */
 export function useDraftLookup(id) {
-  const { isSuccess: wasAsked } = useQuery(checkOf(useDraftActions(), id));
+  // Left open and out of date, the draft would overwrite another device's answers at the next tap.
+  const polling = usePolling(useDraft(id, (entry) => entry?.state === 'draft'));
+  const { isSuccess: wasAsked } = useQuery({ ...checkOf(useDraftActions(), id), ...polling });
   return useWork(({ entries, check }) => {
     if (entries[id]) return 'found';
     if (!wasAsked || check === 'running') return 'loading';
