@@ -74,6 +74,30 @@ test('a draft left open on a computer takes in what a phone has added since', as
   await expect(choice(computer, 'Non-compliant')).toBeChecked();
 });
 
+test('a conflict brings its notice into view, with no toast over it', async ({
+  page: phone,
+  context,
+  openDevice,
+  government: g,
+}) => {
+  const path = await storeDraft(g, []);
+  await signIn(phone, g.operator, path);
+  await expect(phone.getByText(SAVED)).toBeVisible();
+  await context.setOffline(true);
+  await itemCard(phone, 'B09').getByRole('radio').first().click();
+  const computer = await openDevice(g.operator, { path });
+  await choice(computer, 'Non-compliant').click();
+  await expect.poll(() => storedVerdict(g)).toBe('noncompliant');
+
+  await context.setOffline(false);
+  await phone.getByText(OVERTAKEN).waitFor();
+  // Counted once, since a toast would leave by itself while an assertion waited.
+  expect(await button(phone, 'Dismiss').count()).toBe(0);
+  await expect(phone.getByText(OVERTAKEN)).toBeInViewport();
+  await expect(button(phone, 'Restore my copy')).toBeInViewport();
+  await screenshot(phone, 'conflict');
+});
+
 test('a slow server shows the local copy with a spinner', async ({
   page,
   server,

@@ -23,7 +23,7 @@ const REACTIONS = {
     if (refusal.error === 'alreadySubmitted') refreshAfter('reports');
     if (entry.state === 'refused') showToast(i18n.t('sync:toast.refused'), 'fail');
   },
-  // The notice is at the top of the form, which may be scrolled out of view.
+  // For whoever is on another screen. An open form shows its notice instead.
   copyKept({ entry }) {
     if (entry.copies[0].reason === 'overtaken')
       showToast(i18n.t('sync:toast.overtaken'), 'attention');

@@ -19,6 +19,7 @@ import { ScoreLine } from './RunningScore';
 import SectionLinks from './SectionLinks';
 import SidePanel from './SidePanel';
 import StepTabs from './StepTabs';
+import useConflictInView from './useConflictInView';
 import useMoves from './useMoves';
 import usePinning from './usePinning';
 import { WizardContext } from './WizardContext';
@@ -50,6 +51,7 @@ export default function Wizard(props) {
   const scrollRef = useRef(null);
   const checklist = useChecklist(id, template);
   const { place, chosenPage, moves } = useMoves(checklist, pageKey, scrollRef);
+  useConflictInView(id, scrollRef);
   const wizard = useMemo(
     () => ({ ...checklist, moves, scrollRef, onSubmitted, wide, showsKeys, fontScale }),
     [checklist, moves, onSubmitted, wide, showsKeys, fontScale],
