@@ -98,6 +98,26 @@ test('a conflict brings its notice into view, with no toast over it', async ({
   await screenshot(phone, 'conflict');
 });
 
+test('a draft that changes while Submit asks is not sent, and the user is told', async ({
+  page,
+  context,
+  government: g,
+}) => {
+  const path = await storeDraft(g, scoring(g, 100));
+  await signIn(page, g.operator, `${path}?step=review`);
+  await submitButton(page).click();
+  const other = await context.newPage();
+  await other.goto(`${path}?step=basic`);
+  await choice(other, 'Non-compliant').click();
+  await expect(page.getByText('Ineligible', { exact: true })).toBeVisible();
+
+  await button(page, 'Yes, submit').click();
+  await expect(page.getByRole('alert')).toContainText('Not submitted');
+  expect(await totals(g)).toEqual([]);
+  await submitWizard(page);
+  await expect.poll(() => totals(g)).toEqual([100]);
+});
+
 test('a slow server shows the local copy with a spinner', async ({
   page,
   server,

@@ -2,6 +2,7 @@ import { attendeesFormSchema, withoutStaleMarks } from '../../../rules/schemas/a
 import { confirm } from '../../utils/confirm';
 import { useDraft, useDraftActions } from '../../hooks/useDrafts';
 import { usePreparingPhotos } from '../../hooks/usePhotoActions';
+import { showToast } from '../../utils/toast';
 import useTranslation from '../../utils/useTranslation';
 import { useWizard } from './WizardContext';
 
@@ -37,8 +38,13 @@ export default function useSubmit() {
       message: t(byOfficer ? 'submit.finalForOfficer' : 'submit.final'),
       confirmLabel: t('submit.confirm'),
     });
+    // A draft that has ended elsewhere has a notice of its own.
+    if (!sure || drafts.read(id)?.state !== 'draft') return;
     // Another device may have changed the draft while the question was open.
-    if (!sure || revision() !== reviewed || !isReady(drafts.read(id), reader)) return;
+    if (revision() !== reviewed || !isReady(drafts.read(id), reader)) {
+      showToast(t('submit.changed'), 'fail');
+      return;
+    }
     const stored = drafts.send(id, { answers: finalAnswers() });
     onSubmitted();
     await stored;
