@@ -147,6 +147,37 @@ test('three photos of any format fit; removed and discarded ones stop counting',
   expect(await photosOnDevice(page)).toBe(0);
 });
 
+test.describe('in a touch browser', () => {
+  test.use({ hasTouch: true, isMobile: true });
+
+  test('"Take a photo" asks for the camera, and can be cancelled', async ({
+    page,
+    server,
+    government,
+  }) => {
+    const card = await openFinding(page, government);
+    async function openCamera() {
+      const chooser = page.waitForEvent('filechooser');
+      await card.getByRole('button', { name: /^Take a photo/ }).tap();
+      return chooser;
+    }
+
+    const cancelled = (await openCamera()).element();
+    expect(await cancelled.getAttribute('capture')).toBe('environment');
+    await cancelled.dispatchEvent('cancel');
+
+    await (await openCamera()).setFiles(file(await sidewaysPhotoWithPlace()));
+    await expect(thumbnails(card)).toHaveCount(1);
+    await expect(card.getByRole('alert')).toHaveCount(0);
+    await expect(noteField(card)).toHaveValue(NOTE);
+    await expect.poll(() => storedPhotos(server)).toHaveLength(1);
+    const [{ image }] = await storedPhotos(server);
+    expect(await describePicture(image)).toMatchObject({ top: 'red', hasMetadata: false });
+    await expectAccessible(page);
+    await screenshot(page, 'photo-taken');
+  });
+});
+
 test('Submit waits for a photo that is being prepared', async ({ page, government }) => {
   const card = await openFinding(page, government);
   await holdShrinking(page);

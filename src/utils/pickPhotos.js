@@ -25,7 +25,9 @@ export const failingAs = (code) => (cause) => {
 export async function takePicture() {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) throw photoProblem('cameraRefused');
-  const picked = await ImagePicker.launchCameraAsync(PICKER_OPTIONS).catch(failingAs('noCamera'));
+  // Phones choose the back camera by themselves, but a browser must be told.
+  const options = { ...PICKER_OPTIONS, cameraType: ImagePicker.CameraType.back };
+  const picked = await ImagePicker.launchCameraAsync(options).catch(failingAs('noCamera'));
   return picked.assets ?? [];
 }
 
