@@ -3,6 +3,7 @@ import Card from '../components/Card';
 import EmptyState from '../components/EmptyState';
 import Page from '../components/Page';
 import PagedList from '../components/PagedList';
+import wholeDates from '../components/wholeDates';
 import { useAdminLog } from '../hooks/useAdmin';
 import useFormat from '../hooks/useFormat';
 import useTranslation from '../utils/useTranslation';
@@ -14,7 +15,7 @@ function LoggedAct({ entry: { act, subject, actorName, createdAt } }) {
     <Card>
       <AppText bold>{t(`log.acts.${act}`, { subject })}</AppText>
       <AppText variant="secondary">
-        {`${actorName ?? t('log.commandLine')} · ${format.dateTime(createdAt)}`}
+        {wholeDates(`${actorName ?? t('log.commandLine')} · ${format.dateTime(createdAt)}`)}
       </AppText>
     </Card>
   );

@@ -1,10 +1,12 @@
 import { StyleSheet } from 'react-native';
+import AppText from '../components/AppText';
 import Button from '../components/Button';
 import Chip from '../components/Chip';
 import Notice from '../components/Notice';
 import Page from '../components/Page';
 import QueryState, { hasData } from '../components/QueryState';
 import Row from '../components/Row';
+import wholeDates from '../components/wholeDates';
 import ConsultingSheet from '../forms/components/ConsultingSheet';
 import { useConsultingRecord } from '../hooks/useConsulting';
 import { useDraft } from '../hooks/useDrafts';
@@ -23,7 +25,7 @@ function Receipt({ readAt }) {
   const format = useFormat();
   return readAt ? (
     <Notice tone="good" icon="eye">
-      {t('record.readOn', { time: format.dateTime(readAt) })}
+      <AppText>{wholeDates(t('record.readOn', { time: format.dateTime(readAt) }))}</AppText>
     </Notice>
   ) : (
     <Notice icon="send">{t('record.notRead')}</Notice>

@@ -5,6 +5,7 @@ import Card from '../components/Card';
 import Page from '../components/Page';
 import QueryState from '../components/QueryState';
 import Section from '../components/Section';
+import wholeDates from '../components/wholeDates';
 import { DESIGNATION_TONES } from '../forms/components/DesignationChip';
 import DesignationForm from '../forms/DesignationForm';
 import useFormat from '../hooks/useFormat';
@@ -26,10 +27,10 @@ function Act({ entry }) {
       <AppText bold level={3}>
         {t(`designation.act.${entry.act}`, { designation })}
       </AppText>
-      {Boolean(term) && <AppText>{term}</AppText>}
+      {Boolean(term) && <AppText>{wholeDates(term)}</AppText>}
       {Boolean(entry.reason) && <AppText selectable>{entry.reason}</AppText>}
       <AppText variant="secondary">
-        {`${entry.officerName} · ${format.dateTime(entry.decidedAt)}`}
+        {wholeDates(`${entry.officerName} · ${format.dateTime(entry.decidedAt)}`)}
       </AppText>
     </Card>
   );

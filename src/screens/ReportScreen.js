@@ -7,6 +7,7 @@ import QueryState, { hasData } from '../components/QueryState';
 import Row from '../components/Row';
 import Touchable from '../components/Touchable';
 import View from '../components/View';
+import wholeDates from '../components/wholeDates';
 import ReportDocument from '../forms/components/ReportDocument';
 import ReportResult from '../forms/components/ReportResult';
 import useFormat from '../hooks/useFormat';
@@ -38,7 +39,7 @@ function Subject({ words, onPress }) {
         </AppText>
         {onPress && <Icon name="chevron-right" tone="action" />}
       </Row>
-      <AppText variant="secondary">{words.heading}</AppText>
+      <AppText variant="secondary">{wholeDates(words.heading)}</AppText>
     </>
   );
   if (!onPress) return <View>{names}</View>;

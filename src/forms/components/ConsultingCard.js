@@ -7,6 +7,7 @@ import Fact from '../../components/Fact';
 import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
 import View from '../../components/View';
+import wholeDates from '../../components/wholeDates';
 import useFormat from '../../hooks/useFormat';
 import { spacing } from '../../theme';
 import { sessionTitle } from '../../utils/consultingWording';
@@ -28,7 +29,7 @@ export default function ConsultingCard({ session, underDayHeading, onPress }) {
           <AppText variant="cardTitle">{sessionTitle(session, t)}</AppText>
           <AppText variant="secondary">
             {session.officerName}
-            {!underDayHeading && ` · ${format.day(session.date)}`}
+            {!underDayHeading && wholeDates(` · ${format.day(session.date)}`)}
           </AppText>
         </Column>
         {passages.map((name) => (

@@ -5,6 +5,7 @@ import Column from '../../components/Column';
 import ConsultingStatusChip, { CONSULTING_TONES } from '../../components/ConsultingStatusChip';
 import Fact from '../../components/Fact';
 import Row from '../../components/Row';
+import wholeDates from '../../components/wholeDates';
 import useFormat from '../../hooks/useFormat';
 import { lastStepText } from '../../utils/consultingWording';
 import useTranslation from '../../utils/useTranslation';
@@ -24,7 +25,7 @@ function Programmes({ row }) {
   return row.programmes.map((entry) => (
     <Fact key={entry.programme} label={t(`common:programme.${entry.programme}`)}>
       <AppText>
-        {lastStepText(entry, t, format)}
+        {wholeDates(lastStepText(entry, t, format))}
         {entry.status === 'completed' && ` · ${t('common:consultingStatus.completed')}`}
       </AppText>
     </Fact>
@@ -40,7 +41,7 @@ function NextVisit({ row: { appointments } }) {
   const [{ startsAt, programme, status }] = appointments;
   return (
     <Column gap="xs">
-      <AppText>{t('list.next', { time: format.dateTime(startsAt) })}</AppText>
+      <AppText>{wholeDates(t('list.next', { time: format.dateTime(startsAt) }))}</AppText>
       <AppText variant="secondary">
         {`${t(`common:programme.${programme}`)} · ${t(`common:appointmentStatus.${status}`)}`}
       </AppText>

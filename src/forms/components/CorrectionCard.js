@@ -10,6 +10,7 @@ import Card from '../../components/Card';
 import Column from '../../components/Column';
 import Fact from '../../components/Fact';
 import Row from '../../components/Row';
+import wholeDates from '../../components/wholeDates';
 import useFormat from '../../hooks/useFormat';
 import { useUser } from '../../stores/session';
 import { colors, radius, spacing } from '../../theme';
@@ -26,7 +27,7 @@ function Side({ title, about, note, photoIds, itemTitle }) {
   return (
     <Column gap="xs" style={styles.side}>
       <AppText variant="label">{title}</AppText>
-      <AppText variant="secondary">{about}</AppText>
+      <AppText variant="secondary">{wholeDates(about)}</AppText>
       {Boolean(note) && <AppText selectable>{note}</AppText>}
       <PhotoStrip photoIds={photoIds} label={`${title}, ${itemTitle}`} />
     </Column>

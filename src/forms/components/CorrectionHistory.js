@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
+import wholeDates from '../../components/wholeDates';
 import useFormat from '../../hooks/useFormat';
 import { colors, spacing } from '../../theme';
 import useTranslation from '../../utils/useTranslation';
@@ -16,7 +17,7 @@ function Entry({ entry: { kind, reportType, at, actorName, note, photoIds, corre
     <Column gap="xs" style={styles.entry}>
       <AppText variant="label">{title}</AppText>
       <AppText variant="secondary">
-        {[actorName, format.dateTime(at), day].filter(Boolean).join(' · ')}
+        {wholeDates([actorName, format.dateTime(at), day].filter(Boolean).join(' · '))}
       </AppText>
       {Boolean(note) && <AppText selectable>{note}</AppText>}
       <PhotoStrip photoIds={photoIds} label={title} />

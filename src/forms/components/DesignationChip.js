@@ -1,5 +1,6 @@
 import { hasExpired, isDesignated } from '../../../rules/designation.js';
 import Chip from '../../components/Chip';
+import wholeDates from '../../components/wholeDates';
 import useFormat from '../../hooks/useFormat';
 import useTranslation from '../../utils/useTranslation';
 
@@ -10,7 +11,7 @@ export default function DesignationChip({ premises }) {
   const format = useFormat();
   if (hasExpired(premises, format.today())) {
     const label = t('designation.expiredOn', { day: format.day(premises.validUntil) });
-    return <Chip label={label} tone="attention" />;
+    return <Chip label={wholeDates(label)} tone="attention" />;
   }
   const label = t(`common:designation.${premises.designation}`);
   const icon = isDesignated(premises) ? 'award' : undefined;

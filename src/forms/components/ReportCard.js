@@ -8,6 +8,7 @@ import Card from '../../components/Card';
 import Column from '../../components/Column';
 import Row from '../../components/Row';
 import VerdictChip from '../../components/VerdictChip';
+import wholeDates from '../../components/wholeDates';
 import useTranslation from '../../utils/useTranslation';
 
 /** A listed report. Children join its chips. */
@@ -28,7 +29,7 @@ function ReportCard({ report, showPremises, underDayHeading, children }) {
       <Row wrap={false} gap="md">
         <Column gap="xs" style={styles.about}>
           <AppText variant="cardTitle">{showPremises ? report.premisesName : type}</AppText>
-          <AppText variant="secondary">{details.filter(Boolean).join(' · ')}</AppText>
+          <AppText variant="secondary">{wholeDates(details.filter(Boolean).join(' · '))}</AppText>
         </Column>
         <Column gap="xs">
           <AppText variant="caption" align="right">

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { lastVisit } from '../../../rules/consulting.js';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
+import wholeDates from '../../components/wholeDates';
 import useFormat from '../../hooks/useFormat';
 import { radius, spacing, tones } from '../../theme';
 import { lastStepText } from '../../utils/consultingWording';
@@ -20,7 +21,7 @@ export default function LastAdvice({ form, progress }) {
       <AppText variant="label" tone="info">
         {t('form.lastVisit')}
       </AppText>
-      <AppText variant="secondary">{lastStepText(entry, t, format)}</AppText>
+      <AppText variant="secondary">{wholeDates(lastStepText(entry, t, format))}</AppText>
       <AppText selectable>{entry.recommendations.trim() || t('form.noRecommendations')}</AppText>
     </Column>
   );

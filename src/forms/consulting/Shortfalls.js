@@ -9,6 +9,7 @@ import Column from '../../components/Column';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import View from '../../components/View';
+import wholeDates from '../../components/wholeDates';
 import useFormat from '../../hooks/useFormat';
 import useLastFindings from '../../hooks/useLastFindings';
 import useTemplate from '../../hooks/useTemplate';
@@ -103,7 +104,9 @@ export default function Shortfalls({ form, premisesId }) {
       />
       {open && (
         <>
-          <AppText variant="secondary">{`${source}\n${t('form.shortfallsHint')}`}</AppText>
+          <AppText variant="secondary">
+            {wholeDates(`${source}\n${t('form.shortfallsHint')}`)}
+          </AppText>
           <ShortfallList form={form} shortfalls={shortfalls} />
         </>
       )}

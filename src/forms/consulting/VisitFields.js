@@ -6,6 +6,7 @@ import Checkbox from '../../components/Checkbox';
 import ChoiceGroup from '../../components/ChoiceGroup';
 import DateField from '../../components/DateField';
 import FormField from '../../components/FormField';
+import wholeDates from '../../components/wholeDates';
 import useFormat from '../../hooks/useFormat';
 import { lastStepText, stepText } from '../../utils/consultingWording';
 import useTranslation from '../../utils/useTranslation';
@@ -26,7 +27,8 @@ export default function VisitFields({ form, progress, appointments, suggests, is
     return {
       value: code,
       label: t(`common:programme.${code}`),
-      description: entry.visits.length > 0 && `${status} · ${lastStepText(entry, t, format)}`,
+      description:
+        entry.visits.length > 0 && wholeDates(`${status} · ${lastStepText(entry, t, format)}`),
     };
   });
 

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { awaitsDecision } from '../../../rules/designation.js';
+import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
+import wholeDates from '../../components/wholeDates';
 import useFormat from '../../hooks/useFormat';
 import usePremises from '../../hooks/usePremises';
 import { useUser } from '../../stores/session';
@@ -26,7 +28,9 @@ export default function DesignationPrompt({ premisesId, plain }) {
   );
   return (
     <Notice tone="attention" title={t('prompt.title')} actions={!plain && decide}>
-      {t('prompt.message', { date: format.date(premises.failedFollowUpAt) })}
+      <AppText>
+        {wholeDates(t('prompt.message', { date: format.date(premises.failedFollowUpAt) }))}
+      </AppText>
     </Notice>
   );
 }

@@ -4,6 +4,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
+import wholeDates from '../../components/wholeDates';
 import DesignationChip, { DESIGNATION_TONES } from '../../forms/components/DesignationChip';
 import useDueLines from '../../hooks/useDueLines';
 import useFormat from '../../hooks/useFormat';
@@ -31,7 +32,7 @@ export default function DesignationSummary({ premises, title, plain }) {
         </AppText>
         <DesignationChip premises={premises} />
       </Row>
-      {Boolean(term) && <AppText>{term}</AppText>}
+      {Boolean(term) && <AppText>{wholeDates(term)}</AppText>}
       {Boolean(reason) && <AppText>{t('designation.because', { reason })}</AppText>}
       {warning && <AppText tone="attention">{t(`designation.${role}.${warning}`)}</AppText>}
       {!plain && (

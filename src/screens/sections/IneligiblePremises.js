@@ -3,6 +3,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Section from '../../components/Section';
+import wholeDates from '../../components/wholeDates';
 import useFormat from '../../hooks/useFormat';
 import useTranslation from '../../utils/useTranslation';
 
@@ -22,7 +23,7 @@ function FailedPremises({ premises }) {
   return (
     <Card tone="fail" onPress={() => navigation.navigate('PremisesDetail', { id: premises.id })}>
       <AppText variant="cardTitle">{premises.name}</AppText>
-      <AppText variant="secondary">{result.join(' · ')}</AppText>
+      <AppText variant="secondary">{wholeDates(result.join(' · '))}</AppText>
       {premises.lastReportId !== premises[`${source}ReportId`] && (
         <AppText variant="secondary">
           {t('ineligibleList.since', { total: premises.lastTotal })}

@@ -8,6 +8,7 @@ import Card from '../../components/Card';
 import Column from '../../components/Column';
 import ProgressBar from '../../components/ProgressBar';
 import Row from '../../components/Row';
+import wholeDates from '../../components/wholeDates';
 import useDiscardAssessment from '../../hooks/useDiscardAssessment';
 import { useOpenDrafts } from '../../hooks/useDrafts';
 import useFormat from '../../hooks/useFormat';
@@ -32,7 +33,7 @@ function OpenDraft({ draft: { id, content, updatedAt }, namesPremises }) {
       <AppText variant="cardTitle">{namesPremises ? content.premisesName : kind}</AppText>
       {namesPremises && <AppText>{kind}</AppText>}
       <AppText variant="secondary">
-        {t('open.edited', { time: format.dateTime(updatedAt) })}
+        {wholeDates(t('open.edited', { time: format.dateTime(updatedAt) }))}
       </AppText>
       {count && <ProgressBar value={count.answered} max={count.total} label={t('progress')} />}
       <Row>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
+import wholeDates from '../../components/wholeDates';
 import { useOpenDrafts, useOutbox } from '../../hooks/useDrafts';
 import useFormat from '../../hooks/useFormat';
 import { sessionTitle } from '../../utils/consultingWording';
@@ -32,7 +33,7 @@ export default function UnsentConsulting({ premisesId }) {
         <AppText variant="cardTitle">
           {premisesId ? sessionTitle(content, t) : content.premisesName}
         </AppText>
-        <AppText variant="secondary">{details.filter(Boolean).join(' · ')}</AppText>
+        <AppText variant="secondary">{wholeDates(details.filter(Boolean).join(' · '))}</AppText>
         <Chip label={t(`marks.${name}`)} tone={tone} icon={icon} />
       </Card>
     );

@@ -4,6 +4,7 @@ import Card from '../../../components/Card';
 import Chip from '../../../components/Chip';
 import Column from '../../../components/Column';
 import Row from '../../../components/Row';
+import wholeDates from '../../../components/wholeDates';
 import ScoreTrend from '../ScoreTrend';
 import { colors, spacing } from '../../../theme';
 import useTranslation from '../../../utils/useTranslation';
@@ -22,7 +23,7 @@ function ComparisonCard({ title, since, children }) {
         <AppText variant="cardTitle" level={2}>
           {title}
         </AppText>
-        <AppText variant="secondary">{since}</AppText>
+        <AppText variant="secondary">{wholeDates(since)}</AppText>
       </Column>
       {children}
     </Card>

@@ -7,6 +7,7 @@ import IdentityHeader from '../../../components/IdentityHeader';
 import Row from '../../../components/Row';
 import Touchable from '../../../components/Touchable';
 import VerdictChip from '../../../components/VerdictChip';
+import wholeDates from '../../../components/wholeDates';
 import DesignationChip from '../../../forms/components/DesignationChip';
 import useFormat from '../../../hooks/useFormat';
 import { colors, layout, spacing } from '../../../theme';
@@ -29,7 +30,7 @@ function Result({ label, id, total, verdict, type, submittedAt, large }) {
             <VerdictChip verdict={verdict} />
           </Row>
           <AppText variant="secondary">
-            {`${t(`assessmentType.${type}`)} · ${format.date(submittedAt)}`}
+            {wholeDates(`${t(`assessmentType.${type}`)} · ${format.date(submittedAt)}`)}
           </AppText>
         </Column>
       </Row>

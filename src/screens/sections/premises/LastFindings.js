@@ -10,6 +10,7 @@ import Chip from '../../../components/Chip';
 import Column from '../../../components/Column';
 import Row from '../../../components/Row';
 import Section from '../../../components/Section';
+import wholeDates from '../../../components/wholeDates';
 import useFormat from '../../../hooks/useFormat';
 import useLastFindings from '../../../hooks/useLastFindings';
 import { keepThumbnails } from '../../../hooks/usePhotos';
@@ -53,7 +54,9 @@ export default function LastFindings({ premisesId }) {
     <Section title={t('findings.title')}>
       <Card>
         <AppText variant="secondary">
-          {`${t(`common:assessmentType.${report.type}`)} · ${format.date(report.submittedAt)}`}
+          {wholeDates(
+            `${t(`common:assessmentType.${report.type}`)} · ${format.date(report.submittedAt)}`,
+          )}
         </AppText>
         {findings.length === 0 && <AppText>{t('findings.none')}</AppText>}
         {shown.map((finding) => (

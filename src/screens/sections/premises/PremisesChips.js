@@ -3,6 +3,7 @@ import { dueReasons, FOLLOW_UP_MONTHS } from '../../../../rules/premisesViews.js
 import Chip from '../../../components/Chip';
 import { CONSULTING_TONES } from '../../../components/ConsultingStatusChip';
 import Row from '../../../components/Row';
+import wholeDates from '../../../components/wholeDates';
 import DesignationChip from '../../../forms/components/DesignationChip';
 import { useOutbox } from '../../../hooks/useDrafts';
 import useDueLines from '../../../hooks/useDueLines';
@@ -42,7 +43,12 @@ export default function PremisesChips({ premises }) {
         />
       )}
       {reasons.map((reason) => (
-        <Chip key={reason} outlined label={t(`due.${reason}`, values)} {...DUE_LOOKS[reason]} />
+        <Chip
+          key={reason}
+          outlined
+          label={wholeDates(t(`due.${reason}`, values))}
+          {...DUE_LOOKS[reason]}
+        />
       ))}
       {correctionsToVerify > 0 && (
         <Chip

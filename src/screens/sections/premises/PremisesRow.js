@@ -7,6 +7,7 @@ import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import { TableHeader, TableRow } from '../../../components/Table';
 import VerdictChip from '../../../components/VerdictChip';
+import wholeDates from '../../../components/wholeDates';
 import useFormat from '../../../hooks/useFormat';
 import useTranslation from '../../../utils/useTranslation';
 import { VERDICT_TONES } from '../../../utils/verdictTones';
@@ -50,7 +51,7 @@ function NextVisit({ premises: { nextAppointment }, inTable }) {
   if (inTable) {
     return (
       <>
-        <AppText>{time}</AppText>
+        <AppText>{wholeDates(time)}</AppText>
         <AppText variant="secondary">{status}</AppText>
       </>
     );
@@ -58,7 +59,7 @@ function NextVisit({ premises: { nextAppointment }, inTable }) {
   return (
     <Row wrap={false}>
       <Icon name="calendar" size={16} tone="action" />
-      <AppText variant="secondary">{t('nextVisit', { time, status })}</AppText>
+      <AppText variant="secondary">{wholeDates(t('nextVisit', { time, status }))}</AppText>
     </Row>
   );
 }

@@ -1,5 +1,7 @@
+import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
+import wholeDates from '../../../components/wholeDates';
 import { useDraftActions } from '../../../hooks/useDrafts';
 import useFormat from '../../../hooks/useFormat';
 import useTranslation from '../../../utils/useTranslation';
@@ -27,7 +29,9 @@ export default function LostEditNotice({ entry: { id, copy } }) {
       title={t(`lost.${copy.reason}.title`)}
       actions={actions}
     >
-      {t(`lost.${copy.reason}.message`, { time: format.dateTime(copy.updatedAt) })}
+      <AppText>
+        {wholeDates(t(`lost.${copy.reason}.message`, { time: format.dateTime(copy.updatedAt) }))}
+      </AppText>
     </Notice>
   );
 }
