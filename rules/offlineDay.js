@@ -3,7 +3,8 @@ import { dueReasons } from './premisesViews.js';
 export const OFFLINE_PREMISES_LIMIT = 10_000;
 export const RECENTLY_OPENED_LIMIT = 100;
 
-export const PREMISES_PER_REQUEST = 500;
+// Few enough that one reply does not hold up the server's other calls.
+export const PREMISES_PER_REQUEST = 250;
 export const FINDINGS_PER_REQUEST = 200;
 
 /** Splits premises into those that an officer may well visit, likeliest first, and the others. */
