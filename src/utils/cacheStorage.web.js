@@ -1,7 +1,8 @@
-import { clear, createStore, del, entries, get, set } from 'idb-keyval';
+import { clear, del, entries, get, set } from 'idb-keyval';
+import openStore from './openStore.web';
 
 function shelf(name) {
-  const store = createStore(`food-hygiene-${name}`, name);
+  const store = openStore(name);
   return {
     getItem: async (key) => (await get(key, store)) ?? null,
     setItem: async (key, text) => set(key, text, store),

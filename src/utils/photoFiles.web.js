@@ -1,10 +1,10 @@
-import { createStore, del, get, set } from 'idb-keyval';
+import { del, get, set } from 'idb-keyval';
+import openStore from './openStore.web';
 
-let opened;
-const store = () => (opened ??= createStore('food-hygiene-photos', 'photos'));
+const store = openStore('photos');
 
 export default {
-  keep: async (id, bytes) => set(id, bytes, store()),
-  read: async (id) => get(id, store()),
-  remove: async (id) => del(id, store()),
+  keep: async (id, bytes) => set(id, bytes, store),
+  read: async (id) => get(id, store),
+  remove: async (id) => del(id, store),
 };

@@ -1,0 +1,20 @@
+import { createStore } from 'idb-keyval';
+
+const CONNECTION_LOST = ['InvalidStateError', 'UnknownError'];
+
+/**
+ * A store for idb-keyval. An iPhone may close the database of a page that is out of view, and not
+ * always with the event that the library waits for, so a call that finds it closed connects again.
+ */
+export default function openStore(name) {
+  const connect = () => createStore(`food-hygiene-${name}`, name);
+  let store = connect();
+  return (mode, work) => {
+    const tried = store;
+    return tried(mode, work).catch((error) => {
+      if (!CONNECTION_LOST.includes(error?.name)) throw error;
+      if (store === tried) store = connect();
+      return store(mode, work);
+    });
+  };
+}
