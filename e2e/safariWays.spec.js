@@ -1,7 +1,8 @@
 // What Safari does differently, acted out in Chromium.
 import { plainPicture } from '../server/test/support/pictures.js';
+import { makeReport } from '../server/test/support/reports.js';
 import { storedPhotos } from './support/photos.js';
-import { expect, signIn, signOut, test } from './support/test.js';
+import { DESKTOP, expect, signIn, signOut, test } from './support/test.js';
 import { itemCard, storeDraft } from './support/wizard.js';
 
 test.describe('when the databases have been closed without an event', () => {
@@ -38,4 +39,22 @@ test.describe('when the databases have been closed without an event', () => {
     await signOut(page);
     await expect.poll(kept).not.toContain(government.premises.bizRegNo);
   });
+});
+
+test('the Reset of an iPhone’s date picker clears the date', async ({ page, government }) => {
+  await page.setViewportSize(DESKTOP);
+  await makeReport(government);
+  await signIn(page, government.officer, '/reports?from=2099-01-01');
+  const from = page.getByLabel('From', { exact: true });
+  await expect(from).toHaveValue('2099-01-01');
+  await from.fill('2099-02-02');
+  await expect(page).toHaveURL(/from=2099-02-02/);
+
+  // It goes back to the field's default. The prototype's setter is the one React does not watch.
+  await from.evaluate((field) => {
+    Reflect.set(HTMLInputElement.prototype, 'value', field.defaultValue, field);
+    field.dispatchEvent(new Event('input', { bubbles: true }));
+  });
+  await expect(from).toHaveValue('');
+  await expect(page.getByRole('main').getByText(government.premises.name)).toBeVisible();
 });

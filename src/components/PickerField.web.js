@@ -1,3 +1,4 @@
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, unstable_createElement as createElement } from 'react-native-web';
 import FieldFrame, { fieldStyles } from './FieldFrame';
 
@@ -6,14 +7,19 @@ const LAST_DAY = '2999-12-31';
 
 /** The browser's own date or time input, which can be typed in and cleared. */
 export default function PickerField({ mode, value, onChange, onBlur, min, max, ref, ...frame }) {
+  const input = useRef(null);
+  useImperativeHandle(ref, () => input.current, []);
+  // React would make a `value` prop the default too, to which an iPhone's Reset goes back.
+  useLayoutEffect(() => {
+    if (input.current.value !== (value ?? '')) input.current.value = value ?? '';
+  });
   return (
     <FieldFrame {...frame}>
       {(ties) =>
         createElement('input', {
           ...ties,
-          ref,
+          ref: input,
           type: mode,
-          value: value ?? '',
           min,
           max: max ?? (mode === 'date' ? LAST_DAY : undefined),
           onChange: (event) => onChange(event.target.value),
