@@ -41,6 +41,57 @@ test.describe('when the databases have been closed without an event', () => {
   });
 });
 
+test('no transaction is left open for a page that freezes to hold', async ({
+  page,
+  government,
+}) => {
+  await page.addInitScript(() => {
+    window.leftOpen = [];
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function checkAfterwards(value, key) {
+      queueMicrotask(() => {
+        // Only a transaction that is still open takes another request.
+        try {
+          window.leftOpen.push(Boolean(this.count()));
+        } catch (error) {
+          if (error.name !== 'TransactionInactiveError') throw error;
+          window.leftOpen.push(false);
+        }
+      });
+      return put.call(this, value, key);
+    };
+  });
+  await signIn(page, government.operator);
+  await expect.poll(() => page.evaluate(() => window.leftOpen)).not.toEqual([]);
+  expect(await page.evaluate(() => window.leftOpen)).not.toContain(true);
+});
+
+test('the app starts although another tab holds the lock on its copies', async ({
+  page,
+  context,
+  government,
+}) => {
+  const start = page.getByRole('button', { name: 'New assessment' });
+  await signIn(page, government.operator);
+  await start.waitFor();
+  const frozen = await context.newPage();
+  await frozen.goto('/manifest.json');
+  await frozen.evaluate(async () => {
+    const settled = (request) => new Promise((resolve) => (request.onsuccess = resolve));
+    const database = (await settled(indexedDB.open('food-hygiene-copies'))).target.result;
+    const copies = database.transaction('copies', 'readwrite').objectStore('copies');
+    const hold = () => (copies.count().onsuccess = hold);
+    await settled(copies.count());
+    hold();
+  });
+
+  const warning = page.waitForEvent('console', (line) => line.text().includes('are locked'));
+  await page.reload();
+  await warning;
+  await start.click();
+  await expect(itemCard(page, 'B01')).toBeVisible();
+});
+
 test('the Reset of an iPhone’s date picker clears the date', async ({ page, government }) => {
   await page.setViewportSize(DESKTOP);
   await makeReport(government);
