@@ -3,7 +3,7 @@ import { plainPicture } from '../server/test/support/pictures.js';
 import { makeReport } from '../server/test/support/reports.js';
 import { storedPhotos } from './support/photos.js';
 import { DESKTOP, expect, signIn, signOut, test } from './support/test.js';
-import { itemCard, storeDraft } from './support/wizard.js';
+import { itemCard, scoreField, showItem, storeDraft } from './support/wizard.js';
 
 test.describe('when the databases have been closed without an event', () => {
   test.beforeEach(({ page }) =>
@@ -108,4 +108,22 @@ test('the Reset of an iPhone’s date picker clears the date', async ({ page, go
   });
   await expect(from).toHaveValue('');
   await expect(page.getByRole('main').getByText(government.premises.name)).toBeVisible();
+});
+
+test('a score typed after a click replaces the one in the field', async ({ page, government }) => {
+  const path = await storeDraft(government, [{ itemCode: 'G14', score: 1 }]);
+  await page.setViewportSize(DESKTOP);
+  await signIn(page, government.operator, path);
+  const item = government.template.items.find(({ code }) => code === 'G14');
+  const field = scoreField(await showItem(page, item));
+  // Unless the press is prevented, WebKit puts the caret down after the focus has come.
+  await page.evaluate(() =>
+    window.addEventListener('mousedown', ({ target, defaultPrevented }) => {
+      if (defaultPrevented) return;
+      target.addEventListener('mouseup', () => target.setSelectionRange(1, 1));
+    }),
+  );
+  await field.click();
+  await page.keyboard.type('0');
+  await expect(field).toHaveValue('0');
 });

@@ -8,6 +8,13 @@ import Row from '../../components/Row';
 import useTranslation from '../../utils/useTranslation';
 import useAnswerForm from './useAnswerForm';
 
+// WebKit would put the caret where the click fell, and what is typed would join the old score.
+function focusWithoutCaret(event) {
+  if (event.target.matches(':focus')) return;
+  event.preventDefault();
+  event.target.focus();
+}
+
 // Memoised, since the form itself redraws it when the score changes.
 const ScoreInput = memo(function ScoreInput({ maxScore, control, onChange, onDone, ref }) {
   const { t } = useTranslation('wizard');
@@ -26,6 +33,7 @@ const ScoreInput = memo(function ScoreInput({ maxScore, control, onChange, onDon
       // A browser would select a moment later, and so swallow the first key of a quick typist.
       selectTextOnFocus={Platform.OS !== 'web'}
       onFocus={({ target }) => target.select?.()}
+      onMouseDown={focusWithoutCaret}
       blurOnSubmit={false}
       onChange={(text) => onChange(typedScore(text, maxScore))}
       onSubmitEditing={onDone}
