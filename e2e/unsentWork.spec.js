@@ -168,3 +168,20 @@ test('closing the tab asks first while work is saved nowhere, and only then', as
   await expect(page.getByText('Saved on the server only')).toBeVisible();
   expect(await asksFirst()).toBe(false);
 });
+
+test('the browser is asked to keep its storage once work cannot reach the server', async ({
+  page,
+  server,
+  government: g,
+}) => {
+  await signIn(page, g.operator, `${await storeDraft(g, scoring(g, 82))}?step=basic`);
+  await itemCard(page, 'B01').waitFor();
+  await page.evaluate(() => {
+    StorageManager.prototype.persist = async () => (window.wasAsked = true);
+  });
+  server.fault('offline');
+  await itemCard(page, 'B01')
+    .getByRole('radio', { name: /^Non-compliant/ })
+    .click();
+  await expect.poll(() => page.evaluate(() => window.wasAsked)).toBe(true);
+});

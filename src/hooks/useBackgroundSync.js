@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { askToKeepStorage } from '../utils/browserPage';
 import { onReconnect } from '../utils/connection';
 import { reportError } from '../utils/crashReports';
 import i18n from '../utils/i18n';
@@ -17,6 +18,8 @@ const REACTIONS = {
     refreshAfter(changed);
   },
   delayed({ entry }) {
+    // Only now, with work that the server lacks, since Firefox puts the question to the user.
+    askToKeepStorage().catch(reportError);
     if (entry.state === 'draft') showToast(i18n.t('sync:toast.keptOnDevice'), 'attention');
   },
   refused({ entry, refusal }) {

@@ -2,6 +2,7 @@
 export function setPageTitle() {}
 export function setPageLanguage() {}
 export function warnBeforeClosing() {}
+export async function askToKeepStorage() {}
 export function pagePath() {}
 export function setPagePath() {}
 export function catchLostFocus() {}

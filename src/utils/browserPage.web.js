@@ -13,6 +13,9 @@ export function warnBeforeClosing() {
   return () => window.removeEventListener('beforeunload', warn);
 }
 
+/** A browser that is short of room may otherwise clear the site. Plain HTTP has no way to ask. */
+export const askToKeepStorage = async () => navigator.storage?.persist();
+
 export const pagePath = () => `${location.pathname}${location.search}`;
 
 export const setPagePath = (path) => history.replaceState(null, '', `${location.origin}${path}`);
