@@ -18,6 +18,9 @@ const RoomLeft = memo(function RoomLeft({ room }) {
   );
 });
 
+// A typed letter shows first. The count follows, without drawing the field again.
+const LateRoomLeft = ({ room }) => <RoomLeft room={useDeferredValue(room)} />;
+
 /**
  * Text is never cut or rewritten as it is typed, which would break a Korean syllable in the making.
  * For the same reason `onChange` must set `value` at once, not after a save.
@@ -39,9 +42,7 @@ export default function TextField({
   const { t } = useTranslation();
   const [revealed, setRevealed] = useState(false);
   const text = value ?? '';
-  // A typed letter shows first, and the count follows.
-  const room = useDeferredValue(limit && limit - countCharacters(text));
-  const aside = limit ? <RoomLeft room={room} /> : null;
+  const aside = limit ? <LateRoomLeft room={limit - countCharacters(text)} /> : null;
   return (
     <FieldFrame {...{ label, hideLabel, error, hint, aside, style }}>
       {(ties) => (
