@@ -27,5 +27,8 @@ const styles = StyleSheet.create({
   // Contained, so that a change on a screen lays out nothing around it.
   card: { ...StyleSheet.absoluteFillObject, contain: 'strict' },
   // A covered screen keeps its layout and scroll position, and costs nothing to keep.
-  covered: { visibility: 'hidden', contentVisibility: 'hidden' },
+  // `visibility`, for Safari before 18, has every element styled again on the way back.
+  covered: CSS.supports('content-visibility', 'hidden')
+    ? { contentVisibility: 'hidden' }
+    : { visibility: 'hidden' },
 });
