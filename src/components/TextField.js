@@ -1,5 +1,5 @@
 import { memo, useDeferredValue, useState } from 'react';
-import { Platform, StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { countCharacters } from '../../rules/text.js';
 import { colors, layout, spacing, type } from '../theme';
 import useTranslation from '../utils/useTranslation';
@@ -7,6 +7,7 @@ import AppText from './AppText';
 import Button from './Button';
 import FieldFrame, { fieldStyles } from './FieldFrame';
 import Icon from './Icon';
+import TextInput from './TextInput';
 import View from './View';
 
 const RoomLeft = memo(function RoomLeft({ room }) {
@@ -87,7 +88,7 @@ const styles = StyleSheet.create({
   // Contained and outside a flex box, a field is all that a browser lays out as it is typed in.
   block: Platform.select({ web: { display: 'block' } }),
   contained: Platform.select({
-    web: { display: 'block', width: '100%', height: 'calc(1.25em + 18px)', contain: 'strict' },
+    web: { height: 'calc(1.25em + 18px)', contain: 'strict' },
   }),
   multiline: {
     minHeight: 96,

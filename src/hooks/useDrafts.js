@@ -1,11 +1,13 @@
 // The screens' way to drafts and the outbox. stores/work/entry.js describes an entry.
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useUser } from '../stores/session';
 import { workOf } from '../stores/work';
 import { isInOutbox, waitingIn } from '../stores/work/entry';
+import afterPaint from '../utils/afterPaint';
 import usePolledQuery, { usePolling } from './usePolledQuery';
 
 /** begin, edit, answer, send, discard and the rest, as stores/work/createWork.js describes them. */
@@ -20,8 +22,16 @@ export const useDraftsReady = () => useWork((work) => work.ready);
 export const useDraft = (id, select = (entry) => entry) =>
   useWork((work) => select(work.entries[id]));
 
-export const useAnswer = (id, itemCode) =>
-  useDraft(id, (entry) => entry?.content.answers.find((answer) => answer.itemCode === itemCode));
+/** As `useDraft`, for what can wait until a tap or a typed letter has been painted. */
+export function useDraftAfterPaint(id, select) {
+  const { store } = useDraftActions();
+  const subscribe = useCallback((redraw) => store.subscribe(() => afterPaint(redraw)), [store]);
+  const selectFromWork = useShallow((work) => select(work.entries[id]));
+  return useStore({ ...store, subscribe }, selectFromWork);
+}
+
+export const answerIn = (entry, itemCode) =>
+  entry?.content.answers.find((answer) => answer.itemCode === itemCode);
 
 /** Changes when the content is replaced from outside: by another device or tab, or a restore. */
 export const useDraftRevision = (id) => useWork((work) => work.revisions[id] ?? 0);
@@ -88,6 +98,8 @@ export const useSubmission = (id) =>
     const isOwn = entry.state === 'refused' || (entry.state === 'done' && entry.ending === 'sent');
     return isOwn ? entry : (waitingIn(entry) ?? undefined);
   });
+
+export const useIsUnstored = (id) => useWork((work) => Boolean(work.unstored[id]));
 
 /** Where an entry is safe, and why it has not reached the server. */
 export const useSaveState = (id) =>

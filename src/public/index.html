@@ -30,7 +30,7 @@
         font-display: block;
       }
       /* React Native's defaults, for the twins in components/. Any other style outweighs :where. */
-      :where(.view, .text) {
+      :where(.view, .text, .input) {
         box-sizing: border-box;
         margin: 0;
         padding: 0;
@@ -51,6 +51,15 @@
       }
       :where(.text .text) {
         font-weight: inherit;
+      }
+      :where(.input) {
+        display: block;
+        width: 100%;
+        resize: none;
+      }
+      .input::placeholder {
+        color: inherit;
+        opacity: 0.77;
       }
       :where(.touchable) {
         font: inherit;

@@ -1,3 +1,5 @@
+import afterPaint from './afterPaint';
+
 export const FONT_STYLESHEET = '/fonts/pretendard.css';
 
 export const fontStyle = {
@@ -15,5 +17,5 @@ const link = Object.assign(document.createElement('link'), {
 
 /** Call once a screen is drawn. Reading the font's many ranges sooner would hold back its paint. */
 export function addFonts() {
-  if (!link.isConnected) requestAnimationFrame(() => setTimeout(() => document.head.append(link)));
+  if (!link.isConnected) afterPaint(() => document.head.append(link));
 }

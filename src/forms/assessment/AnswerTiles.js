@@ -1,11 +1,13 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import View from '../../components/View';
+import { answerIn, useDraft, useDraftAfterPaint } from '../../hooks/useDrafts';
 import { colors, radius, spacing, tones } from '../../theme';
 import arrowKeys from '../../utils/arrowKeys';
+import { chosenValue } from './choices';
 import { KeyCap } from './KeyGuide';
 import { useWizard } from './WizardContext';
 
@@ -31,15 +33,17 @@ const Face = memo(function Face({ choice, number, chosen }) {
 });
 
 /** An item's one-tap answers, as equal tiles that keep their places from card to card. */
-function AnswerTiles({ label, choices, value, onChange }) {
-  const { fontScale, showsKeys } = useWizard();
+function AnswerTiles({ item, choices, onChange }) {
+  const { id, fontScale, showsKeys } = useWizard();
+  const chosenIn = (draft) => chosenValue(answerIn(draft, item.code));
+  const value = useDraft(id, chosenIn);
   // Tiles wrap onto more rows before large text would break inside a word.
   const minWidth = Platform.OS === 'web' ? 'min-content' : NARROWEST_TILE * fontScale;
   // Moving the Tab stop makes a browser work out its styles an extra time, so it follows the tap.
-  const tabStop = useDeferredValue(value);
+  const tabStop = useDraftAfterPaint(id, chosenIn);
   const choose = (wanted) => onChange(choices.find((choice) => choice.value === wanted).patch);
   return (
-    <View role="radiogroup" aria-label={label} style={styles.tiles}>
+    <View role="radiogroup" aria-label={item.criterion} style={styles.tiles}>
       {choices.map((choice, index) => {
         const { fill, text } = tones[choice.tone];
         const chosen = choice.value === value;

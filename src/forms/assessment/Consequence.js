@@ -1,13 +1,11 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import AppText from '../../components/AppText';
 import Notice from '../../components/Notice';
 import useTranslation from '../../utils/useTranslation';
 import { BASIC_TONES } from '../../utils/verdictTones';
 
 /** What a Basic finding means for the designation, said as soon as it is chosen. */
-function Consequence({ item, verdict: chosen }) {
-  // It unfolds together with the note, just after the tap has shown.
-  const verdict = useDeferredValue(chosen);
+function Consequence({ item, verdict }) {
   const { t } = useTranslation('wizard');
   if (!verdict || verdict === 'compliant') return null;
   return (

@@ -78,7 +78,7 @@ function ItemCard({ item }) {
             {byOfficer && <EarlierAnswers item={item} answer={mark} />}
           </Column>
           <Column>
-            <AnswerTiles label={item.criterion} choices={choices} value={value} onChange={change} />
+            <AnswerTiles item={item} choices={choices} onChange={change} />
             {area === 'basic' && <Consequence item={item} verdict={value} />}
             {area === 'general' && (
               <ScoreField
@@ -94,7 +94,7 @@ function ItemCard({ item }) {
               <Remarks
                 ref={remarks}
                 {...{ item, wrong, hasRemarks }}
-                isFinding={fallsShort(item, mark)}
+                finding={fallsShort(item, mark)}
                 onChange={change}
               />
             )}

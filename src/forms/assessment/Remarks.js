@@ -1,19 +1,11 @@
-import {
-  memo,
-  useCallback,
-  useDeferredValue,
-  useImperativeHandle,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from 'react';
+import { memo, useCallback, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { NOTE_LIMIT, PHOTOS_PER_ANSWER } from '../../../rules/limits.js';
 import { typedCorrectBy } from '../../../rules/schemas/answerForm.js';
 import Button from '../../components/Button';
 import Checkbox from '../../components/Checkbox';
 import DateField from '../../components/DateField';
 import FormField from '../../components/FormField';
-import { useAnswer } from '../../hooks/useDrafts';
+import { answerIn, useDraft, useDraftAfterPaint } from '../../hooks/useDrafts';
 import useTranslation from '../../utils/useTranslation';
 import PhotoField from '../PhotoField';
 import useAnswerForm from './useAnswerForm';
@@ -31,9 +23,10 @@ const Photos = memo(function Photos({ label, photoIds, onChange }) {
   );
 });
 
-const Remedy = memo(function Remedy({ onSite, control, onChange }) {
+const Remedy = memo(function Remedy({ itemCode, control, onChange }) {
   const { t } = useTranslation('wizard');
-  const { firstDay } = useWizard();
+  const { id, firstDay } = useWizard();
+  const onSite = useDraft(id, (draft) => answerIn(draft, itemCode)?.correctedOnSite);
   return (
     <>
       <Checkbox
@@ -60,8 +53,8 @@ const Remedy = memo(function Remedy({ onSite, control, onChange }) {
 function Fields({ item, finding, wrong, onChange, onFocus, noteRef }) {
   const { t } = useTranslation('wizard');
   const { id, byOfficer } = useWizard();
-  const answer = useAnswer(id, item.code);
-  const control = useAnswerForm(item, answer, wrong);
+  const answer = useDraftAfterPaint(id, (draft) => answerIn(draft, item.code));
+  const { control } = useAnswerForm(item, answer, wrong);
   return (
     <>
       <FormField
@@ -76,7 +69,7 @@ function Fields({ item, finding, wrong, onChange, onFocus, noteRef }) {
       />
       <Photos label={item.title} photoIds={answer?.photoIds} onChange={onChange} />
       {byOfficer && finding && (
-        <Remedy onSite={Boolean(answer?.correctedOnSite)} control={control} onChange={onChange} />
+        <Remedy itemCode={item.code} control={control} onChange={onChange} />
       )}
     </>
   );
@@ -89,10 +82,9 @@ const AddNote = memo(function AddNote({ onPress }) {
 
 /**
  * An answer's note and photos and, for an officer's finding, what is to be done about it. They
- * unfold by themselves for a finding, just after the tap has shown. `ref` gets `openNote()`.
+ * unfold by themselves for a finding. `ref` gets `openNote()`.
  */
-function Remarks({ item, isFinding, hasRemarks, wrong, onChange, ref }) {
-  const finding = useDeferredValue(isFinding);
+function Remarks({ item, finding, hasRemarks, wrong, onChange, ref }) {
   const noteInput = useRef(null);
   const [requests, setRequests] = useState(0);
   // Once written in, the note stays open even while it is empty.

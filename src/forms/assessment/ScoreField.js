@@ -1,19 +1,14 @@
 import { memo } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { typedScore } from '../../../rules/schemas/answerForm.js';
 import { SCORE_STEP } from '../../../rules/scoreInput.js';
 import Button from '../../components/Button';
 import FormField from '../../components/FormField';
 import Row from '../../components/Row';
+import { layout, spacing } from '../../theme';
 import useTranslation from '../../utils/useTranslation';
 import useAnswerForm from './useAnswerForm';
-
-// WebKit would put the caret where the click fell, and what is typed would join the old score.
-function focusWithoutCaret(event) {
-  if (event.target.matches(':focus')) return;
-  event.preventDefault();
-  event.target.focus();
-}
+import { useWizard } from './WizardContext';
 
 // Memoised, since the form itself redraws it when the score changes.
 const ScoreInput = memo(function ScoreInput({ maxScore, control, onChange, onDone, ref }) {
@@ -30,10 +25,7 @@ const ScoreInput = memo(function ScoreInput({ maxScore, control, onChange, onDon
       problemValues={{ max: maxScore }}
       inputMode="decimal"
       autoComplete="off"
-      // A browser would select a moment later, and so swallow the first key of a quick typist.
-      selectTextOnFocus={Platform.OS !== 'web'}
-      onFocus={({ target }) => target.select?.()}
-      onMouseDown={focusWithoutCaret}
+      selectTextOnFocus
       blurOnSubmit={false}
       onChange={(text) => onChange(typedScore(text, maxScore))}
       onSubmitEditing={onDone}
@@ -48,8 +40,17 @@ function ScoreField({ item, mark, wrong, onChange, onDone, ref }) {
   const { t } = useTranslation('wizard');
   const { maxScore } = item;
   const { score } = mark;
-  const control = useAnswerForm(item, mark, wrong);
-  const stepTo = (next) => onChange({ score: next, scoreText: '' });
+  const { readProgress } = useWizard();
+  const { control, setValue } = useAnswerForm(item, mark, wrong);
+
+  function stepBy(step, ifUnanswered) {
+    // `mark` is a frame behind a tap on a tile.
+    const from = readProgress().byCode.get(item.code)?.score ?? ifUnanswered;
+    const next = Math.min(Math.max(from + step, 0), maxScore);
+    setValue('score', String(next), { shouldValidate: true });
+    onChange({ score: next, scoreText: '' });
+  }
+
   return (
     <Row wrap={false} align="flex-start">
       <Button
@@ -58,7 +59,8 @@ function ScoreField({ item, mark, wrong, onChange, onDone, ref }) {
         iconOnly
         variant="secondary"
         disabled={score === 0}
-        onPress={() => stepTo((score ?? maxScore) - SCORE_STEP)}
+        onPress={() => stepBy(-SCORE_STEP, maxScore)}
+        style={styles.step}
       />
       <ScoreInput {...{ maxScore, control, onChange, onDone, ref }} />
       <Button
@@ -67,7 +69,8 @@ function ScoreField({ item, mark, wrong, onChange, onDone, ref }) {
         iconOnly
         variant="secondary"
         disabled={score === maxScore}
-        onPress={() => stepTo((score ?? 0) + SCORE_STEP)}
+        onPress={() => stepBy(SCORE_STEP, 0)}
+        style={styles.step}
       />
     </Row>
   );
@@ -76,6 +79,7 @@ function ScoreField({ item, mark, wrong, onChange, onDone, ref }) {
 export default memo(ScoreField);
 
 const styles = StyleSheet.create({
+  step: { minHeight: layout.target + spacing.xs },
   field: { flex: 1 },
   input: { textAlign: 'center' },
 });

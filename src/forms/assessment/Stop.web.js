@@ -67,7 +67,10 @@ export default function Stop({ name, label, commands, children }) {
       onBlur={() => setCurrent(false)}
       style={[styles.stop, current && styles.current]}
     >
-      {children}
+      {/* At each letter a browser's autofill reads the whole form, or else the whole page. */}
+      <form onSubmit={(event) => event.preventDefault()} noValidate>
+        {children}
+      </form>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { useDraft } from '../../hooks/useDrafts';
+import { useDraftAfterPaint } from '../../hooks/useDrafts';
 
 const NO_ANSWERS = [];
 
@@ -8,8 +8,10 @@ export const WizardContext = createContext(null);
 
 export const useWizard = () => useContext(WizardContext);
 
-/** Redraws its caller only when what it selects, compared shallowly, changes. */
+/** Redraws its caller just after an answer has shown, if what it selects differs shallowly. */
 export function useProgress(select) {
   const { id, reader } = useWizard();
-  return useDraft(id, (draft) => select(reader.read(draft?.content.answers ?? NO_ANSWERS)));
+  return useDraftAfterPaint(id, (draft) =>
+    select(reader.read(draft?.content.answers ?? NO_ANSWERS)),
+  );
 }

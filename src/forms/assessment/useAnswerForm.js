@@ -2,8 +2,8 @@ import { answerFormValues } from '../../../rules/schemas/answerForm.js';
 import useDraftForm from './useDraftForm';
 import { useWizard } from './WizardContext';
 
-/** The `control` for an item's typed fields. Only a card that shows one pays for a form. */
+/** The form of an item's typed fields. Only a card that shows one pays for it. */
 export default function useAnswerForm(item, answer, wrong) {
   const schema = useWizard().reader.schemaFor(item.maxScore);
-  return useDraftForm(schema, answerFormValues(item, answer), wrong).control;
+  return useDraftForm(schema, answerFormValues(item, answer), wrong);
 }

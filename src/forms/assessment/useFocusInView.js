@@ -1,5 +1,6 @@
-import { useCallback, useDeferredValue, useLayoutEffect, useState } from 'react';
+import { useCallback, useLayoutEffect, useState } from 'react';
 import { Platform } from 'react-native';
+import afterPaint from '../../utils/afterPaint';
 
 /**
  * A finding unfolds just after a key has moved on, and would push the item that the next key
@@ -7,11 +8,10 @@ import { Platform } from 'react-native';
  */
 export default function useFocusInView() {
   const [requests, setRequests] = useState(0);
-  const settled = useDeferredValue(requests);
   useLayoutEffect(() => {
-    if (settled > 0 && Platform.OS === 'web') {
+    if (requests > 0 && Platform.OS === 'web') {
       document.activeElement.scrollIntoView({ block: 'nearest' });
     }
-  }, [settled]);
-  return useCallback(() => setRequests((count) => count + 1), []);
+  }, [requests]);
+  return useCallback(() => afterPaint(() => setRequests((count) => count + 1)), []);
 }

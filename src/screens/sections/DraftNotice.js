@@ -1,5 +1,5 @@
 import Column from '../../components/Column';
-import { useDraft, useSaveState } from '../../hooks/useDrafts';
+import { useDraft, useIsUnstored } from '../../hooks/useDrafts';
 import EndedNotice from './work/EndedNotice';
 import LostEditNotice from './work/LostEditNotice';
 import NotStoredNotice from './work/NotStoredNotice';
@@ -35,12 +35,12 @@ function noticesFor({ state, refusal, copy, isAmending }, { isForm }) {
 /** Whatever the user must know or decide about a draft or a submission. Mostly that is nothing. */
 export default function DraftNotice({ id }) {
   const entry = useDraft(id, outline);
-  const { onDevice } = useSaveState(id);
+  const isUnstored = useIsUnstored(id);
   const places = useWorkPlaces(entry?.kind);
   if (!entry) return null;
 
-  const isUnstored = !onDevice && entry.state !== 'done' && !places.isOutbox;
-  const notices = [isUnstored && NotStoredNotice, ...noticesFor(entry, places)];
+  const warns = isUnstored && entry.state !== 'done' && !places.isOutbox;
+  const notices = [warns && NotStoredNotice, ...noticesFor(entry, places)];
   if (!notices.some(Boolean)) return null;
   return (
     <Column>

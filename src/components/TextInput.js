@@ -1,0 +1,2 @@
+// See the web twin.
+export { TextInput as default } from 'react-native';
