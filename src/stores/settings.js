@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
+import afterPaint from '../utils/afterPaint';
 import { setPageLanguage } from '../utils/browserPage';
 import i18n, { deviceLanguage } from '../utils/i18n';
 import keptRecord from '../utils/keptRecord';
@@ -9,16 +10,22 @@ const kept = keptRecord('settings', AsyncStorage);
 /** This device's choices. With no `language`, the app follows the device. */
 export const useSettings = create(() => ({ language: null, unlockUserId: null }));
 
-function apply(changes) {
-  useSettings.setState(changes);
+function applyLanguage() {
   const language = useSettings.getState().language ?? deviceLanguage();
   setPageLanguage(language);
   if (language !== i18n.language) i18n.changeLanguage(language);
 }
 
-export const loadSettings = async () => apply((await kept.read()) ?? {});
+export async function loadSettings() {
+  useSettings.setState((await kept.read()) ?? {});
+  applyLanguage();
+}
 
-export function changeSettings(changes) {
-  apply(changes);
-  return kept.write(useSettings.getState());
+export async function changeSettings(changes) {
+  useSettings.setState(changes);
+  const stored = kept.write(useSettings.getState());
+  // A new language redraws every screen, so the choice shows first.
+  await new Promise(afterPaint);
+  applyLanguage();
+  return stored;
 }

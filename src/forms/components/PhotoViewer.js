@@ -2,16 +2,16 @@ import { Image, StyleSheet } from 'react-native';
 import Busy from '../../components/Busy';
 import Dialog from '../../components/Dialog';
 import Notice from '../../components/Notice';
+import useSecondStep from '../../components/useSecondStep';
 import { usePhoto } from '../../hooks/usePhotos';
 import { layout } from '../../theme';
 import useTranslation from '../../utils/useTranslation';
 
-/** The photo at full size. Its thumbnail stands in until then, and where there is no signal. */
-export default function PhotoViewer({ id, name, thumbnail, onClose }) {
+function Picture({ id, name, thumbnail }) {
   const { t } = useTranslation('photos');
   const { uri, status } = usePhoto(id, 'full');
   return (
-    <Dialog visible scroll={false} title={name} onClose={onClose} style={styles.dialog}>
+    <>
       <Image
         source={{ uri: uri ?? thumbnail }}
         accessibilityLabel={name}
@@ -20,6 +20,16 @@ export default function PhotoViewer({ id, name, thumbnail, onClose }) {
       />
       {status === 'loading' && <Busy />}
       {status === 'unavailable' && <Notice tone="attention">{t('smallCopy')}</Notice>}
+    </>
+  );
+}
+
+/** The photo at full size. Its thumbnail stands in until then, and where there is no signal. */
+export default function PhotoViewer({ onClose, ...photo }) {
+  const isDue = useSecondStep();
+  return (
+    <Dialog visible scroll={false} title={photo.name} onClose={onClose} style={styles.dialog}>
+      {isDue && <Picture {...photo} />}
     </Dialog>
   );
 }
