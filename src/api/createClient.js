@@ -111,12 +111,21 @@ export default function createClient({ baseUrl, fetch, vault = memoryVault(), no
 
   const withBody = (method) => (path, json, options) => call(method, path, { ...options, json });
 
+  // After a restart, too, no work may be dated before a submission that has arrived.
+  async function post(path, json, options) {
+    const reply = await call('POST', path, { ...options, json });
+    const keptUser = (await vault.read())?.user;
+    // Another tab may have signed out meanwhile.
+    if (session && keptUser?.id === session.user.id) await remember();
+    return reply;
+  }
+
   return {
     baseUrl,
     get: (path, options) => call('GET', path, options),
     getPublic: (path) => exchange('GET', path),
     delete: (path, options) => call('DELETE', path, options),
-    post: withBody('POST'),
+    post,
     put: withBody('PUT'),
     patch: withBody('PATCH'),
     upload: (path, bytes, options) =>

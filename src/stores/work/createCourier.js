@@ -92,7 +92,9 @@ export default function createCourier({ shelf, store, server, kinds, clock, emit
   /** Resolves to false when the entry must be tried again. */
   async function attempt(id, kind) {
     const time = clock.read();
-    await shelf.change(id, (entry) => steps.correctClock(entry, time));
+    // Until the server has answered, it may be the clock that is wrong, and not the entry's time.
+    const isTimeKnown = store.getState().check === 'answered';
+    await shelf.change(id, (entry) => (isTimeKnown ? steps.correctClock(entry, time) : entry));
     const errand = running && errandFor(shelf.get(id), kind);
     if (!errand || isHeldBack(errand.sent, kind)) return true;
     note('sending', id, true);
