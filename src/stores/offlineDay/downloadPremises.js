@@ -28,7 +28,9 @@ async function downloadWhole(api) {
 async function downloadChanges(api, kept) {
   const params = { changedSince: kept.since };
   const first = await api.get(PATH, { params });
-  if (first.total > OFFLINE_PREMISES_LIMIT) return downloadWhole(api);
+  // A later release of the server may send more about each premises than the copy holds.
+  const lacksColumns = first.columns.some((column) => !(column in (kept.premises[0] ?? {})));
+  if (first.total > OFFLINE_PREMISES_LIMIT || lacksColumns) return downloadWhole(api);
   const changed = new Map();
   await collect(api, changed, params, first);
   // Every scheduled premises is among the changes, so any other has no appointment now.

@@ -112,3 +112,17 @@ test('a copy that was only half written is downloaded afresh', async () => {
   stored.set(listKey, stored.get(listKey).slice(0, 100));
   assert.equal((await deviceOf(g, stored).update()).premises[0].id, g.premises.id);
 });
+
+test('a copy that lacks a column of this release opens, and is then downloaded whole', async () => {
+  const g = await server.government();
+  const [unchanged] = await seedGovernment(server.db, g, { premises: 3 });
+  const stored = new Map();
+  await deviceOf(g, stored).update();
+  for (const [key, text] of stored) stored.set(key, text.replace('"failedFollowUpAt"', '"old"'));
+
+  const upgraded = deviceOf(g, stored);
+  await upgraded.restore();
+  assert.equal(upgraded.find(unchanged.id).name, unchanged.name);
+  await upgraded.update();
+  assert.ok('failedFollowUpAt' in upgraded.find(unchanged.id));
+});
