@@ -1,15 +1,16 @@
-import { useQuestion } from '../utils/confirm';
+import { useEffect } from 'react';
+import { dropQuestion, useQuestion } from '../utils/confirm';
 import useTranslation from '../utils/useTranslation';
 import AppText from './AppText';
 import Button from './Button';
 import Dialog from './Dialog';
 
-export { confirm } from '../utils/confirm';
-
 /** Shows the question that `confirm` asks. Mounted once. */
 export default function ConfirmHost() {
   const { t } = useTranslation();
   const { question } = useQuestion();
+  // It leaves at sign-out, and the next user must not answer for this one.
+  useEffect(() => dropQuestion, []);
   if (!question) return null;
   const { title, message, confirmLabel, cancelLabel, danger, answer } = question;
   const actions = (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { confirm } from '../utils/confirm';
-import { errorText } from '../utils/problems';
+import { errorText } from '../utils/errorText';
 import { showToast } from '../utils/toast';
 import useTranslation from '../utils/useTranslation';
 import { useDraftActions } from './useDrafts';

@@ -6,7 +6,7 @@ import Chip from '../../components/Chip';
 import Row from '../../components/Row';
 import { usePublishChecklist } from '../../hooks/useAdmin';
 import { confirm } from '../../utils/confirm';
-import { errorText } from '../../utils/problems';
+import { errorText } from '../../utils/errorText';
 import { showToast } from '../../utils/toast';
 import useTranslation from '../../utils/useTranslation';
 import Obstacles from './Obstacles';

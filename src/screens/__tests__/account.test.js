@@ -4,9 +4,10 @@ import * as SecureStore from 'expo-secure-store';
 import App from '../../App';
 import AppText from '../../components/AppText';
 import CrashGuard from '../../components/CrashGuard';
-import { useSession } from '../../stores/session';
+import { signOut, useSession } from '../../stores/session';
 import { press } from '../../test/actions';
 import { renderApp, withServer } from '../../test/renderApp';
+import { confirm } from '../../utils/confirm';
 import i18n from '../../utils/i18n';
 import { FollowLanguage } from '../../utils/useTranslation';
 
@@ -118,4 +119,19 @@ test('users’ text stays text in a translation', () => {
   expect(i18n.t('query.copy', { age, count: 3 })).toBe(`This copy was saved ${age}.`);
   i18n.addResource('en', 'test', 'pair', '{{a}} / {{b}}');
   expect(i18n.t('test:pair', { a: '{{b}}', b: '$t(all)' })).toBe('{{b}} / $t(all)');
+});
+
+test('a question left open at sign-out is answered no, and not put to the next user', async () => {
+  const { operator, officer } = await server.government();
+  render(<App />);
+  await signInByForm(operator);
+  await screen.findByRole('link', { name: 'Home' });
+  const agreed = confirm({ title: 'Discard this draft?' });
+  await screen.findByText('Discard this draft?');
+
+  await signOut();
+  await signInByForm(officer);
+  await screen.findByRole('link', { name: 'Premises' });
+  expect(screen.queryByText('Discard this draft?')).toBeNull();
+  expect(await agreed).toBe(false);
 });

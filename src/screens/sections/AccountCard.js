@@ -8,7 +8,7 @@ import Row from '../../components/Row';
 import { useResetPassword, useSetAccountActive } from '../../hooks/useAdmin';
 import { useUser } from '../../stores/session';
 import { confirm } from '../../utils/confirm';
-import { errorText } from '../../utils/problems';
+import { errorText } from '../../utils/errorText';
 import { showToast } from '../../utils/toast';
 import useTranslation from '../../utils/useTranslation';
 

@@ -3,13 +3,14 @@ import { canMove } from '../../../rules/appointments.js';
 import { NOTE_LIMIT } from '../../../rules/limits.js';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
-import { confirm } from '../../components/ConfirmHost';
 import Notice from '../../components/Notice';
 import RescheduleDialog from '../../forms/RescheduleDialog';
 import { useMoveAppointment } from '../../hooks/useAppointments';
 import useFormat from '../../hooks/useFormat';
 import { useUser } from '../../stores/session';
-import { errorText, problemText } from '../../utils/problems';
+import { confirm } from '../../utils/confirm';
+import { errorText } from '../../utils/errorText';
+import { problemText } from '../../utils/problems';
 import { showToast } from '../../utils/toast';
 import useTranslation from '../../utils/useTranslation';
 
@@ -19,7 +20,7 @@ const OFFERS = {
     { status: 'rescheduleRequested', label: 'move.rescheduleRequested', variant: 'secondary' },
   ],
   officer: [
-    { status: 'confirmed', label: 'move.confirmedByPhone', variant: 'secondary', icon: 'phone' },
+    { status: 'confirmed', label: 'move.confirmedByPhone', variant: 'secondary', icon: 'check' },
     { status: 'done', label: 'move.done', variant: 'secondary', icon: 'check-circle' },
     { status: 'cancelled', label: 'move.cancelled', variant: 'danger' },
   ],
