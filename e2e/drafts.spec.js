@@ -74,7 +74,7 @@ test('a draft left open on a computer takes in what a phone has added since', as
   await expect(choice(computer, 'Non-compliant')).toBeChecked();
 });
 
-test('a conflict brings its notice into view, with no toast over it', async ({
+test('a conflict brings its notice into view, with the focus and no toast over it', async ({
   page: phone,
   context,
   openDevice,
@@ -96,6 +96,10 @@ test('a conflict brings its notice into view, with no toast over it', async ({
   await expect(phone.getByText(OVERTAKEN)).toBeInViewport();
   await expect(button(phone, 'Restore my copy')).toBeInViewport();
   await screenshot(phone, 'conflict');
+  await phone.keyboard.press('3');
+  await phone.keyboard.press('Tab');
+  await expect(button(phone, 'Restore my copy')).toBeFocused();
+  await expect(itemCard(phone, 'B09').getByRole('radio', { checked: true })).toHaveCount(0);
 });
 
 test('a draft that changes while Submit asks is not sent, and the user is told', async ({

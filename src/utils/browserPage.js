@@ -5,4 +5,5 @@ export function warnBeforeClosing() {}
 export async function askToKeepStorage() {}
 export function pagePath() {}
 export function setPagePath() {}
+export function focusRegion() {}
 export function catchLostFocus() {}

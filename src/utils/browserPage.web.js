@@ -20,17 +20,21 @@ export const pagePath = () => `${location.pathname}${location.search}`;
 
 export const setPagePath = (path) => history.replaceState(null, '', `${location.origin}${path}`);
 
+/** Keyboards and screen readers then carry on from the region's start. */
+export function focusRegion(region) {
+  region.tabIndex = -1;
+  region.style.outline = 'none';
+  region.focus({ preventScroll: true });
+}
+
 /**
- * The control that opened a screen is hidden with the screen before it. Keyboards and screen
- * readers then carry on from `main`, unless something on the new screen has taken the focus.
+ * The control that opened a screen is hidden with the screen before it. The focus then goes to
+ * `main`, unless something on the new screen has taken it.
  */
 export function catchLostFocus(main) {
   const frame = requestAnimationFrame(() => {
     const focused = document.activeElement;
-    if (focused !== document.body && focused.offsetParent) return;
-    main.tabIndex = -1;
-    main.style.outline = 'none';
-    main.focus({ preventScroll: true });
+    if (focused === document.body || !focused.offsetParent) focusRegion(main);
   });
   return () => cancelAnimationFrame(frame);
 }

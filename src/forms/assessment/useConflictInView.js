@@ -1,5 +1,6 @@
 import { useLayoutEffect } from 'react';
 import { useDraft } from '../../hooks/useDrafts';
+import { focusRegion } from '../../utils/browserPage';
 import { hideToast } from '../../utils/toast';
 
 function overtakenAt(draft) {
@@ -13,6 +14,8 @@ export default function useConflictInView(id, scrollRef) {
   useLayoutEffect(() => {
     if (!conflict) return;
     hideToast();
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+    // A number key must not answer the card that has just left the screen.
+    focusRegion(scrollRef.current);
   }, [conflict, scrollRef]);
 }
