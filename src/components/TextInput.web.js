@@ -36,7 +36,8 @@ export default function TextInput({
     if (blurOnSubmit) event.target.blur();
   }
 
-  const line = { type: secureTextEntry ? 'password' : 'text', onKeyDown: submitOnEnter };
+  const plainType = ['search', 'tel'].includes(props.inputMode) ? props.inputMode : 'text';
+  const line = { type: secureTextEntry ? 'password' : plainType, onKeyDown: submitOnEnter };
   return (
     <BareInput
       {...props}

@@ -57,6 +57,9 @@
         width: 100%;
         resize: none;
       }
+      :where(.input:not([type='date'], [type='time'])) {
+        appearance: none;
+      }
       .input::placeholder {
         color: inherit;
         opacity: 0.77;
