@@ -50,7 +50,7 @@ test('the list shows who is due and why, filters, and leads to the detail', asyn
   await signIn(page, g.officer, '/premises');
 
   const row = premisesRow(page, NAME);
-  await expect(row).toContainText(/98\s*Self-assessment.*Follow-up evaluation.*Ineligible/);
+  await expect(row).toContainText(/98\s*Eligible\s*Self-assessment.*Ineligible\s*Follow-up/);
   await expect(row).toContainText(/Next: .* Proposed/);
   await expectAccessible(page, ALL_SIZES);
 

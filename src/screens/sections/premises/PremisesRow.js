@@ -30,14 +30,17 @@ function Identity({ premises, inTable }) {
 
 function Scores({ premises }) {
   const { t } = useTranslation('premises');
+  const format = useFormat();
   const results = latestResults(premises);
   if (results.length === 0) return <AppText variant="secondary">{t('notAssessed')}</AppText>;
   // Keyed by place, so that a recycled row keeps its parts mounted.
-  return results.map(({ total, verdict, type }, place) => (
+  return results.map(({ total, verdict, type, submittedAt }, place) => (
     <Row key={place}>
       <AppText bold>{total}</AppText>
-      <AppText variant="secondary">{t(`common:assessmentType.${type}`)}</AppText>
       <VerdictChip verdict={verdict} />
+      <AppText variant="secondary">
+        {wholeDates(`${t(`common:assessmentType.${type}`)} · ${format.date(submittedAt)}`)}
+      </AppText>
     </Row>
   ));
 }
