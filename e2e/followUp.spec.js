@@ -74,7 +74,7 @@ test('a whole day offline gives six reports, once each, and hides no result', as
   await page.getByRole('tab', { name: 'Ineligible' }).click();
   await searchField(page).fill('place 3');
   await expect(premisesRow(page, 'Place 3')).toContainText(
-    /98\s*Self-assessment.*90\s*Follow-up evaluation.*Ineligible/,
+    /98\s*Eligible\s*Self-assessment.*90\s*Ineligible\s*Follow-up evaluation/,
   );
 });
 
@@ -164,4 +164,6 @@ test('a reopening that fails keeps its words, and then reaches the operator', as
 
   const owner = await openDevice(g.operator, { path });
   await expect(main(owner)).toContainText(/Correct by 1 Feb 2099.*One card is missing/s);
+  await owner.goto('/home');
+  await expect(main(owner)).toContainText('Reopened by the officer: One card is missing');
 });

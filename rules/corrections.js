@@ -1,7 +1,5 @@
 // "fixed" is the operator's word and "verified" an officer's. "resolved" is a finding of the
 // operator's own, which a later self-assessment no longer showed.
-export const CORRECTION_STATUSES = ['open', 'fixed', 'verified', 'resolved'];
-
 const MOVES = {
   operator: { open: ['fixed'] },
   officer: {
@@ -36,3 +34,14 @@ export function mostPressingFirst(corrections, role) {
     ].join();
   return [...corrections].sort((one, other) => (rank(one) < rank(other) ? -1 : 1));
 }
+
+const entryAt = ({ history }, instant, kinds) =>
+  history.find(({ at, kind }) => at === instant && kinds.includes(kind));
+
+/** The entry of its history that says how it was put right, if it has been. */
+export const fixOf = (correction) =>
+  entryAt(correction, correction.fixedAt, ['fixed', 'met', 'verified']);
+
+/** The entry in which an officer sent the fix back, if that is why it is open. */
+export const reopeningOf = (correction) =>
+  correction.status === 'open' && entryAt(correction, correction.failedAt, ['reopened']);

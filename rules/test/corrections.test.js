@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { afterMove, effectOf, observationsOf } from '../correctionEffects.js';
-import { CORRECTION_STATUSES, correctionMoves, isClosed, isOverdue } from '../corrections.js';
+import { correctionMoves, isClosed, isOverdue } from '../corrections.js';
 
 const BASIC = { code: 'B01', area: 'basic', maxScore: 0 };
 const GENERAL = { code: 'G01', area: 'general', maxScore: 10 };
@@ -25,7 +25,8 @@ const move = ([correction], status, date) => [afterMove(correction, { status }, 
 const statuses = (corrections) => corrections.map(({ status }) => status);
 
 test('an operator can only mark an open correction as fixed', () => {
-  const moves = (role) => CORRECTION_STATUSES.map((status) => correctionMoves(role, status));
+  const statuses = ['open', 'fixed', 'verified', 'resolved'];
+  const moves = (role) => statuses.map((status) => correctionMoves(role, status));
   assert.deepEqual(moves('operator'), [['fixed'], [], [], []]);
   assert.deepEqual(moves('officer'), [['verified'], ['verified', 'open'], ['open'], ['open']]);
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { correctionMoves, isClosed } from '../../../rules/corrections.js';
+import { correctionMoves, fixOf, isClosed, reopeningOf } from '../../../rules/corrections.js';
 import { itemInLanguage } from '../../../rules/itemTexts.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -37,15 +37,13 @@ function Side({ title, about, note, photoIds, itemTitle }) {
 function BeforeAndAfter({ correction, item }) {
   const { t } = useTranslation('corrections');
   const format = useFormat();
-  const { answer, reportType, foundAt, failedAt, fixedAt, history } = correction;
+  const { answer, reportType, foundAt } = correction;
   const judged = answer.verdict
     ? t(`common:basicVerdict.${answer.verdict}`)
     : t('score', { score: answer.score, max: item.maxScore });
   const source = t(`common:assessmentType.${reportType}`);
-  const entryAt = (instant, kinds) =>
-    history.find(({ at, kind }) => at === instant && kinds.includes(kind));
-  const fix = entryAt(fixedAt, ['fixed', 'met', 'verified']);
-  const reopening = correction.status === 'open' && entryAt(failedAt, ['reopened']);
+  const fix = fixOf(correction);
+  const reopening = reopeningOf(correction);
   const later = (title, { actorName, at, note, photoIds }) => (
     <Side
       {...{ title, note, photoIds }}

@@ -1,4 +1,4 @@
-import { isClosed, isOverdue } from '../../../rules/corrections.js';
+import { isOverdue } from '../../../rules/corrections.js';
 import Chip from '../../components/Chip';
 import Row from '../../components/Row';
 import useFormat from '../../hooks/useFormat';
@@ -18,7 +18,7 @@ export default function CorrectionChips({ correction }) {
   const { t } = useTranslation('corrections');
   const format = useFormat();
   const { status, correctBy, history } = correction;
-  const day = correctBy && !isClosed(status) && format.day(correctBy);
+  const day = correctBy && status === 'open' && format.day(correctBy);
   const findings = history.filter(({ kind }) => kind === 'found' || kind === 'correctedOnSite');
   return (
     <Row>

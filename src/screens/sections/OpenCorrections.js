@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { mostPressingFirst } from '../../../rules/corrections.js';
+import { mostPressingFirst, reopeningOf } from '../../../rules/corrections.js';
 import { itemInLanguage } from '../../../rules/itemTexts.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -13,6 +13,18 @@ import { useUser } from '../../stores/session';
 import useTranslation from '../../utils/useTranslation';
 
 const SHOWN = 3;
+
+function LatestNote({ correction }) {
+  const { t } = useTranslation('corrections');
+  const reopening = reopeningOf(correction);
+  const note = reopening ? `${t('reopenedBecause')}: ${reopening.note}` : correction.answer.note;
+  if (!note) return null;
+  return (
+    <AppText variant="secondary" numberOfLines={2}>
+      {note}
+    </AppText>
+  );
+}
 
 /** The most pressing corrections. With none it draws nothing, unless it is to show `always`. */
 export default function OpenCorrections({ premisesId, always }) {
@@ -29,11 +41,7 @@ export default function OpenCorrections({ premisesId, always }) {
   const cardOf = (correction) => (
     <Card key={correction.id} tone={correctionTone(correction, format.today())} onPress={open}>
       <AppText bold>{itemInLanguage(correction.item, language).title}</AppText>
-      {Boolean(correction.answer.note) && (
-        <AppText variant="secondary" numberOfLines={2}>
-          {correction.answer.note}
-        </AppText>
-      )}
+      <LatestNote correction={correction} />
       <CorrectionChips correction={correction} />
     </Card>
   );
