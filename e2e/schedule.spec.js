@@ -113,7 +113,7 @@ test("from another zone and after a lost reply, one visit is made at the governm
   await page.getByRole('button', { name: /00:30 \(Asia\/Seoul\)/ }).click();
   expect(await stored(government)).toMatchObject([{ startsAt: at('00:30') }]);
 
-  await button(page, 'Confirmed by phone').click();
+  await button(page, 'Mark as confirmed').click();
   await button(page, 'Mark as done').click();
   await expect(status(page, 'Done')).toBeVisible();
   await expect(button(page, 'Save changes')).toBeHidden();

@@ -114,7 +114,7 @@ test('fault 12: 7,5 is 7.5; 7.3 and 7,5,0 are field errors; an empty score is un
   for (const [typed, { total, answered, errors }] of cases) {
     await scoreField(card).clear();
     await scoreField(card).pressSequentially(typed);
-    await expect(main(page).getByText(`Score ${total}`, { exact: true })).toBeVisible();
+    await expect(main(page).getByText(`${total} so far`, { exact: true })).toBeVisible();
     await expect(page.getByRole('tab', { name: 'General' })).toContainText(`${answered}/30`);
     await expect(card.getByRole('alert')).toHaveText(errors);
     await expect(scoreField(card)).toHaveValue(typed);
@@ -169,10 +169,12 @@ test('an over-long note is kept whole through a reload, and blocks Submit until 
   await page.reload();
   await expect(noteField(card)).toHaveValue(long);
   await expect(card.getByText('This is too long')).toBeVisible();
+  await expect(card).toContainText('20 characters too many');
   await openStep(page, 'Review');
   await expect(submitButton(page)).toBeDisabled();
   await button(page, /^B05 .*too long/).click();
   await noteField(card).fill(long.slice(0, 500));
+  await expect(card.getByText('0 characters left', { exact: true })).toBeVisible();
   await openStep(page, 'Review');
   await expect(page.getByRole('heading', { name: 'Ineligible' })).toBeVisible();
   await expect(submitButton(page)).toBeEnabled();

@@ -44,7 +44,7 @@ test('an evaluation can be completed and submitted from the keyboard alone', asy
   await keyboard.type('s3.5\n');
   await keyboard.press('ArrowDown');
   await keyboard.type(`3${'1'.repeat(27)}1222222`);
-  await expect(page.getByRole('heading', { name: '1 item to finish' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: '1 required item to finish' })).toBeVisible();
   await keyboard.press('u');
   await expect(itemCard(page, 'G02')).toBeFocused();
   await keyboard.type('2u');
