@@ -34,6 +34,28 @@ test('fault 18: markup in a note is the same on screen, in print and in the shar
   await expect(printed.locator('script')).toHaveCount(0);
 });
 
+test('the share sheet gets a summary with its author and version, and may be cancelled', async ({
+  page,
+  government,
+}) => {
+  const { id } = await makeReport(government, { type: 'followUp' });
+  await page.addInitScript(() => {
+    navigator.share = async ({ text }) => {
+      globalThis.offered = text;
+      throw new DOMException('Cancelled', 'AbortError');
+    };
+  });
+  await signIn(page, government.operator, `/reports/${id}`);
+  await page.getByRole('button', { name: 'Share' }).click();
+
+  const text = await (await page.waitForFunction(() => globalThis.offered)).jsonValue();
+  const { displayName } = government.officer.user;
+  expect(text).toContain(`Type: Follow-up evaluation\nAssessed by: ${displayName}\nSubmitted: `);
+  expect(text).toContain('Checklist: Version 1');
+  await expect(page.getByRole('main')).toContainText(new RegExp(`${displayName}.*Version 1`));
+  await expect(page.getByRole('button', { name: 'Dismiss' })).toBeHidden();
+});
+
 test('where a browser can neither share nor copy, the summary is downloaded', async ({
   page,
   government,
