@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { ageText } from '../utils/dateTexts';
-import { errorText } from '../utils/problems';
+import { errorText } from '../utils/errorText';
 import useTranslation from '../utils/useTranslation';
 import Busy from './Busy';
 import Button from './Button';

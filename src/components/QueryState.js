@@ -1,4 +1,4 @@
-import { errorText } from '../utils/problems';
+import { errorText } from '../utils/errorText';
 import useTranslation from '../utils/useTranslation';
 import AppText from './AppText';
 import Busy from './Busy';

@@ -13,7 +13,7 @@ import { moveCorrection } from '../hooks/useCorrections';
 import useFormat from '../hooks/useFormat';
 import useLeaveGuard, { confirmLeaving } from '../hooks/useLeaveGuard';
 import { usePreparingPhotos } from '../hooks/usePhotoActions';
-import { errorText } from '../utils/problems';
+import { errorText } from '../utils/errorText';
 import { showToast } from '../utils/toast';
 import useTranslation from '../utils/useTranslation';
 import PhotoField from './PhotoField';

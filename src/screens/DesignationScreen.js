@@ -12,7 +12,7 @@ import useFormat from '../hooks/useFormat';
 import usePremises from '../hooks/usePremises';
 import { useUser } from '../stores/session';
 import { termText } from '../utils/designationWording';
-import { errorText } from '../utils/problems';
+import { errorText } from '../utils/errorText';
 import useTranslation from '../utils/useTranslation';
 import DesignationPrompt from './sections/DesignationPrompt';
 import DesignationSummary from './sections/DesignationSummary';

@@ -2,8 +2,6 @@ import { errorText } from './errorText';
 import i18n from './i18n';
 import { showToast } from './toast';
 
-export { errorText };
-
 /** Words the code of what is wrong with a field, from the namespace `ns` or else the common one. */
 export function problemText(code, { ns = 'common', ...values } = {}) {
   const keys = [`${ns}:problems.${code}`, `common:problems.${code}`, 'common:problems.invalid'];

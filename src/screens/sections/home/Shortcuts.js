@@ -10,7 +10,6 @@ import useTranslation from '../../../utils/useTranslation';
 const ICONS = {
   Reports: 'file-text',
   Schedule: 'calendar',
-
   Programmes: 'gift',
 };
 

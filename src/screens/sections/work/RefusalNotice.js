@@ -2,7 +2,8 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
 import { useDraftActions } from '../../../hooks/useDrafts';
-import { errorText, problemText } from '../../../utils/problems';
+import { errorText } from '../../../utils/errorText';
+import { problemText } from '../../../utils/problems';
 import useTranslation from '../../../utils/useTranslation';
 import DiscardButton from './DiscardButton';
 
