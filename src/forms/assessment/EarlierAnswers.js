@@ -59,7 +59,9 @@ const EarlierAnswer = memo(function EarlierAnswer({
   return (
     <View style={styles.answer}>
       <Row justify="space-between">
-        <AppText variant="secondary">{heading}</AppText>
+        <AppText variant="secondary" style={styles.heading}>
+          {heading}
+        </AppText>
         <Chip {...describeAnswer({ ...item, answer }, reportText)} outlined />
       </Row>
       {Boolean(answer.note) && <AppText>{answer.note}</AppText>}
@@ -93,4 +95,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.desk,
   },
   answer: { gap: spacing.xs },
+  // The heading wraps before the chip moves down, so the chips stay in one column.
+  heading: { flexGrow: 1, flexBasis: '40%' },
 });
