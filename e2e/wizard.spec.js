@@ -45,6 +45,23 @@ test('acceptance 1: a new operator sees the empty state and the start button', a
   await expect(itemCard(page, 'B01')).toContainText(starter[0].standard);
 });
 
+test('the start button stays put when the empty state arrives late', async ({
+  page,
+  government,
+}) => {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route('**/api/reports?*', (route) => released.then(() => route.continue()));
+  await signIn(page, government.operator);
+  await main(page).getByText('No visit is planned').waitFor();
+  await main(page).getByText('Designated').first().waitFor();
+  const before = await button(page, 'New assessment').boundingBox();
+
+  release();
+  await expect(page.getByText('No assessments yet – start your first')).toBeVisible();
+  expect(await button(page, 'New assessment').boundingBox()).toEqual(before);
+});
+
 test('acceptance 2: with one General item empty, Review highlights it and Submit is disabled', async ({
   page,
   government,

@@ -29,9 +29,11 @@ export default function NextStep({ premises, hasNoReports }) {
   const hasWaiting = useOutbox(own).length > 0;
   const isFirst = hasNoReports && !hasDraft && !hasWaiting;
 
-  // The button keeps its place in the tree, so a press is not lost when the reports arrive.
+  // The card waits for the reports. Above the button, it would push it from under a finger.
   return (
     <Column gap={hasDraft ? 'sm' : 'md'}>
+      <OpenDrafts premisesId={premises.id} />
+      <StartButton premises={premises} variant={hasDraft ? 'quiet' : 'primary'} />
       {isFirst && (
         <Card tone="action">
           <AppText variant="cardTitle" level={2}>
@@ -40,8 +42,6 @@ export default function NextStep({ premises, hasNoReports }) {
           <AppText tone="neutral">{t('first.message')}</AppText>
         </Card>
       )}
-      <OpenDrafts premisesId={premises.id} />
-      <StartButton premises={premises} variant={hasDraft ? 'quiet' : 'primary'} />
     </Column>
   );
 }
