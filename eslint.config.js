@@ -2,22 +2,34 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
-// What each folder of the app may import, besides itself, utils/, theme.js and rules/.
+// What each folder of the app may import, besides itself, utils/, platform/, theme.js and rules/.
 const APP_LAYERS = {
   navigation: ['screens', 'forms', 'components', 'hooks', 'stores'],
-  screens: ['forms', 'components', 'hooks', 'stores'],
-  forms: ['components', 'hooks', 'stores'],
+  screens: ['forms', 'components', 'hooks', 'stores', 'exporters'],
+  forms: ['components', 'hooks', 'stores', 'exporters'],
   components: [],
-  hooks: ['stores', 'api'],
+  hooks: ['stores', 'api', 'exporters'],
   stores: ['api'],
   api: [],
+  exporters: [],
+  platform: ['exporters'],
   utils: [],
+};
+
+// Components know no subject and no server, which these files do not either.
+const FOR_COMPONENTS = {
+  hooks: ['useTranslation.js', 'useWideScreen.js'],
+  stores: ['toast.js', 'confirm.js'],
 };
 
 const appZones = Object.entries(APP_LAYERS).flatMap(([layer, allowed]) =>
   Object.keys(APP_LAYERS)
-    .filter((other) => ![layer, 'utils', ...allowed].includes(other))
-    .map((other) => ({ target: `src/${layer}`, from: `src/${other}` })),
+    .filter((other) => ![layer, 'utils', 'platform', ...allowed].includes(other))
+    .map((other) => ({
+      target: `src/${layer}`,
+      from: `src/${other}`,
+      except: (layer === 'components' && FOR_COMPONENTS[other]) || [],
+    })),
 );
 
 const zones = [
@@ -88,11 +100,11 @@ export default defineConfig([
   },
   {
     files: ['src/**'],
-    ignores: ['src/utils/{i18n,useTranslation}.js'],
+    ignores: ['src/utils/i18n/index.js', 'src/hooks/useTranslation.js'],
     rules: {
       'no-restricted-imports': [
         'error',
-        { name: 'react-i18next', message: 'Take utils/useTranslation, which is far lighter.' },
+        { name: 'react-i18next', message: 'Take hooks/useTranslation, which is far lighter.' },
       ],
     },
   },

@@ -22,13 +22,13 @@ const TALLEST = 4000;
 const SIZES = [DESKTOP, TABLET, SMALL_PHONE, PHONE];
 // By role and stop, the keys of the buttons that open a dialog there.
 const DIALOGS = {
-  'operator-schedule': ['schedule:move.rescheduleRequested'],
-  'operator-wizard-review': ['wizard:discard.action'],
+  'operator-schedule': ['appointments:move.rescheduleRequested'],
+  'operator-wizard-review': ['assessments:discard.action'],
   'operator-consulting-record': ['photos:name'],
-  'operator-settings': ['common:navigation.more', 'account:signOut.action'],
+  'operator-settings': ['common:navigation.more', 'accounts:signOut.action'],
   'officer-reports': ['common:filters.title'],
   'officer-premises-list': ['common:filters.title'],
-  'officer-appointment': ['schedule:move.cancelled'],
+  'officer-appointment': ['appointments:move.cancelled'],
   'officer-new-appointment': ['premises:picker.choose'],
   'lead-accounts': ['admin:accounts.disable'],
 };

@@ -6,8 +6,8 @@ import WorkspaceLoader from './navigation/WorkspaceLoader';
 import { fetchSentryDsn } from './stores/appSettings';
 import { resumeSession, useSession } from './stores/session';
 import { loadSettings } from './stores/settings';
-import { startCrashReports } from './utils/crashReports';
-import { FollowLanguage } from './utils/useTranslation';
+import { startCrashReports } from './platform/crashReports';
+import { FollowLanguage } from './hooks/useTranslation';
 
 function Entrance() {
   const status = useSession((session) => session.status);
@@ -16,7 +16,9 @@ function Entrance() {
   if (status === 'signedIn') return <WorkspaceLoader key={userId} />;
   // Required late, like every screen, so that Home does not wait for them.
   const Screen = (
-    status === 'locked' ? require('./screens/UnlockScreen') : require('./screens/SignInScreen')
+    status === 'locked'
+      ? require('./screens/accounts/UnlockScreen')
+      : require('./screens/accounts/SignInScreen')
   ).default;
   return <Screen />;
 }

@@ -1,8 +1,8 @@
 // What a browser needs before the app starts.
 import followEntrance from './navigation/entranceAddress';
-import { reportError } from './utils/crashReports';
-import loadLateScripts from './utils/loadLateScripts';
-import { keepAppOffline } from './utils/releases.web';
+import { reportError } from './platform/crashReports';
+import loadLateScripts from './platform/loadLateScripts';
+import { keepAppOffline } from './platform/releases.web';
 
 // The content policy forbids `new Function`, which zod would try. This is its
 // `config({ jitless: true })`, without loading zod before Sign-in.

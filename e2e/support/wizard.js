@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { fallsShort } from '../../rules/answers.js';
+import { fallsShort } from '../../rules/assessments/answers.js';
 
 const STEPS = { basic: 'Basic', general: 'General', common: 'Common' };
 const VERDICTS = {

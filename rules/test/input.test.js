@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { answerProblems, sameAssessment } from '../answers.js';
-import { freeText, instant } from '../schemas/fields.js';
-import { readScore } from '../scoreInput.js';
+import { answerProblems, sameAssessment } from '../assessments/answers.js';
+import { freeText, instant } from '../fields.js';
+import { readScore } from '../assessments/scoreInput.js';
 import { foldKey, foldPassword, foldUnhyphenated } from '../text.js';
 
 test('a score is read as people type it', () => {

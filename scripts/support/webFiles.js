@@ -25,7 +25,7 @@ export function addFonts(folder) {
 }
 
 /**
- * Lists the scripts that src/utils/loadLateScripts.js fetches. One is the code that late chunks
+ * Lists the scripts that src/platform/loadLateScripts.js fetches. One is the code that late chunks
  * share, which Expo would have every first visit wait for.
  */
 export function listLateScripts(folder) {

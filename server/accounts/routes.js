@@ -1,6 +1,6 @@
 import fastifyCookie from '@fastify/cookie';
 import { z } from 'zod';
-import { loginSchema, passwordChangeSchema } from '../../rules/schemas/account.js';
+import { loginSchema, passwordChangeSchema } from '../../rules/accounts/schemas.js';
 import { changePassword, signInWithPassword } from './credentials.js';
 import {
   endSignIn,

@@ -5,9 +5,9 @@ import {
   newOfficerSchema,
   newPremisesSchema,
   premisesProfileSchema,
-} from '../../rules/schemas/admin.js';
-import * as field from '../../rules/schemas/fields.js';
-import { publishSchema } from '../../rules/schemas/template.js';
+} from '../../rules/admin/schemas.js';
+import * as field from '../../rules/fields.js';
+import { publishSchema } from '../../rules/checklists/schemas.js';
 import { newTemporaryPassword } from '../accounts/passwords.js';
 import { publishTemplate } from '../checklists/publish.js';
 import { editGovernment } from '../governments/edit.js';

@@ -1,4 +1,4 @@
-import { canMove } from '../../rules/appointments.js';
+import { canMove } from '../../rules/appointments/transitions.js';
 
 /**
  * Marks an appointment done if it was confirmed; the caller holds the premises' lock.

@@ -1,4 +1,4 @@
-import { OPEN_STATUSES, upcomingSince } from '../../rules/appointments.js';
+import { OPEN_STATUSES, upcomingSince } from '../../rules/appointments/transitions.js';
 import { inScope } from '../access.js';
 
 /** A select of the visits that are still to happen, with no columns chosen yet. */

@@ -3,8 +3,8 @@ import {
   appointmentEditSchema,
   newAppointmentSchema,
   statusChangeSchema,
-} from '../../rules/schemas/appointment.js';
-import * as field from '../../rules/schemas/fields.js';
+} from '../../rules/appointments/schemas.js';
+import * as field from '../../rules/fields.js';
 import { findPremises } from '../access.js';
 import { pageQuery } from '../http/paging.js';
 import { idParams } from '../http/validation.js';

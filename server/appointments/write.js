@@ -4,7 +4,7 @@ import {
   isOpen,
   statusAfterEdit,
   transitionProblem,
-} from '../../rules/appointments.js';
+} from '../../rules/appointments/transitions.js';
 import { lockPremises } from '../access.js';
 import { conflict, forbidden } from '../http/errors.js';
 import { findAppointment } from './read.js';

@@ -1,6 +1,6 @@
 // What saving a draft and submitting have in common.
-import { answerProblems } from '../../rules/answers.js';
-import { allowsFollowUp } from '../../rules/designation.js';
+import { answerProblems } from '../../rules/assessments/answers.js';
+import { allowsFollowUp } from '../../rules/designation/decisions.js';
 import { lockPremises } from '../access.js';
 import { loadTemplate } from '../checklists/templates.js';
 import { badInput, conflict, forbidden } from '../http/errors.js';

@@ -1,4 +1,4 @@
-import { photoIdsOf } from '../../rules/answers.js';
+import { photoIdsOf } from '../../rules/assessments/answers.js';
 import { lockPremises } from '../access.js';
 import { notFound } from '../http/errors.js';
 import { sparePhotos } from '../photos/spares.js';

@@ -1,4 +1,4 @@
-import { draftSchema } from '../../rules/schemas/assessment.js';
+import { draftSchema } from '../../rules/assessments/schemas.js';
 import { fetchPage, pageQuery } from '../http/paging.js';
 import { idParams } from '../http/validation.js';
 import { discardDraft, readAssessment, storeDraft } from './drafts.js';

@@ -1,4 +1,4 @@
-import { generalMaximum, templateProblems } from '../../rules/templates.js';
+import { generalMaximum, templateProblems } from '../../rules/checklists/templates.js';
 import { recordAct } from '../admin/acts.js';
 import { lockGovernment } from '../governments/lock.js';
 import { badInput, conflict } from '../http/errors.js';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { templateVersion } from '../../rules/schemas/fields.js';
+import { templateVersion } from '../../rules/fields.js';
 import { notFound } from '../http/errors.js';
 import { loadCurrentTemplate, loadTemplate } from './templates.js';
 

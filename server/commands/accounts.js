@@ -1,5 +1,5 @@
 import { DEFAULT_TIME_ZONE } from '../../rules/calendar.js';
-import { newGovernmentSchema } from '../../rules/schemas/admin.js';
+import { newGovernmentSchema } from '../../rules/admin/schemas.js';
 import { foldKey } from '../../rules/text.js';
 import { newTemporaryPassword, readableCode } from '../accounts/passwords.js';
 import { resetPassword } from '../admin/accounts.js';

@@ -1,4 +1,4 @@
-import { sessionContent } from '../../rules/consulting.js';
+import { sessionContent } from '../../rules/consulting/progress.js';
 
 export const contentOf = (row) => ({
   ...sessionContent(row),

@@ -1,4 +1,4 @@
-import { lastVisit, programmeProgress } from '../../rules/consulting.js';
+import { lastVisit, programmeProgress } from '../../rules/consulting/progress.js';
 
 const VISIT_COLUMNS = ['id', 'programme', 'date', 'step', 'final', 'recordedAt'];
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { consultingStatus } from '../../rules/consulting.js';
-import { sessionSchema } from '../../rules/schemas/consulting.js';
-import * as field from '../../rules/schemas/fields.js';
+import { consultingStatus } from '../../rules/consulting/progress.js';
+import { sessionSchema } from '../../rules/consulting/schemas.js';
+import * as field from '../../rules/fields.js';
 import { findPremises } from '../access.js';
 import { pageQuery } from '../http/paging.js';
 import { idParams } from '../http/validation.js';

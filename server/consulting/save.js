@@ -1,5 +1,5 @@
 import { dayInZone, instantInZone } from '../../rules/calendar.js';
-import { consultingStatus, sameSession, SESSION_FIELDS } from '../../rules/consulting.js';
+import { consultingStatus, sameSession, SESSION_FIELDS } from '../../rules/consulting/progress.js';
 import { lockPremises } from '../access.js';
 import { completeAppointment } from '../appointments/complete.js';
 import { badInput, conflict, forbidden } from '../http/errors.js';

@@ -1,5 +1,5 @@
-import { afterMove } from '../../rules/correctionEffects.js';
-import { correctionMoves, isClosed, mayEverMoveTo } from '../../rules/corrections.js';
+import { afterMove } from '../../rules/corrections/effects.js';
+import { correctionMoves, isClosed, mayEverMoveTo } from '../../rules/corrections/moves.js';
 import { inScope, lockPremises } from '../access.js';
 import { conflict, forbidden, notFound } from '../http/errors.js';
 import { linkPhotos } from '../photos/links.js';

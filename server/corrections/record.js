@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { effectOf, observationsOf } from '../../rules/correctionEffects.js';
+import { effectOf, observationsOf } from '../../rules/corrections/effects.js';
 import { loadTemplate } from '../checklists/templates.js';
 import { currentCorrections, storeChanges } from './store.js';
 

@@ -1,5 +1,5 @@
-import { correctionMoveSchema } from '../../rules/schemas/correction.js';
-import * as field from '../../rules/schemas/fields.js';
+import { correctionMoveSchema } from '../../rules/corrections/schemas.js';
+import * as field from '../../rules/fields.js';
 import { findPremises } from '../access.js';
 import { fetchPage, pageQuery } from '../http/paging.js';
 import { idParams } from '../http/validation.js';

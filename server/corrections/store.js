@@ -1,4 +1,4 @@
-import { isClosed } from '../../rules/corrections.js';
+import { isClosed } from '../../rules/corrections/moves.js';
 
 export const fromRow = (row) => ({
   ...row,

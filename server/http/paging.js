@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { freeText } from '../../rules/schemas/fields.js';
+import { freeText } from '../../rules/fields.js';
 import { orderedAfter } from '../db/keyset.js';
 import { badInput } from './errors.js';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { recordId } from '../../rules/schemas/fields.js';
+import { recordId } from '../../rules/fields.js';
 import { badInput } from './errors.js';
 
 const PROBLEM_LIMIT = 100;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { PHOTO_MEGABYTE_LIMIT } from '../../rules/limits.js';
-import { choice, recordId } from '../../rules/schemas/fields.js';
+import { choice, recordId } from '../../rules/fields.js';
 import { findPremises } from '../access.js';
 import { idParams } from '../http/validation.js';
 import { readPhoto, storePhoto, withdrawPhoto } from './store.js';

@@ -1,6 +1,6 @@
 // A spare photo is one that its author let go. A copy of the draft on another device may still
 // name it, so it is kept for a time, outside the account's bound.
-import { photoIdsOf } from '../../rules/answers.js';
+import { photoIdsOf } from '../../rules/assessments/answers.js';
 import { SPARE_PHOTO_DAYS, SPARE_PHOTO_LIMIT } from '../../rules/limits.js';
 
 export const daysAgo = (days) => new Date(Date.now() - days * 86_400_000).toISOString();

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { searchKeyOf } from '../../rules/premisesSearch.js';
+import { searchKeyOf } from '../../rules/premises/search.js';
 import { lockPremises } from '../access.js';
 import { isUniqueViolation } from '../db/engine.js';
 import { conflict } from '../http/errors.js';
-import { registerDesignation } from './designation.js';
+import { registerDesignation } from '../designation/decide.js';
 
 function profileColumns({ name, bizRegNo, category, address = '', phone = '' }) {
   const searchKey = searchKeyOf({ name, bizRegNo });

@@ -1,5 +1,5 @@
 import { dayInZone } from '../../rules/calendar.js';
-import { hasExpired } from '../../rules/designation.js';
+import { hasExpired } from '../../rules/designation/decisions.js';
 import { nextAppointments } from '../appointments/next.js';
 
 const asBoolean = (flag) => (flag === null ? null : flag === 1);

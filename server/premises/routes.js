@@ -1,15 +1,19 @@
 import { z } from 'zod';
 import { NAME_LIMIT } from '../../rules/limits.js';
-import { FINDINGS_PER_REQUEST, packRows, PREMISES_PER_REQUEST } from '../../rules/offlineDay.js';
-import { PREMISES_VIEWS } from '../../rules/premisesViews.js';
-import { designationSchema } from '../../rules/schemas/designation.js';
-import * as field from '../../rules/schemas/fields.js';
+import {
+  FINDINGS_PER_REQUEST,
+  packRows,
+  PREMISES_PER_REQUEST,
+} from '../../rules/premises/offlineDay.js';
+import { PREMISES_VIEWS } from '../../rules/premises/views.js';
+import { designationSchema } from '../../rules/designation/schemas.js';
+import * as field from '../../rules/fields.js';
 import { CONSULTING_STATUSES, DESIGNATIONS } from '../../rules/vocabulary.js';
 import { findPremises } from '../access.js';
 import { notFound } from '../http/errors.js';
 import { pageQuery } from '../http/paging.js';
 import { idParams } from '../http/validation.js';
-import { decideDesignation, designationHistory } from './designation.js';
+import { decideDesignation, designationHistory } from '../designation/decide.js';
 import { lastFindings } from './findings.js';
 import { presentPremises, presentPremisesList } from './present.js';
 import { searchPremises } from './search.js';

@@ -1,7 +1,7 @@
 // The SQL twin of rules/premisesViews.js, which filters a device's offline copy.
 import { sql } from 'kysely';
-import { searchTermOf } from '../../rules/premisesSearch.js';
-import { dueLines } from '../../rules/premisesViews.js';
+import { searchTermOf } from '../../rules/premises/search.js';
+import { dueLines } from '../../rules/premises/views.js';
 import { inScope } from '../access.js';
 import { scheduledPremises } from '../appointments/next.js';
 import { contains } from '../db/engine.js';

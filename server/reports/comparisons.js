@@ -1,5 +1,5 @@
-import { changeSince, compareFindings, selfDifferences } from '../../rules/findings.js';
-import { TREND_LENGTH } from '../../rules/report.js';
+import { changeSince, compareFindings, selfDifferences } from '../../rules/reports/findings.js';
+import { TREND_LENGTH } from '../../rules/reports/report.js';
 import { loadTemplate } from '../checklists/templates.js';
 import { SUMMARY_COLUMNS } from './summary.js';
 

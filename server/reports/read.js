@@ -1,4 +1,4 @@
-import { reportItems } from '../../rules/report.js';
+import { reportItems } from '../../rules/reports/report.js';
 import { inScope } from '../access.js';
 import { loadTemplate } from '../checklists/templates.js';
 import { correctionsSummary } from '../corrections/summary.js';

@@ -1,5 +1,5 @@
-import { submissionSchema } from '../../rules/schemas/assessment.js';
-import { REPORT_FILTERS } from '../../rules/schemas/reportFilters.js';
+import { submissionSchema } from '../../rules/assessments/schemas.js';
+import { REPORT_FILTERS } from '../../rules/reports/schemas.js';
 import { pageQuery } from '../http/paging.js';
 import { idParams } from '../http/validation.js';
 import { listReports } from './list.js';

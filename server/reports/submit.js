@@ -1,5 +1,5 @@
-import { photoIdsOf, sameAssessment } from '../../rules/answers.js';
-import { reportResult } from '../../rules/report.js';
+import { photoIdsOf, sameAssessment } from '../../rules/assessments/answers.js';
+import { reportResult } from '../../rules/reports/report.js';
 import { acceptAssessment } from '../assessments/accept.js';
 import { alreadySubmitted, staleDraft } from '../assessments/stored.js';
 import { recordCorrections } from '../corrections/record.js';

@@ -1,4 +1,4 @@
-import { RESULT_FIELDS } from '../../rules/report.js';
+import { RESULT_FIELDS } from '../../rules/reports/report.js';
 
 /** What a list shows of a report: all but its answers. */
 export const SUMMARY_COLUMNS = [

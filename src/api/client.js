@@ -1,5 +1,5 @@
-import serverAddress from '../utils/serverAddress';
-import sessionVault from '../utils/sessionVault';
+import serverAddress from '../platform/serverAddress';
+import sessionVault from '../platform/sessionVault';
 import createClient from './createClient';
 
 export const api = createClient({

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors, layout, spacing } from '../theme';
-import useWideScreen from '../utils/useWideScreen';
+import useWideScreen from '../hooks/useWideScreen';
 import ButtonRow from './ButtonRow';
 import PageWidth from './PageWidth';
 import View from './View';

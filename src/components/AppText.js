@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors, tones, type } from '../theme';
-import { fontStyle } from '../utils/fonts';
+import { fontStyle } from '../platform/fonts';
 import Text from './Text';
 
 /** All text. With a `level` it is a heading. */

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors, layout, radius, spacing, tones } from '../theme';
-import arrowKeys from '../utils/arrowKeys';
+import arrowKeys from '../platform/arrowKeys';
 import AppText from './AppText';
 import FieldFrame from './FieldFrame';
 import Icon from './Icon';

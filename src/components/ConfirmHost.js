@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { dropQuestion, useQuestion } from '../utils/confirm';
-import useTranslation from '../utils/useTranslation';
+import { dropQuestion, useQuestion } from '../stores/confirm';
+import useTranslation from '../hooks/useTranslation';
 import AppText from './AppText';
 import Button from './Button';
 import Dialog from './Dialog';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { ageText } from '../utils/dateTexts';
-import { errorText } from '../utils/errorText';
-import useTranslation from '../utils/useTranslation';
+import { ageText } from '../utils/i18n/dateTexts';
+import { errorText } from '../utils/i18n/errorText';
+import useTranslation from '../hooks/useTranslation';
 import Busy from './Busy';
 import Button from './Button';
 import Notice from './Notice';

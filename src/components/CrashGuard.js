@@ -1,12 +1,12 @@
 import { Component } from 'react';
-import { setPagePath } from '../utils/browserPage';
-import { reportError } from '../utils/crashReports';
-import useTranslation from '../utils/useTranslation';
+import { setPagePath } from '../platform/browserPage';
+import { reportError } from '../platform/crashReports';
+import useTranslation from '../hooks/useTranslation';
 import Button from './Button';
 import EntranceCard from './EntranceCard';
 
 function CrashNotice({ onContinue }) {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation('accounts');
   return (
     <EntranceCard icon="alert-triangle" title={t('crash.title')} message={t('crash.message')}>
       <Button label={t('crash.continue')} onPress={onContinue} />

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors, layout, radius, shadow, spacing } from '../theme';
-import useTranslation from '../utils/useTranslation';
+import useTranslation from '../hooks/useTranslation';
 import AppText from './AppText';
 import Button from './Button';
 import ButtonRow from './ButtonRow';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import printDocument from '../utils/printDocument';
-import shareText from '../utils/shareText';
-import { showToast } from '../utils/toast';
-import useTranslation from '../utils/useTranslation';
+import printDocument from '../platform/printDocument';
+import shareText from '../platform/shareText';
+import { showToast } from '../stores/toast';
+import useTranslation from '../hooks/useTranslation';
 import Button from './Button';
 
 // A share sheet speaks for itself; these two would otherwise go unnoticed.
@@ -25,7 +25,7 @@ function TaskButton({ task, failure, ...button }) {
 
 /** Shares what `text()` gives or resolves to. Other props go to the button. */
 export function ShareButton({ title, text, ...button }) {
-  const { t } = useTranslation('report');
+  const { t } = useTranslation('reports');
   async function share() {
     const outcome = await shareText({ title, text: await text() });
     if (QUIET_OUTCOMES.includes(outcome)) showToast(t(`share.${outcome}`));
@@ -38,7 +38,7 @@ export function ShareButton({ title, text, ...button }) {
 
 /** Prints the markup that `body()` gives or resolves to. Other props go to the button. */
 export function PrintButton({ title, body, ...button }) {
-  const { t } = useTranslation('report');
+  const { t } = useTranslation('reports');
   return (
     <TaskButton
       label={t('common:actions.print')}

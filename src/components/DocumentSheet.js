@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors, spacing } from '../theme';
-import useWideScreen from '../utils/useWideScreen';
+import useWideScreen from '../hooks/useWideScreen';
 import AppText from './AppText';
 import { cardStyle } from './Card';
 import Column from './Column';

@@ -1,7 +1,7 @@
 import { useId } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, layout, radius, spacing, tones, type } from '../theme';
-import { fontStyle } from '../utils/fonts';
+import { fontStyle } from '../platform/fonts';
 import AppText from './AppText';
 import Icon from './Icon';
 import Row from './Row';

@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { problemText } from '../utils/problems';
+import { problemText } from '../utils/i18n/problems';
 import TextField from './TextField';
 
 /** Any field, bound to react-hook-form. Its error is a problem code, worded here. */

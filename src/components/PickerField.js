@@ -2,8 +2,8 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { spacing } from '../theme';
-import { dayText } from '../utils/dateTexts';
-import useTranslation from '../utils/useTranslation';
+import { dayText } from '../utils/i18n/dateTexts';
+import useTranslation from '../hooks/useTranslation';
 import AppText from './AppText';
 import Button from './Button';
 import Dialog from './Dialog';

@@ -1,7 +1,7 @@
 import { startTransition, useOptimistic } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { colors, layout, radius, spacing } from '../theme';
-import arrowKeys from '../utils/arrowKeys';
+import arrowKeys from '../platform/arrowKeys';
 import AppText from './AppText';
 import Touchable from './Touchable';
 import View from './View';

@@ -1,5 +1,5 @@
-import { errorText } from '../utils/errorText';
-import useTranslation from '../utils/useTranslation';
+import { errorText } from '../utils/i18n/errorText';
+import useTranslation from '../hooks/useTranslation';
 import AppText from './AppText';
 import Busy from './Busy';
 import Button from './Button';

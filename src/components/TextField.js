@@ -2,7 +2,7 @@ import { memo, useDeferredValue, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { countCharacters } from '../../rules/text.js';
 import { colors, layout, spacing, type } from '../theme';
-import useTranslation from '../utils/useTranslation';
+import useTranslation from '../hooks/useTranslation';
 import AppText from './AppText';
 import Button from './Button';
 import FieldFrame, { fieldStyles } from './FieldFrame';

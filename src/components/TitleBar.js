@@ -1,8 +1,8 @@
 import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, layout, spacing } from '../theme';
-import useTranslation from '../utils/useTranslation';
-import useWideScreen from '../utils/useWideScreen';
+import useTranslation from '../hooks/useTranslation';
+import useWideScreen from '../hooks/useWideScreen';
 import AppText from './AppText';
 import Button from './Button';
 import PageSurround from './PageSurround';

@@ -2,9 +2,9 @@ import { useEffect, useLayoutEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, shadow, spacing } from '../theme';
-import { hideToast, useToast } from '../utils/toast';
-import useTranslation from '../utils/useTranslation';
-import useWideScreen from '../utils/useWideScreen';
+import { hideToast, useToast } from '../stores/toast';
+import useTranslation from '../hooks/useTranslation';
+import useWideScreen from '../hooks/useWideScreen';
 import Button from './Button';
 import Notice from './Notice';
 

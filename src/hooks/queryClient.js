@@ -1,6 +1,6 @@
 import { focusManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { onReconnect } from '../utils/connection';
+import { onReconnect } from '../platform/connection';
 
 const RETRIES = 1;
 

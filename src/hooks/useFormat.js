@@ -1,7 +1,7 @@
 import { serverNow } from '../api/client';
 import { useUser } from '../stores/session';
-import { dateTexts } from '../utils/dateTexts';
-import useTranslation from '../utils/useTranslation';
+import { dateTexts } from '../utils/i18n/dateTexts';
+import useTranslation from './useTranslation';
 
 const made = new Map();
 

@@ -1,8 +1,8 @@
 import { experimental_createQueryPersister as createPersister } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
 import { useSession } from '../stores/session';
-import cacheStorage from '../utils/cacheStorage';
-import { reportError } from '../utils/crashReports';
+import cacheStorage from '../platform/cacheStorage';
+import { reportError } from '../platform/crashReports';
 import { queryClient } from './queryClient';
 
 // Raise this when a reply changes its shape: older copies are then dropped.

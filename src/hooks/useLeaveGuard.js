@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { warnBeforeClosing } from '../utils/browserPage';
-import { confirm } from '../utils/confirm';
-import i18n from '../utils/i18n';
+import { warnBeforeClosing } from '../platform/browserPage';
+import { confirm } from '../stores/confirm';
+import i18n from '../utils/i18n/index';
 
 /** True when the user agrees to lose what they have typed. */
 export const confirmLeaving = () =>

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { api } from '../api/client';
 import createLive from '../api/createLive';
-import { onReconnect } from '../utils/connection';
+import { onReconnect } from '../platform/connection';
 import { LIVE_SUBJECTS, refreshAfter } from './refreshAfter';
 
 /** Refetches what the server says has changed, for as long as the app is in view. */

@@ -1,5 +1,5 @@
 // These texts load with the screens that use them, so that Sign-in does not wait for them.
-import i18n from '../utils/i18n';
+import i18n from '../utils/i18n/index';
 import en from './en/signedIn';
 import ko from './ko/signedIn';
 

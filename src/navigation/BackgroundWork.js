@@ -1,5 +1,5 @@
-import useBackgroundSync from '../hooks/useBackgroundSync';
-import useOfflineDay from '../hooks/useOfflineDay';
+import useBackgroundSync from '../hooks/outbox/useBackgroundSync';
+import useOfflineDay from '../hooks/premises/useOfflineDay';
 
 /** What runs for as long as someone is signed in, whichever screen is open. */
 export default function BackgroundWork() {

@@ -6,7 +6,7 @@ import PageWidth from '../components/PageWidth';
 import View from '../components/View';
 import { useUser } from '../stores/session';
 import { colors, layout, spacing } from '../theme';
-import useTranslation from '../utils/useTranslation';
+import useTranslation from '../hooks/useTranslation';
 import DestinationLink from './DestinationLink';
 import { destinationsFor } from './destinations';
 

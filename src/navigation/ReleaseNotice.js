@@ -1,12 +1,12 @@
 import ActionBar from '../components/ActionBar';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
-import { useNewRelease } from '../utils/releases';
-import useTranslation from '../utils/useTranslation';
+import { useNewRelease } from '../platform/releases';
+import useTranslation from '../hooks/useTranslation';
 
 /** Shown on main screens only, where no form is open. */
 export default function ReleaseNotice() {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation('accounts');
   const takeUp = useNewRelease();
   if (!takeUp) return null;
   return (

@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import useKeptCopies from '../hooks/useKeptCopies';
 import { useUser } from '../stores/session';
-import { addFonts } from '../utils/fonts';
+import { addFonts } from '../platform/fonts';
 import BackgroundWork from './BackgroundWork';
 import linkingFor from './linking';
 import { homeOf, routesFor } from './routes';

@@ -8,7 +8,7 @@ import ScreenStack from './ScreenStack';
 
 function FirstPassword() {
   // Required late, like every screen: it brings zod, which Home does not need.
-  const FirstPasswordScreen = require('../screens/FirstPasswordScreen').default;
+  const FirstPasswordScreen = require('../screens/accounts/FirstPasswordScreen').default;
   return <FirstPasswordScreen />;
 }
 

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import Busy from '../components/Busy';
 import Button from '../components/Button';
 import EntranceCard from '../components/EntranceCard';
-import { reportError } from '../utils/crashReports';
-import loadLateScripts from '../utils/loadLateScripts';
-import useTranslation from '../utils/useTranslation';
+import { reportError } from '../platform/crashReports';
+import loadLateScripts from '../platform/loadLateScripts';
+import useTranslation from '../hooks/useTranslation';
 
 // A stored app is ready sooner than this, and a spinner would only flash.
 const SLOW_MS = 400;

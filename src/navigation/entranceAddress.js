@@ -1,6 +1,6 @@
 // Sign-in and the first change of password stand outside the navigator, so their URLs are set here.
 import { useSession } from '../stores/session';
-import { pagePath, setPagePath } from '../utils/browserPage';
+import { pagePath, setPagePath } from '../platform/browserPage';
 
 function entrancePath({ status, user }) {
   if (status === 'starting') return null;

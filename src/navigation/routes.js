@@ -2,41 +2,59 @@
 const route = (path, load) => ({ path, getComponent: () => load().default });
 
 const OPERATOR_ROUTES = {
-  OperatorHome: route('home', () => require('../screens/OperatorHomeScreen')),
-  History: route('history', () => require('../screens/HistoryScreen')),
+  OperatorHome: route('home', () => require('../screens/home/OperatorHomeScreen')),
+  History: route('history', () => require('../screens/history/HistoryScreen')),
 };
 
 const OFFICER_ROUTES = {
-  OfficerDashboard: route('dashboard', () => require('../screens/OfficerDashboardScreen')),
-  PremisesList: route('premises', () => require('../screens/PremisesListScreen')),
-  ConsultingList: route('consulting', () => require('../screens/ConsultingListScreen')),
-  ConsultingEdit: route('consulting/:id/edit', () => require('../screens/ConsultingEditScreen')),
+  OfficerDashboard: route('dashboard', () =>
+    require('../screens/dashboard/OfficerDashboardScreen'),
+  ),
+  PremisesList: route('premises', () => require('../screens/premises/PremisesListScreen')),
+  ConsultingList: route('consulting', () => require('../screens/consulting/ConsultingListScreen')),
+  ConsultingEdit: route('consulting/:id/edit', () =>
+    require('../screens/consulting/ConsultingEditScreen'),
+  ),
 };
 
 const ADMIN_ROUTES = {
-  Admin: route('admin', () => require('../screens/AdminScreen')),
-  AdminPremises: route('admin/premises/:id', () => require('../screens/AdminPremisesScreen')),
-  AdminAccounts: route('admin/accounts', () => require('../screens/AdminAccountsScreen')),
-  AdminOfficer: route('admin/new-officer', () => require('../screens/AdminOfficerScreen')),
-  AdminChecklist: route('admin/checklist', () => require('../screens/AdminChecklistScreen')),
-  AdminGovernment: route('admin/government', () => require('../screens/AdminGovernmentScreen')),
-  AdminLog: route('admin/log', () => require('../screens/AdminLogScreen')),
+  Admin: route('admin', () => require('../screens/admin/AdminScreen')),
+  AdminPremises: route('admin/premises/:id', () => require('../screens/admin/AdminPremisesScreen')),
+  AdminAccounts: route('admin/accounts', () => require('../screens/admin/AdminAccountsScreen')),
+  AdminOfficer: route('admin/new-officer', () => require('../screens/admin/AdminOfficerScreen')),
+  AdminChecklist: route('admin/checklist', () =>
+    require('../screens/checklists/AdminChecklistScreen'),
+  ),
+  AdminGovernment: route('admin/government', () =>
+    require('../screens/admin/AdminGovernmentScreen'),
+  ),
+  AdminLog: route('admin/log', () => require('../screens/admin/AdminLogScreen')),
 };
 
 const SHARED_ROUTES = {
-  Assessment: route('assessments/:id', () => require('../screens/AssessmentScreen')),
-  Reports: route('reports', () => require('../screens/ReportsScreen')),
-  Report: route('reports/:id', () => require('../screens/ReportScreen')),
-  PremisesDetail: route('premises/:id', () => require('../screens/PremisesDetailScreen')),
-  Designation: route('premises/:id/designation', () => require('../screens/DesignationScreen')),
-  Corrections: route('premises/:id/corrections', () => require('../screens/CorrectionsScreen')),
-  ConsultingRecord: route('consulting/:id', () => require('../screens/ConsultingRecordScreen')),
-  Programmes: route('programmes', () => require('../screens/ProgrammesScreen')),
-  Schedule: route('schedule', () => require('../screens/ScheduleScreen')),
-  Appointment: route('appointments/:id', () => require('../screens/AppointmentScreen')),
-  Outbox: route('outbox', () => require('../screens/OutboxScreen')),
-  Settings: route('settings', () => require('../screens/SettingsScreen')),
-  ChangePassword: route('change-password', () => require('../screens/ChangePasswordScreen')),
+  Assessment: route('assessments/:id', () => require('../screens/assessments/AssessmentScreen')),
+  Reports: route('reports', () => require('../screens/reports/ReportsScreen')),
+  Report: route('reports/:id', () => require('../screens/reports/ReportScreen')),
+  PremisesDetail: route('premises/:id', () => require('../screens/premises/PremisesDetailScreen')),
+  Designation: route('premises/:id/designation', () =>
+    require('../screens/designation/DesignationScreen'),
+  ),
+  Corrections: route('premises/:id/corrections', () =>
+    require('../screens/corrections/CorrectionsScreen'),
+  ),
+  ConsultingRecord: route('consulting/:id', () =>
+    require('../screens/consulting/ConsultingRecordScreen'),
+  ),
+  Programmes: route('programmes', () => require('../screens/consulting/ProgrammesScreen')),
+  Schedule: route('schedule', () => require('../screens/appointments/ScheduleScreen')),
+  Appointment: route('appointments/:id', () =>
+    require('../screens/appointments/AppointmentScreen'),
+  ),
+  Outbox: route('outbox', () => require('../screens/outbox/OutboxScreen')),
+  Settings: route('settings', () => require('../screens/accounts/SettingsScreen')),
+  ChangePassword: route('change-password', () =>
+    require('../screens/accounts/ChangePasswordScreen'),
+  ),
   NotFound: route('*', () => require('../screens/NotFoundScreen')),
 };
 

@@ -1,7 +1,7 @@
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
 import Page from '../components/Page';
-import useTranslation from '../utils/useTranslation';
+import useTranslation from '../hooks/useTranslation';
 
 export default function NotFoundScreen({ navigation }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { api } from '../api/client';
-import keptRecord from '../utils/keptRecord';
+import keptRecord from '../platform/keptRecord';
 
 const kept = keptRecord('appSettings', AsyncStorage);
 

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import oneAtATime from './work/oneAtATime.js';
+import oneAtATime from './outbox/oneAtATime.js';
 
 // Stored in place of edits that were published or discarded. An empty store says only that it was
 // cleared, which is no reason to drop what an open editor holds.

@@ -1,9 +1,9 @@
 import { create } from 'zustand';
 import { api } from '../api/client';
-import cacheStorage from '../utils/cacheStorage';
-import { onReconnect } from '../utils/connection';
-import { reportError } from '../utils/crashReports';
-import sessionVault from '../utils/sessionVault';
+import cacheStorage from '../platform/cacheStorage';
+import { onReconnect } from '../platform/connection';
+import { reportError } from '../platform/crashReports';
+import sessionVault from '../platform/sessionVault';
 import { useSettings } from './settings';
 
 /**

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import afterPaint from '../utils/afterPaint';
-import { setPageLanguage } from '../utils/browserPage';
-import i18n, { deviceLanguage } from '../utils/i18n';
-import keptRecord from '../utils/keptRecord';
+import { setPageLanguage } from '../platform/browserPage';
+import i18n, { deviceLanguage } from '../utils/i18n/index';
+import keptRecord from '../platform/keptRecord';
 
 const kept = keptRecord('settings', AsyncStorage);
 

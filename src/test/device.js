@@ -59,4 +59,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 // The stand-in's port is not known when the app loads: renderApp.js routes this address to it.
-jest.mock('../utils/serverAddress', () => 'http://server.test');
+jest.mock('../platform/serverAddress', () => 'http://server.test');

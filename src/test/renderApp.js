@@ -9,8 +9,8 @@ import Workspace from '../navigation/Workspace';
 import { homeOf } from '../navigation/routes';
 import { signIn, signOut } from '../stores/session';
 import { changeSettings } from '../stores/settings';
-import serverAddress from '../utils/serverAddress';
-import { FollowLanguage } from '../utils/useTranslation';
+import serverAddress from '../platform/serverAddress';
+import { FollowLanguage } from '../hooks/useTranslation';
 
 // Expo replaces this file's `fetch` with one that needs a phone.
 const nodeFetch = runInThisContext('fetch');

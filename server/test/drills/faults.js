@@ -3,12 +3,19 @@ import { spawnSync } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { startCluster } from '../support/cluster.js';
 
-const SUITES = ['crashes', 'scaleOut', 'connections', 'fullDisk', 'backup', 'badInput'];
+const SUITES = {
+  crashes: 'db',
+  scaleOut: 'db',
+  connections: 'http',
+  fullDisk: 'db',
+  backup: 'backup',
+  badInput: 'http',
+};
 const SIZES = { KILL_ROUNDS: 50, SUBMIT_RACES: 200, DROPPED_CLIENTS: 400, BAD_INPUT_VALUES: 100 };
 
 const asked = process.argv.slice(2);
-const files = (asked.length > 0 ? asked : SUITES).map((name) =>
-  fileURLToPath(new URL(`../${name}.test.js`, import.meta.url)),
+const files = (asked.length > 0 ? asked : Object.keys(SUITES)).map((name) =>
+  fileURLToPath(new URL(`../${SUITES[name]}/${name}.test.js`, import.meta.url)),
 );
 
 const cluster = await startCluster({ durable: true });

@@ -1,4 +1,4 @@
-// Each file in ../access lists the routes of one subject. A row has:
+// Each file in ../access/rows lists the routes of one subject. A row has:
 //   route    method and path, as declared
 //   allow    'operator', 'officer' (leads too) or 'admin'; or 'anyone', who needs no token
 //   scope    'premises': outsiders get a 404. 'author': so do colleagues.
@@ -6,7 +6,7 @@
 //   prepare  (government, actor) => {url, body, headers}: a call that succeeds for that actor
 import { readdir } from 'node:fs/promises';
 
-const FOLDER = new URL('../access/', import.meta.url);
+const FOLDER = new URL('../access/rows/', import.meta.url);
 
 const files = await Promise.all(
   (await readdir(FOLDER)).map((name) => import(new URL(name, FOLDER))),

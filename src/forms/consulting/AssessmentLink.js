@@ -5,9 +5,9 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Column from '../../components/Column';
 import Row from '../../components/Row';
-import { useDraft } from '../../hooks/useDrafts';
-import useStartAssessment from '../../hooks/useStartAssessment';
-import useTranslation from '../../utils/useTranslation';
+import { useDraft } from '../../hooks/outbox/useDrafts';
+import useStartAssessment from '../../hooks/assessments/useStartAssessment';
+import useTranslation from '../../hooks/useTranslation';
 
 const standing = (entry) => ({
   isOpen: entry?.state === 'draft',

@@ -1,13 +1,13 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { lastVisit } from '../../../rules/consulting.js';
+import { lastVisit } from '../../../rules/consulting/progress.js';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
 import wholeDates from '../../components/wholeDates';
 import useFormat from '../../hooks/useFormat';
 import { radius, spacing, tones } from '../../theme';
-import { lastStepText } from '../../utils/consultingWording';
-import useTranslation from '../../utils/useTranslation';
+import { lastStepText } from '../../utils/i18n/consulting';
+import useTranslation from '../../hooks/useTranslation';
 
 /** What the chosen programme's last visit recommended, to check against what is found today. */
 export default function LastAdvice({ form, progress }) {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { findingsOf, violationText } from '../../../rules/findings.js';
-import { itemInLanguage } from '../../../rules/itemTexts.js';
+import { findingsOf, violationText } from '../../../rules/reports/findings.js';
+import { itemInLanguage } from '../../../rules/checklists/itemTexts.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Column from '../../components/Column';
@@ -11,10 +11,10 @@ import Touchable from '../../components/Touchable';
 import View from '../../components/View';
 import wholeDates from '../../components/wholeDates';
 import useFormat from '../../hooks/useFormat';
-import useLastFindings from '../../hooks/useLastFindings';
-import useTemplate from '../../hooks/useTemplate';
+import useLastFindings from '../../hooks/assessments/useLastFindings';
+import useTemplate from '../../hooks/checklists/useTemplate';
 import { colors, layout, spacing } from '../../theme';
-import useTranslation from '../../utils/useTranslation';
+import useTranslation from '../../hooks/useTranslation';
 
 const withLine = (text, line) =>
   text.includes(line) ? text : `${text}${/(^|\n)$/.test(text) ? '' : '\n'}${line}`;

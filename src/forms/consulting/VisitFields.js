@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import { suggestedStep } from '../../../rules/consulting.js';
+import { suggestedStep } from '../../../rules/consulting/progress.js';
 import { NAME_LIMIT } from '../../../rules/limits.js';
 import { PROGRAMMES } from '../../../rules/vocabulary.js';
 import Checkbox from '../../components/Checkbox';
@@ -8,8 +8,8 @@ import DateField from '../../components/DateField';
 import FormField from '../../components/FormField';
 import wholeDates from '../../components/wholeDates';
 import useFormat from '../../hooks/useFormat';
-import { lastStepText, stepText } from '../../utils/consultingWording';
-import useTranslation from '../../utils/useTranslation';
+import { lastStepText, stepText } from '../../utils/i18n/consulting';
+import useTranslation from '../../hooks/useTranslation';
 import StepField from './StepField';
 import { appointmentOn } from './useSuggestions';
 

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
-import { sessionContent } from '../../../rules/consulting.js';
-import { sessionUpTo } from '../../../rules/schemas/consulting.js';
-import { useDraftActions } from '../../hooks/useDrafts';
+import { sessionContent } from '../../../rules/consulting/progress.js';
+import { sessionUpTo } from '../../../rules/consulting/schemas.js';
+import { useDraftActions } from '../../hooks/outbox/useDrafts';
 import useFormat from '../../hooks/useFormat';
 
 /**

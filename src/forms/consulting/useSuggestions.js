@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { suggestedProgramme, suggestedStep } from '../../../rules/consulting.js';
+import { suggestedProgramme, suggestedStep } from '../../../rules/consulting/progress.js';
 import useFormat from '../../hooks/useFormat';
 
 export const appointmentOn = (day, appointments, format) =>

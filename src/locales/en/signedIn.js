@@ -1,25 +1,25 @@
-import sync from './sync.json';
-import wizard from './wizard.json';
+import outbox from './outbox.json';
+import assessments from './assessments.json';
 import home from './home.json';
-import report from './report.json';
+import reports from './reports.json';
 import dashboard from './dashboard.json';
 import premises from './premises.json';
 import corrections from './corrections.json';
 import consulting from './consulting.json';
-import schedule from './schedule.json';
+import appointments from './appointments.json';
 import admin from './admin.json';
 import photos from './photos.json';
 
 export default {
-  sync,
-  wizard,
+  outbox,
+  assessments,
   home,
-  report,
+  reports,
   dashboard,
   premises,
   corrections,
   consulting,
-  schedule,
+  appointments,
   admin,
   photos,
 };

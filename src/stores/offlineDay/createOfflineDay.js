@@ -5,8 +5,8 @@ import {
   packRows,
   splitByNeed,
   unpackRows,
-} from '../../../rules/offlineDay.js';
-import { searchKeyOf } from '../../../rules/premisesSearch.js';
+} from '../../../rules/premises/offlineDay.js';
+import { searchKeyOf } from '../../../rules/premises/search.js';
 import downloadPremises from './downloadPremises.js';
 
 // Raise this when what is kept changes its shape: an older copy is then downloaded afresh.

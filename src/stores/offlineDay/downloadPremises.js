@@ -1,4 +1,4 @@
-import { OFFLINE_PREMISES_LIMIT, unpackRows } from '../../../rules/offlineDay.js';
+import { OFFLINE_PREMISES_LIMIT, unpackRows } from '../../../rules/premises/offlineDay.js';
 
 const PATH = '/api/offline-day/premises';
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { seedGovernment } from '../../../bench/support/seed.js';
-import { OFFLINE_PREMISES_LIMIT } from '../../../rules/offlineDay.js';
-import { dueLines } from '../../../rules/premisesViews.js';
+import { OFFLINE_PREMISES_LIMIT } from '../../../rules/premises/offlineDay.js';
+import { dueLines } from '../../../rules/premises/views.js';
 import { makeAppointment } from '../../../server/test/support/appointments.js';
 import { makeReport } from '../../../server/test/support/reports.js';
 import { openServer } from '../../../server/test/support/server.js';

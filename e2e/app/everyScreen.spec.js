@@ -1,0 +1,41 @@
+import { readFileSync } from 'node:fs';
+import { seedDemo } from '../../scripts/demo/seedDemo.js';
+import { expectFitsLargeText } from '../support/largeText.js';
+import { expect, expectAccessible, signIn, SMALL_PHONE, test } from '../support/test.js';
+import { TOURS, visit } from '../support/tour.js';
+
+// Node cannot import the app's modules, so the names are read from the text.
+const ROUTES = readFileSync(
+  new URL('../../src/navigation/routes.js', import.meta.url),
+  'utf8',
+).match(/\w+(?=: route\()/g);
+
+const seed = (server) => seedDemo(server.app, { languages: ['en'] });
+
+test.use({ viewport: SMALL_PHONE });
+
+test('the tour holds every route', async ({ server }) => {
+  const { governments } = await seed(server);
+  const toured = Object.values(TOURS).flatMap((tour) => tour(governments.en).stops);
+  const names = toured.map(({ route }) => route).filter(Boolean);
+  expect(new Set(names)).toEqual(new Set(ROUTES));
+});
+
+for (const [role, tour] of Object.entries(TOURS)) {
+  test(`every screen of the ${role} is accessible and fits, with large text too`, async ({
+    page,
+    server,
+  }) => {
+    test.slow();
+    const { password, governments } = await seed(server);
+    const { loginId, stops } = tour(governments.en);
+    if (loginId) await signIn(page, { loginId, password });
+    for (const stop of stops) {
+      await test.step(stop.name, async () => {
+        await visit(page, stop);
+        await expectAccessible(page, [SMALL_PHONE]);
+        await expectFitsLargeText(page);
+      });
+    }
+  });
+}

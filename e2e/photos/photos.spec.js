@@ -1,0 +1,200 @@
+import { completeAnswers } from '../../rules/test/support/completeAnswers.js';
+import {
+  describePicture,
+  plainPicture,
+  sidewaysPhotoWithPlace,
+  uploadPhoto,
+} from '../../server/test/support/pictures.js';
+import { makeReport } from '../../server/test/support/reports.js';
+import { countedPhotos, finishShrinking, holdShrinking, storedPhotos } from '../support/photos.js';
+import {
+  expect,
+  expectAccessible,
+  readyForOffline,
+  screenshot,
+  signIn,
+  test,
+} from '../support/test.js';
+import {
+  itemCard,
+  noteField,
+  openStep,
+  storeDraft,
+  submitButton,
+  submitWizard,
+} from '../support/wizard.js';
+
+const NOTE = 'Two certificates have run out';
+
+const thumbnails = (scope) => scope.getByRole('button', { name: /^Photo \d/ });
+
+const file = (buffer, mimeType = 'image/jpeg') => ({ name: 'picked', mimeType, buffer });
+
+const small = async (format) =>
+  file(await plainPicture(80, 60).toFormat(format).toBuffer(), `image/${format}`);
+
+async function choose(page, card, ...files) {
+  const chooser = page.waitForEvent('filechooser');
+  await card.getByRole('button', { name: /^Choose photos/ }).click();
+  await (await chooser).setFiles(files);
+}
+
+async function openFinding(page, government) {
+  const finding = { basic: { B01: 'correction' }, extras: { B01: { note: NOTE } } };
+  const path = await storeDraft(government, completeAnswers(government.template.items, finding));
+  await signIn(page, government.operator, `${path}?step=basic`);
+  await itemCard(page, 'B01').waitFor();
+  return itemCard(page, 'B01');
+}
+
+const photosOnDevice = (page) =>
+  page.evaluate(async () => {
+    const settled = (request) => new Promise((resolve) => (request.onsuccess = resolve));
+    const database = (await settled(indexedDB.open('food-hygiene-photos'))).target.result;
+    const count = database.transaction('photos').objectStore('photos').count();
+    return (await settled(count)).target.result;
+  });
+
+test('fault 19: a photo attached offline outlives a reload and reaches the officer upright', async ({
+  page,
+  context,
+  server,
+  government,
+  openDevice,
+}) => {
+  const card = await openFinding(page, government);
+  await readyForOffline(page);
+  await context.setOffline(true);
+  await choose(page, card, file(await sidewaysPhotoWithPlace()));
+  await expect(card.getByText('Waiting to send')).toBeVisible();
+  await page.reload();
+  await expect(thumbnails(card).locator('img')).toBeAttached();
+  await expectAccessible(page);
+  await screenshot(page, 'photo-field');
+  await openStep(page, 'Review');
+  await submitWizard(page);
+  await expect(page.getByRole('main').getByText('Will send when online')).toBeVisible();
+  expect(await photosOnDevice(page)).toBe(1);
+
+  server.fault(503, { method: 'PUT', path: '^/api/photos' });
+  await context.setOffline(false);
+  await expect(page.getByRole('main').getByText('Will send when online')).toBeHidden();
+  const officer = await openDevice(government.officer, { path: new URL(page.url()).pathname });
+  await expect(officer.getByText('Still on its way').first()).toBeVisible();
+  expect(await photosOnDevice(page)).toBe(1);
+
+  server.clearFaults();
+  await page.reload();
+  await thumbnails(officer).first().click();
+  const fullSize = officer.getByRole('dialog').locator('img');
+  await expect(fullSize).toHaveJSProperty('naturalHeight', 1600);
+  await expectAccessible(officer);
+  await screenshot(officer, 'photo-viewer');
+  const [stored, ...others] = await storedPhotos(server);
+  expect(others).toEqual([]);
+  expect(await describePicture(stored.image)).toMatchObject({
+    width: 800,
+    top: 'red',
+    hasMetadata: false,
+  });
+  await expect.poll(() => photosOnDevice(page)).toBe(0);
+});
+
+test('what is no photo, or too large, is refused with its cause and the answer is kept', async ({
+  page,
+  government,
+}) => {
+  const card = await openFinding(page, government);
+  const vast = await plainPicture(8100, 8000).jpeg().toBuffer();
+  const refusals = [
+    [file(Buffer.from('Only words'), 'text/plain'), 'not a photo that we can read'],
+    [file(vast), '64 megapixels or less'],
+    [file(Buffer.from('Only words')), 'not a photo that we can read'],
+    [file(Buffer.alloc(21 * 1024 * 1024)), '20 MB or less'],
+  ];
+  for (const [picked, cause] of refusals) {
+    await choose(page, card, picked);
+    await expect(card.getByRole('alert').filter({ hasText: cause })).toBeVisible();
+  }
+  await expect(thumbnails(card)).toHaveCount(0);
+  await expect(noteField(card)).toHaveValue(NOTE);
+  await expect(card.getByRole('radio', { name: /^Needs correction/ })).toBeChecked();
+});
+
+test('three photos of any format fit; removed and discarded ones stop counting', async ({
+  page,
+  server,
+  government,
+}) => {
+  const card = await openFinding(page, government);
+  await choose(page, card, ...(await Promise.all(['jpeg', 'png', 'webp', 'png'].map(small))));
+  await expect(thumbnails(card)).toHaveCount(3);
+  await expect(card.getByText('Up to 3 photos fit here')).toBeVisible();
+  await expect.poll(() => storedPhotos(server)).toHaveLength(3);
+
+  await card.getByRole('button', { name: /^Remove: Photo 2/ }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
+  await expect.poll(() => countedPhotos(server)).toHaveLength(2);
+
+  await openStep(page, 'Review');
+  await page.getByRole('button', { name: /^Discard/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Discard/ })
+    .click();
+  await expect.poll(() => countedPhotos(server)).toHaveLength(0);
+  expect(await storedPhotos(server)).toHaveLength(3);
+  expect(await photosOnDevice(page)).toBe(0);
+});
+
+test.describe('in a touch browser', () => {
+  test.use({ hasTouch: true, isMobile: true });
+
+  test('"Take a photo" asks for the camera, and can be cancelled', async ({
+    page,
+    server,
+    government,
+  }) => {
+    const card = await openFinding(page, government);
+    async function openCamera() {
+      const chooser = page.waitForEvent('filechooser');
+      await card.getByRole('button', { name: /^Take a photo/ }).tap();
+      return chooser;
+    }
+
+    const cancelled = (await openCamera()).element();
+    expect(await cancelled.getAttribute('capture')).toBe('environment');
+    await cancelled.dispatchEvent('cancel');
+
+    await (await openCamera()).setFiles(file(await sidewaysPhotoWithPlace()));
+    await expect(thumbnails(card)).toHaveCount(1);
+    await expect(card.getByRole('alert')).toHaveCount(0);
+    await expect(noteField(card)).toHaveValue(NOTE);
+    await expect.poll(() => storedPhotos(server)).toHaveLength(1);
+    const [{ image }] = await storedPhotos(server);
+    expect(await describePicture(image)).toMatchObject({ top: 'red', hasMetadata: false });
+    await expectAccessible(page);
+    await screenshot(page, 'photo-taken');
+  });
+});
+
+test('Submit waits for a photo that is being prepared', async ({ page, government }) => {
+  const card = await openFinding(page, government);
+  await holdShrinking(page);
+  await choose(page, card, await small('jpeg'));
+  await expect(card.getByRole('button', { name: /^Choose photos/ })).toBeDisabled();
+  await openStep(page, 'Review');
+  await expect(submitButton(page)).toBeDisabled();
+  await finishShrinking(page);
+  await submitWizard(page);
+  await expect(thumbnails(page).first()).toBeVisible();
+});
+
+test("a follow-up shows last time's photo beside the item", async ({ page, government }) => {
+  const { officer, premises } = government;
+  await uploadPhoto(officer, { id: 'last-time', premisesId: premises.id });
+  const finding = { basic: { B01: 'noncompliant' }, extras: { B01: { photoIds: ['last-time'] } } };
+  await makeReport(government, { type: 'followUp', ...finding });
+  await signIn(page, officer, await storeDraft(government, [], { by: officer }));
+  await expect(thumbnails(itemCard(page, 'B01')).locator('img')).toBeAttached();
+});

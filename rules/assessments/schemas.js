@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { NOTE_LIMIT, PHOTOS_PER_ANSWER, TEMPLATE_ITEM_LIMIT } from '../limits.js';
+import { ASSESSMENT_TYPES, BASIC_VERDICTS } from '../vocabulary.js';
+import * as field from '../fields.js';
+
+// The shape only: `answerProblems` checks answers against their template.
+const answerSchema = z.object({
+  itemCode: field.itemCode,
+  verdict: field.choice(BASIC_VERDICTS).nullish(),
+  score: z.number('scoreNotANumber').nullish(),
+  bonusApplied: z.boolean().nullish(),
+  note: field.freeText(NOTE_LIMIT).default(''),
+  photoIds: field.photoIds(PHOTOS_PER_ANSWER).optional(),
+  correctedOnSite: z.boolean().nullish(),
+  correctBy: field.day.nullish(),
+});
+
+export const draftSchema = z.object({
+  premisesId: field.recordId,
+  templateVersion: field.templateVersion,
+  type: field.choice(ASSESSMENT_TYPES),
+  answers: z.array(answerSchema).max(TEMPLATE_ITEM_LIMIT, 'tooManyAnswers'),
+  attendees: field.freeText(NOTE_LIMIT).default(''),
+  startedAt: field.instant,
+  updatedAt: field.instant,
+});
+
+export const submissionSchema = draftSchema.extend({ submittedAt: field.instant.optional() });

@@ -1,0 +1,83 @@
+import { PROGRAMMES } from '../vocabulary.js';
+
+/** Stored as these codes and worded for each reader. Any other step is the officer's own words. */
+export const STANDARD_STEPS = ['diagnosis', 'improvement', 'recheck'];
+
+export const isStandardStep = (step) => STANDARD_STEPS.includes(step);
+
+/** What an officer writes in a record, and so what an amendment can change. */
+export const SESSION_FIELDS = [
+  'programme',
+  'date',
+  'step',
+  'findings',
+  'recommendations',
+  'final',
+  'photoIds',
+  'assessmentId',
+  'appointmentId',
+];
+
+export const sessionContent = (session) =>
+  Object.fromEntries(SESSION_FIELDS.map((name) => [name, session[name]]));
+
+export const sameSession = (one, other) =>
+  JSON.stringify(sessionContent(one)) === JSON.stringify(sessionContent(other));
+
+// Two visits on one day go by when Save was first pressed, not by when they arrived.
+const visitOrder = ({ date, recordedAt, id }) => `${date} ${recordedAt} ${id}`;
+
+const oldestFirst = (one, other) => (visitOrder(one) < visitOrder(other) ? -1 : 1);
+
+function statusAfter(visit) {
+  if (!visit) return 'notStarted';
+  return visit.final ? 'completed' : 'inProgress';
+}
+
+/** All four programmes, each with its visits, oldest first. The latest visit decides the status. */
+export const programmeProgress = (sessions) =>
+  PROGRAMMES.map((programme) => {
+    const visits = sessions.filter((session) => session.programme === programme).sort(oldestFirst);
+    return { programme, status: statusAfter(visits[visits.length - 1]), visits };
+  });
+
+export const consultingStatus = (progress) =>
+  ['inProgress', 'completed'].find((status) => progress.some((entry) => entry.status === status)) ??
+  'notStarted';
+
+export const lastVisit = ({ visits }) => visits[visits.length - 1];
+
+// A visit after a final one begins the programme afresh.
+function currentRound(visits) {
+  const closed = visits.slice(0, -1).map((visit) => visit.final);
+  return visits.slice(closed.lastIndexOf(true) + 1);
+}
+
+function stepsAhead(round) {
+  const standard = round.filter((visit) => isStandardStep(visit.step));
+  return STANDARD_STEPS.slice(STANDARD_STEPS.indexOf(standard[standard.length - 1]?.step) + 1);
+}
+
+/** A programme as steps: the visits of its current round, then the standard steps still ahead. */
+export function programmeSteps({ status, visits }) {
+  const round = currentRound(visits);
+  const ahead = status === 'completed' ? [] : stepsAhead(round);
+  return [
+    ...round.map((visit) => ({ step: visit.step, visit })),
+    ...ahead.map((step) => ({ step, visit: null })),
+  ];
+}
+
+/** A recheck that did not close the programme calls for another. */
+export function suggestedStep({ status, visits }) {
+  if (status !== 'inProgress') return 'diagnosis';
+  return stepsAhead(currentRound(visits))[0] ?? 'recheck';
+}
+
+/** The programme under way that was visited last, or else the first not yet completed. */
+export function suggestedProgramme(progress) {
+  const underWay = progress.filter(({ status }) => status === 'inProgress');
+  const visitedLast = underWay.map(lastVisit).sort(oldestFirst).pop();
+  const untouched = progress.find(({ status }) => status === 'notStarted');
+  return (visitedLast ?? untouched ?? progress[0]).programme;
+}

@@ -1,0 +1,18 @@
+import { ASSESSMENT_TYPES, REPORT_VERDICTS } from '../vocabulary.js';
+import * as field from '../fields.js';
+
+export const REPORT_FILTERS = {
+  premisesId: field.recordId.optional(),
+  type: field.choice(ASSESSMENT_TYPES).optional(),
+  verdict: field.choice(REPORT_VERDICTS).optional(),
+  from: field.day.optional(),
+  to: field.day.optional(),
+};
+
+/** The filters that are set and make sense, which a half-typed date does not. */
+export const usableFilters = (given) =>
+  Object.fromEntries(
+    Object.entries(REPORT_FILTERS)
+      .filter(([name, schema]) => given[name] && schema.safeParse(given[name]).success)
+      .map(([name]) => [name, given[name]]),
+  );

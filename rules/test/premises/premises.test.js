@@ -1,0 +1,97 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  allowsFollowUp,
+  awaitsDecision,
+  defaultValidUntil,
+  designationAct,
+  hasExpired,
+} from '../../designation/decisions.js';
+import { searchKeyOf, searchTermOf } from '../../premises/search.js';
+import { dueLines, dueReasons } from '../../premises/views.js';
+
+const TODAY = '2027-03-10';
+const NONE = { designation: 'none', designatedFrom: null, validUntil: null };
+const until = (validUntil) => ({
+  designation: 'designated',
+  designatedFrom: '2025-04-01',
+  validUntil,
+});
+
+test('a search finds any part of the name or number, however it is typed', () => {
+  const key = searchKeyOf({ name: "Kim's Café 김밥 천국", bizRegNo: '1234567890' });
+  const finds = (typed) => key.includes(searchTermOf(typed));
+  const same = ['KIM’S', 'kims cafe', 'ＣＡＦÉ', '밥천', '김밥'.normalize('NFD'), '김밥ㅊ'];
+  for (const typed of [...same, '123-45-67890', ' 45 678 ', '１２３–４５', '123.45']) {
+    assert.ok(finds(typed), typed);
+  }
+  for (const typed of ['국123', '김바', '%', 'ㅊ']) assert.ok(!finds(typed), typed);
+});
+
+test('a designation lasts two years, and a timely renewal runs on from the old end', () => {
+  assert.equal(defaultValidUntil(NONE, TODAY), '2029-03-09');
+  assert.equal(defaultValidUntil(until('2027-03-31'), TODAY), '2029-03-31');
+  assert.equal(defaultValidUntil(until('2027-01-31'), TODAY), '2029-03-09');
+});
+
+test('a designation expires on the day after its end', () => {
+  assert.equal(hasExpired(until(TODAY), TODAY), false);
+  assert.equal(hasExpired(until('2027-03-09'), TODAY), true);
+});
+
+test('a request is named by what it does to the premises', () => {
+  const standing = until('2027-03-31');
+  const act = (premises, request) => designationAct(premises, request, TODAY);
+  const designated = { designation: 'designated' };
+  assert.deepEqual(act(NONE, designated), {
+    act: 'designate',
+    designation: 'designated',
+    designatedFrom: TODAY,
+    validUntil: '2029-03-09',
+  });
+  assert.equal(act(NONE, { ...designated, designatedFrom: '2026-01-01' }).validUntil, '2027-12-31');
+  assert.equal(act(NONE, { ...designated, validUntil: '2026-01-01' }).designatedFrom, null);
+  assert.equal(act(standing, designated).act, 'renew');
+  assert.equal(act(standing, designated).designatedFrom, '2025-04-01');
+  assert.equal(act(standing, { ...designated, validUntil: '2027-03-31' }).act, 'keep');
+  assert.equal(act(standing, { designation: 'revoked' }).act, 'revoke');
+  assert.deepEqual(act(NONE, { designation: 'revoked' }), { conflict: 'notDesignated' });
+  assert.deepEqual(act(NONE, { ...designated, designatedFrom: '2027-03-11' }).problems, {
+    designatedFrom: 'startInFuture',
+  });
+  const backwards = { ...designated, designatedFrom: '2027-03-01', validUntil: '2027-02-01' };
+  assert.deepEqual(act(NONE, backwards).problems, { validUntil: 'endBeforeStart' });
+});
+
+test('a follow-up begun before a revocation is allowed, and one begun after it is not', () => {
+  const revoked = { designation: 'revoked', designationEndedAt: '2027-03-10T03:00:00.000Z' };
+  assert.equal(allowsFollowUp(revoked, '2027-03-10T02:00:00.000Z'), true);
+  assert.equal(allowsFollowUp(revoked, '2027-03-10T04:00:00.000Z'), false);
+  assert.equal(allowsFollowUp(NONE, '2027-03-10T02:00:00.000Z'), false);
+});
+
+test('a failed follow-up awaits a decision until a later one is recorded', () => {
+  const failed = {
+    ...until('2028-01-01'),
+    failedFollowUpAt: '2027-03-10T03:00:00.000Z',
+    designationDecidedAt: '2026-01-01T00:00:00.000Z',
+  };
+  assert.equal(awaitsDecision(failed), true);
+  assert.equal(awaitsDecision({ ...failed, failedFollowUpAt: null }), false);
+  assert.equal(awaitsDecision({ ...failed, designationDecidedAt: '2027-03-11T00:00Z' }), false);
+});
+
+test("each reason to be due starts on its own day, in the government's zone", () => {
+  const lines = dueLines('2027-03-09T15:00:00.000Z', 'Asia/Seoul');
+  const fine = { ...until('2027-05-10'), lastFollowUpAt: '2026-03-09T15:00:00.000Z' };
+  const reasons = (changes) => dueReasons({ ...fine, ...changes }, lines);
+  assert.deepEqual(reasons({ earliestCorrectionDue: TODAY }), []);
+  assert.deepEqual(reasons({ lastFollowUpAt: '2026-03-09T14:59:59.999Z' }), ['noRecentFollowUp']);
+  assert.deepEqual(reasons({ lastFollowUpAt: null }), ['noRecentFollowUp']);
+  assert.deepEqual(reasons({ validUntil: '2027-05-09' }), ['designationEnding']);
+  assert.deepEqual(reasons({ validUntil: '2027-03-09' }), ['designationExpired']);
+  assert.deepEqual(reasons({ ...NONE, lastFollowUpAt: null }), []);
+  assert.deepEqual(reasons({ ...NONE, earliestCorrectionDue: '2027-03-09' }), [
+    'correctionsOverdue',
+  ]);
+});

@@ -1,0 +1,87 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { accessRows, allowedMembers, leaksIn, sendAs } from '../support/accessRows.js';
+import { contentsOf } from '../support/contents.js';
+import { declaredRoutes } from '../support/declaredRoutes.js';
+import { onEachEngine } from '../support/engines.js';
+
+const MEMBERS = ['operator', 'officer', 'lead'];
+const isSuccess = (status) => status >= 200 && status < 300;
+
+/** Everyone who must be refused or told nothing, each with the statuses that they may get. */
+async function others(server, row, g, owner) {
+  const mayUse = (member) => allowedMembers(row).includes(member);
+  const unseen = row.scope === 'list' ? [200, 404] : [404];
+  const asOutsider = (member) => (mayUse(member) ? unseen : [403]);
+  const flagged = async (flags) => {
+    const isOperator = owner === 'operator';
+    const actor = isOperator
+      ? (await g.addPremises()).operator
+      : await g.addOfficer({ isAdmin: true });
+    await server.db.updateTable('users').set(flags).where('id', '=', actor.user.id).execute();
+    return actor;
+  };
+  const foreign = await server.government();
+  const colleagues = MEMBERS.filter(
+    (member) => member !== owner && (!mayUse(member) || row.scope === 'author'),
+  );
+  const temporary = ['a temporary password', await flagged({ mustChangePassword: 1 }), [403]];
+  return [
+    ['no token', server.anonymous, [401]],
+    ['a disabled account', await flagged({ active: 0 }), [401]],
+    ...(row.opensToTemporaryPassword ? [] : [temporary]),
+    ['the operator next door', (await g.addPremises()).operator, asOutsider('operator')],
+    ...MEMBERS.map((member) => [
+      `another government's ${member}`,
+      foreign[member],
+      asOutsider(member),
+    ]),
+    ...colleagues.map((member) => [`this government's ${member}`, g[member], asOutsider(member)]),
+  ];
+}
+
+async function checkRefusals(server, row, g, owner, call) {
+  const callers = await others(server, row, g, owner);
+  // Checklists are large, and only a route of the 'list' scope writes one.
+  const stored = () => row.scope !== 'list' && contentsOf(server.db, { except: ['templates'] });
+  const before = await stored();
+  for (const [who, caller, statuses] of callers) {
+    const reply = await sendAs(caller, row, call);
+    assert.ok(statuses.includes(reply.status), `${who} got ${reply.status}, not ${statuses}`);
+    assert.deepEqual(leaksIn(reply, g), [], `${who} saw too much`);
+  }
+  assert.deepEqual(await stored(), before, 'a refused call changed something');
+}
+
+onEachEngine('who may call what', (server) => {
+  test('every route has exactly one row', async () => {
+    const declared = await declaredRoutes(server.db);
+    const listed = accessRows.map((row) => row.route);
+    const withoutRow = declared.filter((route) => !listed.includes(route));
+    assert.deepEqual(withoutRow, []);
+    assert.deepEqual(listed.sort(), declared.sort());
+  });
+
+  test("a list filtered by someone else's premises is a 404", async () => {
+    const [g, foreign] = [await server.government(), await server.government()];
+    for (const list of ['reports', 'appointments', 'consulting-sessions']) {
+      const url = `/api/${list}?premisesId=${g.premises.id}`;
+      assert.equal((await g.officer.get(url)).status, 200, list);
+      assert.equal((await foreign.officer.get(url)).status, 404, list);
+    }
+  });
+
+  for (const row of accessRows) {
+    test(row.route, async () => {
+      const isPublic = row.allow.includes('anyone');
+      for (const owner of allowedMembers(row)) {
+        const g = await server.government({ premises: { name: 'Private Pantry' } });
+        const call = await row.prepare(g, g[owner]);
+        if (!isPublic) await checkRefusals(server, row, g, owner, call);
+        const { status, body } = await sendAs(isPublic ? server.anonymous : g[owner], row, call);
+        const asExpected = row.status ? status === row.status : isSuccess(status);
+        assert.ok(asExpected, `the ${owner} got ${status}: ${body.message}`);
+      }
+    });
+  }
+});

@@ -1,0 +1,57 @@
+import assert from 'node:assert/strict';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import { createSite, testOnEachEngine } from '../support/processes.js';
+import { openServer } from '../support/server.js';
+
+const fixture = (name) =>
+  gunzipSync(readFileSync(new URL(`../fixtures/${name}.gz`, import.meta.url)));
+
+/** `now` without the fields that were added since `then`. */
+function cutDownTo(then, now) {
+  if (!then || !now || typeof then !== 'object') return now;
+  if (Array.isArray(now)) return now.map((item, index) => cutDownTo(then[index], item));
+  return Object.fromEntries(Object.keys(then).map((key) => [key, cutDownTo(then[key], now[key])]));
+}
+
+async function columnsOf(db) {
+  const tables = await db.introspection.getTables();
+  return tables
+    .flatMap(({ name, columns }) => columns.map((column) => `${name}.${column.name}`))
+    .sort();
+}
+
+testOnEachEngine('a database of the first format opens whole', async (t, engine) => {
+  const site = await createSite(t, engine);
+  if (engine === 'SQLite') {
+    mkdirSync(site.dataDir);
+    writeFileSync(site.file, fixture('format-1.db'));
+  } else {
+    writeFileSync(join(site.folder, 'old.db'), fixture('format-1.db'));
+    assert.equal((await site.run(['restore', 'old.db'])).stderr, '');
+  }
+  const { db, anonymous } = await site.open();
+  const fresh = await openServer();
+  t.after(fresh.close);
+  const advice = 'A migration was edited. Add a new one instead.';
+  assert.deepEqual(await columnsOf(db), await columnsOf(fresh.db), advice);
+
+  const failed = await db
+    .selectFrom('premises')
+    .selectAll()
+    .where('officerEligible', '=', 0)
+    .executeTakeFirstOrThrow();
+  assert.deepEqual(
+    [failed.officerType, failed.failedFollowUpAt],
+    ['followUp', failed.officerSubmittedAt],
+  );
+
+  const { madeAt, answers } = JSON.parse(fixture('format-1.json'));
+  t.mock.timers.enable({ apis: ['Date'], now: madeAt });
+  for (const { loginId, password, url, body } of answers) {
+    const { accessToken } = (await anonymous.post('/auth/login', { loginId, password })).body;
+    const reply = await anonymous.get(url, undefined, { authorization: `Bearer ${accessToken}` });
+    assert.deepEqual(cutDownTo(body, JSON.parse(JSON.stringify(reply.body))), body, url);
+  }
+});

@@ -1,0 +1,25 @@
+import html from './html';
+import i18n from '../utils/i18n/index';
+
+/** Underlined `{ label, value }` fields. */
+export const fieldsHtml = (fields) =>
+  html`<dl class="fields">
+    ${fields.map(
+      ({ label, value }) =>
+        html`<div>
+          <dt>${label}</dt>
+          <dd class="typed">${value}</dd>
+        </div>`,
+    )}
+  </dl>`;
+
+/** Photos on paper, from what `loadPhotosForPrint` gives. It says how many could not be had. */
+export function photosHtml(photoIds, urisById) {
+  const uris = photoIds.map((id) => urisById.get(id)).filter(Boolean);
+  const count = photoIds.length - uris.length;
+  const images = uris.map((uri) => html`<img src="${uri}" alt="" />`);
+  return [
+    uris.length > 0 && html`<div class="photos">${images}</div>`,
+    count > 0 && html`<p class="aside">${i18n.t('reports:items.photosMissing', { count })}</p>`,
+  ];
+}

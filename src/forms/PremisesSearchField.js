@@ -1,7 +1,0 @@
-import useTranslation from '../utils/useTranslation';
-import SearchField from './SearchField';
-
-export default function PremisesSearchField(props) {
-  const { t } = useTranslation('premises');
-  return <SearchField label={t('search.label')} placeholder={t('search.placeholder')} {...props} />;
-}

@@ -1,0 +1,71 @@
+import { StyleSheet } from 'react-native';
+import Button from '../../components/Button';
+import Row from '../../components/Row';
+import useTranslation from '../../hooks/useTranslation';
+import { pageTitle, REVIEW } from './pages';
+import useSubmit from './useSubmit';
+import { useProgress, useWizard } from './WizardContext';
+
+function SubmitButton() {
+  const { t } = useTranslation('assessments');
+  const { ready, submit } = useSubmit();
+  return (
+    <Button
+      label={t('submit.action')}
+      icon="send"
+      disabled={!ready}
+      onPress={submit}
+      style={styles.main}
+    />
+  );
+}
+
+/** One main button that always leads on: to what is unanswered, the next page, then Submit. */
+export default function PageActions({ page }) {
+  const { t } = useTranslation('assessments');
+  const { pages, moves } = useWizard();
+  const index = pages.indexOf(page);
+  const next = pages[index + 1];
+  const isUnfinished = useProgress(({ doneOf }) =>
+    pages.map((one) => doneOf(one.items) < one.items.length),
+  );
+  const onward = pages.find((_, at) => at >= index && isUnfinished[at]) ?? REVIEW;
+  const labelTo = (to) =>
+    t('move.next', { page: to.step === page.step ? pageTitle(to, t) : t(`steps.${to.step}`) });
+
+  return (
+    <Row wrap={false} align="stretch">
+      {index > 0 && (
+        <Button
+          label={t('move.previous')}
+          icon="chevron-left"
+          iconOnly
+          variant="secondary"
+          onPress={() => moves.toPage(pages[index - 1])}
+        />
+      )}
+      {page === REVIEW ? (
+        <SubmitButton />
+      ) : (
+        <Button
+          label={onward === page ? t('move.unanswered') : labelTo(onward)}
+          onPress={() => moves.toNextOpenOn(onward)}
+          style={styles.main}
+        />
+      )}
+      {next && next !== onward && (
+        <Button
+          label={t('move.next', { page: pageTitle(next, t) })}
+          icon="chevron-right"
+          iconOnly
+          variant="secondary"
+          onPress={() => moves.toPage(next)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: { flex: 1 },
+});

@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import { describeScores } from '../../utils/i18n/reports/result';
+import useTranslation from '../../hooks/useTranslation';
+import ScoreCard from '../components/reports/ScoreCard';
+import VerdictSummary from '../components/reports/VerdictSummary';
+import SideBySide from './SideBySide';
+import { useWizard } from './WizardContext';
+
+/** The result that Submit would give, or how much stands in its way. */
+export default function ResultPreview({ progress, blocking }) {
+  const { t } = useTranslation('assessments');
+  const { t: reportText } = useTranslation('reports');
+  const { items } = useWizard();
+
+  if (blocking > 0) {
+    return (
+      <Card tone="attention">
+        <AppText variant="title" level={2}>
+          {t('review.notReady', { count: blocking })}
+        </AppText>
+        <AppText>{t('review.notReadyMessage')}</AppText>
+      </Card>
+    );
+  }
+  return (
+    <SideBySide>
+      <VerdictSummary
+        result={progress}
+        items={items}
+        title={t('review.preview')}
+        style={styles.card}
+      />
+      <ScoreCard
+        report={progress}
+        scores={describeScores(progress, reportText)}
+        style={styles.card}
+      />
+    </SideBySide>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+});

@@ -1,0 +1,85 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { typedScore } from '../../../rules/assessments/answerForm.js';
+import { SCORE_STEP } from '../../../rules/assessments/scoreInput.js';
+import Button from '../../components/Button';
+import FormField from '../../components/FormField';
+import Row from '../../components/Row';
+import { layout, spacing } from '../../theme';
+import useTranslation from '../../hooks/useTranslation';
+import useAnswerForm from './useAnswerForm';
+import { useWizard } from './WizardContext';
+
+// Memoised, since the form itself redraws it when the score changes.
+const ScoreInput = memo(function ScoreInput({ maxScore, control, onChange, onDone, ref }) {
+  const { t } = useTranslation('assessments');
+  return (
+    <FormField
+      control={control}
+      name="score"
+      ref={ref}
+      label={t('score.label', { max: maxScore })}
+      hideLabel
+      placeholder={t('score.placeholder', { max: maxScore })}
+      ns="assessments"
+      problemValues={{ max: maxScore }}
+      inputMode="decimal"
+      autoComplete="off"
+      selectTextOnFocus
+      blurOnSubmit={false}
+      onChange={(text) => onChange(typedScore(text, maxScore))}
+      onSubmitEditing={onDone}
+      style={styles.field}
+      inputStyle={styles.input}
+    />
+  );
+});
+
+/** A score between the quick choices: stepped by half points, or typed. */
+function ScoreField({ item, mark, wrong, onChange, onDone, ref }) {
+  const { t } = useTranslation('assessments');
+  const { maxScore } = item;
+  const { score } = mark;
+  const { readProgress } = useWizard();
+  const { control, setValue } = useAnswerForm(item, mark, wrong);
+
+  function stepBy(step, ifUnanswered) {
+    // `mark` is a frame behind a tap on a tile.
+    const from = readProgress().byCode.get(item.code)?.score ?? ifUnanswered;
+    const next = Math.min(Math.max(from + step, 0), maxScore);
+    setValue('score', String(next), { shouldValidate: true });
+    onChange({ score: next, scoreText: '' });
+  }
+
+  return (
+    <Row wrap={false} align="flex-start">
+      <Button
+        label={t('score.less')}
+        icon="minus"
+        iconOnly
+        variant="secondary"
+        disabled={score === 0}
+        onPress={() => stepBy(-SCORE_STEP, maxScore)}
+        style={styles.step}
+      />
+      <ScoreInput {...{ maxScore, control, onChange, onDone, ref }} />
+      <Button
+        label={t('score.more')}
+        icon="plus"
+        iconOnly
+        variant="secondary"
+        disabled={score === maxScore}
+        onPress={() => stepBy(SCORE_STEP, 0)}
+        style={styles.step}
+      />
+    </Row>
+  );
+}
+
+export default memo(ScoreField);
+
+const styles = StyleSheet.create({
+  step: { minHeight: layout.target + spacing.xs },
+  field: { flex: 1 },
+  input: { textAlign: 'center' },
+});

@@ -1,0 +1,119 @@
+import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { View as MeasuredView, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { itemInLanguage } from '../../../rules/checklists/itemTexts.js';
+import ActionBar from '../../components/ActionBar';
+import Page from '../../components/Page';
+import View from '../../components/View';
+import { useDraftActions } from '../../hooks/outbox/useDrafts';
+import useFormat from '../../hooks/useFormat';
+import { spacing } from '../../theme';
+import useTranslation from '../../hooks/useTranslation';
+import useWideScreen from '../../hooks/useWideScreen';
+import ItemsPage from './ItemsPage';
+import KeyGuide, { HAS_KEYBOARD } from './KeyGuide';
+import PageActions from './PageActions';
+import { pagesOf, REVIEW } from './pages';
+import { createProgressReader } from './progress';
+import ReviewPage from './ReviewPage';
+import { ScoreLine } from './RunningScore';
+import SectionLinks from './SectionLinks';
+import SidePanel from './SidePanel';
+import StepTabs from './StepTabs';
+import useConflictInView from './useConflictInView';
+import useMoves from './useMoves';
+import usePinning from './usePinning';
+import { WizardContext } from './WizardContext';
+
+function useChecklist(id, template) {
+  const { language } = useTranslation();
+  const drafts = useDraftActions();
+  const { premisesId, type, startedAt } = drafts.read(id).content;
+  const firstDay = useFormat().dayOf(startedAt);
+
+  return useMemo(() => {
+    const pages = pagesOf(template.items.map((item) => itemInLanguage(item, language)));
+    const items = pages.flatMap((page) => page.items);
+    const reader = createProgressReader(items, firstDay);
+    const readProgress = () => reader.read(drafts.read(id).content.answers);
+    const byOfficer = type !== 'self';
+    return { id, premisesId, byOfficer, firstDay, items, pages, reader, readProgress };
+  }, [id, premisesId, type, firstDay, template, language, drafts]);
+}
+
+/** Basic, General, Common and Review for one draft. `notice` and `saveStatus` are nodes. */
+export default function Wizard(props) {
+  const { id, template, title, notice, saveStatus } = props;
+  const { pageKey, onPageChange, onSubmitted, onDiscard } = props;
+  const wide = useWideScreen();
+  const showsKeys = wide && HAS_KEYBOARD;
+  const { fontScale } = useWindowDimensions();
+  const { pinsSteps, pinsStatus, measureSteps } = usePinning();
+  const scrollRef = useRef(null);
+  const checklist = useChecklist(id, template);
+  const { place, chosenPage, moves } = useMoves(checklist, pageKey, scrollRef);
+  useConflictInView(id, scrollRef);
+  const wizard = useMemo(
+    () => ({ ...checklist, moves, scrollRef, onSubmitted, wide, showsKeys, fontScale }),
+    [checklist, moves, onSubmitted, wide, showsKeys, fontScale],
+  );
+  const { page } = place;
+
+  // Changing the URL redraws the navigator, which can wait until the page has been painted.
+  const settledKey = useDeferredValue(page.key);
+  useEffect(() => onPageChange(settledKey), [settledKey, onPageChange]);
+
+  const steps = (
+    <MeasuredView onLayout={measureSteps}>
+      <StepTabs page={chosenPage} />
+    </MeasuredView>
+  );
+  // On lines of their own, so that the bar keeps its height as the words change.
+  const status = !wide && (
+    <View>
+      <ScoreLine />
+      {saveStatus}
+    </View>
+  );
+  const barStatus = showsKeys ? <KeyGuide step={page.step} /> : status;
+
+  return (
+    <WizardContext value={wizard}>
+      <Page
+        title={title}
+        actions={wide && saveStatus}
+        toolbar={pinsSteps && steps}
+        scroll={false}
+        footer={
+          <ActionBar status={pinsStatus && barStatus}>
+            <PageActions page={chosenPage} />
+          </ActionBar>
+        }
+      >
+        <View style={styles.columns}>
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {!pinsSteps && steps}
+            {!pinsStatus && status}
+            {notice}
+            {!wide && <SectionLinks step={page.step} current={chosenPage} />}
+            {page === REVIEW ? (
+              <ReviewPage onDiscard={onDiscard} />
+            ) : (
+              <ItemsPage key={page.key} page={page} target={place.name} />
+            )}
+          </ScrollView>
+          {wide && <SidePanel page={chosenPage} />}
+        </View>
+      </Page>
+    </WizardContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The cards' shadows and outlines need room inside the scrolling area.
+  columns: { flex: 1, flexDirection: 'row', marginHorizontal: -spacing.lg },
+  content: { gap: spacing.lg, padding: spacing.lg },
+});

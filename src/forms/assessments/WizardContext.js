@@ -1,0 +1,17 @@
+import { createContext, useContext } from 'react';
+import { useDraftAfterPaint } from '../../hooks/outbox/useDrafts';
+
+const NO_ANSWERS = [];
+
+/** What stays the same while a draft is answered: its id, items, pages, moves and screen size. */
+export const WizardContext = createContext(null);
+
+export const useWizard = () => useContext(WizardContext);
+
+/** Redraws its caller just after an answer has shown, if what it selects differs shallowly. */
+export function useProgress(select) {
+  const { id, reader } = useWizard();
+  return useDraftAfterPaint(id, (draft) =>
+    select(reader.read(draft?.content.answers ?? NO_ANSWERS)),
+  );
+}

@@ -1,0 +1,71 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { countCharacters } from '../../../rules/text.js';
+import { ITEM_TEXT_LIMIT } from '../../../rules/checklists/schemas.js';
+import { LANGUAGES } from '../../../rules/vocabulary.js';
+import Button from '../../components/Button';
+import Column from '../../components/Column';
+import Notice from '../../components/Notice';
+import Row from '../../components/Row';
+import TextField from '../../components/TextField';
+import { problemText } from '../../utils/i18n/problems';
+import useTranslation from '../../hooks/useTranslation';
+import { vouchFor, withText } from './entries';
+
+const SINGLE_LINE = ['section', 'title'];
+
+/** One text of an item, in both languages. `onEdit` takes a function of the entry. */
+function BilingualField({ field, wording, stale, problem, autoFocus, onEdit }) {
+  const { t, language: readerLanguage } = useTranslation('admin');
+  const labelIn = (language) =>
+    `${t(`checklist.fields.${field}`)} (${t(`checklist.languages.${language}`)})`;
+
+  function errorIn(language) {
+    const isShort = countCharacters(wording[language]) <= ITEM_TEXT_LIMIT;
+    if (!problem || problem === 'staleTranslation') return undefined;
+    if (problem === 'textTooLong' && isShort) return undefined;
+    if (problem === 'required') return t('checklist.neededInOne');
+    return problemText(problem, { ns: 'admin', limit: ITEM_TEXT_LIMIT });
+  }
+
+  return (
+    <Column gap="sm">
+      <Row gap="md" align="flex-start">
+        {LANGUAGES.map((language) => (
+          <TextField
+            key={language}
+            label={labelIn(language)}
+            multiline={!SINGLE_LINE.includes(field)}
+            autoFocus={autoFocus && language === (stale ?? readerLanguage)}
+            value={wording[language]}
+            error={errorIn(language)}
+            onChange={(text) => onEdit((old) => withText(old, field, language, text))}
+            style={styles.half}
+          />
+        ))}
+      </Row>
+      {stale && (
+        <Notice
+          tone="attention"
+          actions={
+            <Button
+              label={t('checklist.stillRight')}
+              accessibilityLabel={`${t('checklist.stillRight')}: ${labelIn(stale)}`}
+              variant="secondary"
+              compact
+              onPress={() => onEdit((old) => vouchFor(old, field))}
+            />
+          }
+        >
+          {t(`checklist.stale.${stale}`)}
+        </Notice>
+      )}
+    </Column>
+  );
+}
+
+export default memo(BilingualField);
+
+const styles = StyleSheet.create({
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+});

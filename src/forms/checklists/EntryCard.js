@@ -1,0 +1,100 @@
+import { memo, useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Chip from '../../components/Chip';
+import Row from '../../components/Row';
+import View from '../../components/View';
+import { confirm } from '../../stores/confirm';
+import useTranslation from '../../hooks/useTranslation';
+import { itemOf, moved, shownText } from './entries';
+import EntryFields from './EntryFields';
+
+const isOnlyStale = (problems) =>
+  Object.values(problems).every((code) => code === 'staleTranslation');
+
+/** `changeEntries` takes a function of the whole list. */
+function EntryCard({ entry, problems, isOpen, isFirst, isLast, onOpen, changeEntries }) {
+  const { t, language } = useTranslation('admin');
+  const { key, code, area } = entry;
+  const title = `${code} ${shownText(entry, 'title', language)}`.trim();
+  const points = area !== 'basic' && t('common:points', { count: itemOf(entry).maxScore || 0 });
+  const facts = [shownText(entry, 'section', language), points].filter(Boolean).join(' · ');
+  const tone = problems && (isOnlyStale(problems) ? 'attention' : 'fail');
+
+  const edit = useCallback(
+    (update) =>
+      changeEntries((entries) =>
+        entries.map((each) => (each.key === key ? { ...update(each), edited: true } : each)),
+      ),
+    [changeEntries, key],
+  );
+
+  async function remove() {
+    const agreed = await confirm({
+      title: t('checklist.removeTitle', { title }),
+      message: t('checklist.removeMessage'),
+      confirmLabel: t('common:actions.remove'),
+      danger: true,
+    });
+    if (agreed) changeEntries((entries) => entries.filter((each) => each.key !== key));
+  }
+
+  const action = (label, props) => (
+    <Button
+      label={label}
+      accessibilityLabel={`${label}: ${code}`}
+      variant="quiet"
+      compact
+      {...props}
+    />
+  );
+  const mover = (label, icon, step, disabled) =>
+    action(label, {
+      ...{ icon, disabled, iconOnly: true },
+      onPress: () => changeEntries((entries) => moved(entries, key, step)),
+    });
+
+  return (
+    <Card tone={tone ?? 'neutral'} role="listitem">
+      <Row justify="space-between">
+        <View style={styles.words}>
+          <AppText variant="cardTitle" level={2}>
+            {title}
+          </AppText>
+          {facts ? <AppText variant="secondary">{facts}</AppText> : null}
+        </View>
+        <Row gap="xs" style={styles.actions}>
+          {mover(t('checklist.moveUp'), 'arrow-up', -1, isFirst)}
+          {mover(t('checklist.moveDown'), 'arrow-down', 1, isLast)}
+          {action(t('common:actions.remove'), { icon: 'trash-2', iconOnly: true, onPress: remove })}
+          {action(t(isOpen ? 'common:actions.close' : 'common:actions.edit'), {
+            variant: 'secondary',
+            'aria-expanded': isOpen,
+            onPress: () => onOpen(isOpen ? null : key),
+          })}
+        </Row>
+      </Row>
+      {/* Hidden while it is open, or they would push the field being typed in down the page. */}
+      {!isOpen && (entry.isNew || entry.edited) && (
+        <Row>
+          <Chip
+            label={t(entry.isNew ? 'checklist.isNew' : 'checklist.edited')}
+            tone="info"
+            icon="edit-2"
+          />
+          {tone && <Chip label={t(`checklist.flags.${tone}`)} tone={tone} />}
+        </Row>
+      )}
+      {isOpen && <EntryFields entry={entry} problems={problems} onEdit={edit} />}
+    </Card>
+  );
+}
+
+export default memo(EntryCard);
+
+const styles = StyleSheet.create({
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+  actions: { flexShrink: 1, marginLeft: 'auto' },
+});

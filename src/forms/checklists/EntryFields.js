@@ -1,0 +1,55 @@
+import { createContext, useContext } from 'react';
+import { ITEM_TEXT_FIELDS } from '../../../rules/checklists/itemTexts.js';
+import AppText from '../../components/AppText';
+import Column from '../../components/Column';
+import TextField from '../../components/TextField';
+import { problemText } from '../../utils/i18n/problems';
+import useTranslation from '../../hooks/useTranslation';
+import BilingualField from './BilingualField';
+import { staleLanguage } from './entries';
+
+/** The entries as typed, which those in the list trail by a moment. */
+export const TypedEntries = createContext(undefined);
+
+export default function EntryFields({ entry: listed, problems = {}, onEdit }) {
+  const entry = useContext(TypedEntries)?.find(({ key }) => key === listed.key) ?? listed;
+  const { t } = useTranslation('admin');
+  const isBasic = entry.area === 'basic';
+  const texts = ITEM_TEXT_FIELDS.filter((field) => isBasic || field !== 'actionGuidance');
+
+  // Focus brings the first faulty field into view, however far down the list its item is.
+  const focused = ['code', 'maxScore', ...texts].find((field) => problems[field]);
+
+  const plain = (field) => ({
+    autoFocus: field === focused,
+    label: t(`checklist.fields.${field}`),
+    value: entry[field],
+    error: problems[field] && problemText(problems[field], { ns: 'admin' }),
+    onChange: (text) => onEdit((old) => ({ ...old, [field]: text })),
+  });
+
+  return (
+    <Column gap="lg">
+      {entry.isNew && (
+        <TextField
+          {...plain('code')}
+          hint={t('checklist.codeHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      )}
+      {!isBasic && <TextField {...plain('maxScore')} inputMode="numeric" />}
+      <AppText variant="secondary">{t('checklist.languagesHint')}</AppText>
+      {texts.map((field) => (
+        <BilingualField
+          key={field}
+          {...{ field, onEdit }}
+          wording={entry.texts[field]}
+          stale={staleLanguage(entry, field)}
+          problem={problems[field]}
+          autoFocus={field === focused}
+        />
+      ))}
+    </Column>
+  );
+}

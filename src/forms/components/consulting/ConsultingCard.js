@@ -1,0 +1,65 @@
+import { StyleSheet } from 'react-native';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import Chip from '../../../components/Chip';
+import Column from '../../../components/Column';
+import Fact from '../../../components/Fact';
+import Row from '../../../components/Row';
+import Touchable from '../../../components/Touchable';
+import View from '../../../components/View';
+import wholeDates from '../../../components/wholeDates';
+import useFormat from '../../../hooks/useFormat';
+import { spacing } from '../../../theme';
+import { sessionTitle } from '../../../utils/i18n/consulting';
+import useTranslation from '../../../hooks/useTranslation';
+import PhotoStrip from '../photos/PhotoStrip';
+import ReadMark from './ReadMark';
+
+const PREVIEW_LINES = 3;
+
+/** A consulting record in a list, with the start of what was found and recommended. */
+export default function ConsultingCard({ session, underDayHeading, onPress }) {
+  const { t } = useTranslation('consulting');
+  const format = useFormat();
+  const passages = ['findings', 'recommendations'].filter((name) => session[name].trim());
+  return (
+    <Card tone={session.final ? 'good' : 'info'}>
+      <Touchable onPress={() => onPress()} style={styles.summary}>
+        <Column gap="xs">
+          <AppText variant="cardTitle">{sessionTitle(session, t)}</AppText>
+          <AppText variant="secondary">
+            {session.officerName}
+            {!underDayHeading && wholeDates(` · ${format.day(session.date)}`)}
+          </AppText>
+        </Column>
+        {passages.map((name) => (
+          <Fact key={name} label={t(`fields.${name}`)}>
+            <AppText numberOfLines={PREVIEW_LINES}>{session[name].trim()}</AppText>
+          </Fact>
+        ))}
+        <Row>
+          <Chip
+            label={t('common:routes.ConsultingRecord')}
+            tone="info"
+            icon="message-square"
+            outlined
+          />
+          {session.final && <Chip label={t('marks.final')} tone="good" />}
+          {session.edited && <Chip label={t('marks.edited')} icon="edit-2" outlined />}
+          <ReadMark unread={!session.readAt} />
+        </Row>
+      </Touchable>
+      {session.photoIds.length > 0 && (
+        <View style={styles.photos}>
+          <PhotoStrip photoIds={session.photoIds} label={t('common:routes.ConsultingRecord')} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // It covers the card's padding, and leaves out the photos, which are buttons themselves.
+  summary: { gap: spacing.sm, margin: -spacing.lg, padding: spacing.lg },
+  photos: { marginTop: spacing.xs },
+});

@@ -1,0 +1,88 @@
+import { StyleSheet } from 'react-native';
+import { programmeSteps } from '../../../../rules/consulting/progress.js';
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import Touchable from '../../../components/Touchable';
+import View from '../../../components/View';
+import useFormat from '../../../hooks/useFormat';
+import { colors, layout, radius, spacing } from '../../../theme';
+import { stepText } from '../../../utils/i18n/consulting';
+import useTranslation from '../../../hooks/useTranslation';
+
+const DOT = 26;
+
+function Step({ step, visit, number, isLast, onOpen }) {
+  const { t } = useTranslation('consulting');
+  const format = useFormat();
+  const Line = visit ? Touchable : View;
+  return (
+    <View role="listitem" style={styles.step}>
+      <View aria-hidden style={styles.track}>
+        <View style={[styles.link, number === 1 && styles.unseen, visit && styles.made]} />
+        <View style={[styles.dot, visit && styles.made]}>
+          {visit ? (
+            <Icon name="check" size={16} />
+          ) : (
+            <AppText variant="caption" bold allowFontScaling={false}>
+              {number}
+            </AppText>
+          )}
+        </View>
+        <View style={[styles.link, isLast && styles.unseen, visit && styles.made]} />
+      </View>
+      <Line style={styles.line} {...(visit && { onPress: () => onOpen(visit) })}>
+        <View style={styles.words}>
+          <AppText bold={Boolean(visit)}>{stepText(step, t)}</AppText>
+          <AppText variant="secondary">
+            {visit ? format.day(visit.date) : t('progress.ahead')}
+          </AppText>
+        </View>
+        {visit && <Icon name="chevron-right" tone="action" />}
+      </Line>
+    </View>
+  );
+}
+
+/** A programme's visits, each of which opens its record, and then the steps to come. */
+export default function ProgrammeSteps({ progress, onOpen }) {
+  const steps = programmeSteps(progress);
+  return (
+    <View role="list">
+      {steps.map((step, index) => (
+        <Step
+          key={step.visit?.id ?? step.step}
+          {...step}
+          number={index + 1}
+          isLast={index === steps.length - 1}
+          onOpen={onOpen}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flexDirection: 'row', gap: spacing.md },
+  track: { alignItems: 'center' },
+  link: { flex: 1, width: 2, backgroundColor: colors.border },
+  unseen: { opacity: 0 },
+  dot: {
+    width: DOT,
+    height: DOT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colors.border,
+    borderRadius: radius.pill,
+  },
+  made: { borderColor: colors.mint, backgroundColor: colors.mint },
+  line: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: layout.target,
+    paddingVertical: spacing.xs,
+  },
+  words: { flex: 1 },
+});

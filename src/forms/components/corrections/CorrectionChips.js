@@ -1,0 +1,38 @@
+import { isOverdue } from '../../../../rules/corrections/moves.js';
+import Chip from '../../../components/Chip';
+import Row from '../../../components/Row';
+import useFormat from '../../../hooks/useFormat';
+import useTranslation from '../../../hooks/useTranslation';
+
+const LOOKS = {
+  open: { tone: 'attention' },
+  fixed: { tone: 'info', icon: 'clock' },
+  verified: { tone: 'good' },
+  resolved: { tone: 'neutral', icon: 'check' },
+};
+
+export const correctionTone = (correction, today) =>
+  isOverdue(correction, today) ? 'fail' : LOOKS[correction.status].tone;
+
+export default function CorrectionChips({ correction }) {
+  const { t } = useTranslation('corrections');
+  const format = useFormat();
+  const { status, correctBy, history } = correction;
+  const day = correctBy && status === 'open' && format.day(correctBy);
+  const findings = history.filter(({ kind }) => kind === 'found' || kind === 'correctedOnSite');
+  return (
+    <Row>
+      {isOverdue(correction, format.today()) ? (
+        <Chip label={t('overdue', { day })} tone="fail" icon="alert-circle" />
+      ) : (
+        <>
+          <Chip label={t(`status.${status}`)} {...LOOKS[status]} />
+          {Boolean(day) && <Chip label={t('correctBy', { day })} icon="calendar" outlined />}
+        </>
+      )}
+      {findings.length > 1 && (
+        <Chip label={t('foundTimes', { times: findings.length })} icon="repeat" outlined />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+import AppText from '../../../components/AppText';
+import Column from '../../../components/Column';
+import wholeDates from '../../../components/wholeDates';
+import useFormat from '../../../hooks/useFormat';
+import { colors, spacing } from '../../../theme';
+import useTranslation from '../../../hooks/useTranslation';
+import PhotoStrip from '../photos/PhotoStrip';
+
+function Entry({ entry: { kind, reportType, at, actorName, note, photoIds, correctBy } }) {
+  const { t } = useTranslation('corrections');
+  const format = useFormat();
+  const source = reportType && t(`common:assessmentType.${reportType}`);
+  const title = t(`event.${kind}`, { source });
+  const day = kind !== 'met' && correctBy && t('correctBy', { day: format.day(correctBy) });
+  return (
+    <Column gap="xs" style={styles.entry}>
+      <AppText variant="label">{title}</AppText>
+      <AppText variant="secondary">
+        {wholeDates([actorName, format.dateTime(at), day].filter(Boolean).join(' · '))}
+      </AppText>
+      {Boolean(note) && <AppText selectable>{note}</AppText>}
+      <PhotoStrip photoIds={photoIds} label={title} />
+    </Column>
+  );
+}
+
+export default function CorrectionHistory({ history }) {
+  return history.map((entry) => <Entry key={entry.revision} entry={entry} />);
+}
+
+const styles = StyleSheet.create({
+  entry: { paddingLeft: spacing.md, borderLeftWidth: 2, borderLeftColor: colors.border },
+});

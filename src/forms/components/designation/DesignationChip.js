@@ -1,0 +1,19 @@
+import { hasExpired, isDesignated } from '../../../../rules/designation/decisions.js';
+import Chip from '../../../components/Chip';
+import wholeDates from '../../../components/wholeDates';
+import useFormat from '../../../hooks/useFormat';
+import useTranslation from '../../../hooks/useTranslation';
+
+export const DESIGNATION_TONES = { none: 'neutral', designated: 'good', revoked: 'fail' };
+
+export default function DesignationChip({ premises }) {
+  const { t } = useTranslation('premises');
+  const format = useFormat();
+  if (hasExpired(premises, format.today())) {
+    const label = t('designation.expiredOn', { day: format.day(premises.validUntil) });
+    return <Chip label={wholeDates(label)} tone="attention" />;
+  }
+  const label = t(`common:designation.${premises.designation}`);
+  const icon = isDesignated(premises) ? 'award' : undefined;
+  return <Chip label={label} tone={DESIGNATION_TONES[premises.designation]} icon={icon} />;
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import useFormat from '../../../hooks/useFormat';
+import { VERDICT_TONES } from '../../../utils/i18n/reports/verdictTones';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import Column from '../../../components/Column';
+import Row from '../../../components/Row';
+import VerdictChip from './VerdictChip';
+import wholeDates from '../../../components/wholeDates';
+import useTranslation from '../../../hooks/useTranslation';
+
+/** A listed report. Children join its chips. */
+function ReportCard({ report, showPremises, underDayHeading, children }) {
+  const { t } = useTranslation('reports');
+  const format = useFormat();
+  const navigation = useNavigation();
+  const type = t(`common:assessmentType.${report.type}`);
+  const details = [
+    showPremises && type,
+    report.type !== 'self' && report.authorName,
+    format[underDayHeading ? 'time' : 'dateTime'](report.submittedAt),
+  ];
+  const open = () => navigation.navigate('Report', { id: report.id });
+
+  return (
+    <Card tone={VERDICT_TONES[report.verdict]} onPress={open}>
+      <Row wrap={false} gap="md">
+        <Column gap="xs" style={styles.about}>
+          <AppText variant="cardTitle">{showPremises ? report.premisesName : type}</AppText>
+          <AppText variant="secondary">{wholeDates(details.filter(Boolean).join(' · '))}</AppText>
+        </Column>
+        <Column gap="xs">
+          <AppText variant="caption" align="right">
+            {t('scores.total')}
+          </AppText>
+          <AppText variant="title" align="right">
+            {report.total}
+          </AppText>
+        </Column>
+      </Row>
+      <Row>
+        <VerdictChip verdict={report.verdict} />
+        {children}
+      </Row>
+    </Card>
+  );
+}
+
+export default memo(ReportCard);
+
+const styles = StyleSheet.create({
+  about: { flex: 1 },
+});

@@ -1,0 +1,77 @@
+import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import AppText from '../../../components/AppText';
+import Checkbox from '../../../components/Checkbox';
+import Column from '../../../components/Column';
+import DocumentSheet from '../../../components/DocumentSheet';
+import EmptyState from '../../../components/EmptyState';
+import View from '../../../components/View';
+import { spacing } from '../../../theme';
+import { problemsIn } from '../../../utils/i18n/reports/items';
+import useTranslation from '../../../hooks/useTranslation';
+import useWideScreen from '../../../hooks/useWideScreen';
+import { ItemCard, ItemTableHeader, ItemTableRow } from './ItemRows';
+
+const NO_GROUPS = [];
+
+const countRows = (groups) => groups.reduce((count, { rows }) => count + rows.length, 0);
+
+const Group = memo(function Group({ title, rows, wide }) {
+  return (
+    <Column>
+      <AppText variant="cardTitle" level={3}>
+        {title}
+      </AppText>
+      {wide ? (
+        <View role="table" aria-label={title}>
+          <ItemTableHeader />
+          {rows.map((row) => (
+            <ItemTableRow key={row.item.code} row={row} />
+          ))}
+        </View>
+      ) : (
+        rows.map((row) => <ItemCard key={row.item.code} row={row} />)
+      )}
+    </Column>
+  );
+});
+
+/** The wizard's read-only twin: a sheet with ruled tables, whose rows stack as cards on phones. */
+export default function ReportDocument({ words }) {
+  const { t } = useTranslation('reports');
+  const wide = useWideScreen();
+  const [problemsOnly, setProblemsOnly] = useState(false);
+  const problems = useMemo(() => problemsIn(words.groups), [words.groups]);
+  // The verdict and the switch are painted first; a long checklist follows without holding them up.
+  const groups = useDeferredValue(problemsOnly ? problems : words.groups, NO_GROUPS);
+  const counts = { count: countRows(problems), total: countRows(words.groups) };
+
+  return (
+    <DocumentSheet
+      title={words.title}
+      fields={words.fields}
+      controls={
+        <Checkbox
+          asSwitch
+          label={t('items.problemsOnly')}
+          description={t('items.problemCount', counts)}
+          value={problemsOnly}
+          onChange={setProblemsOnly}
+          style={styles.switch}
+        />
+      }
+    >
+      {groups.map(({ key, ...group }) => (
+        <Group key={key} {...group} wide={wide} />
+      ))}
+      {problemsOnly && counts.count === 0 && (
+        <EmptyState icon="check-circle" title={t('items.noProblems')} />
+      )}
+      <AppText variant="caption">{t('items.guidanceOnly')}</AppText>
+    </DocumentSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  switch: { alignSelf: 'flex-start', marginTop: spacing.sm },
+});

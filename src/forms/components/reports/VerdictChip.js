@@ -1,0 +1,8 @@
+import useTranslation from '../../../hooks/useTranslation';
+import { VERDICT_TONES } from '../../../utils/i18n/reports/verdictTones';
+import Chip from '../../../components/Chip';
+
+export default function VerdictChip({ verdict }) {
+  const { t } = useTranslation('common');
+  return <Chip label={t(`verdict.${verdict}`)} tone={VERDICT_TONES[verdict]} />;
+}

@@ -1,0 +1,85 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { isOpen } from '../../../rules/appointments/transitions.js';
+import { programmeProgress } from '../../../rules/consulting/progress.js';
+import { LONG_TEXT_LIMIT, PHOTOS_PER_SESSION } from '../../../rules/limits.js';
+import Card from '../../components/Card';
+import FormField from '../../components/FormField';
+import View from '../../components/View';
+import { useAppointments } from '../../hooks/appointments';
+import useProgrammes from '../../hooks/consulting/useProgrammes';
+import { spacing } from '../../theme';
+import useTranslation from '../../hooks/useTranslation';
+import useWideScreen from '../../hooks/useWideScreen';
+import AppointmentLink from './AppointmentLink';
+import AssessmentLink from './AssessmentLink';
+import LastAdvice from './LastAdvice';
+import Shortfalls from './Shortfalls';
+import useSuggestions from './useSuggestions';
+import VisitFields from './VisitFields';
+import PhotoField from '../photos/PhotoField';
+
+const UNKNOWN_PROGRESS = programmeProgress([]);
+
+const soonestFirst = (one, other) => (one.startsAt < other.startsAt ? -1 : 1);
+
+const Photos = ({ value, ref, onBlur, error, ...props }) => (
+  <PhotoField photoIds={value} {...props} />
+);
+
+/** The fields of a consulting record. None of them needs the server; what it knows only helps. */
+export default function ConsultingForm({ form, premises, amending }) {
+  const { t } = useTranslation('consulting');
+  const wide = useWideScreen();
+  const known = useProgrammes(premises.id).data;
+  const progress = known ?? UNKNOWN_PROGRESS;
+  const { items } = useAppointments({ premisesId: premises.id });
+  const appointments = useMemo(() => items.filter(isOpen).sort(soonestFirst), [items]);
+  useSuggestions(form, { progress, appointments });
+
+  const passage = (name) => (
+    <FormField
+      {...form.field(name)}
+      label={t(`fields.${name}`)}
+      limit={LONG_TEXT_LIMIT}
+      multiline
+      inputStyle={styles.passage}
+    />
+  );
+
+  return (
+    <View style={[styles.parts, wide && styles.sideBySide]}>
+      <Card style={[styles.part, wide && styles.side]}>
+        <VisitFields
+          {...{ form, progress, appointments }}
+          suggests={!amending}
+          isKnown={Boolean(known)}
+        />
+        <AppointmentLink form={form} appointments={appointments} />
+      </Card>
+      <Card style={[styles.part, wide && styles.main]}>
+        {!amending && <LastAdvice form={form} progress={progress} />}
+        <Shortfalls form={form} premisesId={premises.id} />
+        {passage('findings')}
+        {passage('recommendations')}
+        <FormField
+          {...form.field('photoIds')}
+          as={Photos}
+          label={t('common:routes.ConsultingRecord')}
+          premisesId={premises.id}
+          limit={PHOTOS_PER_SESSION}
+        />
+        <AssessmentLink form={form} premises={premises} />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  parts: { gap: spacing.lg },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
+  part: { gap: spacing.lg },
+  side: { flex: 2 },
+  main: { flex: 3 },
+  passage: { minHeight: 160 },
+});

@@ -1,0 +1,72 @@
+import { Linking, Platform } from 'react-native';
+import { PHOTO_MEGABYTE_LIMIT, PHOTO_MEGAPIXEL_LIMIT } from '../../../rules/limits.js';
+import AppText from '../../components/AppText';
+import Busy from '../../components/Busy';
+import Button from '../../components/Button';
+import Column from '../../components/Column';
+import Notice from '../../components/Notice';
+import Row from '../../components/Row';
+import usePhotoActions from '../../hooks/photos/usePhotoActions';
+import { confirm } from '../../stores/confirm';
+import useTranslation from '../../hooks/useTranslation';
+import PhotoStrip from '../components/photos/PhotoStrip';
+
+const LIMITS = { megabytes: PHOTO_MEGABYTE_LIMIT, megapixels: PHOTO_MEGAPIXEL_LIMIT };
+
+// In a computer's browser both buttons would open the same file dialog.
+const HAS_CAMERA_BUTTON =
+  Platform.OS !== 'web' || window.matchMedia('(any-pointer: coarse)').matches;
+
+/** `label` names what the photos are of, for screen readers. */
+export default function PhotoField({ premisesId, photoIds = [], onChange, limit, label, spare }) {
+  const { t } = useTranslation('photos');
+  const photos = usePhotoActions({ premisesId, photoIds, onChange, limit, spare });
+
+  async function askToRemove(id) {
+    const question = { title: t('removeQuestion'), confirmLabel: t('common:actions.remove') };
+    if (await confirm({ ...question, danger: true })) photos.remove(id);
+  }
+
+  const addButton = (action, icon) => (
+    <Button
+      compact
+      variant="secondary"
+      icon={icon}
+      label={t(action)}
+      accessibilityLabel={`${t(action)}: ${label}`}
+      disabled={photos.busy}
+      onPress={photos[action]}
+    />
+  );
+
+  return (
+    <Column gap="sm">
+      <AppText variant="secondary">{t('room', { used: photoIds.length, limit })}</AppText>
+      <PhotoStrip photoIds={photoIds} label={label} onRemove={photos.busy ? null : askToRemove} />
+      {photos.room > 0 && (
+        <Row>
+          {HAS_CAMERA_BUTTON && addButton('take', 'camera')}
+          {addButton('choose', 'image')}
+        </Row>
+      )}
+      {photos.busy && <Busy label={t('preparing')} />}
+      {photos.problem && (
+        <Notice
+          tone="fail"
+          actions={
+            photos.problem === 'cameraRefused' && (
+              <Button
+                compact
+                variant="secondary"
+                label={t('openSettings')}
+                onPress={Linking.openSettings}
+              />
+            )
+          }
+        >
+          {t(`problems.${photos.problem}`, { ...LIMITS, limit })}
+        </Notice>
+      )}
+    </Column>
+  );
+}

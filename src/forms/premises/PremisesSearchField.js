@@ -1,0 +1,7 @@
+import useTranslation from '../../hooks/useTranslation';
+import SearchField from '../SearchField';
+
+export default function PremisesSearchField(props) {
+  const { t } = useTranslation('premises');
+  return <SearchField label={t('search.label')} placeholder={t('search.placeholder')} {...props} />;
+}

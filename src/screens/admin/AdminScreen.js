@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import Icon from '../../components/Icon';
+import Page from '../../components/Page';
+import Row from '../../components/Row';
+import View from '../../components/View';
+import useTranslation from '../../hooks/useTranslation';
+
+const TASKS = [
+  { route: 'AdminPremises', params: { id: 'new' }, icon: 'plus-square', title: 'premises.new' },
+  { route: 'AdminOfficer', icon: 'user-plus' },
+  { route: 'AdminAccounts', icon: 'users' },
+  { route: 'AdminChecklist', icon: 'check-square' },
+  { route: 'AdminGovernment', icon: 'flag' },
+  { route: 'AdminLog', icon: 'list' },
+];
+
+export default function AdminScreen({ navigation }) {
+  const { t } = useTranslation('admin');
+  return (
+    <Page title={t('common:routes.Admin')} narrow>
+      {TASKS.map(({ route, params, icon, title = `common:routes.${route}` }) => (
+        <Card key={route} onPress={() => navigation.navigate(route, params)}>
+          <Row wrap={false} gap="lg">
+            <Icon name={icon} size={24} tone="action" />
+            <View style={styles.words}>
+              <AppText variant="cardTitle">{t(title)}</AppText>
+              <AppText variant="secondary">{t(`tasks.${route}`)}</AppText>
+            </View>
+            <Icon name="chevron-right" tone="neutral" />
+          </Row>
+        </Card>
+      ))}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1 },
+});

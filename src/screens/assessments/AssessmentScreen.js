@@ -1,0 +1,93 @@
+import { useCallback } from 'react';
+import Busy from '../../components/Busy';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import Page from '../../components/Page';
+import QueryState from '../../components/QueryState';
+import { WithEarlierAnswers } from '../../forms/assessments/EarlierAnswers';
+import Wizard from '../../forms/assessments/Wizard';
+import useDiscardAssessment from '../../hooks/assessments/useDiscardAssessment';
+import { useDraft, useDraftActions, useDraftLookup } from '../../hooks/outbox/useDrafts';
+import useTemplate from '../../hooks/checklists/useTemplate';
+import useTranslation from '../../hooks/useTranslation';
+import DraftNotice from '../outbox/DraftNotice';
+import SaveStatus from '../outbox/SaveStatus';
+
+// Not the answers: giving one must not redraw the whole screen.
+const outline = (entry) => ({
+  state: entry?.state,
+  type: entry?.content.type,
+  premisesId: entry?.content.premisesId,
+  premisesName: entry?.content.premisesName,
+  templateVersion: entry?.content.templateVersion,
+});
+
+function NoDraft({ lookup, navigation }) {
+  const { t } = useTranslation('assessments');
+  const { sendNow } = useDraftActions();
+  if (lookup === 'loading') return <Busy />;
+  return lookup === 'unreachable' ? (
+    <EmptyState
+      icon="wifi-off"
+      title={t('absent.offlineTitle')}
+      message={t('absent.offlineMessage')}
+      action={<Button label={t('common:actions.retry')} onPress={() => sendNow()} />}
+    />
+  ) : (
+    <EmptyState
+      icon="file"
+      title={t('absent.title')}
+      message={t('absent.message')}
+      action={<Button label={t('absent.reports')} onPress={() => navigation.replace('Reports')} />}
+    />
+  );
+}
+
+export default function AssessmentScreen({ navigation, route }) {
+  const { id, step } = route.params;
+  const { t, language } = useTranslation('assessments');
+  const lookup = useDraftLookup(id);
+  const draft = useDraft(id, outline);
+  const template = useTemplate(draft.templateVersion);
+  const discard = useDiscardAssessment();
+
+  const showReport = useCallback(() => navigation.replace('Report', { id }), [navigation, id]);
+  const showPageInUrl = useCallback((key) => navigation.setParams({ step: key }), [navigation]);
+
+  async function discardAndLeave() {
+    if (!(await discard(id))) return;
+    if (navigation.canGoBack()) navigation.goBack();
+    else navigation.replace(draft.type === 'self' ? 'OperatorHome' : 'OfficerDashboard');
+  }
+
+  const kind = t(draft.type ? `common:assessmentType.${draft.type}` : 'common:routes.Assessment');
+  const byOfficer = draft.type && draft.type !== 'self';
+  const title = byOfficer ? `${draft.premisesName} · ${kind}` : kind;
+
+  if (draft.state === 'draft' && template.data) {
+    const wizard = (
+      <Wizard
+        key={`${id} ${language}`}
+        id={id}
+        template={template.data}
+        title={title}
+        pageKey={step}
+        onPageChange={showPageInUrl}
+        onSubmitted={showReport}
+        onDiscard={discardAndLeave}
+        notice={<DraftNotice id={id} />}
+        saveStatus={<SaveStatus id={id} />}
+      />
+    );
+    if (!byOfficer) return wizard;
+    return <WithEarlierAnswers premisesId={draft.premisesId}>{wizard}</WithEarlierAnswers>;
+  }
+
+  return (
+    <Page title={title} narrow>
+      <DraftNotice id={id} />
+      {draft.state === 'draft' && <QueryState query={template}>{() => null}</QueryState>}
+      {!draft.state && <NoDraft lookup={lookup} navigation={navigation} />}
+    </Page>
+  );
+}

@@ -1,0 +1,105 @@
+import { StyleSheet } from 'react-native';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Chip from '../../components/Chip';
+import Notice from '../../components/Notice';
+import Page from '../../components/Page';
+import QueryState, { hasData } from '../../components/QueryState';
+import Row from '../../components/Row';
+import wholeDates from '../../components/wholeDates';
+import ConsultingSheet from '../../forms/components/consulting/ConsultingSheet';
+import { useConsultingRecord } from '../../hooks/consulting/useConsulting';
+import { useDraft } from '../../hooks/outbox/useDrafts';
+import useFormat from '../../hooks/useFormat';
+import { useMarkSessionRead } from '../../hooks/useMarkRead';
+import { useAmendConsulting } from '../../hooks/consulting/useStartConsulting';
+import { useUser } from '../../stores/session';
+import { describeSession, sessionTitle } from '../../utils/i18n/consulting';
+import useTranslation from '../../hooks/useTranslation';
+import ConsultingActions from './ConsultingActions';
+import DraftNotice from '../outbox/DraftNotice';
+import EarlierVersions from './EarlierVersions';
+
+function Receipt({ readAt }) {
+  const { t } = useTranslation('consulting');
+  const format = useFormat();
+  return readAt ? (
+    <Notice tone="good" icon="eye">
+      <AppText>{wholeDates(t('record.readOn', { time: format.dateTime(readAt) }))}</AppText>
+    </Notice>
+  ) : (
+    <Notice icon="send">{t('record.notRead')}</Notice>
+  );
+}
+
+function AmendButton({ session }) {
+  const { t } = useTranslation('consulting');
+  const amend = useAmendConsulting();
+  const isBegun = useDraft(session.id, (entry) => entry?.state === 'draft');
+  return (
+    <Button
+      variant="secondary"
+      compact
+      icon="edit-2"
+      label={t(isBegun ? 'record.continueAmending' : 'record.amend')}
+      onPress={() => amend(session)}
+    />
+  );
+}
+
+export default function ConsultingRecordScreen({ route, navigation }) {
+  const { id } = route.params;
+  const { t } = useTranslation('consulting');
+  const format = useFormat();
+  const user = useUser();
+  const query = useConsultingRecord(id);
+  const session = hasData(query) ? query.data : undefined;
+  const words = session && describeSession(session, t, format);
+  const mayAmend = session?.officerId === user.id && session.unsent !== 'refused';
+  useMarkSessionRead(session);
+
+  const controls = (words?.edited || session?.report || mayAmend) && (
+    <Row justify="space-between">
+      {words.edited && <Chip label={words.edited} icon="edit-2" outlined style={styles.edited} />}
+      {session.report && (
+        <Button
+          variant="secondary"
+          compact
+          icon="file-text"
+          label={t('form.openAssessment')}
+          onPress={() => navigation.navigate('Report', { id: session.report.id })}
+        />
+      )}
+      {mayAmend && <AmendButton session={session} />}
+    </Row>
+  );
+
+  return (
+    <Page
+      title={t('common:routes.ConsultingRecord')}
+      desk
+      narrow
+      footer={session && <ConsultingActions session={session} words={words} />}
+    >
+      <DraftNotice id={id} />
+      <QueryState query={query}>
+        {({ unsent, readAt, photoIds, versions, later }) => (
+          <>
+            {user.role === 'officer' && !unsent && <Receipt readAt={readAt} />}
+            <ConsultingSheet title={sessionTitle(session, t)} {...{ words, photoIds, controls }} />
+            {later && (
+              <ConsultingSheet
+                title={t('record.later')}
+                words={describeSession(later, t, format)}
+                photoIds={later.photoIds}
+              />
+            )}
+            <EarlierVersions versions={versions} />
+          </>
+        )}
+      </QueryState>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ edited: { alignSelf: 'center' } });

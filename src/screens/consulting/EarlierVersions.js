@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import Button from '../../components/Button';
+import ConsultingSheet from '../../forms/components/consulting/ConsultingSheet';
+import useFormat from '../../hooks/useFormat';
+import { describeSession } from '../../utils/i18n/consulting';
+import useTranslation from '../../hooks/useTranslation';
+
+/** What a consulting record said before each amendment, newest first. */
+export default function EarlierVersions({ versions }) {
+  const { t } = useTranslation('consulting');
+  const format = useFormat();
+  const [open, setOpen] = useState(false);
+  if (versions.length === 0) return null;
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon={open ? 'chevron-up' : 'chevron-down'}
+        label={t('record.earlier', { kept: versions.length })}
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+      />
+      {open &&
+        versions.map((version) => (
+          <ConsultingSheet
+            key={version.revision}
+            title={t('record.version', {
+              revision: version.revision,
+              time: format.dateTime(version.updatedAt),
+            })}
+            words={describeSession(version, t, format)}
+            photoIds={version.photoIds}
+          />
+        ))}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { StyleSheet } from 'react-native';
+import { PROGRAMMES } from '../../../rules/vocabulary.js';
+import ActionBar from '../../components/ActionBar';
+import AppText from '../../components/AppText';
+import Notice from '../../components/Notice';
+import Page from '../../components/Page';
+import QueryState, { hasData } from '../../components/QueryState';
+import Row from '../../components/Row';
+import usePremises from '../../hooks/premises/usePremises';
+import useProgrammes from '../../hooks/consulting/useProgrammes';
+import { useUser } from '../../stores/session';
+import useTranslation from '../../hooks/useTranslation';
+import useWideScreen from '../../hooks/useWideScreen';
+import ProgrammeCard from './ProgrammeCard';
+import ShareProgress from './ShareProgress';
+
+function PremisesName({ id }) {
+  const query = usePremises(id);
+  return hasData(query) && <AppText variant="title">{query.data.name}</AppText>;
+}
+
+export default function ProgrammesScreen({ route }) {
+  const { t } = useTranslation('consulting');
+  const user = useUser();
+  const wide = useWideScreen();
+  const isOperator = user.role === 'operator';
+  const premisesId = isOperator ? user.premisesId : route.params?.premisesId;
+  const query = useProgrammes(premisesId);
+  const progress = hasData(query) ? query.data : [];
+
+  const footer = isOperator && (
+    <ActionBar>
+      <ShareProgress />
+    </ActionBar>
+  );
+  return (
+    <Page title={t('common:routes.Programmes')} footer={footer}>
+      {!isOperator && premisesId && <PremisesName id={premisesId} />}
+      <AppText>{t('programmes.intro')}</AppText>
+      {premisesId && <QueryState query={query}>{() => null}</QueryState>}
+      <Row gap="lg" align="stretch">
+        {PROGRAMMES.map((programme) => (
+          <ProgrammeCard
+            key={programme}
+            programme={programme}
+            progress={progress.find((entry) => entry.programme === programme)}
+            level={2}
+            style={wide ? styles.half : styles.whole}
+          >
+            <AppText variant="secondary">{t(`programmes.${programme}`)}</AppText>
+          </ProgrammeCard>
+        ))}
+      </Row>
+      {isOperator && <Notice>{t('programmes.join')}</Notice>}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  whole: { width: '100%' },
+  half: { flexBasis: '40%', flexGrow: 1 },
+});

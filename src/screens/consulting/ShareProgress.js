@@ -1,0 +1,21 @@
+import { ShareButton } from '../../components/DocumentButtons';
+import { loadWholeOverview } from '../../hooks/consulting/useConsulting';
+import useFormat from '../../hooks/useFormat';
+import { useUser } from '../../stores/session';
+import { overviewText } from '../../exporters/consulting/consultingText';
+import useTranslation from '../../hooks/useTranslation';
+
+/** Shares the progress and schedule of every premises that the user may see. */
+export default function ShareProgress(button) {
+  const { t } = useTranslation('consulting');
+  const format = useFormat();
+  const owner = useUser().government.name;
+  return (
+    <ShareButton
+      label={t('share.button')}
+      title={t('share.title')}
+      text={async () => overviewText(await loadWholeOverview(), { owner, t, format })}
+      {...button}
+    />
+  );
+}

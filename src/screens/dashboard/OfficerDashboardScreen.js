@@ -1,0 +1,99 @@
+import { StyleSheet } from 'react-native';
+import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
+import Chip from '../../components/Chip';
+import Column from '../../components/Column';
+import EmptyState from '../../components/EmptyState';
+import IdentityHeader from '../../components/IdentityHeader';
+import Page from '../../components/Page';
+import QueryState from '../../components/QueryState';
+import Row from '../../components/Row';
+import Section from '../../components/Section';
+import useDashboard from '../../hooks/dashboard';
+import { useUser } from '../../stores/session';
+import useTranslation from '../../hooks/useTranslation';
+import { ConsultingFigures, KeyFigures } from './AreaFigures';
+import IneligiblePremises from './IneligiblePremises';
+import OpenDrafts from '../outbox/OpenDrafts';
+import OutboxBanner from '../outbox/OutboxBanner';
+
+const PLACES = {
+  PremisesList: 'map-pin',
+  ConsultingList: 'message-square',
+  Schedule: 'calendar',
+  Reports: 'file-text',
+};
+
+function NoPremises({ isAdmin, navigation }) {
+  const { t } = useTranslation('dashboard');
+  const add = () => navigation.navigate('AdminPremises', { id: 'new' });
+  return (
+    <EmptyState
+      icon="map-pin"
+      title={t('firstPremises.title')}
+      message={t(isAdmin ? 'firstPremises.forAdmin' : 'firstPremises.forOfficer')}
+      action={isAdmin && <Button icon="plus" label={t('firstPremises.add')} onPress={add} />}
+    />
+  );
+}
+
+export default function OfficerDashboardScreen({ navigation }) {
+  const { t } = useTranslation('dashboard');
+  const { government, displayName, isAdmin } = useUser();
+  const query = useDashboard();
+  const places = { ...PLACES, ...(isAdmin && { Admin: 'sliders' }) };
+
+  const header = (
+    <IdentityHeader title={government.name} subtitle={displayName}>
+      <Row>
+        <Chip outlined tone="action" label={t(`common:role.${isAdmin ? 'admin' : 'officer'}`)} />
+        {query.data && (
+          <Chip outlined label={t('premisesCount', { count: query.data.premisesCount })} />
+        )}
+      </Row>
+    </IdentityHeader>
+  );
+
+  return (
+    <Page title={t('common:routes.OfficerDashboard')} header={header} onRefresh={query.refetch}>
+      <OutboxBanner />
+      <OpenDrafts />
+      <QueryState
+        query={query}
+        isEmpty={(figures) => figures.premisesCount === 0}
+        empty={<NoPremises {...{ isAdmin, navigation }} />}
+      >
+        {(figures) => (
+          <>
+            <KeyFigures figures={figures} />
+            <Row gap="lg" align="flex-start">
+              <Column style={styles.half}>
+                <IneligiblePremises figures={figures} />
+              </Column>
+              <Column style={styles.half}>
+                <ConsultingFigures figures={figures} />
+              </Column>
+            </Row>
+          </>
+        )}
+      </QueryState>
+      <Section title={t('goTo')}>
+        <ButtonRow>
+          {Object.entries(places).map(([screen, icon]) => (
+            <Button
+              key={screen}
+              variant="secondary"
+              icon={icon}
+              label={t([`common:navigation.${screen}`, `common:routes.${screen}`])}
+              onPress={() => navigation.navigate(screen)}
+            />
+          ))}
+        </ButtonRow>
+      </Section>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+});

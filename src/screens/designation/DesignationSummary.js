@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { dueReasons } from '../../../rules/premises/views.js';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Row from '../../components/Row';
+import wholeDates from '../../components/wholeDates';
+import DesignationChip, {
+  DESIGNATION_TONES,
+} from '../../forms/components/designation/DesignationChip';
+import useDueLines from '../../hooks/assessments/useDueLines';
+import useFormat from '../../hooks/useFormat';
+import { useUser } from '../../stores/session';
+import { termText } from '../../utils/i18n/designation';
+import useTranslation from '../../hooks/useTranslation';
+
+/** The designation with its term. With `plain`, it has no link to the Designation screen. */
+export default function DesignationSummary({ premises, title, plain }) {
+  const { t } = useTranslation('premises');
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { role } = useUser();
+  const warning = dueReasons(premises, useDueLines()).find((reason) =>
+    ['designationEnding', 'designationExpired'].includes(reason),
+  );
+  const term = termText(premises, t, format);
+  const reason = premises.designation === 'revoked' && premises.designationHistory?.[0]?.reason;
+
+  return (
+    <Card tone={warning ? 'attention' : DESIGNATION_TONES[premises.designation]}>
+      <Row justify="space-between">
+        <AppText variant="cardTitle" level={2}>
+          {title ?? t('designation.title')}
+        </AppText>
+        <DesignationChip premises={premises} />
+      </Row>
+      {Boolean(term) && <AppText>{wholeDates(term)}</AppText>}
+      {Boolean(reason) && <AppText>{t('designation.because', { reason })}</AppText>}
+      {warning && <AppText tone="attention">{t(`designation.${role}.${warning}`)}</AppText>}
+      {!plain && (
+        <Row>
+          <Button
+            compact
+            variant="secondary"
+            label={t(`designation.${role}.open`)}
+            onPress={() => navigation.navigate('Designation', { id: premises.id })}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,92 @@
+import { useDeferredValue } from 'react';
+import { StyleSheet } from 'react-native';
+import Button from '../../components/Button';
+import Column from '../../components/Column';
+import CopyStatus from '../../components/CopyStatus';
+import Page from '../../components/Page';
+import QueryState, { hasData } from '../../components/QueryState';
+import Section from '../../components/Section';
+import ReportCard from '../../forms/components/reports/ReportCard';
+import { refreshAfter } from '../../hooks/refreshAfter';
+import usePremises from '../../hooks/premises/usePremises';
+import useReports from '../../hooks/reports/useReports';
+import { useUser } from '../../stores/session';
+import useTranslation from '../../hooks/useTranslation';
+import useWideScreen from '../../hooks/useWideScreen';
+import DesignationSummary from '../designation/DesignationSummary';
+import NextStep from './NextStep';
+import PremisesHeader from './PremisesHeader';
+import Shortcuts from './Shortcuts';
+import LatestConsulting from '../consulting/LatestConsulting';
+import NextAppointment from '../appointments/NextAppointment';
+import OpenCorrections from '../corrections/OpenCorrections';
+import OutboxBanner from '../outbox/OutboxBanner';
+
+const RECENT_REPORTS = 3;
+
+const refresh = () => refreshAfter('reports', 'appointments', 'consulting-sessions', 'corrections');
+
+function RecentReports({ query, onSeeAll }) {
+  const { t } = useTranslation('home');
+  if (query.data && query.items.length === 0) return null;
+  const seeAll = (
+    <Button variant="quiet" compact label={t('common:actions.seeAll')} onPress={onSeeAll} />
+  );
+  return (
+    <Section title={t('recent')} action={seeAll}>
+      <QueryState query={query} quiet>
+        {() => query.items.map((report) => <ReportCard key={report.id} report={report} />)}
+      </QueryState>
+    </Section>
+  );
+}
+
+export default function OperatorHomeScreen({ navigation }) {
+  const { t } = useTranslation('home');
+  const { premisesId, premisesName, government } = useUser();
+  const wide = useWideScreen();
+  // On a phone, what lies below the first screenful is drawn a moment later.
+  const restIsDue = useDeferredValue(true, wide);
+  const premises = usePremises(premisesId);
+  const reports = useReports({ limit: RECENT_REPORTS });
+  const name = premises.data?.name ?? premisesName;
+  const hasDesignation = premises.data && premises.data.designation !== 'none';
+
+  const recent = <RecentReports query={reports} onSeeAll={() => navigation.navigate('Reports')} />;
+
+  return (
+    <Page
+      title={t('common:routes.OperatorHome')}
+      header={<PremisesHeader name={name} government={government.name} premises={premises.data} />}
+      onRefresh={refresh}
+    >
+      <OutboxBanner />
+      {hasData(premises) && <CopyStatus query={premises} />}
+      <Column gap="xl" style={wide && styles.sideBySide}>
+        <Column gap="xl" style={wide && styles.main}>
+          <NextStep
+            premises={{ id: premisesId, name }}
+            hasNoReports={Boolean(reports.data) && reports.items.length === 0}
+          />
+          <OpenCorrections premisesId={premisesId} />
+          {wide && recent}
+        </Column>
+        {restIsDue && (
+          <Column gap="xl" style={wide && styles.side}>
+            <NextAppointment premisesId={premisesId} />
+            <LatestConsulting />
+            {!wide && recent}
+            {hasDesignation && <DesignationSummary premises={premises.data} />}
+            <Shortcuts />
+          </Column>
+        )}
+      </Column>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
+  main: { flex: 3 },
+  side: { flex: 2 },
+});

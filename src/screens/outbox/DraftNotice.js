@@ -1,0 +1,50 @@
+import Column from '../../components/Column';
+import { useDraft, useIsUnstored } from '../../hooks/outbox/useDrafts';
+import EndedNotice from './EndedNotice';
+import LostEditNotice from './LostEditNotice';
+import NotStoredNotice from './NotStoredNotice';
+import RefusalNotice from './RefusalNotice';
+import useWorkPlaces from './useWorkPlaces';
+import WaitingNotice from './WaitingNotice';
+
+// Answers are left out, so that typing never draws this again.
+const outline = (entry) =>
+  entry && {
+    id: entry.id,
+    kind: entry.kind,
+    state: entry.state,
+    refusal: entry.refusal,
+    ending: entry.ending,
+    copy: entry.copies[0],
+    isAmending: entry.earlier?.state === 'queued',
+  };
+
+function noticesFor({ state, refusal, copy, isAmending }, { isForm }) {
+  if (state === 'draft') {
+    return [
+      isForm && copy && LostEditNotice,
+      refusal && RefusalNotice,
+      !isForm && isAmending && WaitingNotice,
+    ];
+  }
+  if (state === 'queued') return [WaitingNotice];
+  if (state === 'refused') return [RefusalNotice];
+  return [(state === 'closed' || isForm) && EndedNotice];
+}
+
+/** Whatever the user must know or decide about a draft or a submission. Mostly that is nothing. */
+export default function DraftNotice({ id }) {
+  const entry = useDraft(id, outline);
+  const isUnstored = useIsUnstored(id);
+  const places = useWorkPlaces(entry?.kind);
+  if (!entry) return null;
+
+  const warns = isUnstored && entry.state !== 'done' && !places.isOutbox;
+  const notices = [warns && NotStoredNotice, ...noticesFor(entry, places)];
+  if (!notices.some(Boolean)) return null;
+  return (
+    <Column>
+      {notices.map((Shown, slot) => Shown && <Shown key={slot} entry={entry} places={places} />)}
+    </Column>
+  );
+}

@@ -1,0 +1,37 @@
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import wholeDates from '../../components/wholeDates';
+import { useDraftActions } from '../../hooks/outbox/useDrafts';
+import useFormat from '../../hooks/useFormat';
+import useTranslation from '../../hooks/useTranslation';
+import DiscardButton from './DiscardButton';
+
+export default function LostEditNotice({ entry: { id, copy } }) {
+  const { t } = useTranslation('outbox');
+  const format = useFormat();
+  const drafts = useDraftActions();
+  const actions = (
+    <>
+      <Button
+        compact
+        variant="secondary"
+        icon="rotate-ccw"
+        label={t(`lost.${copy.reason}.restore`)}
+        onPress={() => drafts.restore(id)}
+      />
+      <DiscardButton label={t('lost.drop')} onDiscard={() => drafts.dropCopy(id)} />
+    </>
+  );
+  return (
+    <Notice
+      tone={copy.reason === 'displaced' ? 'info' : 'attention'}
+      title={t(`lost.${copy.reason}.title`)}
+      actions={actions}
+    >
+      <AppText>
+        {wholeDates(t(`lost.${copy.reason}.message`, { time: format.dateTime(copy.updatedAt) }))}
+      </AppText>
+    </Notice>
+  );
+}

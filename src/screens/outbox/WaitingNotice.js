@@ -1,0 +1,34 @@
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import { useSaveState } from '../../hooks/outbox/useDrafts';
+import useTranslation from '../../hooks/useTranslation';
+import SendNowButton from './SendNowButton';
+
+export default function WaitingNotice({ entry: { id, kind }, places }) {
+  const { t } = useTranslation('outbox');
+  const { delay } = useSaveState(id);
+  const canRetry = delay && !places.isOutbox;
+  const actions = (canRetry || places.openRecord) && (
+    <>
+      {canRetry && <SendNowButton compact variant="secondary" />}
+      {places.openRecord && (
+        <Button
+          compact
+          variant="secondary"
+          label={t(`openRecord.${kind}`)}
+          onPress={() => places.openRecord(id)}
+        />
+      )}
+    </>
+  );
+  return (
+    <Notice
+      tone={delay ? 'attention' : 'info'}
+      icon={delay ? 'cloud-off' : 'upload-cloud'}
+      title={t(delay ? 'waiting.title' : 'waiting.sending')}
+      actions={actions}
+    >
+      {delay && t([`waiting.${delay}`, 'waiting.serverTrouble'])}
+    </Notice>
+  );
+}

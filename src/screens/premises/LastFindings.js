@@ -1,0 +1,80 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { photoIdsOf } from '../../../rules/assessments/answers.js';
+import { findingsOf, violationText } from '../../../rules/reports/findings.js';
+import { itemInLanguage } from '../../../rules/checklists/itemTexts.js';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Chip from '../../components/Chip';
+import Column from '../../components/Column';
+import Row from '../../components/Row';
+import Section from '../../components/Section';
+import wholeDates from '../../components/wholeDates';
+import useFormat from '../../hooks/useFormat';
+import useLastFindings from '../../hooks/assessments/useLastFindings';
+import { keepThumbnails } from '../../hooks/photos/usePhotos';
+import useTemplate from '../../hooks/checklists/useTemplate';
+import { colors, spacing } from '../../theme';
+import { describeAnswer } from '../../utils/i18n/reports/items';
+import useTranslation from '../../hooks/useTranslation';
+
+const SHOWN_AT_FIRST = 4;
+
+function Finding({ item, answer }) {
+  const { t, language } = useTranslation('reports');
+  const worded = itemInLanguage(item, language);
+  return (
+    <Column gap="xs" style={styles.finding}>
+      <Row justify="space-between">
+        <AppText bold>{worded.title}</AppText>
+        <Chip {...describeAnswer({ ...item, answer }, t)} />
+      </Row>
+      <AppText variant="secondary">{violationText(worded, answer)}</AppText>
+    </Column>
+  );
+}
+
+/** What fell short at the latest officer evaluation. Showing it also keeps it for offline. */
+export default function LastFindings({ premisesId }) {
+  const { t } = useTranslation('premises');
+  const format = useFormat();
+  const [showAll, setShowAll] = useState(false);
+  const report = useLastFindings(premisesId).data?.officer;
+  const items = useTemplate(report?.templateVersion).data?.items;
+
+  useEffect(() => {
+    if (report) keepThumbnails(photoIdsOf(report.answers));
+  }, [report]);
+
+  if (!items) return null;
+  const findings = [...findingsOf({ items, answers: report.answers }).values()];
+  const shown = showAll ? findings : findings.slice(0, SHOWN_AT_FIRST);
+  return (
+    <Section title={t('findings.title')}>
+      <Card>
+        <AppText variant="secondary">
+          {wholeDates(
+            `${t(`common:assessmentType.${report.type}`)} · ${format.date(report.submittedAt)}`,
+          )}
+        </AppText>
+        {findings.length === 0 && <AppText>{t('findings.none')}</AppText>}
+        {shown.map((finding) => (
+          <Finding key={finding.item.code} {...finding} />
+        ))}
+        {shown.length < findings.length && (
+          <Button
+            compact
+            variant="quiet"
+            label={t('findings.showAll', { total: findings.length })}
+            onPress={() => setShowAll(true)}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  finding: { paddingTop: spacing.sm, borderTopWidth: 1, borderColor: colors.border },
+});

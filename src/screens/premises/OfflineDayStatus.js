@@ -1,0 +1,72 @@
+import { useEffect, useReducer } from 'react';
+import { StyleSheet } from 'react-native';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Icon from '../../components/Icon';
+import Row from '../../components/Row';
+import useFormat from '../../hooks/useFormat';
+import useOfflineCopy from '../../hooks/premises/useOfflineCopy';
+import useOfflineDay from '../../hooks/premises/useOfflineDay';
+import useTranslation from '../../hooks/useTranslation';
+
+const MINUTE_MS = 60_000;
+
+const LOOKS = {
+  ready: { icon: 'check-circle', tone: 'good' },
+  preparing: { icon: 'download-cloud', tone: 'neutral' },
+  inUse: { icon: 'wifi-off', tone: 'attention' },
+  kept: { icon: 'hard-drive', tone: 'neutral' },
+  missing: { icon: 'alert-triangle', tone: 'attention' },
+  notSaved: { icon: 'alert-triangle', tone: 'fail' },
+};
+
+function stateOf({ error, isSuccess }, copy, isOffline) {
+  // Only a failed call has a kind.
+  if (error && !error.kind) return 'notSaved';
+  if (isOffline) return 'inUse';
+  if (isSuccess) return 'ready';
+  if (!error) return 'preparing';
+  return copy ? 'kept' : 'missing';
+}
+
+function useRedrawEachMinute() {
+  const [, redraw] = useReducer((count) => count + 1, 0);
+  useEffect(() => {
+    const timer = setInterval(redraw, MINUTE_MS);
+    return () => clearInterval(timer);
+  }, []);
+}
+
+/** Whether the device is ready for a day with no signal, and how old its copy is. */
+export default function OfflineDayStatus({ list, style }) {
+  const { t } = useTranslation('premises');
+  const format = useFormat();
+  const work = useOfflineDay();
+  const copy = useOfflineCopy();
+  useRedrawEachMinute();
+  const state = stateOf(work, copy, list.isOffline);
+  const kept = copy?.premises.length;
+  const words = [
+    t(`offline.${state}`, { age: copy && format.age(copy.savedAt) }),
+    kept < copy?.total && t('offline.partial', { kept, total: copy.total }),
+  ];
+
+  return (
+    <Row wrap={false} style={style}>
+      <Icon name={LOOKS[state].icon} tone={LOOKS[state].tone} size={16} />
+      <AppText variant="secondary" tone={LOOKS[state].tone} style={styles.words}>
+        {words.filter(Boolean).join('\n')}
+      </AppText>
+      <Button
+        variant="quiet"
+        iconOnly
+        icon="refresh-cw"
+        label={t('offline.update')}
+        busy={work.isFetching}
+        onPress={() => Promise.all([work.refetch(), list.refetch()])}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flex: 1 } });

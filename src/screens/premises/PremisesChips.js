@@ -1,0 +1,63 @@
+import { awaitsDecision } from '../../../rules/designation/decisions.js';
+import { dueReasons, FOLLOW_UP_MONTHS } from '../../../rules/premises/views.js';
+import Chip from '../../components/Chip';
+import { CONSULTING_TONES } from '../../forms/components/consulting/ConsultingStatusChip';
+import Row from '../../components/Row';
+import wholeDates from '../../components/wholeDates';
+import DesignationChip from '../../forms/components/designation/DesignationChip';
+import { useOutbox } from '../../hooks/outbox/useDrafts';
+import useDueLines from '../../hooks/assessments/useDueLines';
+import useFormat from '../../hooks/useFormat';
+import useTranslation from '../../hooks/useTranslation';
+
+// An expired designation is left out, since the designation's own chip says so.
+const DUE_LOOKS = {
+  correctionsOverdue: { tone: 'fail', icon: 'alert-circle' },
+  designationEnding: { tone: 'attention', icon: 'clock' },
+  noRecentFollowUp: { tone: 'attention', icon: 'clipboard' },
+};
+
+/** A premises' standing for an officer: designation, consulting, and why it needs attention. */
+export default function PremisesChips({ premises }) {
+  const { t } = useTranslation('premises');
+  const format = useFormat();
+  const { id, consultingStatus, correctionsToVerify, validUntil } = premises;
+  const reasons = dueReasons(premises, useDueLines()).filter((reason) => DUE_LOOKS[reason]);
+  const unsent = useOutbox({ kind: 'assessment', premisesId: id });
+  const values = { months: FOLLOW_UP_MONTHS, day: validUntil && format.day(validUntil) };
+
+  return (
+    <Row gap="xs">
+      <DesignationChip premises={premises} />
+      {unsent.some(({ state }) => state === 'queued') && (
+        <Chip label={t('waiting')} tone="action" icon="upload-cloud" />
+      )}
+      {awaitsDecision(premises) && (
+        <Chip outlined label={t('undecided')} tone="attention" icon="help-circle" />
+      )}
+      {consultingStatus !== 'notStarted' && (
+        <Chip
+          outlined
+          label={t(`consultingChip.${consultingStatus}`)}
+          tone={CONSULTING_TONES[consultingStatus]}
+        />
+      )}
+      {reasons.map((reason) => (
+        <Chip
+          key={reason}
+          outlined
+          label={wholeDates(t(`due.${reason}`, values))}
+          {...DUE_LOOKS[reason]}
+        />
+      ))}
+      {correctionsToVerify > 0 && (
+        <Chip
+          outlined
+          label={t('toVerify', { count: correctionsToVerify })}
+          tone="action"
+          icon="check-square"
+        />
+      )}
+    </Row>
+  );
+}

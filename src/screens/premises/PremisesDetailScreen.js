@@ -1,0 +1,72 @@
+import { StyleSheet } from 'react-native';
+import Column from '../../components/Column';
+import Page from '../../components/Page';
+import QueryState, { hasData } from '../../components/QueryState';
+import Row from '../../components/Row';
+import { refreshAfter } from '../../hooks/refreshAfter';
+import usePremises from '../../hooks/premises/usePremises';
+import { useUser } from '../../stores/session';
+import useTranslation from '../../hooks/useTranslation';
+import useWideScreen from '../../hooks/useWideScreen';
+import DesignationPrompt from '../designation/DesignationPrompt';
+import DesignationSummary from '../designation/DesignationSummary';
+import OpenCorrections from '../corrections/OpenCorrections';
+import OpenDrafts from '../outbox/OpenDrafts';
+import LastFindings from './LastFindings';
+import PremisesProfile from './PremisesProfile';
+import PremisesResults from './PremisesResults';
+import VisitActions, { EvaluationBar } from './VisitActions';
+import PremisesAppointments from '../appointments/PremisesAppointments';
+import PremisesTimeline from '../history/PremisesTimeline';
+import ProgrammeProgress from '../consulting/ProgrammeProgress';
+
+function Sections({ premises, isOfficer }) {
+  const wide = useWideScreen();
+  const premisesId = premises.id;
+  const columnStyle = wide ? styles.half : styles.whole;
+  return (
+    <>
+      <PremisesProfile premises={premises} />
+      <DesignationPrompt premisesId={premisesId} />
+      {isOfficer && <VisitActions premises={premises} />}
+      <OpenDrafts premisesId={premisesId} />
+      <Row gap="xl" align="flex-start">
+        <Column gap="xl" style={columnStyle}>
+          <PremisesResults premises={premises} />
+          {isOfficer && <LastFindings premisesId={premisesId} />}
+          <OpenCorrections premisesId={premisesId} always />
+        </Column>
+        <Column gap="xl" style={columnStyle}>
+          <DesignationSummary premises={premises} />
+          <PremisesAppointments premisesId={premisesId} />
+          <ProgrammeProgress premisesId={premisesId} />
+        </Column>
+        <Column style={styles.whole}>
+          <PremisesTimeline premisesId={premisesId} />
+        </Column>
+      </Row>
+    </>
+  );
+}
+
+export default function PremisesDetailScreen({ route }) {
+  const { t } = useTranslation();
+  const query = usePremises(route.params.id);
+  const isOfficer = useUser().role === 'officer';
+  return (
+    <Page
+      title={t('routes.PremisesDetail')}
+      onRefresh={() => refreshAfter('reports', 'appointments')}
+      footer={isOfficer && hasData(query) && <EvaluationBar premises={query.data} />}
+    >
+      <QueryState query={query}>
+        {(premises) => <Sections premises={premises} isOfficer={isOfficer} />}
+      </QueryState>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  half: { flex: 1 },
+  whole: { width: '100%' },
+});

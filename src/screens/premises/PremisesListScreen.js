@@ -1,0 +1,139 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { RENEWAL_NOTICE_DAYS } from '../../../rules/designation/decisions.js';
+import { FOLLOW_UP_MONTHS } from '../../../rules/premises/views.js';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Column from '../../components/Column';
+import EmptyState from '../../components/EmptyState';
+import Page from '../../components/Page';
+import PagedList from '../../components/PagedList';
+import PillTabs from '../../components/PillTabs';
+import Row from '../../components/Row';
+import PremisesSearchField from '../../forms/premises/PremisesSearchField';
+import usePremisesList from '../../hooks/premises/usePremisesList';
+import { useUser } from '../../stores/session';
+import { spacing } from '../../theme';
+import useTranslation from '../../hooks/useTranslation';
+import useWideScreen from '../../hooks/useWideScreen';
+import OutboxBanner from '../outbox/OutboxBanner';
+import OfflineDayStatus from './OfflineDayStatus';
+import PremisesFilters, { filtersIn } from './PremisesFilters';
+import PremisesRow, { PremisesTableHeader } from './PremisesRow';
+
+const VIEWS = ['due', 'toVerify', 'ineligible'];
+const NO_FILTERS = { view: undefined, designation: undefined, consultingStatus: undefined };
+// A day offline is normal here: one line says so, in place of the list's own large notice.
+const UNREMARKED = { error: null, isFetching: false };
+const DUE_FIGURES = { months: FOLLOW_UP_MONTHS, days: RENEWAL_NOTICE_DAYS };
+
+function NoPremises({ searched, filtered }) {
+  const { t } = useTranslation('premises');
+  const navigation = useNavigation();
+  const { isAdmin } = useUser();
+  if (searched || filtered) {
+    const showAll = () => navigation.setParams(NO_FILTERS);
+    return (
+      <EmptyState
+        icon="search"
+        title={t('list.notFound')}
+        message={t(filtered ? 'list.noneInView' : 'search.help')}
+        action={
+          filtered && (
+            <Button variant="secondary" label={t('list.clearFilters')} onPress={showAll} />
+          )
+        }
+      />
+    );
+  }
+  const add = () => navigation.navigate('AdminPremises', { id: 'new' });
+  return (
+    <EmptyState
+      icon="home"
+      title={t('list.none')}
+      message={t('list.noneHelp')}
+      action={isAdmin && <Button label={t('list.add')} onPress={add} />}
+    />
+  );
+}
+
+function Count({ query: { data, total, items } }) {
+  const { t } = useTranslation('premises');
+  const words =
+    total === undefined
+      ? t('list.moreThan', { shown: items.length })
+      : t('list.count', { count: total });
+  return (
+    <AppText variant="label" role="status" aria-live="polite">
+      {data ? words : ''}
+    </AppText>
+  );
+}
+
+export default function PremisesListScreen({ navigation, route: { params = {} } }) {
+  const { t } = useTranslation('premises');
+  const wide = useWideScreen();
+  const list = useRef(null);
+  const [search, setSearch] = useState('');
+  const view = VIEWS.find((name) => name === params.view);
+  const filters = filtersIn(params);
+  const query = usePremisesList({ search, view, ...filters });
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query.term, view, filters.designation, filters.consultingStatus]);
+
+  const open = useCallback(({ id }) => navigation.navigate('PremisesDetail', { id }), [navigation]);
+  const renderItem = useCallback(
+    ({ item }) => <PremisesRow premises={item} wide={wide} onOpen={open} />,
+    [wide, open],
+  );
+
+  const toolbar = (
+    <>
+      <PremisesSearchField onSearch={setSearch} />
+      <PillTabs
+        label={t('list.views')}
+        tabs={['all', ...VIEWS].map((value) => ({ value, label: t(`list.view.${value}`) }))}
+        value={view ?? 'all'}
+        onChange={(value) => navigation.setParams({ view: value === 'all' ? undefined : value })}
+      />
+    </>
+  );
+  const header = (
+    <>
+      <OutboxBanner />
+      <Column gap="xs">
+        {view && <AppText variant="secondary">{t(`list.about.${view}`, DUE_FIGURES)}</AppText>}
+        <Row justify="space-between">
+          <Count query={query} />
+          {wide && <OfflineDayStatus list={query} style={styles.status} />}
+          <PremisesFilters filters={filters} onChange={navigation.setParams} />
+        </Row>
+        {!wide && <OfflineDayStatus list={query} />}
+      </Column>
+      {wide && query.items.length > 0 && <PremisesTableHeader />}
+    </>
+  );
+
+  return (
+    <Page title={t('common:routes.PremisesList')} toolbar={toolbar} scroll={false}>
+      <PagedList
+        ref={list}
+        query={query.isOffline ? { ...query, ...UNREMARKED } : query}
+        header={header}
+        renderItem={renderItem}
+        gap={wide ? null : 'md'}
+        empty={
+          <NoPremises
+            searched={query.term !== ''}
+            filtered={[view, ...Object.values(filters)].some(Boolean)}
+          />
+        }
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ status: { flex: 1, marginLeft: spacing.lg } });

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { Linking, StyleSheet } from 'react-native';
+import { foldUnhyphenated, formatBizRegNo } from '../../../rules/text.js';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Fact from '../../components/Fact';
+import Row from '../../components/Row';
+import { useUser } from '../../stores/session';
+import { showToast } from '../../stores/toast';
+import useTranslation from '../../hooks/useTranslation';
+import PremisesChips from './PremisesChips';
+
+// The first number only: an entry may list two, or end in a remark.
+const diallable = (phone) => /\+?\d{3,}/.exec(foldUnhyphenated(phone).replace(/[().]/g, ''))?.[0];
+
+export default function PremisesProfile({ premises }) {
+  const { t } = useTranslation('premises');
+  const navigation = useNavigation();
+  const { role, isAdmin } = useUser();
+  const { id, name, bizRegNo, category, address, phone } = premises;
+  const facts = { bizRegNo: formatBizRegNo(bizRegNo), category, address, phone };
+  const number = role === 'officer' && diallable(phone);
+  const call = () =>
+    Linking.openURL(`tel:${number}`).catch(() => showToast(t('detail.cannotCall'), 'fail'));
+
+  const edit = () => navigation.navigate('AdminPremises', { id });
+
+  return (
+    <Card>
+      <Row wrap={false} align="flex-start" gap="xs">
+        <AppText variant="title" level={2} style={styles.name}>
+          {name}
+        </AppText>
+        {Boolean(number) && (
+          <Button variant="quiet" iconOnly icon="phone" label={t('detail.call')} onPress={call} />
+        )}
+      </Row>
+      {role === 'officer' && <PremisesChips premises={premises} />}
+      <Row align="flex-start">
+        {Object.entries(facts)
+          .filter(([, value]) => value)
+          .map(([key, value]) => (
+            <Fact key={key} label={t(`detail.${key}`)} value={value} style={styles.fact} />
+          ))}
+      </Row>
+      {isAdmin && (
+        <Row>
+          <Button compact variant="quiet" icon="edit-2" label={t('detail.edit')} onPress={edit} />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { flex: 1, alignSelf: 'center' },
+  fact: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+});

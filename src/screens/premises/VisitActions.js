@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { isDesignated } from '../../../rules/designation/decisions.js';
+import ActionBar from '../../components/ActionBar';
+import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
+import Notice from '../../components/Notice';
+import useStartAssessment from '../../hooks/assessments/useStartAssessment';
+import useStartConsulting from '../../hooks/consulting/useStartConsulting';
+import useTranslation from '../../hooks/useTranslation';
+
+/** The main action: a follow-up where there may be one, and else a consulting assessment. */
+export function EvaluationBar({ premises }) {
+  const { t } = useTranslation('premises');
+  const start = useStartAssessment();
+  const type = isDesignated(premises) ? 'followUp' : 'consulting';
+  return (
+    <ActionBar>
+      <Button
+        icon="clipboard"
+        label={t(type === 'followUp' ? 'detail.startFollowUp' : 'detail.startConsulting')}
+        onPress={() => start({ premises, type })}
+      />
+    </ActionBar>
+  );
+}
+
+export default function VisitActions({ premises }) {
+  const { t } = useTranslation('premises');
+  const navigation = useNavigation();
+  const start = useStartAssessment();
+  const recordConsulting = useStartConsulting();
+  const action = (label, icon, onPress) => (
+    <Button compact variant="secondary" icon={icon} label={t(label)} onPress={onPress} />
+  );
+
+  return (
+    <>
+      {!isDesignated(premises) && <Notice>{t(`detail.noFollowUp.${premises.designation}`)}</Notice>}
+      <ButtonRow>
+        {action('detail.recordConsulting', 'message-square', () => recordConsulting({ premises }))}
+        {action('detail.schedule', 'calendar', () =>
+          navigation.navigate('Appointment', { id: 'new', premisesId: premises.id }),
+        )}
+        {isDesignated(premises) &&
+          action('detail.startConsulting', 'list', () => start({ premises, type: 'consulting' }))}
+      </ButtonRow>
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
+import Page from '../../components/Page';
+import QueryState, { hasData } from '../../components/QueryState';
+import Row from '../../components/Row';
+import Touchable from '../../components/Touchable';
+import View from '../../components/View';
+import wholeDates from '../../components/wholeDates';
+import ReportDocument from '../../forms/components/reports/ReportDocument';
+import ReportResult from '../../forms/components/reports/ReportResult';
+import useFormat from '../../hooks/useFormat';
+import { useMarkReportRead } from '../../hooks/useMarkRead';
+import useReport from '../../hooks/reports/useReport';
+import { useUser } from '../../stores/session';
+import { layout } from '../../theme';
+import describeReport from '../../utils/i18n/reports/document';
+import useTranslation from '../../hooks/useTranslation';
+import DesignationPrompt from '../designation/DesignationPrompt';
+import DraftNotice from '../outbox/DraftNotice';
+import ReportActions from './ReportActions';
+
+function useReportWords(report) {
+  const { t, language } = useTranslation('reports');
+  const format = useFormat();
+  return useMemo(
+    () => report && describeReport(report, { t, format, language }),
+    [report, t, format, language],
+  );
+}
+
+function Subject({ words, onPress }) {
+  const names = (
+    <>
+      <Row wrap={false} gap="xs">
+        <AppText variant="cardTitle" tone={onPress && 'action'}>
+          {words.premisesName}
+        </AppText>
+        {onPress && <Icon name="chevron-right" tone="action" />}
+      </Row>
+      <AppText variant="secondary">{wholeDates(words.heading)}</AppText>
+    </>
+  );
+  if (!onPress) return <View>{names}</View>;
+  return (
+    <Touchable role="link" onPress={onPress} style={styles.link}>
+      {names}
+    </Touchable>
+  );
+}
+
+const isFailedFollowUp = (report) =>
+  report.type === 'followUp' && !report.eligible && !report.provisional;
+
+export default function ReportScreen({ route, navigation }) {
+  const { t } = useTranslation('reports');
+  const isOfficer = useUser().role === 'officer';
+  const { id } = route.params;
+  const query = useReport(id);
+  const report = hasData(query) ? query.data : undefined;
+  const words = useReportWords(report);
+  useMarkReportRead(report);
+  const goTo = (screen) => () => navigation.navigate(screen, { id: report.premisesId });
+
+  return (
+    <Page
+      desk
+      title={t('common:routes.Report')}
+      footer={report && <ReportActions report={report} words={words} />}
+    >
+      <DraftNotice id={id} />
+      <QueryState query={query}>
+        {() => (
+          <>
+            <Subject words={words} onPress={isOfficer && goTo('PremisesDetail')} />
+            <ReportResult
+              {...{ report, words }}
+              onOpenCorrections={goTo('Corrections')}
+              prompt={
+                isOfficer &&
+                isFailedFollowUp(report) && <DesignationPrompt premisesId={report.premisesId} />
+              }
+            />
+            <ReportDocument key={id} words={words} />
+          </>
+        )}
+      </QueryState>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { alignSelf: 'flex-start', maxWidth: '100%', minHeight: layout.target },
+});

@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { api, serverNow } from '../../api/client';
+import newId from '../../platform/newId';
+import createWork from './createWork';
+import guardClosing from './guardClosing';
+import assessment from './kinds/assessment';
+import consulting from './kinds/consulting';
+import photo from './kinds/photo';
+import { watchPhotos } from './photoUpkeep';
+
+const kinds = [assessment, consulting, photo];
+
+const clock = {
+  read: () => ({ server: serverNow(), device: Date.now() }),
+  after(ms, run) {
+    const timer = setTimeout(run, ms);
+    return () => clearTimeout(timer);
+  },
+};
+
+// Kept past signing out: if the device's storage is full, memory holds the only copy.
+const byUser = new Map();
+
+export function workOf(userId) {
+  if (!byUser.has(userId)) {
+    const work = createWork({ userId, storage: AsyncStorage, api, clock, kinds, newId });
+    watchPhotos(work);
+    guardClosing(work);
+    byUser.set(userId, work);
+  }
+  return byUser.get(userId);
+}

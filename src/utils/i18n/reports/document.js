@@ -1,0 +1,85 @@
+import { itemInLanguage } from '../../../../rules/checklists/itemTexts.js';
+import { formatBizRegNo } from '../../../../rules/text.js';
+import { describeAnswer, describeItems } from './items';
+import {
+  describeCorrections,
+  describeScores,
+  describeVerdict,
+  describeWay,
+  itemName,
+} from './result';
+
+const CHANGE_TONES = {
+  resolved: 'good',
+  stillOpen: 'fail',
+  new: 'attention',
+  noLongerChecked: 'neutral',
+};
+
+const headingOf = ({ type, submittedAt }, { t, format }) =>
+  `${t(`common:assessmentType.${type}`)} · ${format.dateTime(submittedAt)}`;
+
+function describeFields(report, { t, format }) {
+  return Object.entries({
+    premises: report.premisesName,
+    bizRegNo: report.bizRegNo && formatBizRegNo(report.bizRegNo),
+    type: t(`common:assessmentType.${report.type}`),
+    author: report.authorName,
+    submittedAt: format.dateTime(report.submittedAt),
+    templateVersion: t('fields.version', { version: report.templateVersion }),
+    attendees: report.attendees,
+  })
+    .filter(([, value]) => value)
+    .map(([key, value]) => ({ label: t(`fields.${key}`), value }));
+}
+
+function describeComparison({ type, items, comparison }, wording) {
+  const { t, language } = wording;
+  const dropped = comparison.droppedItems.map((item) => itemInLanguage(item, language));
+  const names = new Map([...dropped, ...items].map((item) => [item.code, itemName(item)]));
+  return {
+    title: t(type === 'self' ? 'comparison.sinceReport' : 'comparison.sinceEvaluation'),
+    since: headingOf(comparison.since, wording),
+    groups: Object.entries(CHANGE_TONES)
+      .filter(([key]) => comparison[key].length > 0)
+      .map(([key, tone]) => ({
+        tone,
+        label: `${t(`comparison.${key}`)} ${comparison[key].length}`,
+        names: comparison[key].map((code) => names.get(code)),
+      })),
+  };
+}
+
+function describeSelfComparison({ items, selfComparison }, wording) {
+  const { t } = wording;
+  const byCode = new Map(items.map((item) => [item.code, item]));
+  return {
+    since: headingOf(selfComparison.since, wording),
+    rows: selfComparison.differences.map(({ itemCode, ...own }) => {
+      const item = byCode.get(itemCode);
+      const operator = describeAnswer({ ...item, ...own }, t);
+      return { name: itemName(item), operator, officer: describeAnswer(item, t) };
+    }),
+  };
+}
+
+/** The whole report in the reader's words. `wording` is `{ t, format, language }`. */
+export default function describeReport(stored, wording) {
+  const { t, language } = wording;
+  const report = { ...stored, items: stored.items.map((item) => itemInLanguage(item, language)) };
+  return {
+    title: t(report.provisional ? 'provisional' : 'title'),
+    caveat: report.provisional ? t('provisionalDetail') : null,
+    premisesName: report.premisesName,
+    heading: headingOf(report, wording),
+    fields: describeFields(report, wording),
+    verdict: describeVerdict(report, report.items, t),
+    corrections: describeCorrections(report, t),
+    scores: describeScores(report, t),
+    way: describeWay(report, t),
+    previous: report.previous && headingOf(report.previous, wording),
+    comparison: report.comparison && describeComparison(report, wording),
+    selfComparison: report.selfComparison && describeSelfComparison(report, wording),
+    groups: describeItems(report, wording),
+  };
+}

@@ -1,0 +1,86 @@
+import { fallsShort } from '../../../../rules/assessments/answers.js';
+import { violationText } from '../../../../rules/reports/findings.js';
+import { AREAS } from '../../../../rules/vocabulary.js';
+import { BASIC_TONES } from './verdictTones';
+
+export function describeAnswer({ area, maxScore, answer }, t) {
+  if (area === 'basic') {
+    return { label: t(`common:basicVerdict.${answer.verdict}`), tone: BASIC_TONES[answer.verdict] };
+  }
+  if (area === 'common') {
+    return answer?.bonusApplied
+      ? { label: t('items.applied', { points: maxScore }), tone: 'good' }
+      : { label: t('items.notApplied'), tone: 'neutral' };
+  }
+  const ifShort = answer.score === 0 ? 'fail' : 'attention';
+  return {
+    label: t('outOf', { score: answer.score, max: maxScore }),
+    tone: answer.score === maxScore ? 'good' : ifShort,
+  };
+}
+
+/** The guidance on administrative action, which is only a warning while a correction would do. */
+export function actionRemark({ answer, actionGuidance }, t) {
+  const tone = BASIC_TONES[answer?.verdict];
+  if (!actionGuidance || !tone || tone === 'good') return null;
+  const label = t(tone === 'fail' ? 'items.action' : 'items.actionWarning');
+  return { label, text: actionGuidance, tone };
+}
+
+function remarksOn(item, t) {
+  const { area, answer, improvementText } = item;
+  const note = answer?.note?.trim() ? answer.note : null;
+  if (fallsShort(item, answer)) {
+    const noteLabel = area === 'basic' ? 'items.violation' : 'items.shortfall';
+    return [
+      { label: t(note ? noteLabel : 'items.unmet'), text: violationText(item, answer) },
+      { label: t('items.improvement'), text: improvementText },
+      actionRemark(item, t),
+    ];
+  }
+  const bonusToEarn = area === 'common' && !answer?.bonusApplied;
+  return [
+    { label: t('items.note'), text: note },
+    bonusToEarn && { label: t('items.bonusGuidance'), text: improvementText },
+  ];
+}
+
+function marksOn({ answer }, isRepeat, { t, format }) {
+  return [
+    isRepeat && { label: t('items.repeat'), tone: 'fail', icon: 'repeat' },
+    answer.correctedOnSite && { label: t('items.correctedOnSite'), tone: 'good', icon: 'tool' },
+    answer.correctBy && {
+      label: t('items.correctBy', { day: format.day(answer.correctBy) }),
+      tone: 'attention',
+      icon: 'calendar',
+    },
+  ].filter(Boolean);
+}
+
+/** Every item in words, grouped by area and, within it, by runs of one section. */
+export function describeItems(report, wording) {
+  const { t } = wording;
+  const repeats = new Set(report.comparison?.stillOpen);
+  const groups = [];
+  for (const area of AREAS) {
+    for (const item of report.items.filter((candidate) => candidate.area === area)) {
+      const title = [t(`common:area.${area}`), item.section].filter(Boolean).join(' · ');
+      if (groups.at(-1)?.title !== title) groups.push({ key: item.code, title, rows: [] });
+      const isProblem = fallsShort(item, item.answer);
+      groups.at(-1).rows.push({
+        item,
+        isProblem,
+        answer: describeAnswer(item, t),
+        remarks: remarksOn(item, t).filter((remark) => remark?.text),
+        marks: isProblem ? marksOn(item, repeats.has(item.code), wording) : [],
+        photoIds: item.answer?.photoIds ?? [],
+      });
+    }
+  }
+  return groups;
+}
+
+export const problemsIn = (groups) =>
+  groups
+    .map((group) => ({ ...group, rows: group.rows.filter((row) => row.isProblem) }))
+    .filter((group) => group.rows.length > 0);
