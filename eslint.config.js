@@ -18,7 +18,7 @@ const APP_LAYERS = {
 
 // Components know no subject and no server, which these files do not either.
 const FOR_COMPONENTS = {
-  hooks: ['useTranslation.js', 'useWideScreen.js'],
+  hooks: ['useWideScreen.js'],
   stores: ['toast.js', 'confirm.js'],
 };
 
@@ -97,16 +97,6 @@ export default defineConfig([
     files: ['{src,rules}/**'],
     ignores: [...TESTS, '**/*.web.js'],
     rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
-  },
-  {
-    files: ['src/**'],
-    ignores: ['src/utils/i18n/index.js', 'src/hooks/useTranslation.js'],
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        { name: 'react-i18next', message: 'Take hooks/useTranslation, which is far lighter.' },
-      ],
-    },
   },
   {
     files: TESTS,

@@ -7,9 +7,8 @@ import { fetchSentryDsn } from './stores/appSettings';
 import { resumeSession, useSession } from './stores/session';
 import { loadSettings } from './stores/settings';
 import { startCrashReports } from './platform/crashReports';
-import { FollowLanguage } from './hooks/useTranslation';
 
-function Entrance() {
+function SessionGate() {
   const status = useSession((session) => session.status);
   const userId = useSession((session) => session.user?.id);
   if (status === 'starting') return null;
@@ -31,11 +30,9 @@ export default function App() {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="dark" />
-      <FollowLanguage>
-        <CrashGuard>
-          <Entrance />
-        </CrashGuard>
-      </FollowLanguage>
+      <CrashGuard>
+        <SessionGate />
+      </CrashGuard>
     </SafeAreaProvider>
   );
 }

@@ -1,5 +1,5 @@
 // What a browser needs before the app starts.
-import followEntrance from './navigation/entranceAddress';
+import followSignIn from './navigation/signInAddress';
 import { reportError } from './platform/crashReports';
 import loadLateScripts from './platform/loadLateScripts';
 import { keepAppOffline } from './platform/releases.web';
@@ -12,4 +12,4 @@ new Worker('/warm-dates.js');
 
 // The rest of the app arrives while the user types.
 loadLateScripts().then(keepAppOffline, reportError);
-followEntrance();
+followSignIn();

@@ -31,7 +31,7 @@ export const tones = {
 
 export const gradients = {
   header: [colors.teal, colors.mint, colors.blue],
-  entrance: [colors.mint, colors.blue],
+  signIn: [colors.mint, colors.blue],
 };
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
@@ -58,7 +58,7 @@ export const layout = {
   maxWidth: 1120,
   narrowWidth: 720,
   dialogWidth: 480,
-  entranceWidth: 400,
+  signInWidth: 400,
   target: 44,
   stripe: 6,
 };

@@ -6,8 +6,8 @@ export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 820, height: 1180 };
 export const DESKTOP = { width: 1280, height: 800 };
 
-/** Every text of the app, by the class that components/Text.web.js gives it. */
-export const TEXTS = '.text';
+/** Every text of the app, as react-native-web draws it. */
+export const TEXTS = '[dir="auto"]:not([data-icon]), [dir="auto"] span';
 
 const nextPaint = (page) =>
   page.evaluate(() => new Promise((done) => requestAnimationFrame(() => setTimeout(done))));

@@ -1,9 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, layout, spacing } from '../theme';
 import useWideScreen from '../hooks/useWideScreen';
 import ButtonRow from './ButtonRow';
 import PageWidth from './PageWidth';
-import View from './View';
 
 export default function ActionBar({ status, children }) {
   const wide = useWideScreen();
@@ -22,5 +21,5 @@ const styles = StyleSheet.create({
   contents: { gap: spacing.sm, paddingVertical: spacing.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   status: { flex: 1 },
-  buttons: { flexShrink: 1, minWidth: layout.entranceWidth / 2 },
+  buttons: { flexShrink: 1, minWidth: layout.signInWidth / 2 },
 });

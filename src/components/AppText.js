@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { colors, tones, type } from '../theme';
 import { fontStyle } from '../platform/fonts';
-import Text from './Text';
 
 /** All text. With a `level` it is a heading. */
 export default function AppText({ variant = 'body', tone, bold, level, align, style, ...props }) {

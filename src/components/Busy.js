@@ -1,6 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, spacing } from '../theme';
-import useTranslation from '../hooks/useTranslation';
 import AppText from './AppText';
 import Row from './Row';
 

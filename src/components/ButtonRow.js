@@ -1,7 +1,6 @@
 import { Children, Fragment } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Row from './Row';
-import View from './View';
 
 const unwrap = (nodes) =>
   Children.map(nodes, (node) => (node?.type === Fragment ? unwrap(node.props.children) : node));

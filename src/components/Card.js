@@ -1,7 +1,6 @@
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { colors, layout, radius, shadow, spacing, tones } from '../theme';
 import Touchable from './Touchable';
-import View from './View';
 
 export default function Card({ tone, onPress, label, style, ...props }) {
   const stripe = tone && { borderLeftWidth: layout.stripe, borderLeftColor: tones[tone].fill };

@@ -1,9 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, layout, radius, spacing } from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
-import View from './View';
 
 // The thumb moves by a transform, since a new layout is slow above a long report.
 const THUMB_TRAVEL = 20;

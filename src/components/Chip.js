@@ -1,8 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radius, spacing, tones } from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
-import View from './View';
 
 /** Filled for a status, outlined for a kind. */
 export default function Chip({ label, tone = 'neutral', outlined, icon, style }) {

@@ -1,11 +1,10 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, layout, radius, spacing, tones } from '../theme';
 import arrowKeys from '../platform/arrowKeys';
 import AppText from './AppText';
 import FieldFrame from './FieldFrame';
 import Icon from './Icon';
 import Touchable from './Touchable';
-import View from './View';
 
 function Choice({ option, chosen, stacked, ...props }) {
   const { fill, onFill, text } = tones[option.tone ?? 'action'];

@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
-import View from './View';
 
 export default function Column({ gap = 'md', style, ...props }) {
   return <View {...props} style={[arranged[gap], style]} />;

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { dropQuestion, useQuestion } from '../stores/confirm';
-import useTranslation from '../hooks/useTranslation';
 import AppText from './AppText';
 import Button from './Button';
 import Dialog from './Dialog';

@@ -1,16 +1,16 @@
 import { Component } from 'react';
+import { useTranslation } from 'react-i18next';
 import { setPagePath } from '../platform/browserPage';
 import { reportError } from '../platform/crashReports';
-import useTranslation from '../hooks/useTranslation';
 import Button from './Button';
-import EntranceCard from './EntranceCard';
+import SignInCard from './SignInCard';
 
 function CrashNotice({ onContinue }) {
   const { t } = useTranslation('accounts');
   return (
-    <EntranceCard icon="alert-triangle" title={t('crash.title')} message={t('crash.message')}>
+    <SignInCard icon="alert-triangle" title={t('crash.title')} message={t('crash.message')}>
       <Button label={t('crash.continue')} onPress={onContinue} />
-    </EntranceCard>
+    </SignInCard>
   );
 }
 

@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radius, spacing, tones } from '../theme';
 import AppText from './AppText';
-import View from './View';
 
 /** The heading of one day's or month's records in a list. */
 export default function DatePill({ label, level = 2 }) {

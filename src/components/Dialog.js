@@ -1,13 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, layout, radius, shadow, spacing } from '../theme';
-import useTranslation from '../hooks/useTranslation';
 import AppText from './AppText';
 import Button from './Button';
 import ButtonRow from './ButtonRow';
-import DialogBody from './DialogBody';
 import Modal from './Modal';
 import Row from './Row';
-import View from './View';
 
 function OpenDialog({ title, onClose, actions, scroll = true, style, children }) {
   const { t } = useTranslation();
@@ -21,7 +19,9 @@ function OpenDialog({ title, onClose, actions, scroll = true, style, children })
           <Button variant="quiet" iconOnly icon="x" label={t('actions.close')} onPress={onClose} />
         </Row>
         {scroll ? (
-          <DialogBody style={styles.body}>{children}</DialogBody>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
         ) : (
           <View style={[styles.body, styles.fill]}>{children}</View>
         )}

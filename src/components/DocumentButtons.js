@@ -1,8 +1,8 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import printDocument from '../platform/printDocument';
 import shareText from '../platform/shareText';
 import { showToast } from '../stores/toast';
-import useTranslation from '../hooks/useTranslation';
 import Button from './Button';
 
 // A share sheet speaks for itself; these two would otherwise go unnoticed.

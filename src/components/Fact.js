@@ -1,6 +1,6 @@
 import { isValidElement } from 'react';
+import { View } from 'react-native';
 import AppText from './AppText';
-import View from './View';
 
 /** A value under its label. */
 export default function Fact({ label, value, children = value, style }) {

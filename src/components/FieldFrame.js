@@ -1,11 +1,10 @@
 import { useId } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, layout, radius, spacing, tones, type } from '../theme';
 import { fontStyle } from '../platform/fonts';
 import AppText from './AppText';
 import Icon from './Icon';
 import Row from './Row';
-import View from './View';
 
 /** A field's label, hint and error. `children` is given the props that tie a control to them. */
 export default function FieldFrame({ label, hideLabel, hint, error, aside, style, children }) {

@@ -1,17 +1,16 @@
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json';
+import { Text } from 'react-native';
 import { colors, tones } from '../theme';
-import elementStyle from './elementStyle';
 
 // A rule in public/index.html draws the glyph. So it waits for no script, and is not copied or
 // searched along with the text.
 export default function Icon({ name, size = 20, tone, color, style }) {
   if (!glyphs[name]) console.error(`Unknown icon ${name}`);
-  const ink = color ?? tones[tone]?.text ?? colors.text;
   return (
-    <span
+    <Text
       aria-hidden
-      data-icon={String.fromCodePoint(glyphs[name] ?? glyphs.circle)}
-      {...elementStyle('icon', [{ fontSize: size, color: ink }, style])}
+      dataSet={{ icon: String.fromCodePoint(glyphs[name] ?? glyphs.circle) }}
+      style={[{ fontSize: size, color: color ?? tones[tone]?.text ?? colors.text }, style]}
     />
   );
 }

@@ -1,13 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { gradients, radius, spacing } from '../theme';
 import AppText from './AppText';
 import Card from './Card';
 import PageSurround from './PageSurround';
 import PageWidth from './PageWidth';
 import Row from './Row';
-import View from './View';
 
 export default function IdentityHeader({ title, subtitle, aside, children }) {
   const { topInset } = useContext(PageSurround);

@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
-import { Modal as WebModal, StyleSheet } from 'react-native';
+import { Modal as WebModal, StyleSheet, View } from 'react-native';
 import { colors } from '../theme';
-import View from './View';
 
 /** A browser makes room for its own keyboard and bars. */
 export default function Modal({ label, onClose, style, children }) {

@@ -1,10 +1,9 @@
 import { isValidElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radius, spacing, tones } from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Row from './Row';
-import View from './View';
 
 export default function Notice({ tone = 'info', title, icon, actions, aside, style, children }) {
   const { wash, fill, icon: toneIcon } = tones[tone];

@@ -1,15 +1,14 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useContext, useRef, useState } from 'react';
-import { View as MeasuredView, RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../theme';
 import { catchLostFocus, setPageTitle } from '../platform/browserPage';
 import { keepToastsBelow } from '../stores/toast';
-import useTranslation from '../hooks/useTranslation';
 import KeyboardRoom from './KeyboardRoom';
 import PageSurround from './PageSurround';
 import PageWidth, { NarrowPage } from './PageWidth';
 import TitleBar from './TitleBar';
-import View from './View';
 
 function usePullToRefresh(onRefresh) {
   const [refreshing, setRefreshing] = useState(false);
@@ -63,9 +62,9 @@ export default function Page({
           {!header && <TitleBar title={title} actions={actions} />}
           {!scroll && header}
           {toolbar && (
-            <MeasuredView onLayout={onToolbarLayout}>
+            <View onLayout={onToolbarLayout}>
               <PageWidth style={styles.toolbar}>{toolbar}</PageWidth>
-            </MeasuredView>
+            </View>
           )}
           {scroll ? (
             <ScrollView

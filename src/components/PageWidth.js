@@ -1,7 +1,6 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layout, spacing } from '../theme';
-import View from './View';
 
 export const NarrowPage = createContext(false);
 

@@ -1,11 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import Busy from './Busy';
-import CopyStatus from './CopyStatus';
+import StaleDataNotice from './StaleDataNotice';
 import QueryState, { hasData } from './QueryState';
-import View from './View';
 
 const byId = (item) => item.id;
 const NO_ROWS = [];
@@ -34,7 +33,7 @@ export default function PagedList({
 
   return (
     <View style={[styles.frame, style]}>
-      {ready && <CopyStatus query={query} style={styles.status} />}
+      {ready && <StaleDataNotice query={query} style={styles.status} />}
       <FlashList
         data={ready ? data : NO_ROWS}
         keyExtractor={byId}

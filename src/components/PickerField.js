@@ -1,9 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { spacing } from '../theme';
 import { dayText } from '../utils/i18n/dateTexts';
-import useTranslation from '../hooks/useTranslation';
 import AppText from './AppText';
 import Button from './Button';
 import Dialog from './Dialog';
@@ -31,7 +31,7 @@ const MODES = {
 
 /** The platform's own date or time picker. */
 export default function PickerField({ mode, value, onChange, min, max, optional, ...frame }) {
-  const { t, language } = useTranslation();
+  const { t, i18n } = useTranslation();
   const [turnedTo, setTurnedTo] = useState(null);
   const { icon, toDate, fromDate } = MODES[mode];
   const picker = {
@@ -39,7 +39,7 @@ export default function PickerField({ mode, value, onChange, min, max, optional,
     minimumDate: min ? new Date(`${min}T00:00:00`) : undefined,
     maximumDate: max ? new Date(`${max}T23:59:59`) : undefined,
   };
-  const shown = value && (mode === 'date' ? dayText(value, language) : value);
+  const shown = value && (mode === 'date' ? dayText(value, i18n.language) : value);
 
   function open() {
     const start = value || min ? toDate(value || min) : new Date();
@@ -86,7 +86,7 @@ export default function PickerField({ mode, value, onChange, min, max, optional,
                 {...picker}
                 display="spinner"
                 themeVariant="light"
-                locale={language}
+                locale={i18n.language}
                 value={turnedTo}
                 onValueChange={(_event, date) => setTurnedTo(date)}
               />

@@ -1,10 +1,9 @@
 import { startTransition, useOptimistic } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { colors, layout, radius, spacing } from '../theme';
 import arrowKeys from '../platform/arrowKeys';
 import AppText from './AppText';
 import Touchable from './Touchable';
-import View from './View';
 
 export default function PillTabs({ label, tabs, value, onChange, style }) {
   // The pill moves at once, and what it opens follows.

@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radius, spacing, tones } from '../theme';
-import View from './View';
 
 export default function ProgressBar({ value, max, tone = 'good', label }) {
   const share = max > 0 ? Math.min(value / max, 1) : 0;

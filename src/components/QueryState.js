@@ -1,9 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import { errorText } from '../utils/i18n/errorText';
-import useTranslation from '../hooks/useTranslation';
 import AppText from './AppText';
 import Busy from './Busy';
 import Button from './Button';
-import CopyStatus from './CopyStatus';
+import StaleDataNotice from './StaleDataNotice';
 import EmptyState from './EmptyState';
 import Row from './Row';
 
@@ -49,7 +49,7 @@ export default function QueryState({ query, isEmpty, empty = null, quiet, childr
   if (!hasData(query)) return query.error ? <Failure query={query} quiet={quiet} /> : <Busy />;
   return (
     <>
-      {!quiet && <CopyStatus query={query} />}
+      {!quiet && <StaleDataNotice query={query} />}
       {isEmpty?.(query.data) ? empty : children(query.data)}
     </>
   );

@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { arranged } from './Column';
-import View from './View';
 
 export default function Row({ gap = 'sm', wrap = true, align, justify, style, ...props }) {
   return (

@@ -1,9 +1,8 @@
 import { isValidElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, layout, radius, spacing } from '../theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
-import View from './View';
 
 const EDGES = { right: 'flex-end', center: 'center' };
 

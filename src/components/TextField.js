@@ -1,14 +1,13 @@
 import { memo, useDeferredValue, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
 import { countCharacters } from '../../rules/text.js';
 import { colors, layout, spacing, type } from '../theme';
-import useTranslation from '../hooks/useTranslation';
 import AppText from './AppText';
 import Button from './Button';
 import FieldFrame, { fieldStyles } from './FieldFrame';
 import Icon from './Icon';
 import TextInput from './TextInput';
-import View from './View';
 
 const RoomLeft = memo(function RoomLeft({ room }) {
   const { t } = useTranslation();

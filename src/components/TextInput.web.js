@@ -10,7 +10,7 @@ function focusWithoutCaret(event) {
   event.target.focus();
 }
 
-/** A bare element, as View.web.js is. Props that HTML shares with React Native pass through. */
+/** React Native's TextInput on the bare input. Props that HTML shares with React Native pass through. */
 export default function TextInput({
   multiline,
   secureTextEntry,

@@ -1,13 +1,12 @@
 import { useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { colors, layout, spacing } from '../theme';
-import useTranslation from '../hooks/useTranslation';
 import useWideScreen from '../hooks/useWideScreen';
 import AppText from './AppText';
 import Button from './Button';
 import PageSurround from './PageSurround';
 import PageWidth from './PageWidth';
-import View from './View';
 
 // The bar is pinned: grown any further, its title would push the page off a small phone.
 const LARGEST_SCALE = 1.3;

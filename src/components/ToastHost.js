@@ -1,9 +1,9 @@
 import { useEffect, useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, shadow, spacing } from '../theme';
 import { hideToast, useToast } from '../stores/toast';
-import useTranslation from '../hooks/useTranslation';
 import useWideScreen from '../hooks/useWideScreen';
 import Button from './Button';
 import Notice from './Notice';

@@ -1,5 +1,4 @@
-import { Platform, StyleSheet } from 'react-native';
-import Text from './Text';
+import { Platform, StyleSheet, Text } from 'react-native';
 
 // A day as utils/dateTexts.js words it, with its time and any punctuation or particle beside it.
 const ENGLISH_DAY = /(?:[A-Z][a-z]{2}, )?\b\d{1,2} [A-Z][a-z]{2,3} \d{4}/;

@@ -1,5 +1,5 @@
+import { useTranslation } from 'react-i18next';
 import ChoiceGroup from '../components/ChoiceGroup';
-import useTranslation from '../hooks/useTranslation';
 
 /** Chooses one of `values`, which the common texts word under `group`, or undefined for all. */
 export default function FilterChoice({ label, group, values, value = '', onChange }) {

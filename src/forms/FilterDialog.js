@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Button from '../components/Button';
 import Dialog from '../components/Dialog';
 import useSecondStep from '../components/useSecondStep';
-import useTranslation from '../hooks/useTranslation';
 
 function JustAfter({ children }) {
   return useSecondStep() && children;

@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import ActionBar from '../components/ActionBar';
 import Button from '../components/Button';
 import Page from '../components/Page';
 import useLeaveGuard from '../hooks/useLeaveGuard';
 import { putErrorsOnForm } from './putErrorsOnForm';
 import { showToast } from '../stores/toast';
-import useTranslation from '../hooks/useTranslation';
 
 /**
  * A page around a react-hook-form that is saved straight to the server. A failure keeps it open.

@@ -1,7 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import { serverNow } from '../api/client';
 import { useUser } from '../stores/session';
 import { dateTexts } from '../utils/i18n/dateTexts';
-import useTranslation from './useTranslation';
 
 const made = new Map();
 
@@ -14,5 +14,5 @@ function textsFor(language, timeZone) {
 
 /** Days and times in the reader's language and the government's zone. */
 export default function useFormat() {
-  return textsFor(useTranslation().language, useUser().government.timeZone);
+  return textsFor(useTranslation().i18n.language, useUser().government.timeZone);
 }

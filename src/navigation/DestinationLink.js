@@ -1,8 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
-import View from '../components/View';
 import { colors, layout, radius, spacing } from '../theme';
 
 /** One entry of the main navigation: icon beside its word, or above it in the phone's tab bar. */

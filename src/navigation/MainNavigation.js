@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Dialog from '../components/Dialog';
 import PageWidth from '../components/PageWidth';
-import View from '../components/View';
 import { useUser } from '../stores/session';
 import { colors, layout, spacing } from '../theme';
-import useTranslation from '../hooks/useTranslation';
 import DestinationLink from './DestinationLink';
 import { destinationsFor } from './destinations';
 

@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import ActionBar from '../components/ActionBar';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
 import { useNewRelease } from '../platform/releases';
-import useTranslation from '../hooks/useTranslation';
 
 /** Shown on main screens only, where no form is open. */
 export default function ReleaseNotice() {

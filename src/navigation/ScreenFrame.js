@@ -1,14 +1,13 @@
 import { CommonActions } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import PageSurround from '../components/PageSurround';
 import TitleBar from '../components/TitleBar';
 import useSecondStep from '../components/useSecondStep';
-import View from '../components/View';
 import { useUser } from '../stores/session';
 import { colors } from '../theme';
-import useTranslation from '../hooks/useTranslation';
 import useWideScreen from '../hooks/useWideScreen';
 import { destinationsFor } from './destinations';
 import MainNavigation from './MainNavigation';

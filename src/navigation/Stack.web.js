@@ -4,8 +4,7 @@ import {
   StackRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import View from '../components/View';
+import { StyleSheet, View } from 'react-native';
 
 function Navigator(props) {
   const { state, descriptors, render } = useNavigationBuilder(StackRouter, props);

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Busy from '../components/Busy';
 import Button from '../components/Button';
-import EntranceCard from '../components/EntranceCard';
+import SignInCard from '../components/SignInCard';
 import { reportError } from '../platform/crashReports';
 import loadLateScripts from '../platform/loadLateScripts';
-import useTranslation from '../hooks/useTranslation';
 
 // A stored app is ready sooner than this, and a spinner would only flash.
 const SLOW_MS = 400;
@@ -29,9 +29,9 @@ export default function WorkspaceLoader() {
   if (Workspace) return <Workspace />;
   if (!failed) return slow && <Busy style={styles.waiting} />;
   return (
-    <EntranceCard icon="cloud-off" title={t('query.failed')} message={t('errors.offline')}>
+    <SignInCard icon="cloud-off" title={t('query.failed')} message={t('errors.offline')}>
       <Button label={t('actions.retry')} onPress={() => location.reload()} />
-    </EntranceCard>
+    </SignInCard>
   );
 }
 

@@ -29,72 +29,35 @@
         src: url(/fonts/Feather.ttf);
         font-display: block;
       }
-      /* React Native's defaults, for the twins in components/. Any other style outweighs :where. */
-      :where(.view, .text, .input) {
+      /* For components/BareInput.web.js. Any other style outweighs :where. */
+      :where(input, textarea) {
         box-sizing: border-box;
-        margin: 0;
-        padding: 0;
-        border: 0 solid;
-      }
-      :where(.view) {
-        display: flex;
-        flex: none;
-        flex-direction: column;
-        align-content: flex-start;
-        align-items: stretch;
-        min-width: 0;
-        min-height: 0;
-      }
-      :where(.text) {
-        font-weight: normal;
-        white-space: pre-wrap;
-      }
-      :where(.text .text) {
-        font-weight: inherit;
-      }
-      :where(.input) {
         display: block;
         width: 100%;
+        margin: 0;
+        border-style: solid;
         resize: none;
       }
-      :where(.input:not([type='date'], [type='time'])) {
+      :where(input:not([type='date'], [type='time'])) {
         appearance: none;
       }
-      .input::placeholder {
+      ::placeholder {
         color: inherit;
         opacity: 0.77;
       }
-      :where(.touchable) {
-        font: inherit;
-        text-align: start;
-        background: none;
-        cursor: pointer;
-        touch-action: manipulation;
-      }
       @media (hover: hover) {
-        .touchable:hover {
+        :is(button:enabled, [role='radio'], [role='tab'], [role='link']):hover {
           background-image: linear-gradient(#0c20340a, #0c20340a);
         }
       }
-      .touchable:enabled:active {
-        background-image: linear-gradient(#0c203429, #0c203429);
-      }
-      .touchable:enabled:active > :has(img) {
-        opacity: 0.7;
-      }
-      .touchable:disabled {
-        background-image: none;
-        opacity: 0.45;
-        cursor: default;
-      }
-      :where(.icon) {
+      html [data-icon] {
         flex: none;
         width: 1em;
         height: 1em;
         font-family: Feather;
         line-height: 1;
       }
-      .icon::before {
+      [data-icon]::before {
         content: attr(data-icon);
       }
     </style>

@@ -1,7 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
 import Page from '../components/Page';
-import useTranslation from '../hooks/useTranslation';
 
 export default function NotFoundScreen({ navigation }) {
   const { t } = useTranslation();

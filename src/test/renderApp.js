@@ -10,7 +10,6 @@ import { homeOf } from '../navigation/routes';
 import { signIn, signOut } from '../stores/session';
 import { changeSettings } from '../stores/settings';
 import serverAddress from '../platform/serverAddress';
-import { FollowLanguage } from '../hooks/useTranslation';
 
 // Expo replaces this file's `fetch` with one that needs a phone.
 const nodeFetch = runInThisContext('fetch');
@@ -70,7 +69,7 @@ export async function renderApp({ loginId, password }, name, params) {
   const home = { name: homeOf(user) };
   const routes = name && name !== home.name ? [home, { name, params }] : [home];
   const navigation = createNavigationContainerRef();
-  render(<Workspace ref={navigation} initialState={{ routes }} />, { wrapper: FollowLanguage });
+  render(<Workspace ref={navigation} initialState={{ routes }} />);
   await waitFor(() => expect(navigation.isReady()).toBe(true));
   return navigation;
 }

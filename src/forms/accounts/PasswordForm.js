@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { PASSWORD_MIN } from '../../../rules/accounts/passwords.js';
 import { passwordChangeSchema } from '../../../rules/accounts/schemas.js';
@@ -10,7 +11,6 @@ import FormField from '../../components/FormField';
 import { changePassword } from '../../stores/session';
 import { putErrorsOnForm } from '../putErrorsOnForm';
 import { showToast } from '../../stores/toast';
-import useTranslation from '../../hooks/useTranslation';
 
 const schema = passwordChangeSchema
   .safeExtend({ repeated: z.string() })

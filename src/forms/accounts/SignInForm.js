@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Column from '../../components/Column';
 import Notice from '../../components/Notice';
 import TextField from '../../components/TextField';
 import { signIn, useSession } from '../../stores/session';
 import { errorText } from '../../utils/i18n/errorText';
-import useTranslation from '../../hooks/useTranslation';
 
 // Plain state rather than react-hook-form and zod, which would slow every first visit.
 export default function SignInForm({ knownLoginId = '' }) {

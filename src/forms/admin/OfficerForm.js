@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { newOfficerSchema } from '../../../rules/admin/schemas.js';
 import Card from '../../components/Card';
 import Checkbox from '../../components/Checkbox';
 import Column from '../../components/Column';
 import FormField from '../../components/FormField';
-import useTranslation from '../../hooks/useTranslation';
 import FormPage from '../FormPage';
 
 export default function OfficerForm(page) {

@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { newPremisesSchema, premisesProfileSchema } from '../../../rules/admin/schemas.js';
 import { formatBizRegNo } from '../../../rules/text.js';
 import Card from '../../components/Card';
 import ChoiceGroup from '../../components/ChoiceGroup';
 import Column from '../../components/Column';
 import FormField from '../../components/FormField';
-import useTranslation from '../../hooks/useTranslation';
 import FormPage from '../FormPage';
 
 const BLANK = { name: '', bizRegNo: '', category: '', address: '', phone: '' };

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { instantInZone, wallClock } from '../../../rules/calendar.js';
 import { NOTE_LIMIT } from '../../../rules/limits.js';
 import { appointmentFormSchema } from '../../../rules/appointments/schemas.js';
@@ -13,7 +14,6 @@ import FormField from '../../components/FormField';
 import TimeField from '../../components/TimeField';
 import useFormat from '../../hooks/useFormat';
 import { problemText } from '../../utils/i18n/problems';
-import useTranslation from '../../hooks/useTranslation';
 import FormPage from '../FormPage';
 import PremisesPicker from '../premises/PremisesPicker';
 

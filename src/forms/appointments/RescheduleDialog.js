@@ -1,10 +1,10 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { NOTE_LIMIT } from '../../../rules/limits.js';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import Notice from '../../components/Notice';
 import TextField from '../../components/TextField';
-import useTranslation from '../../hooks/useTranslation';
 
 /**
  * Stays mounted while hidden, so that closing it loses nothing that was typed. It is part of Home,

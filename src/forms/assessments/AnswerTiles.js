@@ -1,10 +1,9 @@
 import { memo } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
-import View from '../../components/View';
-import { answerIn, useDraft, useDraftAfterPaint } from '../../hooks/outbox/useDrafts';
+import { answerIn, useDraft } from '../../hooks/outbox/useDrafts';
 import { colors, radius, spacing, tones } from '../../theme';
 import arrowKeys from '../../platform/arrowKeys';
 import { chosenValue } from './choices';
@@ -35,12 +34,9 @@ const Face = memo(function Face({ choice, number, chosen }) {
 /** An item's one-tap answers, as equal tiles that keep their places from card to card. */
 function AnswerTiles({ item, choices, onChange }) {
   const { id, fontScale, showsKeys } = useWizard();
-  const chosenIn = (draft) => chosenValue(answerIn(draft, item.code));
-  const value = useDraft(id, chosenIn);
+  const value = useDraft(id, (draft) => chosenValue(answerIn(draft, item.code)));
   // Tiles wrap onto more rows before large text would break inside a word.
   const minWidth = Platform.OS === 'web' ? 'min-content' : NARROWEST_TILE * fontScale;
-  // Moving the Tab stop makes a browser work out its styles an extra time, so it follows the tap.
-  const tabStop = useDraftAfterPaint(id, chosenIn);
   const choose = (wanted) => onChange(choices.find((choice) => choice.value === wanted).patch);
   return (
     <View role="radiogroup" aria-label={item.criterion} style={styles.tiles}>
@@ -53,7 +49,7 @@ function AnswerTiles({ item, choices, onChange }) {
             role="radio"
             aria-checked={chosen}
             onPress={() => choose(choice.value)}
-            {...arrowKeys(choices, index, tabStop, choose)}
+            {...arrowKeys(choices, index, value, choose)}
             style={[
               styles.tile,
               { minWidth },

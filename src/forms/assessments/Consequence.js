@@ -1,7 +1,7 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Notice from '../../components/Notice';
-import useTranslation from '../../hooks/useTranslation';
 import { BASIC_TONES } from '../../utils/i18n/reports/verdictTones';
 
 /** What a Basic finding means for the designation, said as soon as it is chosen. */

@@ -1,17 +1,16 @@
 import { createContext, memo, useContext, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { answersByCode, fallsShort, isAnswered } from '../../../rules/assessments/answers.js';
 import AppText from '../../components/AppText';
 import Chip from '../../components/Chip';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
-import View from '../../components/View';
 import useFormat from '../../hooks/useFormat';
 import useLastFindings from '../../hooks/assessments/useLastFindings';
 import useTemplate from '../../hooks/checklists/useTemplate';
 import { colors, radius, spacing } from '../../theme';
 import { describeAnswer } from '../../utils/i18n/reports/items';
-import useTranslation from '../../hooks/useTranslation';
 import PhotoStrip from '../components/photos/PhotoStrip';
 
 const EarlierContext = createContext({});

@@ -1,11 +1,11 @@
 import { memo, useCallback, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { fallsShort } from '../../../rules/assessments/answers.js';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
 import { useDraftActions } from '../../hooks/outbox/useDrafts';
 import { describeAnswer } from '../../utils/i18n/reports/items';
-import useTranslation from '../../hooks/useTranslation';
 import AnswerTiles from './AnswerTiles';
 import { choicesOf, chosenValue } from './choices';
 import Consequence from './Consequence';
@@ -14,7 +14,7 @@ import ItemQuestion from './ItemQuestion';
 import Remarks from './Remarks';
 import ScoreField from './ScoreField';
 import SideBySide from './SideBySide';
-import Stop from './Stop';
+import FocusTarget from './FocusTarget';
 import useFocusInView from './useFocusInView';
 import { useProgress, useWizard } from './WizardContext';
 
@@ -70,7 +70,7 @@ function ItemCard({ item }) {
     value === null ? 'neutral' : describeAnswer({ ...item, answer: mark }, reportText).tone;
 
   return (
-    <Stop name={code} label={`${code} ${item.title}`} commands={commands}>
+    <FocusTarget name={code} label={`${code} ${item.title}`} commands={commands}>
       <Card tone={wrong ? 'fail' : tone} style={styles.card}>
         <SideBySide>
           <Column gap="sm">
@@ -101,7 +101,7 @@ function ItemCard({ item }) {
           </Column>
         </SideBySide>
       </Card>
-    </Stop>
+    </FocusTarget>
   );
 }
 

@@ -1,6 +1,6 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
-import useTranslation from '../../hooks/useTranslation';
 
 function ItemQuestion({ item }) {
   const { t } = useTranslation('assessments');

@@ -1,8 +1,8 @@
 import { memo, useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
 import { BONUS_CAP } from '../../../rules/assessments/scoring.js';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
-import useTranslation from '../../hooks/useTranslation';
 import { EarlierUnavailable } from './EarlierAnswers';
 import ItemCard from './ItemCard';
 import { pageTitle } from './pages';

@@ -1,9 +1,8 @@
-import { Platform, StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Row from '../../components/Row';
-import View from '../../components/View';
 import { colors, radius, spacing } from '../../theme';
-import useTranslation from '../../hooks/useTranslation';
 
 const MOVE = { move: ['↑', '↓'], unanswered: ['U'] };
 const NOTE = { note: ['N'], leaveField: ['Esc'] };

@@ -1,7 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Row from '../../components/Row';
-import useTranslation from '../../hooks/useTranslation';
 import { pageTitle, REVIEW } from './pages';
 import useSubmit from './useSubmit';
 import { useProgress, useWizard } from './WizardContext';

@@ -1,11 +1,11 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
 import { colors, layout, radius, spacing, tones } from '../../theme';
-import useTranslation from '../../hooks/useTranslation';
 import { pageTitle } from './pages';
 import { useProgress, useWizard } from './WizardContext';
 

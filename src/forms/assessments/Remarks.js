@@ -1,12 +1,12 @@
 import { memo, useCallback, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { NOTE_LIMIT, PHOTOS_PER_ANSWER } from '../../../rules/limits.js';
 import { typedCorrectBy } from '../../../rules/assessments/answerForm.js';
 import Button from '../../components/Button';
 import Checkbox from '../../components/Checkbox';
 import DateField from '../../components/DateField';
 import FormField from '../../components/FormField';
-import { answerIn, useDraft, useDraftAfterPaint } from '../../hooks/outbox/useDrafts';
-import useTranslation from '../../hooks/useTranslation';
+import { answerIn, useDraft } from '../../hooks/outbox/useDrafts';
 import PhotoField from '../photos/PhotoField';
 import useAnswerForm from './useAnswerForm';
 import { useWizard } from './WizardContext';
@@ -53,7 +53,7 @@ const Remedy = memo(function Remedy({ itemCode, control, onChange }) {
 function Fields({ item, finding, wrong, onChange, onFocus, noteRef }) {
   const { t } = useTranslation('assessments');
   const { id, byOfficer } = useWizard();
-  const answer = useDraftAfterPaint(id, (draft) => answerIn(draft, item.code));
+  const answer = useDraft(id, (draft) => answerIn(draft, item.code));
   const { control } = useAnswerForm(item, answer, wrong);
   return (
     <>

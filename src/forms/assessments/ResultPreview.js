@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import { describeScores } from '../../utils/i18n/reports/result';
-import useTranslation from '../../hooks/useTranslation';
 import ScoreCard from '../components/reports/ScoreCard';
 import VerdictSummary from '../components/reports/VerdictSummary';
 import SideBySide from './SideBySide';

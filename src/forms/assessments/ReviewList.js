@@ -1,14 +1,13 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
 import Icon from '../../components/Icon';
 import Section from '../../components/Section';
 import Touchable from '../../components/Touchable';
-import View from '../../components/View';
 import { colors, radius, spacing, tones } from '../../theme';
-import useTranslation from '../../hooks/useTranslation';
 import { useWizard } from './WizardContext';
 
 const SHOWN_AT_FIRST = 12;

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { fallsShort, needsAnswer } from '../../../rules/assessments/answers.js';
 import { NOTE_LIMIT } from '../../../rules/limits.js';
 import { attendeesFormSchema } from '../../../rules/assessments/answerForm.js';
@@ -9,11 +10,10 @@ import Notice from '../../components/Notice';
 import { useDraft, useDraftActions } from '../../hooks/outbox/useDrafts';
 import { describeAnswer } from '../../utils/i18n/reports/items';
 import { problemText } from '../../utils/i18n/problems';
-import useTranslation from '../../hooks/useTranslation';
 import { REVIEW } from './pages';
 import ResultPreview from './ResultPreview';
 import ReviewList from './ReviewList';
-import Stop from './Stop';
+import FocusTarget from './FocusTarget';
 import useDraftForm from './useDraftForm';
 import useSubmit from './useSubmit';
 import { useProgress, useWizard } from './WizardContext';
@@ -71,9 +71,9 @@ export default function ReviewPage({ onDiscard }) {
 
   return (
     <Column gap="lg">
-      <Stop name={REVIEW.key} label={t('steps.review')} commands={commands}>
+      <FocusTarget name={REVIEW.key} label={t('steps.review')} commands={commands}>
         <ResultPreview progress={progress} blocking={blocking.length} />
-      </Stop>
+      </FocusTarget>
       <ReviewList
         title={t('review.blocking')}
         items={blocking}

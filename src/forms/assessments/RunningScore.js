@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { PASS_MARK, TOTAL_CAP } from '../../../rules/assessments/scoring.js';
 import AppText from '../../components/AppText';
 import Chip from '../../components/Chip';
 import Column from '../../components/Column';
 import ProgressBar from '../../components/ProgressBar';
 import Row from '../../components/Row';
-import useTranslation from '../../hooks/useTranslation';
 import { useProgress } from './WizardContext';
 
 const figures = ({ total, bestTotal, basicFailures }) => ({ total, bestTotal, basicFailures });

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { typedScore } from '../../../rules/assessments/answerForm.js';
 import { SCORE_STEP } from '../../../rules/assessments/scoreInput.js';
@@ -6,7 +7,6 @@ import Button from '../../components/Button';
 import FormField from '../../components/FormField';
 import Row from '../../components/Row';
 import { layout, spacing } from '../../theme';
-import useTranslation from '../../hooks/useTranslation';
 import useAnswerForm from './useAnswerForm';
 import { useWizard } from './WizardContext';
 

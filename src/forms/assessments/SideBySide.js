@@ -1,5 +1,4 @@
-import { StyleSheet } from 'react-native';
-import View from '../../components/View';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 
 const NARROWEST_HALF = 310;

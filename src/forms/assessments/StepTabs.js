@@ -1,5 +1,5 @@
+import { useTranslation } from 'react-i18next';
 import PillTabs from '../../components/PillTabs';
-import useTranslation from '../../hooks/useTranslation';
 import { REVIEW } from './pages';
 import { useProgress, useWizard } from './WizardContext';
 

@@ -1,13 +1,12 @@
 import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
-import { View as MeasuredView, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { itemInLanguage } from '../../../rules/checklists/itemTexts.js';
 import ActionBar from '../../components/ActionBar';
 import Page from '../../components/Page';
-import View from '../../components/View';
 import { useDraftActions } from '../../hooks/outbox/useDrafts';
 import useFormat from '../../hooks/useFormat';
 import { spacing } from '../../theme';
-import useTranslation from '../../hooks/useTranslation';
 import useWideScreen from '../../hooks/useWideScreen';
 import ItemsPage from './ItemsPage';
 import KeyGuide, { HAS_KEYBOARD } from './KeyGuide';
@@ -25,19 +24,19 @@ import usePinning from './usePinning';
 import { WizardContext } from './WizardContext';
 
 function useChecklist(id, template) {
-  const { language } = useTranslation();
+  const { i18n } = useTranslation();
   const drafts = useDraftActions();
   const { premisesId, type, startedAt } = drafts.read(id).content;
   const firstDay = useFormat().dayOf(startedAt);
 
   return useMemo(() => {
-    const pages = pagesOf(template.items.map((item) => itemInLanguage(item, language)));
+    const pages = pagesOf(template.items.map((item) => itemInLanguage(item, i18n.language)));
     const items = pages.flatMap((page) => page.items);
     const reader = createProgressReader(items, firstDay);
     const readProgress = () => reader.read(drafts.read(id).content.answers);
     const byOfficer = type !== 'self';
     return { id, premisesId, byOfficer, firstDay, items, pages, reader, readProgress };
-  }, [id, premisesId, type, firstDay, template, language, drafts]);
+  }, [id, premisesId, type, firstDay, template, i18n.language, drafts]);
 }
 
 /** Basic, General, Common and Review for one draft. `notice` and `saveStatus` are nodes. */
@@ -63,9 +62,9 @@ export default function Wizard(props) {
   useEffect(() => onPageChange(settledKey), [settledKey, onPageChange]);
 
   const steps = (
-    <MeasuredView onLayout={measureSteps}>
+    <View onLayout={measureSteps}>
       <StepTabs page={chosenPage} />
-    </MeasuredView>
+    </View>
   );
   // On lines of their own, so that the bar keeps its height as the words change.
   const status = !wide && (

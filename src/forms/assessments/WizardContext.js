@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { useDraftAfterPaint } from '../../hooks/outbox/useDrafts';
+import { useDraft } from '../../hooks/outbox/useDrafts';
 
 const NO_ANSWERS = [];
 
@@ -8,10 +8,8 @@ export const WizardContext = createContext(null);
 
 export const useWizard = () => useContext(WizardContext);
 
-/** Redraws its caller just after an answer has shown, if what it selects differs shallowly. */
+/** Redraws its caller when what it selects differs shallowly. */
 export function useProgress(select) {
   const { id, reader } = useWizard();
-  return useDraftAfterPaint(id, (draft) =>
-    select(reader.read(draft?.content.answers ?? NO_ANSWERS)),
-  );
+  return useDraft(id, (draft) => select(reader.read(draft?.content.answers ?? NO_ANSWERS)));
 }

@@ -4,12 +4,12 @@ import { itemLeftOffAt, nextOpenItem } from './progress';
 
 const holds = (page, name) => page.key === name || page.items.some(({ code }) => code === name);
 
-const firstStop = (page) => page.items[0]?.code ?? page.key;
+const firstTarget = (page) => page.items[0]?.code ?? page.key;
 
 function createMoves({ items, pages, readProgress }, firstPage, onTurn) {
-  const stops = new Map();
+  const targets = new Map();
   let current = null;
-  // While a page turns, `stops` still holds those of the page that is leaving.
+  // While a page turns, `targets` still holds those of the page that is leaving.
   let latestPage = firstPage;
 
   function turnTo(place, atOnce) {
@@ -20,7 +20,7 @@ function createMoves({ items, pages, readProgress }, firstPage, onTurn) {
   /** `name` is an item's code, or 'review'. */
   function to(name, { atOnce = false } = {}) {
     current = name;
-    if (holds(latestPage, name) && stops.has(name)) stops.get(name)({ scroll: true });
+    if (holds(latestPage, name) && targets.has(name)) targets.get(name)({ scroll: true });
     else turnTo({ page: pages.find((page) => holds(page, name)), name }, atOnce);
   }
 
@@ -31,7 +31,7 @@ function createMoves({ items, pages, readProgress }, firstPage, onTurn) {
     to,
     toPage(page) {
       current = null;
-      turnTo({ page, name: firstStop(page) });
+      turnTo({ page, name: firstTarget(page) });
     },
     step(name, by) {
       const names = [...items.map(({ code }) => code), REVIEW.key];
@@ -45,10 +45,10 @@ function createMoves({ items, pages, readProgress }, firstPage, onTurn) {
       current = name;
     },
     register(name, reveal) {
-      stops.set(name, reveal);
-      return () => stops.delete(name);
+      targets.set(name, reveal);
+      return () => targets.delete(name);
     },
-    reveal: (name, options) => stops.get(name)?.(options),
+    reveal: (name, options) => targets.get(name)?.(options),
   };
 }
 
@@ -56,7 +56,7 @@ function openingPlace({ items, pages, readProgress }, pageKey) {
   const name = itemLeftOffAt(items, readProgress())?.code ?? REVIEW.key;
   const asked = pages.find(({ key }) => key === pageKey);
   const page = asked ?? pages.find((one) => holds(one, name));
-  return { page, name: holds(page, name) ? name : firstStop(page) };
+  return { page, name: holds(page, name) ? name : firstTarget(page) };
 }
 
 /**
@@ -75,7 +75,7 @@ export default function useMoves(checklist, pageKey, scrollRef) {
   );
 
   useLayoutEffect(() => {
-    const atTop = place.name === firstStop(place.page);
+    const atTop = place.name === firstTarget(place.page);
     if (atTop) scrollRef.current?.scrollTo({ y: 0, animated: false });
     else moves.touch(place.name);
     moves.reveal(place.name, { scroll: !atTop });

@@ -1,9 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import { attendeesFormSchema, withoutStaleMarks } from '../../../rules/assessments/answerForm.js';
 import { confirm } from '../../stores/confirm';
 import { useDraft, useDraftActions } from '../../hooks/outbox/useDrafts';
 import { usePreparingPhotos } from '../../hooks/photos/usePhotoActions';
 import { showToast } from '../../stores/toast';
-import useTranslation from '../../hooks/useTranslation';
 import { useWizard } from './WizardContext';
 
 function isReady(draft, reader) {

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { countCharacters } from '../../../rules/text.js';
 import { ITEM_TEXT_LIMIT } from '../../../rules/checklists/schemas.js';
@@ -9,14 +10,13 @@ import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import TextField from '../../components/TextField';
 import { problemText } from '../../utils/i18n/problems';
-import useTranslation from '../../hooks/useTranslation';
 import { vouchFor, withText } from './entries';
 
 const SINGLE_LINE = ['section', 'title'];
 
 /** One text of an item, in both languages. `onEdit` takes a function of the entry. */
 function BilingualField({ field, wording, stale, problem, autoFocus, onEdit }) {
-  const { t, language: readerLanguage } = useTranslation('admin');
+  const { t, i18n } = useTranslation('admin');
   const labelIn = (language) =>
     `${t(`checklist.fields.${field}`)} (${t(`checklist.languages.${language}`)})`;
 
@@ -36,7 +36,7 @@ function BilingualField({ field, wording, stale, problem, autoFocus, onEdit }) {
             key={language}
             label={labelIn(language)}
             multiline={!SINGLE_LINE.includes(field)}
-            autoFocus={autoFocus && language === (stale ?? readerLanguage)}
+            autoFocus={autoFocus && language === (stale ?? i18n.language)}
             value={wording[language]}
             error={errorIn(language)}
             onChange={(text) => onEdit((old) => withText(old, field, language, text))}

@@ -1,4 +1,5 @@
 import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AREAS } from '../../../rules/vocabulary.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -9,7 +10,6 @@ import PillTabs from '../../components/PillTabs';
 import useFormat from '../../hooks/useFormat';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import newId from '../../platform/newId';
-import useTranslation from '../../hooks/useTranslation';
 import { entryOf, newEntry, settled } from './entries';
 import EntryCard from './EntryCard';
 import { TypedEntries } from './EntryFields';

@@ -1,13 +1,12 @@
 import { memo, useCallback } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
 import Row from '../../components/Row';
-import View from '../../components/View';
 import { confirm } from '../../stores/confirm';
-import useTranslation from '../../hooks/useTranslation';
 import { itemOf, moved, shownText } from './entries';
 import EntryFields from './EntryFields';
 
@@ -16,11 +15,11 @@ const isOnlyStale = (problems) =>
 
 /** `changeEntries` takes a function of the whole list. */
 function EntryCard({ entry, problems, isOpen, isFirst, isLast, onOpen, changeEntries }) {
-  const { t, language } = useTranslation('admin');
+  const { t, i18n } = useTranslation('admin');
   const { key, code, area } = entry;
-  const title = `${code} ${shownText(entry, 'title', language)}`.trim();
+  const title = `${code} ${shownText(entry, 'title', i18n.language)}`.trim();
   const points = area !== 'basic' && t('common:points', { count: itemOf(entry).maxScore || 0 });
-  const facts = [shownText(entry, 'section', language), points].filter(Boolean).join(' · ');
+  const facts = [shownText(entry, 'section', i18n.language), points].filter(Boolean).join(' · ');
   const tone = problems && (isOnlyStale(problems) ? 'attention' : 'fail');
 
   const edit = useCallback(

@@ -1,10 +1,10 @@
 import { createContext, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ITEM_TEXT_FIELDS } from '../../../rules/checklists/itemTexts.js';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
 import TextField from '../../components/TextField';
 import { problemText } from '../../utils/i18n/problems';
-import useTranslation from '../../hooks/useTranslation';
 import BilingualField from './BilingualField';
 import { staleLanguage } from './entries';
 

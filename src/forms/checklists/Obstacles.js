@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { GENERAL_TOTAL } from '../../../rules/checklists/templates.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import Notice from '../../components/Notice';
 import { problemText } from '../../utils/i18n/problems';
-import useTranslation from '../../hooks/useTranslation';
 
 /** Names each cause that stops publishing, and leads to its item. */
 export default function Obstacles({ entries, verdict, onShow, onClose }) {

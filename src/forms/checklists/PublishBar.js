@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { GENERAL_TOTAL } from '../../../rules/checklists/templates.js';
 import ActionBar from '../../components/ActionBar';
 import Button from '../../components/Button';
@@ -8,7 +9,6 @@ import { usePublishChecklist } from '../../hooks/admin';
 import { confirm } from '../../stores/confirm';
 import { errorText } from '../../utils/i18n/errorText';
 import { showToast } from '../../stores/toast';
-import useTranslation from '../../hooks/useTranslation';
 import Obstacles from './Obstacles';
 
 export default function PublishBar({

@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import ChoiceGroup from '../../components/ChoiceGroup';
 import FormField from '../../components/FormField';
 import useFormat from '../../hooks/useFormat';
-import useTranslation from '../../hooks/useTranslation';
 
 /** Which of the open appointments this visit fulfils. One that has since closed stays a choice. */
 export default function AppointmentLink({ form, appointments }) {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Column from '../../components/Column';
 import Row from '../../components/Row';
 import { useDraft } from '../../hooks/outbox/useDrafts';
 import useStartAssessment from '../../hooks/assessments/useStartAssessment';
-import useTranslation from '../../hooks/useTranslation';
 
 const standing = (entry) => ({
   isOpen: entry?.state === 'draft',

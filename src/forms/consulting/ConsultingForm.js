@@ -1,15 +1,14 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { isOpen } from '../../../rules/appointments/transitions.js';
 import { programmeProgress } from '../../../rules/consulting/progress.js';
 import { LONG_TEXT_LIMIT, PHOTOS_PER_SESSION } from '../../../rules/limits.js';
 import Card from '../../components/Card';
 import FormField from '../../components/FormField';
-import View from '../../components/View';
 import { useAppointments } from '../../hooks/appointments';
 import useProgrammes from '../../hooks/consulting/useProgrammes';
 import { spacing } from '../../theme';
-import useTranslation from '../../hooks/useTranslation';
 import useWideScreen from '../../hooks/useWideScreen';
 import AppointmentLink from './AppointmentLink';
 import AssessmentLink from './AssessmentLink';

@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { lastVisit } from '../../../rules/consulting/progress.js';
 import AppText from '../../components/AppText';
@@ -7,7 +8,6 @@ import wholeDates from '../../components/wholeDates';
 import useFormat from '../../hooks/useFormat';
 import { radius, spacing, tones } from '../../theme';
 import { lastStepText } from '../../utils/i18n/consulting';
-import useTranslation from '../../hooks/useTranslation';
 
 /** What the chosen programme's last visit recommended, to check against what is found today. */
 export default function LastAdvice({ form, progress }) {

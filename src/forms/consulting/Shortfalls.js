@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { findingsOf, violationText } from '../../../rules/reports/findings.js';
 import { itemInLanguage } from '../../../rules/checklists/itemTexts.js';
 import AppText from '../../components/AppText';
@@ -8,24 +9,22 @@ import Button from '../../components/Button';
 import Column from '../../components/Column';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
-import View from '../../components/View';
 import wholeDates from '../../components/wholeDates';
 import useFormat from '../../hooks/useFormat';
 import useLastFindings from '../../hooks/assessments/useLastFindings';
 import useTemplate from '../../hooks/checklists/useTemplate';
 import { colors, layout, spacing } from '../../theme';
-import useTranslation from '../../hooks/useTranslation';
 
 const withLine = (text, line) =>
   text.includes(line) ? text : `${text}${/(^|\n)$/.test(text) ? '' : '\n'}${line}`;
 
 function useLatestShortfalls(premisesId) {
-  const { language } = useTranslation();
+  const { i18n } = useTranslation();
   const { officer, self } = useLastFindings(premisesId).data ?? {};
   const report = !officer || self?.submittedAt > officer.submittedAt ? self : officer;
   const items = useTemplate(report?.templateVersion).data?.items;
   if (!report || !items) return { shortfalls: [] };
-  const translated = items.map((item) => itemInLanguage(item, language));
+  const translated = items.map((item) => itemInLanguage(item, i18n.language));
   const found = findingsOf({ items: translated, answers: report.answers }).values();
   const shortfalls = [...found].map(({ item, answer }) => ({
     item,

@@ -1,10 +1,10 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { isStandardStep, STANDARD_STEPS } from '../../../rules/consulting/progress.js';
 import ChoiceGroup from '../../components/ChoiceGroup';
 import Column from '../../components/Column';
 import TextField from '../../components/TextField';
 import { stepText } from '../../utils/i18n/consulting';
-import useTranslation from '../../hooks/useTranslation';
 
 const OWN_WORDS = 'own';
 

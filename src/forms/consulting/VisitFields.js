@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { suggestedStep } from '../../../rules/consulting/progress.js';
 import { NAME_LIMIT } from '../../../rules/limits.js';
 import { PROGRAMMES } from '../../../rules/vocabulary.js';
@@ -9,7 +10,6 @@ import FormField from '../../components/FormField';
 import wholeDates from '../../components/wholeDates';
 import useFormat from '../../hooks/useFormat';
 import { lastStepText, stepText } from '../../utils/i18n/consulting';
-import useTranslation from '../../hooks/useTranslation';
 import StepField from './StepField';
 import { appointmentOn } from './useSuggestions';
 

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { NOTE_LIMIT, PHOTOS_PER_CORRECTION } from '../../../rules/limits.js';
 import { correctionMoveSchema } from '../../../rules/corrections/schemas.js';
 import Button from '../../components/Button';
@@ -15,7 +16,6 @@ import useLeaveGuard, { confirmLeaving } from '../../hooks/useLeaveGuard';
 import { usePreparingPhotos } from '../../hooks/photos/usePhotoActions';
 import { errorText } from '../../utils/i18n/errorText';
 import { showToast } from '../../stores/toast';
-import useTranslation from '../../hooks/useTranslation';
 import PhotoField from '../photos/PhotoField';
 
 /** Asks for the note that goes with marking a correction as fixed, verifying or reopening it. */

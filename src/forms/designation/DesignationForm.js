@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { defaultValidUntil, isDesignated } from '../../../rules/designation/decisions.js';
 import { NOTE_LIMIT } from '../../../rules/limits.js';
 import { IN_VIEW } from '../../../rules/premises/views.js';
@@ -17,7 +18,6 @@ import useLeaveGuard from '../../hooks/useLeaveGuard';
 import { confirm } from '../../stores/confirm';
 import { putErrorsOnForm } from '../putErrorsOnForm';
 import { showToast } from '../../stores/toast';
-import useTranslation from '../../hooks/useTranslation';
 
 const CHOICE_TONES = { designate: 'good', renew: 'good', keep: 'action', revoke: 'fail' };
 

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { PHOTO_MEGABYTE_LIMIT, PHOTO_MEGAPIXEL_LIMIT } from '../../../rules/limits.js';
 import AppText from '../../components/AppText';
@@ -8,7 +9,6 @@ import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import usePhotoActions from '../../hooks/photos/usePhotoActions';
 import { confirm } from '../../stores/confirm';
-import useTranslation from '../../hooks/useTranslation';
 import PhotoStrip from '../components/photos/PhotoStrip';
 
 const LIMITS = { megabytes: PHOTO_MEGABYTE_LIMIT, megapixels: PHOTO_MEGAPIXEL_LIMIT };

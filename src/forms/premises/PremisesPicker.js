@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatBizRegNo } from '../../../rules/text.js';
 import AppText from '../../components/AppText';
@@ -13,7 +14,6 @@ import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
 import usePremisesList from '../../hooks/premises/usePremisesList';
 import { spacing } from '../../theme';
-import useTranslation from '../../hooks/useTranslation';
 import PremisesSearchField from './PremisesSearchField';
 
 function Matches({ onChoose }) {

@@ -1,5 +1,5 @@
+import { useTranslation } from 'react-i18next';
 import { confirm } from '../../stores/confirm';
-import useTranslation from '../useTranslation';
 import { useDraftActions } from '../outbox/useDrafts';
 
 /** Returns `discard(id)`, which asks first and resolves to whether the draft was discarded. */

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { confirm } from '../../stores/confirm';
 import { errorText } from '../../utils/i18n/errorText';
 import { showToast } from '../../stores/toast';
-import useTranslation from '../useTranslation';
 import { useDraftActions } from '../outbox/useDrafts';
 import useFormat from '../useFormat';
 import useTemplate, { templateToStartOn } from '../checklists/useTemplate';

@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Page from '../../components/Page';
 import PasswordForm from '../../forms/accounts/PasswordForm';
-import useTranslation from '../../hooks/useTranslation';
 
 export default function ChangePasswordScreen({ navigation }) {
   const { t } = useTranslation('accounts');

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { LANGUAGES } from '../../../rules/vocabulary.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -10,7 +11,6 @@ import Section from '../../components/Section';
 import { signOut, useUser } from '../../stores/session';
 import { changeSettings, useSettings } from '../../stores/settings';
 import { confirm } from '../../stores/confirm';
-import useTranslation from '../../hooks/useTranslation';
 import UnlockSetting from './UnlockSetting';
 
 export default function SettingsScreen({ navigation }) {

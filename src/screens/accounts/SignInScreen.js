@@ -1,16 +1,16 @@
+import { useTranslation } from 'react-i18next';
 import { LANGUAGES } from '../../../rules/vocabulary.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import EntranceCard from '../../components/EntranceCard';
+import SignInCard from '../../components/SignInCard';
 import SignInForm from '../../forms/accounts/SignInForm';
 import { changeSettings } from '../../stores/settings';
-import useTranslation from '../../hooks/useTranslation';
 
 export default function SignInScreen() {
-  const { t, language } = useTranslation('accounts');
-  const otherLanguage = LANGUAGES.find((other) => other !== language);
+  const { t, i18n } = useTranslation('accounts');
+  const otherLanguage = LANGUAGES.find((other) => other !== i18n.language);
   return (
-    <EntranceCard
+    <SignInCard
       icon="shield"
       title={t('common:routes.SignIn')}
       heading={t('common:appName')}
@@ -27,6 +27,6 @@ export default function SignInScreen() {
         label={t(`common:language.${otherLanguage}`)}
         onPress={() => changeSettings({ language: otherLanguage })}
       />
-    </EntranceCard>
+    </SignInCard>
   );
 }

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
-import EntranceCard from '../../components/EntranceCard';
+import SignInCard from '../../components/SignInCard';
 import SignInForm from '../../forms/accounts/SignInForm';
 import { unlock, useUser } from '../../stores/session';
 import { confirmOwner } from '../../platform/deviceUnlock';
-import useTranslation from '../../hooks/useTranslation';
 
 async function askDevice(prompt) {
   if (await confirmOwner(prompt)) unlock();
@@ -18,7 +18,7 @@ export default function UnlockScreen() {
     askDevice(prompt);
   }, [prompt]);
   return (
-    <EntranceCard icon="lock" title={t('unlock.title')} message={t('unlock.message')}>
+    <SignInCard icon="lock" title={t('unlock.title')} message={t('unlock.message')}>
       <Button
         variant="secondary"
         icon="unlock"
@@ -26,6 +26,6 @@ export default function UnlockScreen() {
         onPress={() => askDevice(prompt)}
       />
       <SignInForm knownLoginId={loginId} />
-    </EntranceCard>
+    </SignInCard>
   );
 }

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import Checkbox from '../../components/Checkbox';
 import { useUser } from '../../stores/session';
 import { changeSettings, useSettings } from '../../stores/settings';
 import { reportError } from '../../platform/crashReports';
 import { canUnlock, confirmOwner } from '../../platform/deviceUnlock';
 import { showToast } from '../../stores/toast';
-import useTranslation from '../../hooks/useTranslation';
 
 export default function UnlockSetting() {
   const { t } = useTranslation('accounts');

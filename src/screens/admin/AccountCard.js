@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
@@ -10,7 +11,6 @@ import { useUser } from '../../stores/session';
 import { confirm } from '../../stores/confirm';
 import { errorText } from '../../utils/i18n/errorText';
 import { showToast } from '../../stores/toast';
-import useTranslation from '../../hooks/useTranslation';
 
 const showFailure = (error) => showToast(errorText(error, 'admin'), 'fail');
 

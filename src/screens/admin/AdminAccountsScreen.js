@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import EmptyState from '../../components/EmptyState';
@@ -8,7 +9,6 @@ import PillTabs from '../../components/PillTabs';
 import IssuedAccount from '../../forms/components/admin/IssuedAccount';
 import SearchField from '../../forms/SearchField';
 import { useAccounts } from '../../hooks/admin';
-import useTranslation from '../../hooks/useTranslation';
 import AccountCard from './AccountCard';
 
 export default function AdminAccountsScreen() {

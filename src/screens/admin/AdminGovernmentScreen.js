@@ -1,6 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import GovernmentForm from '../../forms/admin/GovernmentForm';
 import { useEditGovernment, useGovernment } from '../../hooks/admin';
-import useTranslation from '../../hooks/useTranslation';
 import WhenLoaded from '../../forms/WhenLoaded';
 
 export default function AdminGovernmentScreen({ navigation }) {

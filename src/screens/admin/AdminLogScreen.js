@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
@@ -6,7 +7,6 @@ import PagedList from '../../components/PagedList';
 import wholeDates from '../../components/wholeDates';
 import { useAdminLog } from '../../hooks/admin';
 import useFormat from '../../hooks/useFormat';
-import useTranslation from '../../hooks/useTranslation';
 
 function LoggedAct({ entry: { act, subject, actorName, createdAt } }) {
   const { t } = useTranslation('admin');

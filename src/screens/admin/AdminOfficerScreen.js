@@ -1,6 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import OfficerForm from '../../forms/admin/OfficerForm';
 import { useCreateOfficer } from '../../hooks/admin';
-import useTranslation from '../../hooks/useTranslation';
 import IssuedAccountPage from './IssuedAccountPage';
 
 export default function AdminOfficerScreen() {

@@ -1,11 +1,10 @@
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Page from '../../components/Page';
 import Row from '../../components/Row';
-import View from '../../components/View';
-import useTranslation from '../../hooks/useTranslation';
 
 const TASKS = [
   { route: 'AdminPremises', params: { id: 'new' }, icon: 'plus-square', title: 'premises.new' },

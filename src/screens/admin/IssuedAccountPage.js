@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import ActionBar from '../../components/ActionBar';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Page from '../../components/Page';
 import IssuedAccount from '../../forms/components/admin/IssuedAccount';
-import useTranslation from '../../hooks/useTranslation';
 
 export default function IssuedAccountPage({ issued, onAnother }) {
   const { t } = useTranslation('admin');

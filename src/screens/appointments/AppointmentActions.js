@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { canMove } from '../../../rules/appointments/transitions.js';
 import { NOTE_LIMIT } from '../../../rules/limits.js';
 import Button from '../../components/Button';
@@ -12,7 +13,6 @@ import { confirm } from '../../stores/confirm';
 import { errorText } from '../../utils/i18n/errorText';
 import { problemText } from '../../utils/i18n/problems';
 import { showToast } from '../../stores/toast';
-import useTranslation from '../../hooks/useTranslation';
 
 const OFFERS = {
   operator: [

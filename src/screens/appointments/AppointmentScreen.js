@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { isOpen } from '../../../rules/appointments/transitions.js';
 import AppText from '../../components/AppText';
-import CopyStatus from '../../components/CopyStatus';
+import StaleDataNotice from '../../components/StaleDataNotice';
 import Page from '../../components/Page';
 import Section from '../../components/Section';
 import AppointmentForm from '../../forms/appointments/AppointmentForm';
@@ -12,7 +13,6 @@ import useFormat from '../../hooks/useFormat';
 import usePremises from '../../hooks/premises/usePremises';
 import { useUser } from '../../stores/session';
 import newId from '../../platform/newId';
-import useTranslation from '../../hooks/useTranslation';
 import AppointmentActions from './AppointmentActions';
 import WhenLoaded from '../../forms/WhenLoaded';
 
@@ -56,7 +56,7 @@ function SavedAppointment({ id }) {
   function draw(appointment) {
     const summary = (
       <>
-        <CopyStatus query={query} />
+        <StaleDataNotice query={query} />
         <AppointmentCard appointment={appointment} named>
           <AppointmentActions appointment={appointment} />
         </AppointmentCard>

@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import QueryState from '../../components/QueryState';
 import Section from '../../components/Section';
 import { useAppointments } from '../../hooks/appointments';
-import useTranslation from '../../hooks/useTranslation';
 import ListedAppointment from './ListedAppointment';
 
 export default function NextAppointment({ premisesId }) {

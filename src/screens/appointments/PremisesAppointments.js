@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import QueryState from '../../components/QueryState';
 import Section from '../../components/Section';
 import { useAppointments } from '../../hooks/appointments';
 import useFormat from '../../hooks/useFormat';
-import useTranslation from '../../hooks/useTranslation';
 import ListedAppointment from './ListedAppointment';
 
 const SHOWN_AT_ONCE = 5;

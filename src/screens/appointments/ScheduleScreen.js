@@ -1,4 +1,5 @@
 import { memo, useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { addMonths } from '../../../rules/calendar.js';
 import ActionBar from '../../components/ActionBar';
@@ -13,7 +14,6 @@ import Row from '../../components/Row';
 import { useAppointments } from '../../hooks/appointments';
 import useFormat from '../../hooks/useFormat';
 import { useUser } from '../../stores/session';
-import useTranslation from '../../hooks/useTranslation';
 import ListedAppointment from './ListedAppointment';
 import ShareProgress from '../consulting/ShareProgress';
 

@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 import Busy from '../../components/Busy';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -9,7 +10,6 @@ import Wizard from '../../forms/assessments/Wizard';
 import useDiscardAssessment from '../../hooks/assessments/useDiscardAssessment';
 import { useDraft, useDraftActions, useDraftLookup } from '../../hooks/outbox/useDrafts';
 import useTemplate from '../../hooks/checklists/useTemplate';
-import useTranslation from '../../hooks/useTranslation';
 import DraftNotice from '../outbox/DraftNotice';
 import SaveStatus from '../outbox/SaveStatus';
 
@@ -45,7 +45,7 @@ function NoDraft({ lookup, navigation }) {
 
 export default function AssessmentScreen({ navigation, route }) {
   const { id, step } = route.params;
-  const { t, language } = useTranslation('assessments');
+  const { t, i18n } = useTranslation('assessments');
   const lookup = useDraftLookup(id);
   const draft = useDraft(id, outline);
   const template = useTemplate(draft.templateVersion);
@@ -67,7 +67,7 @@ export default function AssessmentScreen({ navigation, route }) {
   if (draft.state === 'draft' && template.data) {
     const wizard = (
       <Wizard
-        key={`${id} ${language}`}
+        key={`${id} ${i18n.language}`}
         id={id}
         template={template.data}
         title={title}

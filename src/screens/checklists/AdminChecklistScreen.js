@@ -1,7 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import ChecklistEditor from '../../forms/checklists/ChecklistEditor';
 import useChecklistEdits from '../../hooks/checklists/useChecklistEdits';
 import useTemplate from '../../hooks/checklists/useTemplate';
-import useTranslation from '../../hooks/useTranslation';
 import WhenLoaded from '../../forms/WhenLoaded';
 
 export default function AdminChecklistScreen() {

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import ActionBar from '../../components/ActionBar';
 import AppText from '../../components/AppText';
 import Busy from '../../components/Busy';
@@ -17,7 +18,6 @@ import {
 import { usePreparingPhotos } from '../../hooks/photos/usePhotoActions';
 import { confirm } from '../../stores/confirm';
 import { showToast } from '../../stores/toast';
-import useTranslation from '../../hooks/useTranslation';
 import DraftNotice from '../outbox/DraftNotice';
 import SaveStatus from '../outbox/SaveStatus';
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
@@ -9,7 +10,6 @@ import ConsultingOverviewRow, {
   overviewColumns,
 } from '../../forms/components/consulting/ConsultingOverviewRow';
 import { useConsultingOverview } from '../../hooks/consulting/useConsulting';
-import useTranslation from '../../hooks/useTranslation';
 import useWideScreen from '../../hooks/useWideScreen';
 import ShareProgress from './ShareProgress';
 import UnsentConsulting from './UnsentConsulting';

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -15,7 +16,6 @@ import { useMarkSessionRead } from '../../hooks/useMarkRead';
 import { useAmendConsulting } from '../../hooks/consulting/useStartConsulting';
 import { useUser } from '../../stores/session';
 import { describeSession, sessionTitle } from '../../utils/i18n/consulting';
-import useTranslation from '../../hooks/useTranslation';
 import ConsultingActions from './ConsultingActions';
 import DraftNotice from '../outbox/DraftNotice';
 import EarlierVersions from './EarlierVersions';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import ConsultingSheet from '../../forms/components/consulting/ConsultingSheet';
 import useFormat from '../../hooks/useFormat';
 import { describeSession } from '../../utils/i18n/consulting';
-import useTranslation from '../../hooks/useTranslation';
 
 /** What a consulting record said before each amendment, newest first. */
 export default function EarlierVersions({ versions }) {

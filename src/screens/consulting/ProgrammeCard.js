@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import ConsultingStatusChip, {
@@ -6,7 +7,6 @@ import ConsultingStatusChip, {
 } from '../../forms/components/consulting/ConsultingStatusChip';
 import Row from '../../components/Row';
 import ProgrammeSteps from '../../forms/components/consulting/ProgrammeSteps';
-import useTranslation from '../../hooks/useTranslation';
 
 /** A programme. With its `progress` at a premises, also its status and steps. */
 export default function ProgrammeCard({ programme, progress, level, style, children }) {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import QueryState from '../../components/QueryState';
 import Section from '../../components/Section';
 import useProgrammes from '../../hooks/consulting/useProgrammes';
-import useTranslation from '../../hooks/useTranslation';
 import ProgrammeCard from './ProgrammeCard';
 
 const begun = (programmes) => programmes.filter(({ status }) => status !== 'notStarted');

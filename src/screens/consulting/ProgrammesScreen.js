@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PROGRAMMES } from '../../../rules/vocabulary.js';
 import ActionBar from '../../components/ActionBar';
@@ -9,7 +10,6 @@ import Row from '../../components/Row';
 import usePremises from '../../hooks/premises/usePremises';
 import useProgrammes from '../../hooks/consulting/useProgrammes';
 import { useUser } from '../../stores/session';
-import useTranslation from '../../hooks/useTranslation';
 import useWideScreen from '../../hooks/useWideScreen';
 import ProgrammeCard from './ProgrammeCard';
 import ShareProgress from './ShareProgress';

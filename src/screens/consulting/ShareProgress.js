@@ -1,9 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import { ShareButton } from '../../components/DocumentButtons';
 import { loadWholeOverview } from '../../hooks/consulting/useConsulting';
 import useFormat from '../../hooks/useFormat';
 import { useUser } from '../../stores/session';
 import { overviewText } from '../../exporters/consulting/consultingText';
-import useTranslation from '../../hooks/useTranslation';
 
 /** Shares the progress and schedule of every premises that the user may see. */
 export default function ShareProgress(button) {

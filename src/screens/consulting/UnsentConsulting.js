@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
@@ -6,7 +7,6 @@ import wholeDates from '../../components/wholeDates';
 import { useOpenDrafts, useOutbox } from '../../hooks/outbox/useDrafts';
 import useFormat from '../../hooks/useFormat';
 import { sessionTitle } from '../../utils/i18n/consulting';
-import useTranslation from '../../hooks/useTranslation';
 
 const MARKS = {
   draft: { name: 'draft', tone: 'action', icon: 'edit-3', route: 'ConsultingEdit' },

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { mostPressingFirst } from '../../../rules/corrections/moves.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -11,7 +12,6 @@ import CorrectionMoveForm from '../../forms/corrections/CorrectionMoveForm';
 import useCorrections from '../../hooks/corrections';
 import usePremises from '../../hooks/premises/usePremises';
 import { useUser } from '../../stores/session';
-import useTranslation from '../../hooks/useTranslation';
 
 const STATES = ['current', 'closed'];
 

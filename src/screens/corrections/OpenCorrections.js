@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { mostPressingFirst, reopeningOf } from '../../../rules/corrections/moves.js';
 import { itemInLanguage } from '../../../rules/checklists/itemTexts.js';
 import AppText from '../../components/AppText';
@@ -12,7 +13,6 @@ import CorrectionChips, {
 import useCorrections from '../../hooks/corrections';
 import useFormat from '../../hooks/useFormat';
 import { useUser } from '../../stores/session';
-import useTranslation from '../../hooks/useTranslation';
 
 const SHOWN = 3;
 
@@ -30,7 +30,7 @@ function LatestNote({ correction }) {
 
 /** The most pressing corrections. With none it draws nothing, unless it is to show `always`. */
 export default function OpenCorrections({ premisesId, always }) {
-  const { t, language } = useTranslation('corrections');
+  const { t, i18n } = useTranslation('corrections');
   const format = useFormat();
   const navigation = useNavigation();
   const { role } = useUser();
@@ -42,7 +42,7 @@ export default function OpenCorrections({ premisesId, always }) {
   const seeAll = items.length > SHOWN ? t('seeAll', { total: items.length }) : t('seeEvery');
   const cardOf = (correction) => (
     <Card key={correction.id} tone={correctionTone(correction, format.today())} onPress={open}>
-      <AppText bold>{itemInLanguage(correction.item, language).title}</AppText>
+      <AppText bold>{itemInLanguage(correction.item, i18n.language).title}</AppText>
       <LatestNote correction={correction} />
       <CorrectionChips correction={correction} />
     </Card>

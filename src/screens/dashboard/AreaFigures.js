@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CONSULTING_STATUSES } from '../../../rules/vocabulary.js';
 import AppText from '../../components/AppText';
@@ -10,7 +11,6 @@ import Row from '../../components/Row';
 import Section from '../../components/Section';
 import Touchable from '../../components/Touchable';
 import { layout, spacing } from '../../theme';
-import useTranslation from '../../hooks/useTranslation';
 
 const VIEW_TONES = { due: 'attention', ineligible: 'fail', toVerify: 'info' };
 const STATUS_TONES = { notStarted: 'action', inProgress: 'info', completed: 'good' };

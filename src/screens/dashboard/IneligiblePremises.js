@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Section from '../../components/Section';
 import wholeDates from '../../components/wholeDates';
 import useFormat from '../../hooks/useFormat';
-import useTranslation from '../../hooks/useTranslation';
 
 const SHOWN = 5;
 

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
@@ -11,7 +12,6 @@ import Row from '../../components/Row';
 import Section from '../../components/Section';
 import useDashboard from '../../hooks/dashboard';
 import { useUser } from '../../stores/session';
-import useTranslation from '../../hooks/useTranslation';
 import { ConsultingFigures, KeyFigures } from './AreaFigures';
 import IneligiblePremises from './IneligiblePremises';
 import OpenDrafts from '../outbox/OpenDrafts';

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { awaitsDecision } from '../../../rules/designation/decisions.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -7,7 +8,6 @@ import wholeDates from '../../components/wholeDates';
 import useFormat from '../../hooks/useFormat';
 import usePremises from '../../hooks/premises/usePremises';
 import { useUser } from '../../stores/session';
-import useTranslation from '../../hooks/useTranslation';
 
 /** Asks an officer to decide on the designation after a failed follow-up. It decides nothing. */
 export default function DesignationPrompt({ premisesId, plain }) {

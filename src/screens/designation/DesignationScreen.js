@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Busy from '../../components/Busy';
 import Card from '../../components/Card';
@@ -13,7 +14,6 @@ import usePremises from '../../hooks/premises/usePremises';
 import { useUser } from '../../stores/session';
 import { termText } from '../../utils/i18n/designation';
 import { errorText } from '../../utils/i18n/errorText';
-import useTranslation from '../../hooks/useTranslation';
 import DesignationPrompt from './DesignationPrompt';
 import DesignationSummary from './DesignationSummary';
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { dueReasons } from '../../../rules/premises/views.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -12,7 +13,6 @@ import useDueLines from '../../hooks/assessments/useDueLines';
 import useFormat from '../../hooks/useFormat';
 import { useUser } from '../../stores/session';
 import { termText } from '../../utils/i18n/designation';
-import useTranslation from '../../hooks/useTranslation';
 
 /** The designation with its term. With `plain`, it has no link to the Designation screen. */
 export default function DesignationSummary({ premises, title, plain }) {

@@ -1,9 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import PagedList from '../../components/PagedList';
 import useHistory from '../../hooks/history';
 import { useUser } from '../../stores/session';
-import useTranslation from '../../hooks/useTranslation';
 import TimelineRow from './TimelineRow';
 
 export default function HistoryScreen() {

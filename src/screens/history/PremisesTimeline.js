@@ -1,9 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import QueryState from '../../components/QueryState';
 import Section from '../../components/Section';
 import useHistory from '../../hooks/history';
-import useTranslation from '../../hooks/useTranslation';
 import TimelineRow from './TimelineRow';
 import UnsentConsulting from '../consulting/UnsentConsulting';
 

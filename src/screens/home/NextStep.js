@@ -1,11 +1,11 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
 import { useOpenDrafts, useOutbox } from '../../hooks/outbox/useDrafts';
 import useStartAssessment from '../../hooks/assessments/useStartAssessment';
-import useTranslation from '../../hooks/useTranslation';
 import OpenDrafts from '../outbox/OpenDrafts';
 
 const StartButton = memo(function StartButton({ premises, variant }) {

@@ -1,8 +1,9 @@
 import { useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Column from '../../components/Column';
-import CopyStatus from '../../components/CopyStatus';
+import StaleDataNotice from '../../components/StaleDataNotice';
 import Page from '../../components/Page';
 import QueryState, { hasData } from '../../components/QueryState';
 import Section from '../../components/Section';
@@ -11,7 +12,6 @@ import { refreshAfter } from '../../hooks/refreshAfter';
 import usePremises from '../../hooks/premises/usePremises';
 import useReports from '../../hooks/reports/useReports';
 import { useUser } from '../../stores/session';
-import useTranslation from '../../hooks/useTranslation';
 import useWideScreen from '../../hooks/useWideScreen';
 import DesignationSummary from '../designation/DesignationSummary';
 import NextStep from './NextStep';
@@ -61,7 +61,7 @@ export default function OperatorHomeScreen({ navigation }) {
       onRefresh={refresh}
     >
       <OutboxBanner />
-      {hasData(premises) && <CopyStatus query={premises} />}
+      {hasData(premises) && <StaleDataNotice query={premises} />}
       <Column gap="xl" style={wide && styles.sideBySide}>
         <Column gap="xl" style={wide && styles.main}>
           <NextStep

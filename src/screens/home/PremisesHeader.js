@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
@@ -11,7 +12,6 @@ import wholeDates from '../../components/wholeDates';
 import DesignationChip from '../../forms/components/designation/DesignationChip';
 import useFormat from '../../hooks/useFormat';
 import { colors, layout, spacing } from '../../theme';
-import useTranslation from '../../hooks/useTranslation';
 import { latestResults } from '../premises/results';
 
 function Result({ label, id, total, verdict, type, submittedAt, large }) {

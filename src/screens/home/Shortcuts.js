@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import { colors, layout, spacing } from '../../theme';
-import useTranslation from '../../hooks/useTranslation';
 
 const ICONS = {
   Reports: 'file-text',

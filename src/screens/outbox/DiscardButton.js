@@ -1,6 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import { confirm } from '../../stores/confirm';
-import useTranslation from '../../hooks/useTranslation';
 
 export default function DiscardButton({ label, onDiscard }) {
   const { t } = useTranslation('outbox');

@@ -1,7 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import { useDraftActions } from '../../hooks/outbox/useDrafts';
-import useTranslation from '../../hooks/useTranslation';
 import DiscardButton from './DiscardButton';
 
 /** A draft that was submitted or discarded elsewhere. What it held here can be carried on. */

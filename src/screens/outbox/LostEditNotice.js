@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import wholeDates from '../../components/wholeDates';
 import { useDraftActions } from '../../hooks/outbox/useDrafts';
 import useFormat from '../../hooks/useFormat';
-import useTranslation from '../../hooks/useTranslation';
 import DiscardButton from './DiscardButton';
 
 export default function LostEditNotice({ entry: { id, copy } }) {

@@ -1,5 +1,5 @@
+import { useTranslation } from 'react-i18next';
 import Notice from '../../components/Notice';
-import useTranslation from '../../hooks/useTranslation';
 
 export default function NotStoredNotice() {
   const { t } = useTranslation('outbox');

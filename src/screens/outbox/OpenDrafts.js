@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { scoreAssessment } from '../../../rules/assessments/scoring.js';
 import AppText from '../../components/AppText';
@@ -14,7 +15,6 @@ import { useOpenDrafts } from '../../hooks/outbox/useDrafts';
 import useFormat from '../../hooks/useFormat';
 import useTemplate from '../../hooks/checklists/useTemplate';
 import { useUser } from '../../stores/session';
-import useTranslation from '../../hooks/useTranslation';
 
 function OpenDraft({ draft: { id, content, updatedAt }, namesPremises }) {
   const { t } = useTranslation('assessments');

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import { useHasUnstoredWork, useOutbox } from '../../hooks/outbox/useDrafts';
-import useTranslation from '../../hooks/useTranslation';
 import NotStoredNotice from './NotStoredNotice';
 import SendNowButton from './SendNowButton';
 

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import ActionBar from '../../components/ActionBar';
 import AppText from '../../components/AppText';
 import Busy from '../../components/Busy';
@@ -10,7 +11,6 @@ import Row from '../../components/Row';
 import PhotoStrip from '../../forms/components/photos/PhotoStrip';
 import { useDraftsReady, useHasUnstoredWork, useOutbox } from '../../hooks/outbox/useDrafts';
 import useFormat from '../../hooks/useFormat';
-import useTranslation from '../../hooks/useTranslation';
 import DraftNotice from './DraftNotice';
 import NotStoredNotice from './NotStoredNotice';
 import SendNowButton from './SendNowButton';

@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import { useDraftActions } from '../../hooks/outbox/useDrafts';
 import { errorText } from '../../utils/i18n/errorText';
 import { problemText } from '../../utils/i18n/problems';
-import useTranslation from '../../hooks/useTranslation';
 import DiscardButton from './DiscardButton';
 
 const NAMESPACES = { assessment: 'outbox', consulting: 'consulting', photo: 'photos' };

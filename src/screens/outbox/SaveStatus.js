@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import { useDraft, useSaveState } from '../../hooks/outbox/useDrafts';
 import { colors } from '../../theme';
-import useTranslation from '../../hooks/useTranslation';
 
 const ICON_SIZE = 16;
 

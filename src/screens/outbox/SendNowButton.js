@@ -1,8 +1,8 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import { useDraftActions } from '../../hooks/outbox/useDrafts';
 import { showToast } from '../../stores/toast';
-import useTranslation from '../../hooks/useTranslation';
 
 export default function SendNowButton(props) {
   const { t } = useTranslation('outbox');

@@ -1,7 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import { useSaveState } from '../../hooks/outbox/useDrafts';
-import useTranslation from '../../hooks/useTranslation';
 import SendNowButton from './SendNowButton';
 
 export default function WaitingNotice({ entry: { id, kind }, places }) {

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { photoIdsOf } from '../../../rules/assessments/answers.js';
 import { findingsOf, violationText } from '../../../rules/reports/findings.js';
@@ -17,13 +18,12 @@ import { keepThumbnails } from '../../hooks/photos/usePhotos';
 import useTemplate from '../../hooks/checklists/useTemplate';
 import { colors, spacing } from '../../theme';
 import { describeAnswer } from '../../utils/i18n/reports/items';
-import useTranslation from '../../hooks/useTranslation';
 
 const SHOWN_AT_FIRST = 4;
 
 function Finding({ item, answer }) {
-  const { t, language } = useTranslation('reports');
-  const worded = itemInLanguage(item, language);
+  const { t, i18n } = useTranslation('reports');
+  const worded = itemInLanguage(item, i18n.language);
   return (
     <Column gap="xs" style={styles.finding}>
       <Row justify="space-between">

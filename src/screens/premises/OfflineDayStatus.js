@@ -1,4 +1,5 @@
 import { useEffect, useReducer } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -7,7 +8,6 @@ import Row from '../../components/Row';
 import useFormat from '../../hooks/useFormat';
 import useOfflineCopy from '../../hooks/premises/useOfflineCopy';
 import useOfflineDay from '../../hooks/premises/useOfflineDay';
-import useTranslation from '../../hooks/useTranslation';
 
 const MINUTE_MS = 60_000;
 

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { awaitsDecision } from '../../../rules/designation/decisions.js';
 import { dueReasons, FOLLOW_UP_MONTHS } from '../../../rules/premises/views.js';
 import Chip from '../../components/Chip';
@@ -8,7 +9,6 @@ import DesignationChip from '../../forms/components/designation/DesignationChip'
 import { useOutbox } from '../../hooks/outbox/useDrafts';
 import useDueLines from '../../hooks/assessments/useDueLines';
 import useFormat from '../../hooks/useFormat';
-import useTranslation from '../../hooks/useTranslation';
 
 // An expired designation is left out, since the designation's own chip says so.
 const DUE_LOOKS = {

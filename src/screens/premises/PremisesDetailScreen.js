@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Column from '../../components/Column';
 import Page from '../../components/Page';
@@ -6,7 +7,6 @@ import Row from '../../components/Row';
 import { refreshAfter } from '../../hooks/refreshAfter';
 import usePremises from '../../hooks/premises/usePremises';
 import { useUser } from '../../stores/session';
-import useTranslation from '../../hooks/useTranslation';
 import useWideScreen from '../../hooks/useWideScreen';
 import DesignationPrompt from '../designation/DesignationPrompt';
 import DesignationSummary from '../designation/DesignationSummary';

@@ -1,5 +1,5 @@
+import { useTranslation } from 'react-i18next';
 import { CONSULTING_STATUSES, DESIGNATIONS } from '../../../rules/vocabulary.js';
-import useTranslation from '../../hooks/useTranslation';
 import FilterChoice from '../../forms/FilterChoice';
 import FilterDialog from '../../forms/FilterDialog';
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RENEWAL_NOTICE_DAYS } from '../../../rules/designation/decisions.js';
 import { FOLLOW_UP_MONTHS } from '../../../rules/premises/views.js';
@@ -15,7 +16,6 @@ import PremisesSearchField from '../../forms/premises/PremisesSearchField';
 import usePremisesList from '../../hooks/premises/usePremisesList';
 import { useUser } from '../../stores/session';
 import { spacing } from '../../theme';
-import useTranslation from '../../hooks/useTranslation';
 import useWideScreen from '../../hooks/useWideScreen';
 import OutboxBanner from '../outbox/OutboxBanner';
 import OfflineDayStatus from './OfflineDayStatus';

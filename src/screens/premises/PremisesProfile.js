@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 import { foldUnhyphenated, formatBizRegNo } from '../../../rules/text.js';
 import AppText from '../../components/AppText';
@@ -8,7 +9,6 @@ import Fact from '../../components/Fact';
 import Row from '../../components/Row';
 import { useUser } from '../../stores/session';
 import { showToast } from '../../stores/toast';
-import useTranslation from '../../hooks/useTranslation';
 import PremisesChips from './PremisesChips';
 
 // The first number only: an entry may list two, or end in a remark.

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { TREND_LENGTH } from '../../../rules/reports/report.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -7,7 +8,6 @@ import Section from '../../components/Section';
 import ReportCard from '../../forms/components/reports/ReportCard';
 import ScoreTrend from '../../forms/components/reports/ScoreTrend';
 import useReports from '../../hooks/reports/useReports';
-import useTranslation from '../../hooks/useTranslation';
 import { latestResults } from './results';
 
 export default function PremisesResults({ premises }) {

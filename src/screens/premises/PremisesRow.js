@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { formatBizRegNo } from '../../../rules/text.js';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -9,7 +10,6 @@ import { TableHeader, TableRow } from '../../components/Table';
 import VerdictChip from '../../forms/components/reports/VerdictChip';
 import wholeDates from '../../components/wholeDates';
 import useFormat from '../../hooks/useFormat';
-import useTranslation from '../../hooks/useTranslation';
 import { VERDICT_TONES } from '../../utils/i18n/reports/verdictTones';
 import PremisesChips from './PremisesChips';
 import { latestResults } from './results';

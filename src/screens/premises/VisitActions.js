@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { isDesignated } from '../../../rules/designation/decisions.js';
 import ActionBar from '../../components/ActionBar';
 import Button from '../../components/Button';
@@ -6,7 +7,6 @@ import ButtonRow from '../../components/ButtonRow';
 import Notice from '../../components/Notice';
 import useStartAssessment from '../../hooks/assessments/useStartAssessment';
 import useStartConsulting from '../../hooks/consulting/useStartConsulting';
-import useTranslation from '../../hooks/useTranslation';
 
 /** The main action: a follow-up where there may be one, and else a consulting assessment. */
 export function EvaluationBar({ premises }) {

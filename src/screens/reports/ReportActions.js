@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { photoIdsOf } from '../../../rules/assessments/answers.js';
 import ActionBar from '../../components/ActionBar';
 import { PrintButton, ShareButton } from '../../components/DocumentButtons';
@@ -5,7 +6,6 @@ import useFormat from '../../hooks/useFormat';
 import { loadPhotosForPrint } from '../../hooks/photos/usePhotos';
 import reportHtml from '../../exporters/reports/reportHtml';
 import reportText from '../../exporters/reports/reportText';
-import useTranslation from '../../hooks/useTranslation';
 
 export default function ReportActions({ report, words }) {
   const { t } = useTranslation('reports');

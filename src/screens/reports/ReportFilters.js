@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { usableFilters } from '../../../rules/reports/schemas.js';
 import { ASSESSMENT_TYPES, REPORT_VERDICTS } from '../../../rules/vocabulary.js';
 import Column from '../../components/Column';
 import DateField from '../../components/DateField';
 import PremisesPicker from '../../forms/premises/PremisesPicker';
 import usePremises from '../../hooks/premises/usePremises';
-import useTranslation from '../../hooks/useTranslation';
 import FilterChoice from '../../forms/FilterChoice';
 
 /** `onChange` takes the filters that changed. */

@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Page from '../../components/Page';
 import QueryState, { hasData } from '../../components/QueryState';
 import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
-import View from '../../components/View';
 import wholeDates from '../../components/wholeDates';
 import ReportDocument from '../../forms/components/reports/ReportDocument';
 import ReportResult from '../../forms/components/reports/ReportResult';
@@ -16,17 +16,16 @@ import useReport from '../../hooks/reports/useReport';
 import { useUser } from '../../stores/session';
 import { layout } from '../../theme';
 import describeReport from '../../utils/i18n/reports/document';
-import useTranslation from '../../hooks/useTranslation';
 import DesignationPrompt from '../designation/DesignationPrompt';
 import DraftNotice from '../outbox/DraftNotice';
 import ReportActions from './ReportActions';
 
 function useReportWords(report) {
-  const { t, language } = useTranslation('reports');
+  const { t, i18n } = useTranslation('reports');
   const format = useFormat();
   return useMemo(
-    () => report && describeReport(report, { t, format, language }),
-    [report, t, format, language],
+    () => report && describeReport(report, { t, format, language: i18n.language }),
+    [report, t, format, i18n.language],
   );
 }
 

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { REPORT_FILTERS, usableFilters } from '../../../rules/reports/schemas.js';
 import Button from '../../components/Button';
@@ -13,7 +14,6 @@ import useReports from '../../hooks/reports/useReports';
 import { useUser } from '../../stores/session';
 import { spacing } from '../../theme';
 import underDayHeadings from '../../utils/underDayHeadings';
-import useTranslation from '../../hooks/useTranslation';
 import useWideScreen from '../../hooks/useWideScreen';
 import FilterDialog from '../../forms/FilterDialog';
 import OutboxBanner from '../outbox/OutboxBanner';

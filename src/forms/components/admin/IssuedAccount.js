@@ -1,4 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
@@ -9,7 +10,6 @@ import Notice from '../../../components/Notice';
 import { reportError } from '../../../platform/crashReports';
 import html from '../../../exporters/html';
 import { showToast } from '../../../stores/toast';
-import useTranslation from '../../../hooks/useTranslation';
 
 /** A sign-in ID with its temporary password, to copy or to print and hand over. */
 export default function IssuedAccount({ issued: { user, temporaryPassword } }) {

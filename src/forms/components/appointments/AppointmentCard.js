@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Chip from '../../../components/Chip';
 import Fact from '../../../components/Fact';
 import Row from '../../../components/Row';
 import useFormat from '../../../hooks/useFormat';
-import useTranslation from '../../../hooks/useTranslation';
 
 const STATUS_LOOKS = {
   proposed: { tone: 'info', icon: 'clock' },

@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Chip from '../../../components/Chip';
@@ -6,12 +7,10 @@ import Column from '../../../components/Column';
 import Fact from '../../../components/Fact';
 import Row from '../../../components/Row';
 import Touchable from '../../../components/Touchable';
-import View from '../../../components/View';
 import wholeDates from '../../../components/wholeDates';
 import useFormat from '../../../hooks/useFormat';
 import { spacing } from '../../../theme';
 import { sessionTitle } from '../../../utils/i18n/consulting';
-import useTranslation from '../../../hooks/useTranslation';
 import PhotoStrip from '../photos/PhotoStrip';
 import ReadMark from './ReadMark';
 

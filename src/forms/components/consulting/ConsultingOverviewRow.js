@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Chip from '../../../components/Chip';
@@ -8,7 +9,6 @@ import Row from '../../../components/Row';
 import wholeDates from '../../../components/wholeDates';
 import useFormat from '../../../hooks/useFormat';
 import { lastStepText } from '../../../utils/i18n/consulting';
-import useTranslation from '../../../hooks/useTranslation';
 
 function Status({ row }) {
   const { t } = useTranslation('consulting');

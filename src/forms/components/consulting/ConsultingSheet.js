@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import DocumentSheet from '../../../components/DocumentSheet';
-import useTranslation from '../../../hooks/useTranslation';
 import useWideScreen from '../../../hooks/useWideScreen';
 import PhotoStrip from '../photos/PhotoStrip';
 

@@ -1,4 +1,4 @@
-import useTranslation from '../../../hooks/useTranslation';
+import { useTranslation } from 'react-i18next';
 import Chip from '../../../components/Chip';
 
 export const CONSULTING_TONES = { notStarted: 'neutral', inProgress: 'info', completed: 'good' };

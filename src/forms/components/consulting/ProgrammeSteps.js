@@ -1,13 +1,12 @@
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { programmeSteps } from '../../../../rules/consulting/progress.js';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
-import View from '../../../components/View';
 import useFormat from '../../../hooks/useFormat';
 import { colors, layout, radius, spacing } from '../../../theme';
 import { stepText } from '../../../utils/i18n/consulting';
-import useTranslation from '../../../hooks/useTranslation';
 
 const DOT = 26;
 

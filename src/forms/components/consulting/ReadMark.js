@@ -1,6 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import Chip from '../../../components/Chip';
 import { useUser } from '../../../stores/session';
-import useTranslation from '../../../hooks/useTranslation';
 
 /** Tells an operator that a record is new, and an officer whether the operator has read it. */
 export default function ReadMark({ unread }) {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   correctionMoves,
@@ -19,7 +20,6 @@ import wholeDates from '../../../components/wholeDates';
 import useFormat from '../../../hooks/useFormat';
 import { useUser } from '../../../stores/session';
 import { colors, radius, spacing } from '../../../theme';
-import useTranslation from '../../../hooks/useTranslation';
 import CorrectionChips, { correctionTone } from './CorrectionChips';
 import CorrectionHistory from './CorrectionHistory';
 import PhotoStrip from '../photos/PhotoStrip';
@@ -74,12 +74,12 @@ function BeforeAndAfter({ correction, item }) {
 
 /** A correction with its evidence. With `onMove(status)`, it offers the user's moves. */
 export default function CorrectionCard({ correction, onMove, form }) {
-  const { t, language } = useTranslation('corrections');
+  const { t, i18n } = useTranslation('corrections');
   const format = useFormat();
   const navigation = useNavigation();
   const [showHistory, setShowHistory] = useState(false);
   const { status, history, reportId } = correction;
-  const item = itemInLanguage(correction.item, language);
+  const item = itemInLanguage(correction.item, i18n.language);
   const moves = correctionMoves(useUser().role, status);
 
   return (

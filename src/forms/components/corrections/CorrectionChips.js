@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { isOverdue } from '../../../../rules/corrections/moves.js';
 import Chip from '../../../components/Chip';
 import Row from '../../../components/Row';
 import useFormat from '../../../hooks/useFormat';
-import useTranslation from '../../../hooks/useTranslation';
 
 const LOOKS = {
   open: { tone: 'attention' },

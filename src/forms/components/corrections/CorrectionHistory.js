@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
 import wholeDates from '../../../components/wholeDates';
 import useFormat from '../../../hooks/useFormat';
 import { colors, spacing } from '../../../theme';
-import useTranslation from '../../../hooks/useTranslation';
 import PhotoStrip from '../photos/PhotoStrip';
 
 function Entry({ entry: { kind, reportType, at, actorName, note, photoIds, correctBy } }) {

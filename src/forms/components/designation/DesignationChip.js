@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { hasExpired, isDesignated } from '../../../../rules/designation/decisions.js';
 import Chip from '../../../components/Chip';
 import wholeDates from '../../../components/wholeDates';
 import useFormat from '../../../hooks/useFormat';
-import useTranslation from '../../../hooks/useTranslation';
 
 export const DESIGNATION_TONES = { none: 'neutral', designated: 'good', revoked: 'fail' };
 

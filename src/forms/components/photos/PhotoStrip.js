@@ -1,5 +1,5 @@
+import { useTranslation } from 'react-i18next';
 import Row from '../../../components/Row';
-import useTranslation from '../../../hooks/useTranslation';
 import PhotoThumbnail from './PhotoThumbnail';
 
 /** Thumbnails that open full size. `label` names what they are of, for screen readers. */

@@ -1,13 +1,12 @@
 import { useState } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
-import View from '../../../components/View';
 import { usePhoto } from '../../../hooks/photos/usePhotos';
 import { colors, radius, spacing } from '../../../theme';
-import useTranslation from '../../../hooks/useTranslation';
 import PhotoViewer from './PhotoViewer';
 
 const SIDE = 92;

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import Busy from '../../../components/Busy';
 import Dialog from '../../../components/Dialog';
@@ -5,7 +6,6 @@ import Notice from '../../../components/Notice';
 import useSecondStep from '../../../components/useSecondStep';
 import { usePhoto } from '../../../hooks/photos/usePhotos';
 import { layout } from '../../../theme';
-import useTranslation from '../../../hooks/useTranslation';
 
 function Picture({ id, name, thumbnail }) {
   const { t } = useTranslation('photos');

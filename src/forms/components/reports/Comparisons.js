@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
@@ -7,7 +8,6 @@ import Row from '../../../components/Row';
 import wholeDates from '../../../components/wholeDates';
 import ScoreTrend from './ScoreTrend';
 import { colors, spacing } from '../../../theme';
-import useTranslation from '../../../hooks/useTranslation';
 import ShortList from './ShortList';
 
 const ARROWS = {

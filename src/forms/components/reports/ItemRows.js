@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Chip from '../../../components/Chip';
@@ -6,7 +7,6 @@ import Column from '../../../components/Column';
 import Row from '../../../components/Row';
 import { TableHeader, TableRow } from '../../../components/Table';
 import { itemName } from '../../../utils/i18n/reports/result';
-import useTranslation from '../../../hooks/useTranslation';
 import PhotoStrip from '../photos/PhotoStrip';
 import Remark from './Remark';
 

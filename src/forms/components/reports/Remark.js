@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
-import View from '../../../components/View';
 import { radius, spacing, tones } from '../../../theme';
 
 /** A labelled sentence about an item. With a tone it stands out in a box. */

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import useFormat from '../../../hooks/useFormat';
 import { VERDICT_TONES } from '../../../utils/i18n/reports/verdictTones';
@@ -9,7 +10,6 @@ import Column from '../../../components/Column';
 import Row from '../../../components/Row';
 import VerdictChip from './VerdictChip';
 import wholeDates from '../../../components/wholeDates';
-import useTranslation from '../../../hooks/useTranslation';
 
 /** A listed report. Children join its chips. */
 function ReportCard({ report, showPremises, underDayHeading, children }) {

@@ -1,14 +1,13 @@
 import { memo, useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Checkbox from '../../../components/Checkbox';
 import Column from '../../../components/Column';
 import DocumentSheet from '../../../components/DocumentSheet';
 import EmptyState from '../../../components/EmptyState';
-import View from '../../../components/View';
 import { spacing } from '../../../theme';
 import { problemsIn } from '../../../utils/i18n/reports/items';
-import useTranslation from '../../../hooks/useTranslation';
 import useWideScreen from '../../../hooks/useWideScreen';
 import { ItemCard, ItemTableHeader, ItemTableRow } from './ItemRows';
 

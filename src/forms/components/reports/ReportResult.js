@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Chip from '../../../components/Chip';
@@ -6,7 +7,6 @@ import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import Touchable from '../../../components/Touchable';
 import { layout } from '../../../theme';
-import useTranslation from '../../../hooks/useTranslation';
 import useWideScreen from '../../../hooks/useWideScreen';
 import { FindingChanges, SelfDifferences, TotalChange } from './Comparisons';
 import ScoreCard from './ScoreCard';

@@ -1,13 +1,12 @@
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { BONUS_CAP, PASS_MARK, TOTAL_CAP } from '../../../../rules/assessments/scoring.js';
 import { AREAS } from '../../../../rules/vocabulary.js';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import Row from '../../../components/Row';
-import View from '../../../components/View';
 import { colors, radius, spacing, tones } from '../../../theme';
-import useTranslation from '../../../hooks/useTranslation';
 
 const percentOf = (value, max) => `${value && (value / max) * 100}%`;
 

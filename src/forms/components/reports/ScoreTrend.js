@@ -1,5 +1,6 @@
 import { Fragment } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { TREND_LENGTH } from '../../../../rules/reports/report.js';
 import { PASS_MARK, TOTAL_CAP } from '../../../../rules/assessments/scoring.js';
@@ -8,8 +9,6 @@ import { colors, spacing } from '../../../theme';
 import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
 import Row from '../../../components/Row';
-import View from '../../../components/View';
-import useTranslation from '../../../hooks/useTranslation';
 
 const HEIGHT = 84;
 const DOT = 6;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
-import useTranslation from '../../../hooks/useTranslation';
 
 const FIRST_FEW = 6;
 

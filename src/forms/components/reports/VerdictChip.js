@@ -1,4 +1,4 @@
-import useTranslation from '../../../hooks/useTranslation';
+import { useTranslation } from 'react-i18next';
 import { VERDICT_TONES } from '../../../utils/i18n/reports/verdictTones';
 import Chip from '../../../components/Chip';
 

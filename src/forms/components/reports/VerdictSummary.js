@@ -1,21 +1,20 @@
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { itemInLanguage } from '../../../../rules/checklists/itemTexts.js';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
-import View from '../../../components/View';
 import { radius, spacing, tones } from '../../../theme';
 import { describeVerdict } from '../../../utils/i18n/reports/result';
-import useTranslation from '../../../hooks/useTranslation';
 
 /**
  * The verdict with every reason. `result` is a report, or what `scoreAssessment` gives for complete
  * answers; `items` are its template's. Children go below the reasons.
  */
 export default function VerdictSummary({ result, items, title, children, style }) {
-  const { t, language } = useTranslation('reports');
-  const readable = items.map((item) => itemInLanguage(item, language));
+  const { t, i18n } = useTranslation('reports');
+  const readable = items.map((item) => itemInLanguage(item, i18n.language));
   const { tone, label, lead, reasons } = describeVerdict(result, readable, t);
 
   return (

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
@@ -7,7 +8,6 @@ import Row from '../../../components/Row';
 import { colors, spacing } from '../../../theme';
 import { actionRemark } from '../../../utils/i18n/reports/items';
 import { itemName } from '../../../utils/i18n/reports/result';
-import useTranslation from '../../../hooks/useTranslation';
 import Remark from './Remark';
 import ShortList from './ShortList';
 

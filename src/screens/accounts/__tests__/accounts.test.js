@@ -9,7 +9,6 @@ import { press } from '../../../test/actions';
 import { renderApp, withServer } from '../../../test/renderApp';
 import { confirm } from '../../../stores/confirm';
 import i18n from '../../../utils/i18n/index';
-import { FollowLanguage } from '../../../hooks/useTranslation';
 
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0 },
@@ -104,7 +103,6 @@ test('a crash shows a screen from which the user can go on', async () => {
     <CrashGuard>
       <Fragile />
     </CrashGuard>,
-    { wrapper: FollowLanguage },
   );
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   broken = false;

@@ -17,7 +17,7 @@ jest.mock('../../../components/AppText', () => {
 
 const server = withServer();
 
-const card = async (code) => within(await screen.findByTestId(`stop-${code}`));
+const card = async (code) => within(await screen.findByTestId(`target-${code}`));
 
 async function press(text, inside = screen) {
   fireEvent.press(await inside.findByText(text));
@@ -122,5 +122,5 @@ test.each([47, 300])('of %i items, an answer redraws its own and the totals', as
   // Neither the title nor Home, which stays mounted underneath.
   expect(drawn.filter((text) => /Self-assessment|Continue|New assessment/.test(text))).toEqual([]);
   expect(drawn.length).toBeLessThan(15);
-  expect(screen.getAllByTestId(/^stop-/).length).toBeLessThanOrEqual(20);
+  expect(screen.getAllByTestId(/^target-/).length).toBeLessThanOrEqual(20);
 });

@@ -2,7 +2,7 @@
 import { useSession } from '../stores/session';
 import { pagePath, setPagePath } from '../platform/browserPage';
 
-function entrancePath({ status, user }) {
+function signInPath({ status, user }) {
   if (status === 'starting') return null;
   if (status !== 'signedIn') return '/sign-in';
   return user.mustChangePassword ? '/change-password' : null;
@@ -11,16 +11,15 @@ function entrancePath({ status, user }) {
 let wantedPath = '/';
 
 function setAddress(session, previous) {
-  const entrance = entrancePath(session);
+  const path = signInPath(session);
   // A link that was followed opens after signing in. The last user's page does not.
-  if (previous.status === 'starting' && entrance && pagePath() !== entrance)
-    wantedPath = pagePath();
-  if (entrance) return setPagePath(entrance);
-  if (!entrancePath(previous)) return;
+  if (previous.status === 'starting' && path && pagePath() !== path) wantedPath = pagePath();
+  if (path) return setPagePath(path);
+  if (!signInPath(previous)) return;
   setPagePath(wantedPath);
   wantedPath = '/';
 }
 
-export default function followEntrance() {
+export default function followSignIn() {
   useSession.subscribe(setAddress);
 }

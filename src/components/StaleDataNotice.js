@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ageText } from '../utils/i18n/dateTexts';
 import { errorText } from '../utils/i18n/errorText';
-import useTranslation from '../hooks/useTranslation';
 import Busy from './Busy';
 import Button from './Button';
 import Notice from './Notice';
@@ -22,7 +22,7 @@ function SlowRefresh({ updatedAt, style }) {
 }
 
 /** Says how old the data on screen is, while the server is slow or cannot be reached. */
-export default function CopyStatus({ query, style }) {
+export default function StaleDataNotice({ query, style }) {
   const { t } = useTranslation();
   const { error, isFetching, isFetchingNextPage, dataUpdatedAt, refetch } = query;
   if (error) {

@@ -1,11 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, gradients, layout, radius, shadow, spacing } from '../theme';
 import { setPageTitle } from '../platform/browserPage';
 import { addFonts } from '../platform/fonts';
-import useTranslation from '../hooks/useTranslation';
 import AppText from './AppText';
 import Card from './Card';
 import Column from './Column';
@@ -13,12 +13,12 @@ import Icon from './Icon';
 import KeyboardRoom from './KeyboardRoom';
 
 /** The frame of the screens that stand outside the app proper, such as Sign-in. */
-export default function EntranceCard({ title, heading = title, message, icon, children }) {
+export default function SignInCard({ title, heading = title, message, icon, children }) {
   const { t } = useTranslation();
   useEffect(() => setPageTitle(`${title} · ${t('appName')}`), [title, t]);
   useEffect(addFonts, []);
   return (
-    <LinearGradient role="main" colors={gradients.entrance} style={styles.fill}>
+    <LinearGradient role="main" colors={gradients.signIn} style={styles.fill}>
       <KeyboardRoom>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
           <SafeAreaView style={styles.centre}>
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   card: {
     ...shadow.raised,
     width: '100%',
-    maxWidth: layout.entranceWidth,
+    maxWidth: layout.signInWidth,
     gap: spacing.lg,
     padding: spacing.xl,
     borderRadius: radius.card + spacing.xs,

@@ -4,7 +4,7 @@ import { spacing } from '../../theme';
 import { useWizard } from './WizardContext';
 
 /** A place that the wizard can move to. In a browser it also takes the keys for its `commands`. */
-export default function Stop({ name, children }) {
+export default function FocusTarget({ name, children }) {
   const { moves, scrollRef } = useWizard();
   const view = useRef(null);
 
@@ -22,7 +22,7 @@ export default function Stop({ name, children }) {
   );
 
   return (
-    <View ref={view} testID={`stop-${name}`} collapsable={false}>
+    <View ref={view} testID={`target-${name}`} collapsable={false}>
       {children}
     </View>
   );

@@ -1,6 +1,5 @@
 import { useLayoutEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import View from '../../components/View';
+import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing } from '../../theme';
 import { useWizard } from './WizardContext';
 
@@ -31,7 +30,7 @@ function actionFor(event, commands) {
 const isChoosingStepByKeys = () => document.activeElement.matches('[role=tab]:focus-visible');
 
 /** A place that the wizard can move to, which takes the keys for its `commands`. */
-export default function Stop({ name, label, commands, children }) {
+export default function FocusTarget({ name, label, commands, children }) {
   const { moves, wide } = useWizard();
   const view = useRef(null);
   const [current, setCurrent] = useState(false);
@@ -65,7 +64,7 @@ export default function Stop({ name, label, commands, children }) {
       onKeyDownCapture={handleKey}
       onFocus={() => setCurrent(wide)}
       onBlur={() => setCurrent(false)}
-      style={[styles.stop, current && styles.current]}
+      style={[styles.target, current && styles.current]}
     >
       {/* At each letter a browser's autofill reads the whole form, or else the whole page. */}
       <form onSubmit={(event) => event.preventDefault()} noValidate>
@@ -76,6 +75,6 @@ export default function Stop({ name, label, commands, children }) {
 }
 
 const styles = StyleSheet.create({
-  stop: { borderRadius: radius.card, outlineStyle: 'none', scrollMarginTop: spacing.md },
+  target: { borderRadius: radius.card, outlineStyle: 'none', scrollMarginTop: spacing.md },
   current: { outlineStyle: 'solid', outlineWidth: 2, outlineColor: colors.blue },
 });

@@ -1,2 +1,0 @@
-// Browsers have a lighter twin.
-export { Text as default } from 'react-native';

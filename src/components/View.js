@@ -1,2 +1,0 @@
-// Browsers have a lighter twin. For `onLayout`, which it lacks, take React Native's own View.
-export { View as default } from 'react-native';
