@@ -1,8 +1,7 @@
 // The one place that decides which premises, and so which records, a user may touch.
 import { notFound } from './http/errors.js';
 
-/** The one premises that a user is confined to, or null for all those of their government. */
-const confinedTo = (user) => (user.role === 'officer' ? null : user.premisesId);
+const seesWholeGovernment = (user) => user.role === 'officer';
 
 /**
  * A filter for `premises`, or any table with `localGovId` and `premisesId`:
@@ -10,17 +9,19 @@ const confinedTo = (user) => (user.role === 'officer' ? null : user.premisesId);
  */
 export function inScope(user, table) {
   const premisesColumn = table === 'premises' ? 'premises.id' : `${table}.premisesId`;
-  const premisesId = confinedTo(user);
   return (eb) => {
     const inGovernment = eb(`${table}.localGovId`, '=', user.localGovId);
-    return premisesId ? inGovernment.and(premisesColumn, '=', premisesId) : inGovernment;
+    if (seesWholeGovernment(user)) return inGovernment;
+    // Null equals nothing, so anyone else without a premises sees no row.
+    return inGovernment.and(premisesColumn, '=', user.premisesId ?? null);
   };
 }
 
 /** The same rule for a record in hand. One with no `premisesId` is the whole government's. */
 export function maySee(user, { localGovId, premisesId }) {
   if (localGovId !== user.localGovId) return false;
-  return !premisesId || !confinedTo(user) || premisesId === confinedTo(user);
+  if (seesWholeGovernment(user)) return true;
+  return Boolean(user.premisesId) && (!premisesId || premisesId === user.premisesId);
 }
 
 const selectPremises = (db, user, id) =>

@@ -10,11 +10,14 @@ import checklists from './checklists/routes.js';
 import consulting from './consulting/routes.js';
 import corrections from './corrections/routes.js';
 import dashboard from './dashboard/routes.js';
+import designation from './designation/routes.js';
+import governments from './governments/routes.js';
 import history from './history/routes.js';
 import { replyWithError } from './http/errorReplies.js';
 import health from './http/health.js';
 import { describeApi } from './http/openApi.js';
 import { limitRates } from './http/rateLimits.js';
+import { nullable, object, requireReplySchemas, text } from './http/replies.js';
 import { securityHeaders } from './http/securityHeaders.js';
 import { acceptJson, validatorCompiler } from './http/validation.js';
 import webApp, { WEB_BUILD } from './http/webApp.js';
@@ -28,8 +31,10 @@ const SUBJECTS = [
   health,
   accounts,
   admin,
+  governments,
   checklists,
   premises,
+  designation,
   assessments,
   reports,
   dashboard,
@@ -50,8 +55,10 @@ async function api(app, { sentryDsn = null }) {
     done();
   });
   app.addHook('onRequest', authenticate);
+  requireReplySchemas(app);
   await describeApi(app);
-  app.get('/api/app-settings', { config: { public: true } }, async () => ({ sentryDsn }));
+  const schema = { reply: object({ sentryDsn: nullable(text) }) };
+  app.get('/api/app-settings', { config: { public: true }, schema }, async () => ({ sentryDsn }));
   for (const subject of SUBJECTS) app.register(subject);
 }
 

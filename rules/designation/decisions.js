@@ -32,7 +32,7 @@ export function defaultValidUntil(premises, today) {
   return lastDayOfTerm(isDesignated(premises) && endsSoon ? addDays(validUntil, 1) : today);
 }
 
-function endingAct(premises, designation) {
+function endingDecision(premises, designation) {
   const act = designation === 'revoked' ? 'revoke' : 'clear';
   const allowed = act === 'revoke' ? isDesignated(premises) : premises.designation !== 'none';
   if (!allowed) return { conflict: 'notDesignated' };
@@ -44,8 +44,8 @@ function endingAct(premises, designation) {
  * or else `{conflict}` or `{problems}`. An end date already past is accepted, since an office
  * enters the designations that it has on paper.
  */
-export function designationAct(premises, request, today) {
-  if (request.designation !== 'designated') return endingAct(premises, request.designation);
+export function designationDecision(premises, request, today) {
+  if (request.designation !== 'designated') return endingDecision(premises, request.designation);
 
   const standing = isDesignated(premises);
   const validUntil =

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { designationAct } from './decisions.js';
+import { designationDecision } from './decisions.js';
 import { NOTE_LIMIT } from '../limits.js';
 import { DESIGNATIONS } from '../vocabulary.js';
 import * as field from '../fields.js';
 
-// The shape only: `designationAct` checks the dates against the premises and today.
+// The shape only: `designationDecision` checks the dates against the premises and today.
 export const designationSchema = z.object({
   designation: field.choice(DESIGNATIONS),
   reason: field.requiredText(NOTE_LIMIT),
@@ -21,7 +21,7 @@ const requestOf = ({ choice, reason, designatedFrom, validUntil }) =>
 export function decisionFormSchema(premises, today, choices) {
   function checkDates(form, context) {
     if (form.choice === 'revoke') return;
-    const { act, problems } = designationAct(premises, requestOf(form), today);
+    const { act, problems } = designationDecision(premises, requestOf(form), today);
     const tooEarly = form.choice === 'renew' && act !== 'renew';
     const found = {
       ...(tooEarly && { validUntil: 'notAfterCurrentEnd' }),

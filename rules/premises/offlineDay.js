@@ -26,10 +26,10 @@ export function keptWithinLimit(premisesList, needs) {
 }
 
 /** Rows of values under one row of names: less than half the bytes of a list of objects. */
-export function packRows(records) {
-  const columns = Object.keys(records[0] ?? {});
-  return { columns, rows: records.map((record) => columns.map((column) => record[column])) };
-}
+export const packRows = (records, columns = Object.keys(records[0] ?? {})) => ({
+  columns,
+  rows: records.map((record) => columns.map((column) => record[column])),
+});
 
 export const unpackRows = ({ columns, rows }) =>
   rows.map((row) => {

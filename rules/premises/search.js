@@ -1,4 +1,4 @@
-// The server and the device's offline copy search the same key, so they find the same premises.
+// The server and the device's cache search the same key, so they find the same premises.
 import { foldUnhyphenated } from '../text.js';
 
 // Latin accents, dots, and apostrophes, which phones curl by themselves.
@@ -9,10 +9,7 @@ const UNFINISHED_SYLLABLE = /([\uac00-\ud7a3])[\u1100-\u1112]$/;
 const fold = (text) =>
   foldUnhyphenated(text).normalize('NFD').replace(SMALL_MARKS, '').normalize('NFC');
 
-/**
- * Unique in a government, and the order of the list. No search term holds a space, so none
- * matches across the name and the number.
- */
+/** The order of the list. No search term holds a space, so none matches across name and number. */
 export const searchKeyOf = ({ name, bizRegNo }) => `${fold(name)} ${bizRegNo}`;
 
 /** What to look for inside search keys. Empty means every premises. */

@@ -6,15 +6,15 @@ import { throttled } from './throttle.js';
 const wrongCredentials = () => notSignedIn('wrongCredentials', 'Wrong ID or password');
 const wrongCurrentPassword = () => badInput({ currentPassword: 'wrongPassword' });
 
-/** Runs `act(trx, account)` if the password is right, and still is once the account is locked. */
-async function withPassword(db, { loginId, password, address }, { refusal, act }) {
+/** Runs `run(trx, account)` if the password is right, and still is once the account is locked. */
+async function withPassword(db, { loginId, password, address }, { refusal, run }) {
   const find = (from) => from.selectFrom('users').selectAll().where('loginId', '=', loginId);
   const passwordHash = (await find(db).executeTakeFirst())?.passwordHash;
   const check = () => passwordMatches(passwordHash, password);
   if (!(await throttled(db, { loginId, address }, check))) throw refusal();
   return db.transaction().execute(async (trx) => {
     const unchanged = find(trx).where('passwordHash', '=', passwordHash).forNoKeyUpdate();
-    return act(trx, await unchanged.executeTakeFirstOrThrow(refusal));
+    return run(trx, await unchanged.executeTakeFirstOrThrow(refusal));
   });
 }
 
@@ -22,7 +22,7 @@ async function withPassword(db, { loginId, password, address }, { refusal, act }
 export const signInWithPassword = (db, attempt) =>
   withPassword(db, attempt, {
     refusal: wrongCredentials,
-    act(trx, account) {
+    run(trx, account) {
       if (!account.active) throw accountDisabled();
       return beginSignIn(trx, account.id);
     },
@@ -37,7 +37,7 @@ export async function changePassword(db, { signInId, address, ...change }) {
   const hashing = hashPassword(change.newPassword);
   const storing = withPassword(db, attempt, {
     refusal: wrongCurrentPassword,
-    async act(trx, { id }) {
+    async run(trx, { id }) {
       const changes = { passwordHash: await hashing, mustChangePassword: 0 };
       await trx.updateTable('users').set(changes).where('id', '=', id).execute();
       await endSignInsOf(trx, id, { except: signInId });

@@ -1,7 +1,9 @@
 import fastifyCookie from '@fastify/cookie';
 import { z } from 'zod';
 import { loginSchema, passwordChangeSchema } from '../../rules/accounts/schemas.js';
+import { okReply } from '../http/replies.js';
 import { changePassword, signInWithPassword } from './credentials.js';
+import { tokensReply } from './replies.js';
 import {
   endSignIn,
   extendSignIn,
@@ -15,17 +17,17 @@ const COOKIE = 'foodHygieneSignIn';
 // A browser asks for the cookie, so that no script on its page can read the refresh token.
 const cookieChoice = { useCookie: z.boolean().optional() };
 
-const tokenRoute = {
+const tokenRoute = (reply) => ({
   config: { public: true },
-  schema: { body: z.object({ refreshToken: z.string().nullish() }).nullish() },
-};
+  schema: { body: z.object({ refreshToken: z.string().nullish() }).nullish(), reply },
+});
 const loginRoute = {
   config: { public: true, checksPassword: true },
-  schema: { body: loginSchema.extend(cookieChoice) },
+  schema: { body: loginSchema.extend(cookieChoice), reply: tokensReply },
 };
 const passwordRoute = {
   config: { temporaryPassword: true, checksPassword: true },
-  schema: { body: passwordChangeSchema.extend(cookieChoice) },
+  schema: { body: passwordChangeSchema.extend(cookieChoice), reply: tokensReply },
 };
 
 const cookieOptions = (request) => ({
@@ -56,14 +58,14 @@ export default async function accountRoutes(app) {
   });
 
   // The refresh token stays valid after use, so a lost reply or a second tab signs no one out.
-  app.post('/auth/refresh', tokenRoute, async (request, reply) => {
+  app.post('/auth/refresh', tokenRoute(tokensReply), async (request, reply) => {
     const signInId = namedSignIn(request);
     const signIn = await signInReply(app, signInId);
     await extendSignIn(app.db, signInId);
     return send(reply, signIn, !request.body?.refreshToken);
   });
 
-  app.post('/auth/logout', tokenRoute, async (request, reply) => {
+  app.post('/auth/logout', tokenRoute(okReply), async (request, reply) => {
     const signInId = namedSignIn(request);
     const ended = signInId && (await endSignIn(app.db, signInId));
     if (ended) app.recheckSockets(ended.userId);

@@ -5,7 +5,7 @@ import { contains } from '../db/engine.js';
 import { lockGovernment } from '../governments/lock.js';
 import { conflict, notFound } from '../http/errors.js';
 import { fetchPage } from '../http/paging.js';
-import { recordAct } from './acts.js';
+import { logAction } from './auditLog.js';
 
 const accountsOf = (db, actor) =>
   db.selectFrom('users').select(USER_COLUMNS).where('users.localGovId', '=', actor.localGovId);
@@ -37,7 +37,7 @@ export async function listAccounts(db, actor, { q, role, premisesId, ...page }) 
 
 export async function createOfficer(trx, actor, account) {
   const user = await insertUser(trx, { ...account, localGovId: actor.localGovId });
-  await recordAct(trx, actor, user.isAdmin ? 'leadOfficerCreated' : 'officerCreated', user.loginId);
+  await logAction(trx, actor, user.isAdmin ? 'leadOfficerCreated' : 'officerCreated', user.loginId);
   return user;
 }
 
@@ -56,7 +56,7 @@ export async function setActive(trx, actor, id, active) {
   if (user.isAdmin && !active) await requireAnotherLead(trx, actor, id);
   // Sign-ins stay while it is disabled, so that a refresh can say why. None comes back to life.
   if (active) await endSignInsOf(trx, id);
-  await recordAct(trx, actor, active ? 'accountEnabled' : 'accountDisabled', user.loginId);
+  await logAction(trx, actor, active ? 'accountEnabled' : 'accountDisabled', user.loginId);
   return updateAccount(trx, id, { active: Number(active) });
 }
 
@@ -64,6 +64,6 @@ export async function resetPassword(trx, actor, id, passwordHash) {
   if (id === actor.id) throw conflict('ownPassword', 'Change your own password in Settings.');
   const { loginId } = await lockAccount(trx, actor, id);
   await endSignInsOf(trx, id);
-  await recordAct(trx, actor, 'passwordReset', loginId);
+  await logAction(trx, actor, 'passwordReset', loginId);
   return updateAccount(trx, id, { passwordHash, mustChangePassword: 1 });
 }

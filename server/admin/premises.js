@@ -1,7 +1,7 @@
 import { readableCode } from '../accounts/passwords.js';
 import { insertUser, userSearchKey } from '../accounts/users.js';
 import { createPremises, editPremises } from '../premises/create.js';
-import { recordAct } from './acts.js';
+import { logAction } from './auditLog.js';
 
 export async function createPremisesWithAccount(trx, actor, { loginId, passwordHash, ...profile }) {
   const premises = await createPremises(trx, actor, profile);
@@ -12,7 +12,7 @@ export async function createPremisesWithAccount(trx, actor, { loginId, passwordH
     displayName: premises.name,
     passwordHash,
   });
-  await recordAct(trx, actor, 'premisesCreated', premises.name);
+  await logAction(trx, actor, 'premisesCreated', premises.name);
   return { premises, user };
 }
 
@@ -28,6 +28,6 @@ export async function editPremisesProfile(trx, actor, id, changes) {
       .where('loginId', '=', loginId)
       .execute();
   }
-  await recordAct(trx, actor, 'premisesEdited', premises.name);
+  await logAction(trx, actor, 'premisesEdited', premises.name);
   return premises;
 }

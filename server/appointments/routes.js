@@ -7,8 +7,10 @@ import {
 import * as field from '../../rules/fields.js';
 import { findPremises } from '../access.js';
 import { pageQuery } from '../http/paging.js';
+import { pageOf } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
 import { findAppointment, listAppointments } from './read.js';
+import { appointmentReply as reply } from './replies.js';
 import { createAppointment, editAppointment, moveAppointment } from './write.js';
 
 const listQuery = pageQuery.extend({
@@ -20,6 +22,7 @@ const listQuery = pageQuery.extend({
   upcoming: z.stringbool('invalidChoice').optional(),
 });
 
+const list = { querystring: listQuery, reply: pageOf(reply) };
 const officers = { role: 'officer' };
 
 export default async function appointmentRoutes(app) {
@@ -30,30 +33,30 @@ export default async function appointmentRoutes(app) {
     return appointment;
   }
 
-  app.get('/api/appointments', { schema: { querystring: listQuery } }, async ({ user, query }) => {
+  app.get('/api/appointments', { schema: list }, async ({ user, query }) => {
     if (query.premisesId) await findPremises(app.db, user, query.premisesId);
     return listAppointments(app.db, user, query);
   });
 
-  app.get('/api/appointments/:id', { schema: { params: idParams } }, ({ user, params }) =>
+  app.get('/api/appointments/:id', { schema: { params: idParams, reply } }, ({ user, params }) =>
     findAppointment(app.db, user, params.id),
   );
 
   app.post(
     '/api/appointments',
-    { config: officers, schema: { body: newAppointmentSchema } },
+    { config: officers, schema: { body: newAppointmentSchema, reply } },
     ({ user, body }) => write((trx) => createAppointment(trx, user, body)),
   );
 
   app.patch(
     '/api/appointments/:id',
-    { config: officers, schema: { params: idParams, body: appointmentEditSchema } },
+    { config: officers, schema: { params: idParams, body: appointmentEditSchema, reply } },
     ({ user, params, body }) => write((trx) => editAppointment(trx, user, params.id, body)),
   );
 
   app.post(
     '/api/appointments/:id/status',
-    { schema: { params: idParams, body: statusChangeSchema } },
+    { schema: { params: idParams, body: statusChangeSchema, reply } },
     ({ user, params, body }) => write((trx) => moveAppointment(trx, user, params.id, body)),
   );
 }

@@ -1,7 +1,7 @@
 import { photoIdsOf } from '../../rules/assessments/answers.js';
 import { lockPremises } from '../access.js';
 import { notFound } from '../http/errors.js';
-import { sparePhotos } from '../photos/spares.js';
+import { markRemoved } from '../photos/removed.js';
 import { acceptAssessment } from './accept.js';
 import { alreadySubmitted, discarded, findAssessment, staleDraft } from './stored.js';
 
@@ -22,7 +22,7 @@ async function writeOpenDraft(trx, user, id, columns) {
   return Boolean(written);
 }
 
-/** Stores the draft unless a later copy, or its report, is stored already. */
+/** Stores the draft unless a later version, or its report, is stored already. */
 export async function storeDraft(trx, { user, id, input }) {
   const { premises, assessment, stored } = await acceptAssessment(trx, { user, id, input });
   if (stored?.status === 'submitted') throw alreadySubmitted(stored);
@@ -51,6 +51,6 @@ export async function discardDraft(trx, { user, id }) {
   const updatedAt = new Date().toISOString();
   const emptied = { status: 'discarded', answers: '[]', attendees: '', updatedAt };
   await writeOpenDraft(trx, user, id, emptied);
-  await sparePhotos(trx, { user, photoIds: photoIdsOf(stored?.answers ?? []) });
+  await markRemoved(trx, { user, photoIds: photoIdsOf(stored?.answers ?? []) });
   return { id, status: 'discarded' };
 }

@@ -1,27 +1,32 @@
 import { draftSchema } from '../../rules/assessments/schemas.js';
 import { fetchPage, pageQuery } from '../http/paging.js';
+import { object, pageOf, text } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
 import { discardDraft, readAssessment, storeDraft } from './drafts.js';
+import { assessmentReply as reply } from './replies.js';
 import { presentAssessment, selectOpenDrafts } from './stored.js';
 
+const list = { querystring: pageQuery, reply: pageOf(reply) };
+const discarding = { params: idParams, reply: object({ id: text, status: text }), current: reply };
+
 export default async function assessmentsRoutes(app) {
-  app.get('/api/assessments', { schema: { querystring: pageQuery } }, async ({ user, query }) => {
+  app.get('/api/assessments', { schema: list }, async ({ user, query }) => {
     const page = await fetchPage(selectOpenDrafts(app.db, user), { by: ['drafts.id'], ...query });
     return { ...page, items: page.items.map(presentAssessment) };
   });
 
-  app.get('/api/assessments/:id', { schema: { params: idParams } }, ({ user, params }) =>
+  app.get('/api/assessments/:id', { schema: { params: idParams, reply } }, ({ user, params }) =>
     readAssessment(app.db, user, params.id),
   );
 
   app.put(
     '/api/assessments/:id',
-    { schema: { params: idParams, body: draftSchema } },
+    { schema: { params: idParams, body: draftSchema, reply } },
     ({ user, params: { id }, body }) =>
       app.db.transaction().execute((trx) => storeDraft(trx, { user, id, input: body })),
   );
 
-  app.delete('/api/assessments/:id', { schema: { params: idParams } }, ({ user, params: { id } }) =>
+  app.delete('/api/assessments/:id', { schema: discarding }, ({ user, params: { id } }) =>
     app.db.transaction().execute((trx) => discardDraft(trx, { user, id })),
   );
 }

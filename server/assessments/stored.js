@@ -48,7 +48,7 @@ export const selectOpenDrafts = (db, user) =>
     .where('drafts.status', '=', 'draft');
 
 export const staleDraft = (current) =>
-  conflict('staleDraft', 'A later copy of this draft is stored.', { current });
+  conflict('staleDraft', 'A later version of this draft is stored.', { current });
 
 export const alreadySubmitted = (current) =>
   conflict('alreadySubmitted', 'This assessment has been submitted, and cannot be changed.', {

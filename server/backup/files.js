@@ -5,23 +5,23 @@ import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { sql } from 'kysely';
 import { openDatabase } from '../db/open.js';
-import { copyTables } from './copy.js';
+import { copyTables } from './transfer.js';
 import { describeTables } from './tables.js';
 
-async function withScratchFile(prefix, act) {
+async function withScratchFile(prefix, run) {
   const folder = await mkdtemp(prefix);
   try {
-    return await act(join(folder, 'backup.db'));
+    return await run(join(folder, 'backup.db'));
   } finally {
     await rm(folder, { recursive: true });
   }
 }
 
-async function withBackup(file, act) {
+async function withBackup(file, run) {
   const backup = await openDatabase({ file });
   try {
     await sql`pragma journal_mode = delete`.execute(backup);
-    return await act(backup, await describeTables(backup));
+    return await run(backup, await describeTables(backup));
   } finally {
     await backup.destroy();
   }
@@ -48,13 +48,13 @@ function isWholeBackup(file) {
   }
 }
 
-/** Checks a backup, then calls `act(loadInto)`. It works on a copy, which may need migrating. */
-export const readBackup = (file, act) =>
+/** Checks a backup, then calls `run(loadInto)`. It works on a copy, which may need migrating. */
+export const readBackup = (file, run) =>
   withScratchFile(join(tmpdir(), 'food-hygiene-restore-'), async (copy) => {
     await copyFile(file, copy);
     await chmod(copy, 0o600);
     if (!isWholeBackup(copy)) throw new Error(`${file} is not a backup, or is damaged.`);
     return withBackup(copy, (from, tables) =>
-      act((to, onProgress) => copyTables({ from, to, tables, onProgress })),
+      run((to, onProgress) => copyTables({ from, to, tables, onProgress })),
     );
   });

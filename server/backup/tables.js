@@ -1,25 +1,14 @@
 import { sql } from 'kysely';
 
-const pragma = async (db, name, table) =>
-  (await sql`select * from ${sql.raw(`pragma_${name}`)}(${table})`.execute(db)).rows;
-
-/**
- * The data tables of a SQLite database, each after those that it refers to. Read from the schema,
- * so that a table added later cannot be left out of a backup.
- */
+/** The data tables of a SQLite database. Read from the schema, so that none can be left out. */
 export async function describeTables(db) {
-  const tables = new Map();
-  async function add(name) {
-    if (tables.has(name)) return;
-    for (const { table } of await pragma(db, 'foreign_key_list', name)) await add(table);
-    const columns = await pragma(db, 'table_info', name);
-    const keyColumns = columns.filter(({ pk }) => pk > 0).sort((one, other) => one.pk - other.pk);
-    if (keyColumns.length === 0) throw new Error(`The table ${name} has no primary key.`);
-    const holdsFiles = columns.some(({ type }) => type === 'BLOB');
-    tables.set(name, { name, key: keyColumns.map((column) => column.name), holdsFiles });
-  }
+  const tables = [];
   for (const { name } of await db.introspection.getTables()) {
-    if (name !== 'migrations') await add(name);
+    if (name === 'migrations') continue;
+    const { rows } = await sql`select * from pragma_table_info(${name}) order by pk`.execute(db);
+    const key = rows.filter(({ pk }) => pk > 0).map((column) => column.name);
+    if (key.length === 0) throw new Error(`The table ${name} has no primary key.`);
+    tables.push({ name, key, holdsFiles: rows.some(({ type }) => type === 'BLOB') });
   }
-  return [...tables.values()];
+  return tables;
 }

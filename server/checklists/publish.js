@@ -1,5 +1,5 @@
 import { generalMaximum, templateProblems } from '../../rules/checklists/templates.js';
-import { recordAct } from '../admin/acts.js';
+import { logAction } from '../admin/auditLog.js';
 import { lockGovernment } from '../governments/lock.js';
 import { badInput, conflict } from '../http/errors.js';
 import { insertTemplate, loadCurrentTemplate } from './templates.js';
@@ -27,6 +27,6 @@ export async function publishTemplate(trx, actor, { items, basedOnVersion }) {
   const causes = Object.entries(fields).map((problem) => explain(items, problem));
   if (causes.length > 0) throw badInput(fields, causes.join(' '));
   const template = await insertTemplate(trx, { localGovId, items, previous });
-  await recordAct(trx, actor, 'templatePublished', template.version);
+  await logAction(trx, actor, 'templatePublished', template.version);
   return template;
 }

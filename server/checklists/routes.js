@@ -1,16 +1,33 @@
 import { z } from 'zod';
+import { publishSchema } from '../../rules/checklists/schemas.js';
 import { templateVersion } from '../../rules/fields.js';
 import { notFound } from '../http/errors.js';
+import { publishTemplate } from './publish.js';
+import { templateReply as reply } from './replies.js';
 import { loadCurrentTemplate, loadTemplate } from './templates.js';
 
 const params = z.object({ version: z.coerce.number('invalidVersion').pipe(templateVersion) });
 
 export default async function checklistRoutes(app) {
-  app.get('/api/templates/current', ({ user }) => loadCurrentTemplate(app.db, user.localGovId));
+  app.get('/api/templates/current', { schema: { reply } }, ({ user }) =>
+    loadCurrentTemplate(app.db, user.localGovId),
+  );
 
-  app.get('/api/templates/:version', { schema: { params } }, async (request) => {
+  app.get('/api/templates/:version', { schema: { params, reply } }, async (request) => {
     const template = await loadTemplate(app.db, request.user.localGovId, request.params.version);
     if (!template) throw notFound('checklist version');
     return template;
   });
+
+  app.post(
+    '/api/admin/templates',
+    { config: { role: 'admin' }, schema: { body: publishSchema, reply } },
+    async ({ user, body }) => {
+      const template = await app.db
+        .transaction()
+        .execute((trx) => publishTemplate(trx, user, body));
+      app.announce('templates', { localGovId: user.localGovId });
+      return template;
+    },
+  );
 }

@@ -20,23 +20,23 @@ async function openConfigured(settings) {
   }
 }
 
-export async function withDatabase(settings, act) {
+export async function withDatabase(settings, run) {
   const db = await openConfigured(settings);
   try {
-    return await act(db);
+    return await run(db);
   } finally {
     await db.destroy();
   }
 }
 
 /** For commands to which a missing database means a mistaken setting. */
-export async function withExistingDatabase(settings, act) {
+export async function withExistingDatabase(settings, run) {
   const missing = new Error(
     `There is no database in ${placeOf(settings)}. Check DATA_DIR and DATABASE_URL.`,
   );
   if (!settings.database.url && !existsSync(settings.database.file)) throw missing;
   return withDatabase(settings, async (db) => {
     if (!(await hasData(db))) throw missing;
-    return act(db);
+    return run(db);
   });
 }

@@ -4,10 +4,12 @@ import { sessionSchema } from '../../rules/consulting/schemas.js';
 import * as field from '../../rules/fields.js';
 import { findPremises } from '../access.js';
 import { pageQuery } from '../http/paging.js';
+import { okReply, pageOf } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
 import { overviewPage } from './overview.js';
 import { toSession } from './present.js';
 import { progressWithAdvice } from './progress.js';
+import { overviewReply, programmesReply, sessionReply, wholeSessionReply } from './replies.js';
 import { saveSession } from './save.js';
 import { findSession, markSessionRead, sessionPage, wholeSession } from './sessions.js';
 
@@ -24,7 +26,10 @@ export default async function consultingRoutes(app) {
 
   app.put(
     '/api/consulting-sessions/:id',
-    { config: { role: 'officer' }, schema: { params: idParams, body: sessionSchema } },
+    {
+      config: { role: 'officer' },
+      schema: { params: idParams, body: sessionSchema, reply: wholeSessionReply },
+    },
     async ({ user, params, body }) => {
       const { row, changed } = await db
         .transaction()
@@ -36,7 +41,7 @@ export default async function consultingRoutes(app) {
 
   app.get(
     '/api/consulting-sessions',
-    { schema: { querystring: sessionsQuery } },
+    { schema: { querystring: sessionsQuery, reply: pageOf(sessionReply) } },
     async ({ user, query }) => {
       if (query.premisesId) await findPremises(db, user, query.premisesId);
       const page = await sessionPage(db, user, query);
@@ -46,13 +51,16 @@ export default async function consultingRoutes(app) {
 
   app.get(
     '/api/consulting-sessions/:id',
-    { schema: { params: idParams } },
+    { schema: { params: idParams, reply: wholeSessionReply } },
     async ({ user, params }) => wholeSession(db, await findSession(db, user, params.id)),
   );
 
   app.post(
     '/api/consulting-sessions/:id/read',
-    { config: { role: 'operator' }, schema: { params: idParams, body: readSchema } },
+    {
+      config: { role: 'operator' },
+      schema: { params: idParams, body: readSchema, reply: okReply },
+    },
     async ({ user, params, body }) => {
       const row = await findSession(db, user, params.id);
       const isNews = await markSessionRead(db, { id: row.id, revision: body.revision });
@@ -63,7 +71,7 @@ export default async function consultingRoutes(app) {
 
   app.get(
     '/api/premises/:id/programmes',
-    { schema: { params: idParams } },
+    { schema: { params: idParams, reply: programmesReply } },
     async ({ user, params }) => {
       const premises = await findPremises(db, user, params.id);
       const programmes = await progressWithAdvice(db, premises.id);
@@ -73,7 +81,7 @@ export default async function consultingRoutes(app) {
 
   app.get(
     '/api/consulting-progress',
-    { schema: { querystring: overviewQuery } },
+    { schema: { querystring: overviewQuery, reply: pageOf(overviewReply) } },
     ({ user, query }) => overviewPage(db, user, query),
   );
 }

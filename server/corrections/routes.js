@@ -2,9 +2,11 @@ import { correctionMoveSchema } from '../../rules/corrections/schemas.js';
 import * as field from '../../rules/fields.js';
 import { findPremises } from '../access.js';
 import { fetchPage, pageQuery } from '../http/paging.js';
+import { pageOf } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
 import { moveCorrection } from './move.js';
 import { presentCorrections } from './present.js';
+import { correctionReply } from './replies.js';
 import { fromRow } from './store.js';
 
 const listQuery = pageQuery.extend({ state: field.choice(['current', 'closed']).optional() });
@@ -14,7 +16,7 @@ export default async function correctionsRoutes(app) {
 
   app.get(
     '/api/premises/:id/corrections',
-    { schema: { params: idParams, querystring: listQuery } },
+    { schema: { params: idParams, querystring: listQuery, reply: pageOf(correctionReply) } },
     async ({ user, params, query: { state, cursor, limit } }) => {
       const premises = await findPremises(db, user, params.id);
       let select = db.selectFrom('corrections').selectAll().where('premisesId', '=', premises.id);
@@ -30,7 +32,7 @@ export default async function correctionsRoutes(app) {
 
   app.post(
     '/api/corrections/:id/status',
-    { schema: { params: idParams, body: correctionMoveSchema } },
+    { schema: { params: idParams, body: correctionMoveSchema, reply: correctionReply } },
     async ({ user, params, body }) => {
       const correction = await db
         .transaction()

@@ -1,7 +1,8 @@
 import { dashboardFigures } from './figures.js';
+import { dashboardReply as reply } from './replies.js';
 
 export default async function dashboardRoutes(app) {
-  app.get('/api/dashboard', { config: { role: 'officer' } }, ({ user }) =>
+  app.get('/api/dashboard', { config: { role: 'officer' }, schema: { reply } }, ({ user }) =>
     dashboardFigures(app.db, user),
   );
 }

@@ -1,18 +1,8 @@
 import { dayInZone } from '../../rules/calendar.js';
-import { designationAct, isDesignated } from '../../rules/designation/decisions.js';
+import { designationDecision, isDesignated } from '../../rules/designation/decisions.js';
 import { lockPremises } from '../access.js';
 import { badInput, conflict } from '../http/errors.js';
-
-const HISTORY_COLUMNS = [
-  'number',
-  'act',
-  'designation',
-  'designatedFrom',
-  'validUntil',
-  'reason',
-  'officerName',
-  'decidedAt',
-];
+import { decisionReply } from './replies.js';
 
 const dayOf = (instant, user) => dayInZone(instant, user.government.timeZone);
 
@@ -20,20 +10,20 @@ const dayOf = (instant, user) => dayInZone(instant, user.government.timeZone);
 export const designationHistory = (db, premisesId) =>
   db
     .selectFrom('designationActs')
-    .select(HISTORY_COLUMNS)
+    .select(Object.keys(decisionReply.properties))
     .where('premisesId', '=', premisesId)
     .orderBy('number', 'desc')
     .execute();
 
-async function storeAct(trx, user, premises, act) {
-  const { designation, designatedFrom = null, validUntil = null } = act;
+async function storeDecision(trx, user, premises, decision) {
+  const { designation, designatedFrom = null, validUntil = null } = decision;
   const decidedAt = new Date().toISOString();
   const officer = { officerId: user.id, officerName: user.displayName };
   await trx
     .insertInto('designationActs')
-    .values({ ...act, ...officer, premisesId: premises.id, decidedAt })
+    .values({ ...decision, ...officer, premisesId: premises.id, decidedAt })
     .execute();
-  const ends = isDesignated(premises) && !isDesignated(act);
+  const ends = isDesignated(premises) && !isDesignated(decision);
   return trx
     .updateTable('premises')
     .set({
@@ -53,9 +43,9 @@ async function storeAct(trx, user, premises, act) {
 export function registerDesignation(trx, user, premises, designation) {
   const term =
     isDesignated({ designation }) &&
-    designationAct(premises, { designation }, dayOf(Date.now(), user));
-  const act = { ...term, designation, act: 'register', number: 1, reason: '' };
-  return storeAct(trx, user, premises, act);
+    designationDecision(premises, { designation }, dayOf(Date.now(), user));
+  const decision = { ...term, designation, act: 'register', number: 1, reason: '' };
+  return storeDecision(trx, user, premises, decision);
 }
 
 // A request sent again after a lost reply must not renew twice, or fail as a second revocation.
@@ -72,9 +62,9 @@ export async function decideDesignation(trx, user, premisesId, request) {
   const [last] = await designationHistory(trx, premisesId);
   if (repeats(request, last, { user, premises })) return premises;
 
-  const act = designationAct(premises, request, dayOf(Date.now(), user));
-  if (act.problems) throw badInput(act.problems);
-  if (act.conflict) throw conflict(act.conflict, 'This premises is not designated.');
+  const decision = designationDecision(premises, request, dayOf(Date.now(), user));
+  if (decision.problems) throw badInput(decision.problems);
+  if (decision.conflict) throw conflict(decision.conflict, 'This premises is not designated.');
   const number = (last?.number ?? 0) + 1;
-  return storeAct(trx, user, premises, { ...act, number, reason: request.reason });
+  return storeDecision(trx, user, premises, { ...decision, number, reason: request.reason });
 }

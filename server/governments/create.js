@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { insertUser } from '../accounts/users.js';
-import { recordAct } from '../admin/acts.js';
+import { logAction } from '../admin/auditLog.js';
 import starterItems from '../checklists/starter.js';
 import { insertTemplate } from '../checklists/templates.js';
 
@@ -14,6 +14,6 @@ export async function createGovernment(trx, { name, level, timeZone, lead, items
     .execute();
   const template = await insertTemplate(trx, { localGovId, items });
   const user = await insertUser(trx, { ...lead, localGovId, isAdmin: true });
-  await recordAct(trx, { localGovId }, 'governmentCreated', name);
+  await logAction(trx, { localGovId }, 'governmentCreated', name);
   return { government, template, user };
 }

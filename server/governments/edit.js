@@ -1,10 +1,10 @@
-import { recordAct } from '../admin/acts.js';
+import { logAction } from '../admin/auditLog.js';
 import { lockGovernment } from './lock.js';
 
 export async function editGovernment(trx, actor, changes) {
   const government = { ...(await lockGovernment(trx, actor.localGovId)), ...changes };
   const { id, name, timeZone } = government;
   await trx.updateTable('governments').set({ name, timeZone }).where('id', '=', id).execute();
-  await recordAct(trx, actor, 'governmentEdited', `${name} (${timeZone})`);
+  await logAction(trx, actor, 'governmentEdited', `${name} (${timeZone})`);
   return government;
 }

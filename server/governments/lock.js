@@ -1,4 +1,4 @@
-/** Makes acts that weigh the whole government, such as publishing, take turns. */
+/** Makes changes that weigh the whole government, such as publishing, take turns. */
 export const lockGovernment = (trx, id) =>
   trx
     .selectFrom('governments')

@@ -1,27 +1,19 @@
 import { createRequire } from 'node:module';
 import fastifySwagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { errorReply } from './replies.js';
 
 const { version } = createRequire(import.meta.url)('../../package.json');
 
-const ERROR = {
-  type: 'object',
-  required: ['error', 'message'],
-  properties: {
-    error: { type: 'string', description: 'A code' },
-    message: { type: 'string' },
-    fields: { type: 'object', additionalProperties: { type: 'string' } },
-  },
-};
-
 function describeRoute(document) {
   const { config = {} } = document.route;
+  const { response, reply, current, ...input } = document.schema;
   const schema = {
-    ...jsonSchemaTransform(document).schema,
+    ...jsonSchemaTransform({ ...document, schema: input }).schema,
     tags: [document.url.match(/^\/(?:api\/)?([\w-]+)/)[1]],
     security: config.public ? [] : [{ bearer: [] }],
     description: config.role && `Role: ${config.role}`,
-    response: { 200: { description: 'Done' }, '4xx': { description: 'Refused', ...ERROR } },
+    response: { ...response, '4xx': errorReply },
   };
   return { url: document.url, schema };
 }
@@ -36,5 +28,6 @@ export async function describeApi(app) {
     },
     transform: describeRoute,
   });
-  app.get('/api/openapi.json', { config: { public: true } }, async () => app.swagger());
+  const schema = { reply: { description: 'This document' } };
+  app.get('/api/openapi.json', { config: { public: true }, schema }, async () => app.swagger());
 }

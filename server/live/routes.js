@@ -1,5 +1,6 @@
 import { authorise } from '../accounts/authenticate.js';
 import { ApiError } from '../http/errors.js';
+import { errorReply } from '../http/replies.js';
 import { CLOSE_SIGNED_OUT } from './audience.js';
 
 const SOCKET_LIMIT = 20_000;
@@ -39,7 +40,8 @@ export default async function liveRoutes(app) {
     });
   }
 
-  app.get('/api/live', { config: { public: true }, wsHandler: awaitGreeting }, () => {
+  const schema = { hide: true, reply: errorReply };
+  app.get('/api/live', { config: { public: true }, schema, wsHandler: awaitGreeting }, () => {
     throw new ApiError(426, 'socketNeeded', 'Open this address as a WebSocket.');
   });
 }

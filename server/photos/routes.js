@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { PHOTO_MEGABYTE_LIMIT } from '../../rules/limits.js';
 import { choice, recordId } from '../../rules/fields.js';
 import { findPremises } from '../access.js';
+import { bytes, idReply } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
-import { readPhoto, storePhoto, withdrawPhoto } from './store.js';
+import { readPhoto, storePhoto, removePhoto } from './store.js';
 
 const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
@@ -12,6 +13,7 @@ const uploadRoute = {
   schema: {
     params: idParams,
     querystring: z.object({ premisesId: recordId, spare: choice(['true', 'false']).optional() }),
+    reply: idReply,
   },
 };
 
@@ -19,11 +21,14 @@ const downloadRoute = {
   schema: {
     params: idParams,
     querystring: z.object({ size: choice(['full', 'thumbnail']).default('full') }),
+    reply: bytes,
   },
 };
 
+const removal = { params: idParams, reply: idReply };
+
 export default async function photoRoutes(app) {
-  app.addContentTypeParser(PHOTO_TYPES, { parseAs: 'buffer' }, async (request, bytes) => bytes);
+  app.addContentTypeParser(PHOTO_TYPES, { parseAs: 'buffer' }, async (request, body) => body);
 
   app.put('/api/photos/:id', uploadRoute, async ({ user, params: { id }, query, body: upload }) => {
     // Before decoding, which is the costly part.
@@ -31,23 +36,23 @@ export default async function photoRoutes(app) {
     // Loaded on first use: the image library is the server's largest.
     const { encodePhoto } = await import('./encode.js');
     const encoded = await encodePhoto(upload);
-    const spare = query.spare === 'true';
+    const removed = query.spare === 'true';
     const awaited = await app.db
       .transaction()
-      .execute((trx) => storePhoto(trx, { id, user, premisesId, spare, upload, ...encoded }));
+      .execute((trx) => storePhoto(trx, { id, user, premisesId, removed, upload, ...encoded }));
     if (awaited) app.announce('photos', { localGovId, premisesId });
     return { id };
   });
 
   app.get('/api/photos/:id', downloadRoute, async ({ user, params, query }, reply) => {
     const column = query.size === 'thumbnail' ? 'thumbnail' : 'image';
-    const bytes = await readPhoto(app.db, user, params.id, column);
+    const jpeg = await readPhoto(app.db, user, params.id, column);
     // A browser's cache would outlast signing out.
-    return reply.type('image/jpeg').header('cache-control', 'no-store').send(bytes);
+    return reply.type('image/jpeg').header('cache-control', 'no-store').send(jpeg);
   });
 
-  app.delete('/api/photos/:id', { schema: { params: idParams } }, async ({ user, params }) => {
-    await withdrawPhoto(app.db, user, params.id);
+  app.delete('/api/photos/:id', { schema: removal }, async ({ user, params }) => {
+    await removePhoto(app.db, user, params.id);
     return { id: params.id };
   });
 }

@@ -4,7 +4,7 @@ import { inScope, lockPremises } from '../access.js';
 import { lockKey } from '../db/engine.js';
 import { ApiError, conflict, notFound } from '../http/errors.js';
 import { photoRow } from './links.js';
-import { clearOldSpares, daysAgo, sparePhotos } from './spares.js';
+import { clearOldRemoved, daysAgo, markRemoved } from './removed.js';
 
 const selectPhoto = (db, id) =>
   db
@@ -28,7 +28,7 @@ async function refuseAtBound(trx, user) {
 }
 
 /** Stores a photo once. Returns whether a record was waiting for it. */
-export async function storePhoto(trx, { id, user, premisesId, spare, upload, image, thumbnail }) {
+export async function storePhoto(trx, { id, user, premisesId, removed, upload, image, thumbnail }) {
   await lockPremises(trx, user, premisesId);
   // The bound is the account's, across premises.
   await lockKey(trx, `photos of ${user.id}`);
@@ -38,8 +38,8 @@ export async function storePhoto(trx, { id, user, premisesId, spare, upload, ima
     .executeTakeFirst();
 
   if (!known) {
-    if (!spare) await refuseAtBound(trx, user);
-    const spareSince = spare ? new Date().toISOString() : null;
+    if (!removed) await refuseAtBound(trx, user);
+    const spareSince = removed ? new Date().toISOString() : null;
     await trx
       .insertInto('photos')
       .values(photoRow({ id, user, premisesId, used: 0, spareSince }))
@@ -54,7 +54,7 @@ export async function storePhoto(trx, { id, user, premisesId, spare, upload, ima
     throw conflict('photoAlreadyStored', 'Another photo is stored under this id.');
   }
   await trx.insertInto('photoFiles').values({ id, uploadDigest, image, thumbnail }).execute();
-  await clearOldSpares(trx, user);
+  await clearOldRemoved(trx, user);
   return known?.used === 1;
 }
 
@@ -73,9 +73,9 @@ export async function readPhoto(db, user, id, column) {
   throw new ApiError(404, 'photoOnItsWay', 'This photo has not arrived yet.');
 }
 
-/** Makes a spare of a photo that its uploader took out of a draft. */
-export async function withdrawPhoto(db, user, id) {
-  if (await sparePhotos(db, { user, photoIds: [id] })) return;
+/** Marks as removed a photo that its uploader took out of a draft. */
+export async function removePhoto(db, user, id) {
+  if (await markRemoved(db, { user, photoIds: [id] })) return;
   await db
     .selectFrom('photos')
     .select('id')

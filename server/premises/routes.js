@@ -6,16 +6,22 @@ import {
   PREMISES_PER_REQUEST,
 } from '../../rules/premises/offlineDay.js';
 import { PREMISES_VIEWS } from '../../rules/premises/views.js';
-import { designationSchema } from '../../rules/designation/schemas.js';
 import * as field from '../../rules/fields.js';
 import { CONSULTING_STATUSES, DESIGNATIONS } from '../../rules/vocabulary.js';
 import { findPremises } from '../access.js';
 import { notFound } from '../http/errors.js';
 import { pageQuery } from '../http/paging.js';
+import { extend, listOf, number, object, pageOf } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
-import { decideDesignation, designationHistory } from '../designation/decide.js';
 import { lastFindings } from './findings.js';
-import { presentPremises, presentPremisesList } from './present.js';
+import { presentPremisesInDetail, presentPremisesList } from './present.js';
+import {
+  findingsReply,
+  OFFLINE_COLUMNS,
+  offlinePageReply,
+  premisesDetailReply,
+  premisesReply,
+} from './replies.js';
 import { searchPremises } from './search.js';
 
 const FOR_OFFICERS = { role: 'officer' };
@@ -41,38 +47,25 @@ const findingsBody = z.object({
   premisesIds: z.array(field.recordId).min(1).max(FINDINGS_PER_REQUEST),
 });
 
+const list = { querystring: listQuery, reply: extend(pageOf(premisesReply), { total: number }) };
+const detail = { params: idParams, reply: premisesDetailReply };
+const manyFindings = { body: findingsBody, reply: object({ items: listOf(findingsReply) }) };
+
 export default async function premisesRoutes(app) {
   const { db } = app;
 
-  async function inDetail(user, row) {
-    const premises = await presentPremises(db, user, row);
-    return { ...premises, designationHistory: await designationHistory(db, row.id) };
-  }
-
-  app.get('/api/premises', { schema: { querystring: listQuery } }, async ({ user, query }) => {
+  app.get('/api/premises', { schema: list }, async ({ user, query }) => {
     const page = await searchPremises(db, user, query);
     return { ...page, items: await presentPremisesList(db, user, page.items) };
   });
 
-  app.get('/api/premises/:id', { schema: { params: idParams } }, async ({ user, params }) =>
-    inDetail(user, await findPremises(db, user, params.id)),
-  );
-
-  app.put(
-    '/api/premises/:id/designation',
-    { config: FOR_OFFICERS, schema: { params: idParams, body: designationSchema } },
-    async ({ user, params, body }) => {
-      const row = await db
-        .transaction()
-        .execute((trx) => decideDesignation(trx, user, params.id, body));
-      app.announce('premises', { localGovId: row.localGovId, premisesId: row.id });
-      return inDetail(user, row);
-    },
+  app.get('/api/premises/:id', { schema: detail }, async ({ user, params }) =>
+    presentPremisesInDetail(db, user, await findPremises(db, user, params.id)),
   );
 
   app.get(
     '/api/premises/:id/findings',
-    { config: FOR_OFFICERS, schema: { params: idParams } },
+    { config: FOR_OFFICERS, schema: { params: idParams, reply: findingsReply } },
     async ({ user, params }) => {
       const [findings] = await lastFindings(db, user, [params.id]);
       if (!findings) throw notFound('premises');
@@ -82,19 +75,19 @@ export default async function premisesRoutes(app) {
 
   app.get(
     '/api/offline-day/premises',
-    { config: FOR_OFFICERS, schema: { querystring: offlineQuery } },
+    { config: FOR_OFFICERS, schema: { querystring: offlineQuery, reply: offlinePageReply } },
     async ({ user, query }) => {
       const nextSince = new Date(Date.now() - COMMIT_ALLOWANCE_MS).toISOString();
       const filters = { ...query, limit: PREMISES_PER_REQUEST };
       const { items, ...page } = await searchPremises(db, user, filters);
-      const premises = await presentPremisesList(db, user, items, { withSearchKey: true });
-      return { ...page, nextSince, ...packRows(premises) };
+      const premises = await presentPremisesList(db, user, items);
+      return { ...page, nextSince, ...packRows(premises, OFFLINE_COLUMNS) };
     },
   );
 
   app.post(
     '/api/offline-day/findings',
-    { config: FOR_OFFICERS, schema: { body: findingsBody } },
+    { config: FOR_OFFICERS, schema: manyFindings },
     async ({ user, body }) => ({ items: await lastFindings(db, user, body.premisesIds) }),
   );
 }

@@ -1,4 +1,4 @@
-// The SQL twin of rules/premisesViews.js, which filters a device's offline copy.
+// The SQL twin of rules/premises/views.js, which filters a device's cache.
 import { sql } from 'kysely';
 import { searchTermOf } from '../../rules/premises/search.js';
 import { dueLines } from '../../rules/premises/views.js';
@@ -8,7 +8,7 @@ import { contains } from '../db/engine.js';
 import { unionOf } from '../db/unionOf.js';
 import { fetchPage } from '../http/paging.js';
 
-const premisesOf = (db, user) => db.selectFrom('premises').where(inScope(user, 'premises'));
+const ORDER = ['premises.searchKey', 'premises.id'];
 
 // A view's index is used only if its condition stands here as it does there, values included.
 const ZERO = sql.lit(0);
@@ -36,8 +36,8 @@ const IN_VIEW = {
 
 /** Where to look for keys: selects that share none. Joined by `or`, they could use no index. */
 function sources(db, user, { view, changedSince }) {
-  const listed = premisesOf(db, user).select('searchKey');
-  const scheduled = scheduledPremises(db, user).select('searchKey');
+  const listed = db.selectFrom('premises').where(inScope(user, 'premises')).select(ORDER);
+  const scheduled = scheduledPremises(db, user).select(ORDER);
   if (view === 'scheduled') return [scheduled];
   if (!changedSince) return [listed];
   // An appointment leaves no mark on the row, so scheduled premises always count as changed.
@@ -71,9 +71,10 @@ export const countPremises = (db, user, filters) =>
 export function premisesPage(db, user, { cursor, limit, ...filters }) {
   const rows = (paged) => {
     const keys = unionOf(db, matchingKeys(db, user, filters).map(paged));
-    return premisesOf(db, user).selectAll().where('searchKey', 'in', keys);
+    const ids = db.selectFrom(keys.as('keys')).select('keys.id');
+    return db.selectFrom('premises').selectAll().where('premises.id', 'in', ids);
   };
-  return fetchPage(rows, { by: ['searchKey'], cursor, limit });
+  return fetchPage(rows, { by: ORDER, cursor, limit });
 }
 
 /**

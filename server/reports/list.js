@@ -2,18 +2,18 @@ import { sql } from 'kysely';
 import { addDays, startOfDay } from '../../rules/calendar.js';
 import { findPremises, inScope } from '../access.js';
 import { fetchPage } from '../http/paging.js';
-import { summariesAsJson } from './summaryCache.js';
+import { SUMMARY_COLUMNS, toSummary } from './summary.js';
 
 const NEWEST_FIRST = { by: ['submittedAt', 'id'], direction: 'desc' };
 
 // For one premises, SQLite would otherwise walk the whole government's index on this column.
 const unindexed = (column) => sql`${sql.ref(column)} || ''`;
 
-/** A page as JSON text. `from` and `to` are days in the government's zone, both included. */
+/** `from` and `to` are days in the government's zone, both included. */
 export async function listReports(db, user, query) {
   const { premisesId, type, verdict, from, to, cursor, limit } = query;
   const { timeZone } = user.government;
-  let select = db.selectFrom('reports').select(NEWEST_FIRST.by).where(inScope(user, 'reports'));
+  let select = db.selectFrom('reports').select(SUMMARY_COLUMNS).where(inScope(user, 'reports'));
   if (premisesId) select = select.where('premisesId', '=', premisesId);
   const columnOf = premisesId || user.premisesId ? unindexed : sql.ref;
   if (type) select = select.where(columnOf('type'), '=', type);
@@ -24,7 +24,5 @@ export async function listReports(db, user, query) {
   const { items, nextCursor } = await fetchPage(select, { ...NEWEST_FIRST, cursor, limit });
   // Someone else's premises is a 404, not an empty list.
   if (items.length === 0 && premisesId) await findPremises(db, user, premisesId);
-  const ids = items.map(({ id }) => id);
-  const summaries = await summariesAsJson(db, ids);
-  return `{"items":[${summaries.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+  return { items: items.map(toSummary), nextCursor };
 }

@@ -6,14 +6,27 @@ import { notFound } from '../http/errors.js';
 import { compareWithEarlier } from './comparisons.js';
 import { toSummary } from './summary.js';
 
-/** The whole report. Of all it holds, only `corrections` ever changes. */
-export async function readReport(db, user, id) {
-  const row = await db
+const findReport = (db, user, id) =>
+  db
     .selectFrom('reports')
     .selectAll()
     .where('id', '=', id)
     .where(inScope(user, 'reports'))
     .executeTakeFirstOrThrow(() => notFound('report'));
+
+export async function markReportRead(db, user, id) {
+  await findReport(db, user, id);
+  await db
+    .insertInto('reportReads')
+    .values({ reportId: id, readAt: new Date().toISOString() })
+    .onConflict((readBefore) => readBefore.doNothing())
+    .execute();
+  return { ok: true };
+}
+
+/** The whole report. Of all it holds, only `corrections` ever changes. */
+export async function readReport(db, user, id) {
+  const row = await findReport(db, user, id);
   const { items } = await loadTemplate(db, row.localGovId, row.templateVersion);
   const answers = JSON.parse(row.answers);
   const [comparisons, corrections] = await Promise.all([

@@ -1,17 +1,27 @@
 import { submissionSchema } from '../../rules/assessments/schemas.js';
 import { REPORT_FILTERS } from '../../rules/reports/schemas.js';
+import { assessmentReply } from '../assessments/replies.js';
 import { pageQuery } from '../http/paging.js';
+import { okReply, pageOf } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
 import { listReports } from './list.js';
-import { readReport } from './read.js';
+import { markReportRead, readReport } from './read.js';
+import { reportReply, reportSummaryReply } from './replies.js';
 import { submitAssessment } from './submit.js';
 
-const listQuery = pageQuery.extend(REPORT_FILTERS);
+const submitting = {
+  params: idParams,
+  body: submissionSchema,
+  reply: reportSummaryReply,
+  current: assessmentReply,
+};
+const list = { querystring: pageQuery.extend(REPORT_FILTERS), reply: pageOf(reportSummaryReply) };
+const detail = { params: idParams, reply: reportReply };
 
 export default async function reportsRoutes(app) {
   app.post(
     '/api/assessments/:id/submit',
-    { schema: { params: idParams, body: submissionSchema } },
+    { schema: submitting },
     async ({ user, params: { id }, body }) => {
       const { report, changed } = await app.db
         .transaction()
@@ -22,12 +32,15 @@ export default async function reportsRoutes(app) {
     },
   );
 
-  app.get('/api/reports', { schema: { querystring: listQuery } }, async (request, reply) => {
-    const json = await listReports(app.db, request.user, request.query);
-    return reply.type('application/json').send(json);
-  });
+  app.get('/api/reports', { schema: list }, ({ user, query }) => listReports(app.db, user, query));
 
-  app.get('/api/reports/:id', { schema: { params: idParams } }, ({ user, params }) =>
+  app.get('/api/reports/:id', { schema: detail }, ({ user, params }) =>
     readReport(app.db, user, params.id),
+  );
+
+  app.post(
+    '/api/reports/:id/read',
+    { config: { role: 'operator' }, schema: { params: idParams, reply: okReply } },
+    ({ user, params }) => markReportRead(app.db, user, params.id),
   );
 }

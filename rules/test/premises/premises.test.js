@@ -4,7 +4,7 @@ import {
   allowsFollowUp,
   awaitsDecision,
   defaultValidUntil,
-  designationAct,
+  designationDecision,
   hasExpired,
 } from '../../designation/decisions.js';
 import { searchKeyOf, searchTermOf } from '../../premises/search.js';
@@ -41,7 +41,7 @@ test('a designation expires on the day after its end', () => {
 
 test('a request is named by what it does to the premises', () => {
   const standing = until('2027-03-31');
-  const act = (premises, request) => designationAct(premises, request, TODAY);
+  const act = (premises, request) => designationDecision(premises, request, TODAY);
   const designated = { designation: 'designated' };
   assert.deepEqual(act(NONE, designated), {
     act: 'designate',

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { findPremises, maySee } from '../../access.js';
 import { accessRows, allowedMembers, leaksIn, sendAs } from '../support/accessRows.js';
 import { contentsOf } from '../support/contents.js';
 import { declaredRoutes } from '../support/declaredRoutes.js';
@@ -60,6 +61,19 @@ onEachEngine('who may call what', (server) => {
     const withoutRow = declared.filter((route) => !listed.includes(route));
     assert.deepEqual(withoutRow, []);
     assert.deepEqual(listed.sort(), declared.sort());
+  });
+
+  test('an operator without a premises sees nothing, and cannot be stored', async () => {
+    const g = await server.government();
+    const adrift = { ...g.operator.user, premisesId: null };
+    await assert.rejects(findPremises(server.db, adrift, g.premises.id), { status: 404 });
+    assert.equal(maySee(adrift, { localGovId: g.id, premisesId: g.premises.id }), false);
+
+    const own = server.db.selectFrom('users').selectAll().where('id', '=', adrift.id);
+    const row = { ...(await own.executeTakeFirst()), id: 'x', loginId: 'x', premisesId: null };
+    const update = server.db.updateTable('users').set({ premisesId: null });
+    await assert.rejects(server.db.insertInto('users').values(row).execute(), /HasPremises/);
+    await assert.rejects(update.where('id', '=', adrift.id).execute(), /HasPremises/);
   });
 
   test("a list filtered by someone else's premises is a 404", async () => {

@@ -87,7 +87,7 @@ onEachEngine('administration', (server) => {
     }
   });
 
-  test('every act is listed with who did it, newest first', async () => {
+  test('every action is listed with who did it, newest first', async () => {
     const g = await server.government();
     const { lead, officer } = g;
     const loginId = newLoginId('new');

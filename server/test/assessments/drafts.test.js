@@ -34,7 +34,7 @@ onEachEngine('drafts', (server) => {
     }
   });
 
-  test('the later copy wins, whichever arrives first', async () => {
+  test('the later version wins, whichever arrives first', async () => {
     const g = await server.government();
     const url = newUrl();
     const put = (minute) =>

@@ -36,7 +36,7 @@ async function servedGovernment(t, engine) {
   return { db, g: await government(), server: await site.serve() };
 }
 
-testOnEachEngine('fault 20: dropped connections hold nothing open', async (t, engine) => {
+testOnEachEngine('dropped connections hold nothing open', async (t, engine) => {
   const { db, g, server } = await servedGovernment(t, engine);
   const submitAsUsual = () => makeReport(g, { by: server.as(g.operator), at: uniqueTime() });
   const clients = await Promise.all(Array.from({ length: CLIENTS }, () => halfSent(server, g)));

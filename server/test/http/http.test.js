@@ -96,12 +96,14 @@ test('a broken, oversized or foreign body is refused with its cause', async () =
   assert.deepEqual(await send('{}', 'text/plain'), [415, 'unsupportedType']);
 });
 
-test('the OpenAPI description has every call, with its input and who may send it', async () => {
+test('the OpenAPI description has every call, with its input, its reply and who may send it', async () => {
   const { paths } = (await get('/api/openapi.json')).body;
   const calls = (await declaredRoutes(server.db)).filter((route) => route !== 'GET /api/live');
   for (const [method, url] of calls.map((route) => route.split(' '))) {
     assert.ok(paths[url.replace(/:(\w+)/g, '{$1}')]?.[method.toLowerCase()], `${method} ${url}`);
   }
+  const { schema } = paths['/api/reports'].get.responses[200].content['application/json'];
+  assert.equal(schema.properties.items.items.properties.total.type, 'number');
   const { requestBody, security } = paths['/api/admin/premises'].post;
   const { required } = requestBody.content['application/json'].schema;
   assert.deepEqual([required, security], [['name', 'bizRegNo', 'category'], [{ bearer: [] }]]);

@@ -4,12 +4,12 @@ import { test } from 'node:test';
 import {
   PHOTO_MEGABYTE_LIMIT,
   PHOTO_WAIT_DAYS,
-  SPARE_PHOTO_DAYS,
-  SPARE_PHOTO_LIMIT,
+  REMOVED_PHOTO_DAYS,
+  REMOVED_PHOTO_LIMIT,
   UNUSED_PHOTO_LIMIT,
 } from '../../../rules/limits.js';
 import { photoRow } from '../../photos/links.js';
-import { daysAgo } from '../../photos/spares.js';
+import { daysAgo } from '../../photos/removed.js';
 import { onEachEngine } from '../support/engines.js';
 import {
   describePicture,
@@ -37,7 +37,7 @@ onEachEngine('photos', (server) => {
   const backdate = (ids, times) =>
     server.db.updateTable('photos').set(times).where('id', 'in', ids).execute();
 
-  test('fault 19: a portrait photo with a place is stored upright, smaller and without it', async () => {
+  test('a portrait photo with a place is stored upright, smaller and without it', async () => {
     const { g, upload } = await setUp();
     const bytes = await sidewaysPhotoWithPlace();
     assert.equal((await describePicture(bytes)).hasMetadata, true);
@@ -137,38 +137,38 @@ onEachEngine('photos', (server) => {
     assert.equal((await get(g.officer, id)).status, 200);
   });
 
-  test("photos let go on one device still reach the report of another's copy", async () => {
+  test('photos let go on one device still reach the report sent from another', async () => {
     const { g, upload } = await setUp();
     const ids = [(await upload()).id, (await upload()).id];
     const draft = `/api/assessments/${randomUUID()}`;
     await g.operator.put(draft, submission(g, naming(ids[0])));
     await g.operator.delete(draft);
     await g.operator.delete(`/api/photos/${ids[1]}`);
-    await backdate(ids, { spareSince: daysAgo(SPARE_PHOTO_DAYS - 1) });
+    await backdate(ids, { spareSince: daysAgo(REMOVED_PHOTO_DAYS - 1) });
     await upload();
     await makeReport(g, naming(...ids));
     for (const id of ids) assert.equal((await get(g.officer, id)).status, 200);
   });
 
-  test('an old spare goes and then reads as missing, unless a draft or record names it', async () => {
+  test('a photo removed long ago goes and then reads as missing, unless a draft or record names it', async () => {
     const { g, upload } = await setUp();
     const ids = [randomUUID(), randomUUID(), randomUUID()];
     const [dropped, drafted, reported] = ids;
     for (const id of ids) await upload({ id, spare: true });
     await g.operator.put(`/api/assessments/${randomUUID()}`, submission(g, naming(drafted)));
     await makeReport(g, naming(reported));
-    await backdate(ids, { spareSince: daysAgo(SPARE_PHOTO_DAYS + 1) });
+    await backdate(ids, { spareSince: daysAgo(REMOVED_PHOTO_DAYS + 1) });
     await upload();
     await makeReport(g, naming(...ids));
     assert.equal((await get(g.officer, dropped)).body.error, 'photoMissing');
     for (const id of [drafted, reported]) assert.equal((await get(g.officer, id)).status, 200);
   });
 
-  test('spares take none of the bound, and past their own only the oldest goes', async () => {
+  test('removed photos take none of the bound, and past their own only the oldest goes', async () => {
     const { g, upload } = await setUp();
-    const spare = { user: g.operator.user, premisesId: g.premises.id, used: 0 };
-    const rows = Array.from({ length: SPARE_PHOTO_LIMIT + 1 }, (_, place) =>
-      photoRow({ id: randomUUID(), ...spare, spareSince: daysAgo(place / 100) }),
+    const removed = { user: g.operator.user, premisesId: g.premises.id, used: 0 };
+    const rows = Array.from({ length: REMOVED_PHOTO_LIMIT + 1 }, (_, place) =>
+      photoRow({ id: randomUUID(), ...removed, spareSince: daysAgo(place / 100) }),
     );
     const file = { uploadDigest: 'x', image: Buffer.from('x'), thumbnail: Buffer.from('x') };
     const files = rows.map(({ id }) => ({ id, ...file }));

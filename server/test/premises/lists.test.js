@@ -58,7 +58,8 @@ async function randomGovernment(server, count) {
   })) {
     const id = all.length === 0 ? g.premises.id : randomUUID();
     const row = { ...g.premises, ...facts, id, bizRegNo: String(1e9 + all.length) };
-    row.searchKey = searchKeyOf(row);
+    // Many share a key, as premises of one name without a number do.
+    row.searchKey = searchKeyOf({ ...row, bizRegNo: String(all.length % 8) });
     const insert = server.db.insertInto('premises').values(row);
     await insert.onConflict((clash) => clash.column('id').doUpdateSet(row)).execute();
     for (const [days, status] of visits) {
@@ -77,7 +78,8 @@ async function randomGovernment(server, count) {
       nextAppointment: visits.some(([days, status]) => days > 0 && status === 'confirmed'),
     });
   }
-  return { g, lines, all: all.sort((one, other) => (one.searchKey < other.searchKey ? -1 : 1)) };
+  const place = ({ searchKey, id }) => `${searchKey}\n${id}`;
+  return { g, lines, all: all.sort((one, other) => (place(one) < place(other) ? -1 : 1)) };
 }
 
 const passes = (premises, { q = '', changedSince = '', ...filters }, lines) =>

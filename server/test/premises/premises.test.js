@@ -45,7 +45,7 @@ onEachEngine('the premises list', (server) => {
     assert.equal(second.nextCursor, null);
   });
 
-  test("each view holds the right premises, and a device's copy agrees", async () => {
+  test("each view holds the right premises, and a device's cache agrees", async () => {
     const g = await server.government({ premises: { name: 'Never visited' } });
     const add = async (name, profile) => ({ ...g, ...(await g.addPremises({ name, ...profile })) });
     async function visited(name, at = inDays(-300)) {
@@ -72,10 +72,10 @@ onEachEngine('the premises list', (server) => {
       ineligible: ['Mended', 'Overdue'],
       scheduled: ['Booked'],
     };
-    const copy = unpackRows((await g.officer.get('/api/offline-day/premises')).body);
+    const cached = unpackRows((await g.officer.get('/api/offline-day/premises')).body);
     const lines = dueLines(Date.now(), g.timeZone);
     for (const view of PREMISES_VIEWS) {
-      const onDevice = copy.filter((premises) => passesFilters(premises, { view }, lines));
+      const onDevice = cached.filter((premises) => passesFilters(premises, { view }, lines));
       assert.deepEqual(await names(g, { view }), expected[view]);
       assert.deepEqual(
         onDevice.map(({ name }) => name),

@@ -45,7 +45,7 @@ onEachEngine('submitting an assessment', (server) => {
     );
   });
 
-  test('fault 3: ten identical submits at once make one report, named by every reply', async () => {
+  test('ten identical submits at once make one report, named by every reply', async () => {
     const g = await server.government();
     const [path, input] = [submitPath(), submission(g, { basic: { B01: 'correction' } })];
     const sends = Array.from({ length: 10 }, () => g.operator.post(path, input));
@@ -59,7 +59,7 @@ onEachEngine('submitting an assessment', (server) => {
     assert.deepEqual((await g.operator.post(path, reordered)).body, report);
   });
 
-  test('fault 4: 82 stands against a later 78 under the same id', async () => {
+  test('82 stands against a later 78 under the same id', async () => {
     const g = await server.government();
     const { id } = await makeReport(g, { general: 82 });
     const { status, body } = await g.operator.post(submitPath(id), submission(g, { general: 78 }));
@@ -69,7 +69,7 @@ onEachEngine('submitting an assessment', (server) => {
     assert.equal((await premisesOf(g)).lastTotal, 82);
   });
 
-  test('fault 5: a draft on version 1 keeps its 8 after version 2 lowers the maximum', async () => {
+  test('a draft on version 1 keeps its 8 after version 2 lowers the maximum', async () => {
     const g = await server.government();
     const id = randomUUID();
     const input = submission(g, { extras: { G14: { score: 8 } } });

@@ -4,6 +4,7 @@ import { buildApp } from '../../app.js';
 import { openDatabase } from '../../db/open.js';
 import { asActor } from './actor.cjs';
 import { buildGovernment, sendTo } from './government.js';
+import { checkReplies } from './replyCheck.js';
 
 /** A new, empty database in the cluster at `clusterUrl`. */
 export async function createPostgresDatabase(clusterUrl = process.env.TEST_DATABASE_URL) {
@@ -18,11 +19,15 @@ export async function createPostgresDatabase(clusterUrl = process.env.TEST_DATAB
   return { url, drop: () => run(`drop database ${name} with (force)`) };
 }
 
-/** The real server on the PostgreSQL database at `url`, a SQLite `file`, or else in memory. */
-export async function openServer({ url, file = ':memory:', ...options } = {}) {
+/**
+ * The real server on the PostgreSQL database at `url`, a SQLite `file`, or else in memory.
+ * One that is `timed` runs without the tests' check of each reply.
+ */
+export async function openServer({ url, file = ':memory:', timed, ...options } = {}) {
   const db = await openDatabase({ url, file });
   const logger = { level: 'error', stream: process.stderr };
   const app = await buildApp({ db, databaseUrl: url, logger, ...options });
+  if (!timed) checkReplies(app);
   const announced = [];
   const { announce } = app;
   app.announce = (changed, where) => {

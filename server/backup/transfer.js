@@ -1,4 +1,5 @@
 import { orderedAfter } from '../db/keyset.js';
+import { checkingKeysLast } from './foreignKeys.js';
 
 const ROWS_PER_BATCH = 200;
 const FILES_PER_BATCH = 10;
@@ -24,8 +25,8 @@ export function copyTables({ from, to, tables, onProgress }) {
     .setIsolationLevel('repeatable read')
     .setAccessMode('read only');
   return snapshot.execute((source) =>
-    to.transaction().execute(async (target) => {
-      for (const { name } of tables.toReversed()) await target.deleteFrom(name).execute();
+    checkingKeysLast(to, async (target) => {
+      for (const { name } of tables) await target.deleteFrom(name).execute();
       for (const table of tables) await copyTable(source, target, table, onProgress);
     }),
   );

@@ -4,8 +4,8 @@ import { fetchPage } from '../http/paging.js';
 let lastStamp = 0;
 
 /** `actor` is a user, or only `{localGovId}` for the command line. */
-export function recordAct(trx, actor, act, subject) {
-  // Two acts in one millisecond are still listed in order.
+export function logAction(trx, actor, action, subject) {
+  // Two actions in one millisecond are still listed in order.
   lastStamp = Math.max(Date.now(), lastStamp + 1);
   return trx
     .insertInto('adminActs')
@@ -14,14 +14,14 @@ export function recordAct(trx, actor, act, subject) {
       localGovId: actor.localGovId,
       actorId: actor.id,
       actorName: actor.displayName,
-      act,
+      act: action,
       subject: String(subject),
       createdAt: new Date(lastStamp).toISOString(),
     })
     .execute();
 }
 
-export const listActs = (db, user, page) =>
+export const listAuditLog = (db, user, page) =>
   fetchPage(db.selectFrom('adminActs').selectAll().where('localGovId', '=', user.localGovId), {
     ...page,
     by: ['createdAt', 'id'],

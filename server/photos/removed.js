@@ -1,14 +1,14 @@
-// A spare photo is one that its author let go. A copy of the draft on another device may still
-// name it, so it is kept for a time, outside the account's bound.
+// A photo that its author removed may still be named by the draft on another device, so it is kept
+// for a time, outside the account's bound. `spareSince` holds when it was removed.
 import { photoIdsOf } from '../../rules/assessments/answers.js';
-import { SPARE_PHOTO_DAYS, SPARE_PHOTO_LIMIT } from '../../rules/limits.js';
+import { REMOVED_PHOTO_DAYS, REMOVED_PHOTO_LIMIT } from '../../rules/limits.js';
 
 export const daysAgo = (days) => new Date(Date.now() - days * 86_400_000).toISOString();
 
-/** Makes spares of those of the user's photos that no record uses. Returns how many they are. */
-export async function sparePhotos(db, { user, photoIds }) {
+/** Marks as removed those of the user's photos that no record uses. Returns how many they are. */
+export async function markRemoved(db, { user, photoIds }) {
   if (photoIds.length === 0) return 0;
-  const spared = await db
+  const marked = await db
     .updateTable('photos')
     .set({ spareSince: new Date().toISOString() })
     .where('id', 'in', photoIds)
@@ -16,7 +16,7 @@ export async function sparePhotos(db, { user, photoIds }) {
     .where('used', '=', 0)
     .returning('id')
     .execute();
-  return spared.length;
+  return marked.length;
 }
 
 async function namedByDrafts(trx, user) {
@@ -30,10 +30,10 @@ async function namedByDrafts(trx, user) {
 }
 
 /**
- * Deletes the bytes of the user's spares that are too old or too many, unless a stored draft names
- * them. Their rows stay, so that a record which names one later can say that it is missing.
+ * Deletes the bytes of the user's removed photos that are too old or too many, unless a stored
+ * draft names them. Their rows stay, so that a record can say that one is missing.
  */
-export async function clearOldSpares(trx, user) {
+export async function clearOldRemoved(trx, user) {
   const newestFirst = await trx
     .selectFrom('photos')
     .innerJoin('photoFiles', 'photoFiles.id', 'photos.id')
@@ -43,9 +43,9 @@ export async function clearOldSpares(trx, user) {
     .where('spareSince', 'is not', null)
     .orderBy('spareSince', 'desc')
     .execute();
-  const oldest = daysAgo(SPARE_PHOTO_DAYS);
+  const oldest = daysAgo(REMOVED_PHOTO_DAYS);
   const due = newestFirst.filter(
-    ({ spareSince }, place) => spareSince < oldest || place >= SPARE_PHOTO_LIMIT,
+    ({ spareSince }, place) => spareSince < oldest || place >= REMOVED_PHOTO_LIMIT,
   );
   if (due.length === 0) return;
   const named = await namedByDrafts(trx, user);

@@ -1,0 +1,39 @@
+import { upcomingReply } from '../appointments/replies.js';
+import { boolean, each, extend, listOf, nullable, number, object, text } from '../http/replies.js';
+
+const version = object({
+  ...each(text, 'programme', 'date', 'step', 'findings', 'recommendations', 'updatedAt'),
+  ...each(nullable(text), 'assessmentId', 'appointmentId'),
+  final: boolean,
+  photoIds: listOf(text),
+  revision: number,
+});
+
+export const sessionReply = extend(version, {
+  ...each(text, 'id', 'premisesId', 'premisesName', 'officerId', 'officerName'),
+  ...each(text, 'recordedAt', 'createdAt'),
+  edited: boolean,
+  readAt: nullable(text),
+});
+
+export const wholeSessionReply = extend(sessionReply, {
+  versions: listOf(version),
+  report: nullable(object({ id: text, total: number, verdict: text })),
+});
+
+const visit = object({
+  ...each(text, 'id', 'programme', 'date', 'step', 'recordedAt'),
+  final: boolean,
+});
+const progress = object({ programme: text, status: text, visits: listOf(visit) });
+
+export const programmesReply = object({
+  consultingStatus: text,
+  programmes: listOf(extend(progress, { recommendations: text })),
+});
+
+export const overviewReply = object({
+  ...each(text, 'id', 'name', 'consultingStatus'),
+  programmes: listOf(progress),
+  appointments: listOf(upcomingReply),
+});

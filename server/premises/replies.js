@@ -1,0 +1,49 @@
+import { upcomingReply } from '../appointments/replies.js';
+import { answerReply } from '../assessments/replies.js';
+import { decisionReply } from '../designation/replies.js';
+import { boolean, each, extend, listOf, nullable, number, object, text } from '../http/replies.js';
+
+const result = (of) => ({
+  ...each(nullable(text), `${of}ReportId`, `${of}Verdict`, `${of}Type`, `${of}SubmittedAt`),
+  [`${of}Total`]: nullable(number),
+  [`${of}Eligible`]: nullable(boolean),
+});
+
+export const premisesReply = object({
+  ...each(text, 'id', 'localGovId', 'name', 'bizRegNo', 'category', 'address', 'phone'),
+  ...each(text, 'designation', 'consultingStatus', 'createdAt', 'changedAt'),
+  ...each(nullable(text), 'designatedFrom', 'validUntil'),
+  ...each(nullable(text), 'designationDecidedAt', 'designationEndedAt'),
+  designationExpired: boolean,
+  ...each(number, 'reportCount', 'openCorrections', 'correctionsToVerify'),
+  ...each(nullable(text), 'earliestCorrectionDue', 'lastFollowUpAt', 'failedFollowUpAt'),
+  ...result('last'),
+  ...result('officer'),
+  nextAppointment: nullable(upcomingReply),
+});
+
+export const premisesDetailReply = extend(premisesReply, {
+  designationHistory: listOf(decisionReply),
+});
+
+/** A device searches its cache by the same key as the server does. */
+export const OFFLINE_COLUMNS = [...Object.keys(premisesReply.properties), 'searchKey'];
+
+export const offlinePageReply = object({
+  columns: listOf(text),
+  rows: listOf({ description: 'A list of values, in the order of `columns`' }),
+  nextCursor: nullable(text),
+  nextSince: text,
+  total: number,
+});
+
+const assessed = object({
+  ...each(text, 'reportId', 'type', 'submittedAt'),
+  templateVersion: number,
+  answers: listOf(answerReply),
+});
+
+export const findingsReply = object({
+  premisesId: text,
+  ...each(nullable(assessed), 'officer', 'self'),
+});

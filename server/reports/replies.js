@@ -1,0 +1,37 @@
+import { answerReply } from '../assessments/replies.js';
+import { itemReply } from '../checklists/replies.js';
+import { boolean, each, extend, listOf, nullable, number, object, text } from '../http/replies.js';
+
+const heading = object({ ...each(text, 'id', 'type', 'submittedAt', 'verdict'), total: number });
+
+const figures = each(number, 'generalScore', 'bonusScore', 'basicFailures', 'basicCorrections');
+
+export const reportSummaryReply = extend(heading, {
+  ...each(text, 'assessmentId', 'premisesId', 'premisesName', 'authorId', 'authorName'),
+  ...figures,
+  ...each(number, 'templateVersion', 'basicCompliant', 'bonusEarned', 'totalEarned'),
+  eligible: boolean,
+  reasons: listOf(text),
+  reasonDetails: listOf(object({ kind: text, itemCode: text, total: number, passMark: number })),
+  createdAt: text,
+});
+
+const comparison = object({
+  since: heading,
+  ...each(listOf(text), 'resolved', 'stillOpen', 'new', 'noLongerChecked'),
+  droppedItems: listOf(itemReply),
+});
+
+const answer = nullable(answerReply);
+const differences = listOf(object({ itemCode: text, maxScore: number, answer }));
+
+export const reportReply = extend(reportSummaryReply, {
+  ...each(text, 'bizRegNo', 'startedAt', 'attendees'),
+  answers: listOf(answerReply),
+  items: listOf(extend(itemReply, { answer, violationText: nullable(text) })),
+  previous: nullable(extend(heading, { change: object({ total: number, ...figures }) })),
+  trend: listOf(heading),
+  comparison: nullable(comparison),
+  selfComparison: nullable(object({ since: heading, differences })),
+  corrections: object({ total: number, verified: number }),
+});
