@@ -5,11 +5,11 @@ const PHOTO_TIMEOUT_MS = 120_000;
 const CLOCK_TOLERANCE_MS = 2000;
 
 function memoryVault() {
-  let kept = null;
+  let stored = null;
   return {
-    read: async () => kept,
+    read: async () => stored,
     write: async (record) => {
-      kept = record;
+      stored = record;
     },
   };
 }
@@ -114,9 +114,9 @@ export default function createClient({ baseUrl, fetch, vault = memoryVault(), no
   // After a restart, too, no work may be dated before a submission that has arrived.
   async function post(path, json, options) {
     const reply = await call('POST', path, { ...options, json });
-    const keptUser = (await vault.read())?.user;
+    const storedUser = (await vault.read())?.user;
     // Another tab may have signed out meanwhile.
-    if (session && keptUser?.id === session.user.id) await remember();
+    if (session && storedUser?.id === session.user.id) await remember();
     return reply;
   }
 
@@ -149,11 +149,16 @@ export default function createClient({ baseUrl, fetch, vault = memoryVault(), no
     /** Takes up the sign-in that the vault holds. Needs no connection. */
     async resume() {
       const record = (await vault.read()) ?? {};
-      const { clockOffset: keptOffset, heardAt: keptHeardAt = 0, unrevoked, ...kept } = record;
-      heardAt = Math.max(heardAt, keptHeardAt);
-      clockOffset = keptOffset ?? clockOffset;
+      const {
+        clockOffset: storedOffset,
+        heardAt: storedHeardAt = 0,
+        unrevoked,
+        ...stored
+      } = record;
+      heardAt = Math.max(heardAt, storedHeardAt);
+      clockOffset = storedOffset ?? clockOffset;
       if (unrevoked) revocation = revoke(unrevoked);
-      session = kept.user ? kept : null;
+      session = stored.user ? stored : null;
       announce();
     },
 

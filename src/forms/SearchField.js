@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
+import { useDebounce } from 'use-debounce';
 import TextField from '../components/TextField';
-import useAfterPause from '../hooks/useAfterPause';
+
+const TYPING_PAUSE_MS = 150;
 
 /** Keeps its own text, so that a key redraws only the field. `onSearch` follows each pause. */
 export default function SearchField({ onSearch, ...props }) {
   const [text, setText] = useState('');
-  const settled = useAfterPause(text);
+  const [settled] = useDebounce(text, TYPING_PAUSE_MS);
   useEffect(() => {
     onSearch(settled);
   }, [onSearch, settled]);

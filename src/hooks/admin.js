@@ -1,62 +1,46 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import * as admin from '../api/admin';
 import { api } from '../api/client';
+import { queryOf, usePagedQuery } from './queries';
 import { refreshAfter } from './refreshAfter';
-import usePagedQuery from './usePagedQuery';
-
-const pathOf = (list, id) => `/api/admin/${list}/${encodeURIComponent(id)}`;
 
 export const useAccounts = ({ q, role }) =>
   usePagedQuery({
-    queryKey: ['admin', 'accounts'],
-    path: '/api/admin/users',
+    ...admin.accountList,
     params: { q, role },
     meta: { persist: false },
     placeholderData: (earlier) => earlier,
   });
 
-export const useAdminLog = () =>
-  usePagedQuery({ queryKey: ['admin', 'log'], path: '/api/admin/log' });
+export const useAdminLog = () => usePagedQuery(admin.auditLog);
 
-export const useGovernment = () =>
-  useQuery({
-    queryKey: ['admin', 'government'],
-    queryFn: ({ signal }) => api.get('/api/admin/government', { signal }),
-  });
+export const useGovernment = () => useQuery(queryOf(admin.government));
 
-// A reply may hold a temporary password, so none is cached or outlives its screen.
-function useAdminAct(mutationFn, alsoChanged) {
-  const queryClient = useQueryClient();
-  return useMutation({
+/** A reply may hold a temporary password, so none is cached or outlives its screen. */
+export const useAdminChange = (mutationFn, ...alsoChanged) =>
+  useMutation({
     mutationFn,
     gcTime: 0,
-    onSettled() {
-      queryClient.invalidateQueries({ queryKey: ['admin'] });
-      if (alsoChanged) refreshAfter(alsoChanged);
-    },
+    onSettled: () => void refreshAfter('admin', ...alsoChanged),
   });
-}
 
 export const useCreatePremises = () =>
-  useAdminAct((premises) => api.post('/api/admin/premises', premises), 'premises');
+  useAdminChange((premises) => api.post(admin.PREMISES_PATH, premises), 'premises');
 
 export const useEditPremises = (id) =>
-  useAdminAct((profile) => api.patch(pathOf('premises', id), profile), 'premises');
+  useAdminChange((profile) => api.patch(admin.profilePath(id), profile), 'premises');
 
 export const useCreateOfficer = () =>
-  useAdminAct((officer) => api.post('/api/admin/officers', officer));
+  useAdminChange((officer) => api.post(admin.OFFICERS_PATH, officer));
 
 export const useSetAccountActive = () =>
-  useAdminAct(({ id, active }) => api.patch(pathOf('users', id), { active }));
+  useAdminChange(({ id, active }) => api.patch(admin.userPath(id), { active }));
 
-export const useResetPassword = () =>
-  useAdminAct((id) => api.post(`${pathOf('users', id)}/password`, {}));
+export const useResetPassword = () => useAdminChange((id) => api.post(admin.passwordPath(id), {}));
 
 export const useEditGovernment = () =>
-  useAdminAct(async (changes) => {
-    await api.patch('/api/admin/government', changes);
+  useAdminChange(async (changes) => {
+    await api.patch(admin.government.path, changes);
     // The signed-in user carries the government's name and zone.
     await api.accessToken({ renew: true });
   }, 'reports');
-
-export const usePublishChecklist = () =>
-  useAdminAct((checklist) => api.post('/api/admin/templates', checklist), 'templates');

@@ -1,9 +1,4 @@
-import { api } from '../api/client';
-import usePolledQuery from './usePolledQuery';
+import { dashboard } from '../api/dashboard';
+import { usePolledQuery } from './queries';
 
-export default function useDashboard() {
-  return usePolledQuery({
-    queryKey: ['dashboard'],
-    queryFn: ({ signal }) => api.get('/api/dashboard', { signal }),
-  });
-}
+export const useDashboard = () => usePolledQuery(dashboard);

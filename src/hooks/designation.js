@@ -1,10 +1,11 @@
 import { api } from '../api/client';
+import { designationPath } from '../api/designation';
+import { premisesById } from '../api/premises';
 import { queryClient } from './queryClient';
 import { refreshAfter } from './refreshAfter';
-import { premisesKey } from './premises/usePremises';
 
-export default async function decideDesignation(premisesId, decision) {
-  const premises = await api.put(`/api/premises/${premisesId}/designation`, decision);
-  queryClient.setQueryData(premisesKey(premisesId), premises);
+export async function decideDesignation(premisesId, decision) {
+  const premises = await api.put(designationPath(premisesId), decision);
+  queryClient.setQueryData(premisesById(premisesId).queryKey, premises);
   refreshAfter('premises');
 }

@@ -10,7 +10,7 @@ export const queryClient = new QueryClient({
       // The device's word on being offline is not trusted, and a pause would look like loading.
       networkMode: 'always',
       refetchOnReconnect: true,
-      // Copies serve a whole day offline; useKeptCopies bounds their number.
+      // The cache serves a whole day offline; usePersistedCache bounds its size.
       gcTime: Infinity,
       retry: (failures, error) => failures < RETRIES && error.status >= 500,
     },

@@ -2,15 +2,17 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { api } from '../api/client';
+import { sessionReadPath } from '../api/consulting';
+import { reportReadPath } from '../api/reports';
 import { useUser } from '../stores/session';
 import { refreshAfter } from './refreshAfter';
 
 // A mark that never arrives only leaves the record marked as new, so the reader is not told.
-function useMarkRead(subject, id, revision) {
+function useMarkRead(pathOf, id, revision) {
   const isReading = useIsFocused();
   const isOperator = useUser().role === 'operator';
   const { mutate } = useMutation({
-    mutationFn: (read) => api.post(`/api/${subject}/${read.id}/read`, { revision: read.revision }),
+    mutationFn: (read) => api.post(pathOf(read.id), { revision: read.revision }),
     onSuccess: () => void refreshAfter('history', 'consulting-sessions'),
     retry: (failures, error) => error.transient && failures < 3,
   });
@@ -21,7 +23,7 @@ function useMarkRead(subject, id, revision) {
 
 /** Notes that the operator has this officer's report on screen. */
 export const useMarkReportRead = (report) =>
-  useMarkRead('reports', report?.type !== 'self' && report?.id);
+  useMarkRead(reportReadPath, report?.type !== 'self' && report?.id);
 
 export const useMarkSessionRead = (session) =>
-  useMarkRead('consulting-sessions', !session?.readAt && session?.id, session?.revision);
+  useMarkRead(sessionReadPath, !session?.readAt && session?.id, session?.revision);

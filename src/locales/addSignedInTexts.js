@@ -1,10 +1,24 @@
 // These texts load with the screens that use them, so that Sign-in does not wait for them.
 import i18n from '../utils/i18n/index';
-import en from './en/signedIn';
-import ko from './ko/signedIn';
 
-for (const [language, namespaces] of Object.entries({ en, ko })) {
-  for (const [namespace, texts] of Object.entries(namespaces)) {
+const NAMESPACES = {
+  admin: { en: require('./en/admin.json'), ko: require('./ko/admin.json') },
+  appointments: { en: require('./en/appointments.json'), ko: require('./ko/appointments.json') },
+  assessments: { en: require('./en/assessments.json'), ko: require('./ko/assessments.json') },
+  checklists: { en: require('./en/checklists.json'), ko: require('./ko/checklists.json') },
+  consulting: { en: require('./en/consulting.json'), ko: require('./ko/consulting.json') },
+  corrections: { en: require('./en/corrections.json'), ko: require('./ko/corrections.json') },
+  dashboard: { en: require('./en/dashboard.json'), ko: require('./ko/dashboard.json') },
+  designation: { en: require('./en/designation.json'), ko: require('./ko/designation.json') },
+  home: { en: require('./en/home.json'), ko: require('./ko/home.json') },
+  outbox: { en: require('./en/outbox.json'), ko: require('./ko/outbox.json') },
+  photos: { en: require('./en/photos.json'), ko: require('./ko/photos.json') },
+  premises: { en: require('./en/premises.json'), ko: require('./ko/premises.json') },
+  reports: { en: require('./en/reports.json'), ko: require('./ko/reports.json') },
+};
+
+for (const [namespace, languages] of Object.entries(NAMESPACES)) {
+  for (const [language, texts] of Object.entries(languages)) {
     i18n.addResourceBundle(language, namespace, texts, false, false, { skipCopy: true });
   }
 }

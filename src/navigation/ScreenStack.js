@@ -1,9 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
-import useKeptCopies from '../hooks/useKeptCopies';
+import usePersistedCache from '../hooks/usePersistedCache';
 import { useUser } from '../stores/session';
 import { addFonts } from '../platform/fonts';
-import BackgroundWork from './BackgroundWork';
+import BackgroundSync from './BackgroundSync';
 import linkingFor from './linking';
 import { homeOf, routesFor } from './routes';
 import ScreenFrame from './ScreenFrame';
@@ -18,9 +18,9 @@ const frameScreen = (props) => <ScreenFrame {...props} />;
 /** `containerProps` go to the NavigationContainer. */
 export default function ScreenStack(containerProps) {
   const user = useUser();
-  const copiesReady = useKeptCopies(user.id);
+  const isCacheReady = usePersistedCache(user.id);
   const linking = useMemo(() => linkingFor(user), [user]);
-  if (!copiesReady) return null;
+  if (!isCacheReady) return null;
   return (
     <NavigationContainer
       linking={linking}
@@ -28,7 +28,7 @@ export default function ScreenStack(containerProps) {
       onReady={addFonts}
       {...containerProps}
     >
-      <BackgroundWork />
+      <BackgroundSync />
       <Stack.Navigator
         initialRouteName={homeOf(user)}
         screenOptions={OPTIONS}

@@ -1,5 +1,5 @@
-// Copies of server data, as text by key. They are kept apart from drafts, which must always have
-// room, and are wiped at sign-out.
+// Cached server data, as text by key. It is stored apart from drafts, which must always have
+// room, and is wiped at sign-out.
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
@@ -9,7 +9,7 @@ async function readEntry(file) {
   return [contents.slice(0, keyEnd), contents.slice(keyEnd + 1)];
 }
 
-function shelf(name) {
+function storageNamed(name) {
   // Not the cache folder, which the system may empty on the morning of a day offline.
   const folder = () => new Directory(Paths.document, name);
 
@@ -38,9 +38,9 @@ function shelf(name) {
   };
 }
 
-const copies = shelf('copies');
+const queries = storageNamed('copies');
 
-/** For large copies, which are read only when asked for and never at the start. */
-export const bulkStorage = shelf('bulk');
+/** For the offline copy, which is read only when asked for and never at the start. */
+export const bulkStorage = storageNamed('bulk');
 
-export default { ...copies, clear: () => Promise.all([copies.clear(), bulkStorage.clear()]) };
+export default { ...queries, clear: () => Promise.all([queries.clear(), bulkStorage.clear()]) };

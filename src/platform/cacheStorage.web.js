@@ -3,14 +3,14 @@ import openStore from './openStore.web';
 
 const LONGEST_WAIT_MS = 5000;
 
-// The screen is blank until the copies are read, and a frozen tab can hold their lock for good.
+// The screen is blank until the cache is read, and a frozen tab can hold its lock for good.
 const unlessBlocked = (reading) =>
   new Promise((resolve, reject) => {
-    setTimeout(() => reject(new Error('The copies on this device are locked')), LONGEST_WAIT_MS);
+    setTimeout(() => reject(new Error('The cache on this device is locked')), LONGEST_WAIT_MS);
     reading.then(resolve, reject);
   });
 
-function shelf(name) {
+function storageNamed(name) {
   const store = openStore(name);
   return {
     getItem: async (key) => (await get(key, store)) ?? null,
@@ -21,8 +21,8 @@ function shelf(name) {
   };
 }
 
-const copies = shelf('copies');
+const queries = storageNamed('copies');
 
-export const bulkStorage = shelf('bulk');
+export const bulkStorage = storageNamed('bulk');
 
-export default { ...copies, clear: () => Promise.all([copies.clear(), bulkStorage.clear()]) };
+export default { ...queries, clear: () => Promise.all([queries.clear(), bulkStorage.clear()]) };

@@ -5,7 +5,7 @@ const folder = () => new Directory(Paths.document, 'photos');
 const fileFor = (id) => new File(folder(), `${id}.jpg`);
 
 export default {
-  async keep(id, bytes) {
+  async write(id, bytes) {
     folder().create({ idempotent: true });
     fileFor(id).write(bytes);
   },

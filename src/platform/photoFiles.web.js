@@ -4,7 +4,7 @@ import openStore from './openStore.web';
 const store = openStore('photos');
 
 export default {
-  keep: async (id, bytes) => set(id, bytes, store),
+  write: async (id, bytes) => set(id, bytes, store),
   read: async (id) => get(id, store),
   remove: async (id) => del(id, store),
 };

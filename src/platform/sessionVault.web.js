@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import keptRecord from './keptRecord';
+import storedRecord from './storedRecord';
 
 const KEY = 'session';
-const kept = keptRecord(KEY, AsyncStorage);
+const storage = storedRecord(KEY, AsyncStorage);
 
 // No token is stored: the refresh token is in an HttpOnly cookie, the access token in memory.
 const withoutTokens = ({ user, clockOffset, heardAt, unrevoked }) =>
@@ -10,8 +10,8 @@ const withoutTokens = ({ user, clockOffset, heardAt, unrevoked }) =>
 
 export default {
   useCookie: true,
-  read: kept.read,
-  write: (record) => kept.write(record && withoutTokens(record)),
+  read: storage.read,
+  write: (record) => storage.write(record && withoutTokens(record)),
   /** Calls back when another tab has written. */
   watch: (listener) => window.addEventListener('storage', ({ key }) => key === KEY && listener()),
 };

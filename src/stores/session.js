@@ -32,8 +32,8 @@ api.subscribe((user, endedBecause = null) => {
 });
 
 sessionVault.watch?.(async () => {
-  const kept = await sessionVault.read();
-  if (kept?.user?.id !== api.user()?.id) await api.resume();
+  const stored = await sessionVault.read();
+  if (stored?.user?.id !== api.user()?.id) await api.resume();
 });
 
 // A sign-out made with no connection is still to be told to the server.

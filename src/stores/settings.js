@@ -3,9 +3,9 @@ import { create } from 'zustand';
 import afterPaint from '../utils/afterPaint';
 import { setPageLanguage } from '../platform/browserPage';
 import i18n, { deviceLanguage } from '../utils/i18n/index';
-import keptRecord from '../platform/keptRecord';
+import storedRecord from '../platform/storedRecord';
 
-const kept = keptRecord('settings', AsyncStorage);
+const storage = storedRecord('settings', AsyncStorage);
 
 /** This device's choices. With no `language`, the app follows the device. */
 export const useSettings = create(() => ({ language: null, unlockUserId: null }));
@@ -17,13 +17,13 @@ function applyLanguage() {
 }
 
 export async function loadSettings() {
-  useSettings.setState((await kept.read()) ?? {});
+  useSettings.setState((await storage.read()) ?? {});
   applyLanguage();
 }
 
 export async function changeSettings(changes) {
   useSettings.setState(changes);
-  const stored = kept.write(useSettings.getState());
+  const stored = storage.write(useSettings.getState());
   // A new language redraws every screen, so the choice shows first.
   await new Promise(afterPaint);
   applyLanguage();

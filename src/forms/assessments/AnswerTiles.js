@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
-import { answerIn, useDraft } from '../../hooks/outbox/useDrafts';
+import { answerIn, useDraft } from '../../hooks/outbox';
 import { colors, radius, spacing, tones } from '../../theme';
 import arrowKeys from '../../platform/arrowKeys';
 import { chosenValue } from './choices';

@@ -4,7 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { fallsShort } from '../../../rules/assessments/answers.js';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
-import { useDraftActions } from '../../hooks/outbox/useDrafts';
+import { useDraftActions } from '../../hooks/outbox';
 import { describeAnswer } from '../../utils/i18n/reports/items';
 import AnswerTiles from './AnswerTiles';
 import { choicesOf, chosenValue } from './choices';

@@ -6,7 +6,7 @@ import Button from '../../components/Button';
 import Checkbox from '../../components/Checkbox';
 import DateField from '../../components/DateField';
 import FormField from '../../components/FormField';
-import { answerIn, useDraft } from '../../hooks/outbox/useDrafts';
+import { answerIn, useDraft } from '../../hooks/outbox';
 import PhotoField from '../photos/PhotoField';
 import useAnswerForm from './useAnswerForm';
 import { useWizard } from './WizardContext';

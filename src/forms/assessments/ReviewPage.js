@@ -7,7 +7,7 @@ import Card from '../../components/Card';
 import Column from '../../components/Column';
 import FormField from '../../components/FormField';
 import Notice from '../../components/Notice';
-import { useDraft, useDraftActions } from '../../hooks/outbox/useDrafts';
+import { useDraft, useDraftActions } from '../../hooks/outbox';
 import { describeAnswer } from '../../utils/i18n/reports/items';
 import { problemText } from '../../utils/i18n/problems';
 import { REVIEW } from './pages';

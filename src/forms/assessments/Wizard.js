@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { itemInLanguage } from '../../../rules/checklists/itemTexts.js';
 import ActionBar from '../../components/ActionBar';
 import Page from '../../components/Page';
-import { useDraftActions } from '../../hooks/outbox/useDrafts';
+import { useDraftActions } from '../../hooks/outbox';
 import useFormat from '../../hooks/useFormat';
 import { spacing } from '../../theme';
 import useWideScreen from '../../hooks/useWideScreen';

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { useDraft } from '../../hooks/outbox/useDrafts';
+import { useDraft } from '../../hooks/outbox';
 
 const NO_ANSWERS = [];
 

@@ -1,5 +1,5 @@
 import { useLayoutEffect } from 'react';
-import { useDraft } from '../../hooks/outbox/useDrafts';
+import { useDraft } from '../../hooks/outbox';
 import { focusRegion } from '../../platform/browserPage';
 import { hideToast } from '../../stores/toast';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { attendeesFormSchema, withoutStaleMarks } from '../../../rules/assessments/answerForm.js';
 import { confirm } from '../../stores/confirm';
-import { useDraft, useDraftActions } from '../../hooks/outbox/useDrafts';
-import { usePreparingPhotos } from '../../hooks/photos/usePhotoActions';
+import { useDraft, useDraftActions } from '../../hooks/outbox';
+import { usePreparingPhotos } from '../../hooks/photos';
 import { showToast } from '../../stores/toast';
 import { useWizard } from './WizardContext';
 

@@ -16,16 +16,15 @@ const SINGLE_LINE = ['section', 'title'];
 
 /** One text of an item, in both languages. `onEdit` takes a function of the entry. */
 function BilingualField({ field, wording, stale, problem, autoFocus, onEdit }) {
-  const { t, i18n } = useTranslation('admin');
-  const labelIn = (language) =>
-    `${t(`checklist.fields.${field}`)} (${t(`checklist.languages.${language}`)})`;
+  const { t, i18n } = useTranslation('checklists');
+  const labelIn = (language) => `${t(`fields.${field}`)} (${t(`languages.${language}`)})`;
 
   function errorIn(language) {
     const isShort = countCharacters(wording[language]) <= ITEM_TEXT_LIMIT;
     if (!problem || problem === 'staleTranslation') return undefined;
     if (problem === 'textTooLong' && isShort) return undefined;
-    if (problem === 'required') return t('checklist.neededInOne');
-    return problemText(problem, { ns: 'admin', limit: ITEM_TEXT_LIMIT });
+    if (problem === 'required') return t('neededInOne');
+    return problemText(problem, { ns: 'checklists', limit: ITEM_TEXT_LIMIT });
   }
 
   return (
@@ -49,15 +48,15 @@ function BilingualField({ field, wording, stale, problem, autoFocus, onEdit }) {
           tone="attention"
           actions={
             <Button
-              label={t('checklist.stillRight')}
-              accessibilityLabel={`${t('checklist.stillRight')}: ${labelIn(stale)}`}
+              label={t('stillRight')}
+              accessibilityLabel={`${t('stillRight')}: ${labelIn(stale)}`}
               variant="secondary"
               compact
               onPress={() => onEdit((old) => vouchFor(old, field))}
             />
           }
         >
-          {t(`checklist.stale.${stale}`)}
+          {t(`stale.${stale}`)}
         </Notice>
       )}
     </Column>

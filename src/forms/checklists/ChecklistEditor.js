@@ -17,7 +17,7 @@ import PublishBar from './PublishBar';
 import review from './review';
 
 const Editor = memo(function Editor({ current, edits, unsaved, change }) {
-  const { t } = useTranslation('admin');
+  const { t } = useTranslation('checklists');
   const format = useFormat();
   const [area, setArea] = useState(AREAS[0]);
   const [openKey, setOpenKey] = useState(null);
@@ -71,7 +71,7 @@ const Editor = memo(function Editor({ current, edits, unsaved, change }) {
   const tabs = AREAS.map((value) => ({
     value,
     label: t(`common:area.${value}`),
-    detail: t('checklist.items', { count: inArea(value).length }),
+    detail: t('items', { count: inArea(value).length }),
   }));
 
   return (
@@ -88,16 +88,16 @@ const Editor = memo(function Editor({ current, edits, unsaved, change }) {
       }
     >
       <AppText bold>
-        {t('checklist.version', {
+        {t('version', {
           version: current.version,
           date: format.date(current.publishedAt),
         })}
       </AppText>
-      <Notice>{t('checklist.unofficial')}</Notice>
+      <Notice>{t('unofficial')}</Notice>
       {basedOnVersion !== current.version && (
-        <Notice tone="attention">{t('checklist.overtaken', { version: current.version })}</Notice>
+        <Notice tone="attention">{t('overtaken', { version: current.version })}</Notice>
       )}
-      <PillTabs label={t('checklist.areas')} tabs={tabs} value={area} onChange={setArea} />
+      <PillTabs label={t('areas')} tabs={tabs} value={area} onChange={setArea} />
       <Column role="list">
         {shown.map((entry, index) => (
           <EntryCard
@@ -112,7 +112,7 @@ const Editor = memo(function Editor({ current, edits, unsaved, change }) {
           />
         ))}
       </Column>
-      <Button label={t('checklist.add')} icon="plus" variant="secondary" onPress={add} />
+      <Button label={t('add')} icon="plus" variant="secondary" onPress={add} />
     </Page>
   );
 });

@@ -15,7 +15,7 @@ const isOnlyStale = (problems) =>
 
 /** `changeEntries` takes a function of the whole list. */
 function EntryCard({ entry, problems, isOpen, isFirst, isLast, onOpen, changeEntries }) {
-  const { t, i18n } = useTranslation('admin');
+  const { t, i18n } = useTranslation('checklists');
   const { key, code, area } = entry;
   const title = `${code} ${shownText(entry, 'title', i18n.language)}`.trim();
   const points = area !== 'basic' && t('common:points', { count: itemOf(entry).maxScore || 0 });
@@ -32,8 +32,8 @@ function EntryCard({ entry, problems, isOpen, isFirst, isLast, onOpen, changeEnt
 
   async function remove() {
     const agreed = await confirm({
-      title: t('checklist.removeTitle', { title }),
-      message: t('checklist.removeMessage'),
+      title: t('removeTitle', { title }),
+      message: t('removeMessage'),
       confirmLabel: t('common:actions.remove'),
       danger: true,
     });
@@ -65,8 +65,8 @@ function EntryCard({ entry, problems, isOpen, isFirst, isLast, onOpen, changeEnt
           {facts ? <AppText variant="secondary">{facts}</AppText> : null}
         </View>
         <Row gap="xs" style={styles.actions}>
-          {mover(t('checklist.moveUp'), 'arrow-up', -1, isFirst)}
-          {mover(t('checklist.moveDown'), 'arrow-down', 1, isLast)}
+          {mover(t('moveUp'), 'arrow-up', -1, isFirst)}
+          {mover(t('moveDown'), 'arrow-down', 1, isLast)}
           {action(t('common:actions.remove'), { icon: 'trash-2', iconOnly: true, onPress: remove })}
           {action(t(isOpen ? 'common:actions.close' : 'common:actions.edit'), {
             variant: 'secondary',
@@ -78,12 +78,8 @@ function EntryCard({ entry, problems, isOpen, isFirst, isLast, onOpen, changeEnt
       {/* Hidden while it is open, or they would push the field being typed in down the page. */}
       {!isOpen && (entry.isNew || entry.edited) && (
         <Row>
-          <Chip
-            label={t(entry.isNew ? 'checklist.isNew' : 'checklist.edited')}
-            tone="info"
-            icon="edit-2"
-          />
-          {tone && <Chip label={t(`checklist.flags.${tone}`)} tone={tone} />}
+          <Chip label={t(entry.isNew ? 'isNew' : 'edited')} tone="info" icon="edit-2" />
+          {tone && <Chip label={t(`flags.${tone}`)} tone={tone} />}
         </Row>
       )}
       {isOpen && <EntryFields entry={entry} problems={problems} onEdit={edit} />}

@@ -13,7 +13,7 @@ export const TypedEntries = createContext(undefined);
 
 export default function EntryFields({ entry: listed, problems = {}, onEdit }) {
   const entry = useContext(TypedEntries)?.find(({ key }) => key === listed.key) ?? listed;
-  const { t } = useTranslation('admin');
+  const { t } = useTranslation('checklists');
   const isBasic = entry.area === 'basic';
   const texts = ITEM_TEXT_FIELDS.filter((field) => isBasic || field !== 'actionGuidance');
 
@@ -22,9 +22,9 @@ export default function EntryFields({ entry: listed, problems = {}, onEdit }) {
 
   const plain = (field) => ({
     autoFocus: field === focused,
-    label: t(`checklist.fields.${field}`),
+    label: t(`fields.${field}`),
     value: entry[field],
-    error: problems[field] && problemText(problems[field], { ns: 'admin' }),
+    error: problems[field] && problemText(problems[field], { ns: 'checklists' }),
     onChange: (text) => onEdit((old) => ({ ...old, [field]: text })),
   });
 
@@ -33,13 +33,13 @@ export default function EntryFields({ entry: listed, problems = {}, onEdit }) {
       {entry.isNew && (
         <TextField
           {...plain('code')}
-          hint={t('checklist.codeHint')}
+          hint={t('codeHint')}
           autoCapitalize="characters"
           autoCorrect={false}
         />
       )}
       {!isBasic && <TextField {...plain('maxScore')} inputMode="numeric" />}
-      <AppText variant="secondary">{t('checklist.languagesHint')}</AppText>
+      <AppText variant="secondary">{t('languagesHint')}</AppText>
       {texts.map((field) => (
         <BilingualField
           key={field}

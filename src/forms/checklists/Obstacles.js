@@ -8,21 +8,21 @@ import { problemText } from '../../utils/i18n/problems';
 
 /** Names each cause that stops publishing, and leads to its item. */
 export default function Obstacles({ entries, verdict, onShow, onClose }) {
-  const { t } = useTranslation('admin');
+  const { t } = useTranslation('checklists');
   const { problems, sumIsWrong, generalSum } = verdict;
 
   const causesOf = ({ key }) =>
     Object.entries(problems.get(key)).map(([field, code]) => (
       <AppText key={field}>
-        {`${t(`checklist.fields.${field}`)}: ${problemText(code, { ns: 'admin' })}`}
+        {`${t(`fields.${field}`)}: ${problemText(code, { ns: 'checklists' })}`}
       </AppText>
     ));
 
   return (
-    <Dialog visible title={t('checklist.refused')} onClose={onClose}>
+    <Dialog visible title={t('refused')} onClose={onClose}>
       {sumIsWrong && (
         <AppText bold tone="fail">
-          {t('checklist.wrongSum', { sum: generalSum, total: GENERAL_TOTAL })}
+          {t('wrongSum', { sum: generalSum, total: GENERAL_TOTAL })}
         </AppText>
       )}
       {entries
@@ -34,7 +34,7 @@ export default function Obstacles({ entries, verdict, onShow, onClose }) {
             title={entry.code}
             actions={
               <Button
-                label={t('checklist.goTo', { code: entry.code })}
+                label={t('goTo', { code: entry.code })}
                 variant="secondary"
                 compact
                 onPress={() => onShow(entry)}

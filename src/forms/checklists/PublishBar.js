@@ -5,7 +5,7 @@ import ActionBar from '../../components/ActionBar';
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
 import Row from '../../components/Row';
-import { usePublishChecklist } from '../../hooks/admin';
+import { usePublishChecklist } from '../../hooks/checklists';
 import { confirm } from '../../stores/confirm';
 import { errorText } from '../../utils/i18n/errorText';
 import { showToast } from '../../stores/toast';
@@ -20,7 +20,7 @@ export default function PublishBar({
   onShow,
   onFinished,
 }) {
-  const { t } = useTranslation('admin');
+  const { t } = useTranslation('checklists');
   const publish = usePublishChecklist();
   const [refused, setRefused] = useState(false);
   const { items, problems, generalSum, sumIsWrong } = verdict;
@@ -30,27 +30,27 @@ export default function PublishBar({
     if (sumIsWrong || problems.size > 0) return setRefused(true);
     const overtaken = edits.basedOnVersion !== current.version;
     const agreed = await confirm({
-      title: t('checklist.publishTitle', { version: current.version + 1 }),
-      message: t(overtaken ? 'checklist.overtaken' : 'checklist.publishMessage', {
+      title: t('publishTitle', { version: current.version + 1 }),
+      message: t(overtaken ? 'overtaken' : 'publishMessage', {
         version: current.version,
       }),
-      confirmLabel: t('checklist.publish'),
+      confirmLabel: t('publish'),
       danger: overtaken,
     });
     if (!agreed) return;
     try {
       const { version } = await publish.mutateAsync({ items, basedOnVersion: current.version });
       onFinished();
-      showToast(t('checklist.published', { version }));
+      showToast(t('published', { version }));
     } catch (error) {
-      showToast(errorText(error, 'admin'), 'fail');
+      showToast(errorText(error, 'checklists'), 'fail');
     }
   }
 
   async function discard() {
     const agreed = await confirm({
-      title: t('checklist.discardTitle'),
-      message: t('checklist.discardMessage'),
+      title: t('discardTitle'),
+      message: t('discardMessage'),
       confirmLabel: t('common:actions.discard'),
       danger: true,
     });
@@ -60,12 +60,12 @@ export default function PublishBar({
   const status = (
     <Row aria-live="polite">
       <Chip
-        label={t('checklist.sum', { sum: generalSum, total: GENERAL_TOTAL })}
+        label={t('sum', { sum: generalSum, total: GENERAL_TOTAL })}
         tone={sumIsWrong ? 'fail' : 'good'}
       />
       {edits && (
         <Chip
-          label={t(unsaved ? 'checklist.notKept' : 'checklist.kept')}
+          label={t(unsaved ? 'notKept' : 'kept')}
           tone={unsaved ? 'fail' : 'neutral'}
           icon={unsaved ? undefined : 'save'}
           outlined={!unsaved}
@@ -77,14 +77,9 @@ export default function PublishBar({
   return (
     <>
       <ActionBar status={status}>
+        <Button label={t('discard')} variant="secondary" disabled={!edits} onPress={discard} />
         <Button
-          label={t('checklist.discard')}
-          variant="secondary"
-          disabled={!edits}
-          onPress={discard}
-        />
-        <Button
-          label={t('checklist.publish')}
+          label={t('publish')}
           disabled={!edits}
           busy={publish.isPending}
           onPress={tryToPublish}

@@ -6,8 +6,8 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Column from '../../components/Column';
 import Row from '../../components/Row';
-import { useDraft } from '../../hooks/outbox/useDrafts';
-import useStartAssessment from '../../hooks/assessments/useStartAssessment';
+import { useDraft } from '../../hooks/outbox';
+import { useStartAssessment } from '../../hooks/assessments';
 
 const standing = (entry) => ({
   isOpen: entry?.state === 'draft',

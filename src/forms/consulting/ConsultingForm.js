@@ -7,7 +7,7 @@ import { LONG_TEXT_LIMIT, PHOTOS_PER_SESSION } from '../../../rules/limits.js';
 import Card from '../../components/Card';
 import FormField from '../../components/FormField';
 import { useAppointments } from '../../hooks/appointments';
-import useProgrammes from '../../hooks/consulting/useProgrammes';
+import { useProgrammes } from '../../hooks/consulting';
 import { spacing } from '../../theme';
 import useWideScreen from '../../hooks/useWideScreen';
 import AppointmentLink from './AppointmentLink';

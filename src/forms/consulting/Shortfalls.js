@@ -11,8 +11,8 @@ import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import wholeDates from '../../components/wholeDates';
 import useFormat from '../../hooks/useFormat';
-import useLastFindings from '../../hooks/assessments/useLastFindings';
-import useTemplate from '../../hooks/checklists/useTemplate';
+import { useLastFindings } from '../../hooks/premises';
+import { useTemplate } from '../../hooks/checklists';
 import { colors, layout, spacing } from '../../theme';
 
 const withLine = (text, line) =>

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { sessionContent } from '../../../rules/consulting/progress.js';
 import { sessionUpTo } from '../../../rules/consulting/schemas.js';
-import { useDraftActions } from '../../hooks/outbox/useDrafts';
+import { useDraftActions } from '../../hooks/outbox';
 import useFormat from '../../hooks/useFormat';
 
 /**

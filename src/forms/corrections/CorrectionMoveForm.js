@@ -13,7 +13,7 @@ import Notice from '../../components/Notice';
 import { moveCorrection } from '../../hooks/corrections';
 import useFormat from '../../hooks/useFormat';
 import useLeaveGuard, { confirmLeaving } from '../../hooks/useLeaveGuard';
-import { usePreparingPhotos } from '../../hooks/photos/usePhotoActions';
+import { usePreparingPhotos } from '../../hooks/photos';
 import { errorText } from '../../utils/i18n/errorText';
 import { showToast } from '../../stores/toast';
 import PhotoField from '../photos/PhotoField';
@@ -79,7 +79,7 @@ export default function CorrectionMoveForm({ correction, status, onClose }) {
           name="photoIds"
           render={({ field }) => (
             <PhotoField
-              spare
+              unattached
               premisesId={correction.premisesId}
               photoIds={field.value}
               onChange={field.onChange}

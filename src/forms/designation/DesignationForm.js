@@ -12,7 +12,7 @@ import Column from '../../components/Column';
 import DateField from '../../components/DateField';
 import FormField from '../../components/FormField';
 import Notice from '../../components/Notice';
-import decideDesignation from '../../hooks/designation';
+import { decideDesignation } from '../../hooks/designation';
 import useFormat from '../../hooks/useFormat';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import { confirm } from '../../stores/confirm';
@@ -30,7 +30,7 @@ function datesFor(choice, premises, today) {
 
 /** Nothing is chosen beforehand for a designated premises: the decision is the officer's. */
 export default function DesignationForm({ premises, onSaved }) {
-  const { t } = useTranslation('premises');
+  const { t } = useTranslation('designation');
   const today = useFormat().today();
   const choices = isDesignated(premises) ? ['renew', 'keep', 'revoke'] : ['designate'];
   const onlyChoice = choices.length === 1 ? choices[0] : null;
@@ -60,11 +60,11 @@ export default function DesignationForm({ premises, onSaved }) {
       showToast(t('decision.saved'));
       onSaved();
     } catch (error) {
-      putErrorsOnForm(error, setError, 'premises');
+      putErrorsOnForm(error, setError, 'designation');
     }
   }
 
-  const field = (name) => ({ control, name, ns: 'premises', label: t(`decision.${name}`) });
+  const field = (name) => ({ control, name, ns: 'designation', label: t(`decision.${name}`) });
   const options = choices.map((value) => ({
     value,
     label: t(`decision.choice.${value}`),

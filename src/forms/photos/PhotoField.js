@@ -7,7 +7,7 @@ import Button from '../../components/Button';
 import Column from '../../components/Column';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
-import usePhotoActions from '../../hooks/photos/usePhotoActions';
+import { usePhotoActions } from '../../hooks/photos';
 import { confirm } from '../../stores/confirm';
 import PhotoStrip from '../components/photos/PhotoStrip';
 
@@ -18,9 +18,16 @@ const HAS_CAMERA_BUTTON =
   Platform.OS !== 'web' || window.matchMedia('(any-pointer: coarse)').matches;
 
 /** `label` names what the photos are of, for screen readers. */
-export default function PhotoField({ premisesId, photoIds = [], onChange, limit, label, spare }) {
+export default function PhotoField({
+  premisesId,
+  photoIds = [],
+  onChange,
+  limit,
+  label,
+  unattached,
+}) {
   const { t } = useTranslation('photos');
-  const photos = usePhotoActions({ premisesId, photoIds, onChange, limit, spare });
+  const photos = usePhotoActions({ premisesId, photoIds, onChange, limit, unattached });
 
   async function askToRemove(id) {
     const question = { title: t('removeQuestion'), confirmLabel: t('common:actions.remove') };

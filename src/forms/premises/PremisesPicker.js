@@ -12,7 +12,7 @@ import Icon from '../../components/Icon';
 import PagedList from '../../components/PagedList';
 import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
-import usePremisesList from '../../hooks/premises/usePremisesList';
+import { usePremisesList } from '../../hooks/premises';
 import { spacing } from '../../theme';
 import PremisesSearchField from './PremisesSearchField';
 

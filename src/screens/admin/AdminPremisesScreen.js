@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import PremisesForm from '../../forms/admin/PremisesForm';
 import { useCreatePremises, useEditPremises } from '../../hooks/admin';
-import usePremises from '../../hooks/premises/usePremises';
+import { usePremises } from '../../hooks/premises';
 import IssuedAccountPage from './IssuedAccountPage';
 import WhenLoaded from '../../forms/WhenLoaded';
 

@@ -10,7 +10,7 @@ import AppointmentForm from '../../forms/appointments/AppointmentForm';
 import AppointmentCard from '../../forms/components/appointments/AppointmentCard';
 import { useAppointment, useCreateAppointment, useEditAppointment } from '../../hooks/appointments';
 import useFormat from '../../hooks/useFormat';
-import usePremises from '../../hooks/premises/usePremises';
+import { usePremises } from '../../hooks/premises';
 import { useUser } from '../../stores/session';
 import newId from '../../platform/newId';
 import AppointmentActions from './AppointmentActions';

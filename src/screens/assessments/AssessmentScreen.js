@@ -7,9 +7,9 @@ import Page from '../../components/Page';
 import QueryState from '../../components/QueryState';
 import { WithEarlierAnswers } from '../../forms/assessments/EarlierAnswers';
 import Wizard from '../../forms/assessments/Wizard';
-import useDiscardAssessment from '../../hooks/assessments/useDiscardAssessment';
-import { useDraft, useDraftActions, useDraftLookup } from '../../hooks/outbox/useDrafts';
-import useTemplate from '../../hooks/checklists/useTemplate';
+import { useDiscardAssessment } from '../../hooks/assessments';
+import { useDraft, useDraftActions, useDraftLookup } from '../../hooks/outbox';
+import { useTemplate } from '../../hooks/checklists';
 import DraftNotice from '../outbox/DraftNotice';
 import SaveStatus from '../outbox/SaveStatus';
 

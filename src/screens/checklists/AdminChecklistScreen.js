@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import ChecklistEditor from '../../forms/checklists/ChecklistEditor';
-import useChecklistEdits from '../../hooks/checklists/useChecklistEdits';
-import useTemplate from '../../hooks/checklists/useTemplate';
+import { useChecklistEdits, useTemplate } from '../../hooks/checklists';
 import WhenLoaded from '../../forms/WhenLoaded';
 
 export default function AdminChecklistScreen() {
   const { t } = useTranslation();
   const template = useTemplate('current');
-  const kept = useChecklistEdits();
-  const query = kept.edits === undefined ? { isPending: true } : template;
+  const unpublished = useChecklistEdits();
+  const query = unpublished.edits === undefined ? { isPending: true } : template;
   return (
     <WhenLoaded title={t('routes.AdminChecklist')} query={query}>
-      {(current) => <ChecklistEditor current={current} {...kept} />}
+      {(current) => <ChecklistEditor current={current} {...unpublished} />}
     </WhenLoaded>
   );
 }

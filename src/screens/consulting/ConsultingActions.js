@@ -1,6 +1,6 @@
 import ActionBar from '../../components/ActionBar';
 import { PrintButton, ShareButton } from '../../components/DocumentButtons';
-import { loadPhotosForPrint } from '../../hooks/photos/usePhotos';
+import { loadPhotosForPrint } from '../../hooks/photos';
 import { sessionText } from '../../exporters/consulting/consultingText';
 import { sessionHtml } from '../../exporters/consulting/sessionHtml';
 

@@ -9,13 +9,8 @@ import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import useSessionForm from '../../forms/consulting/useSessionForm';
 import ConsultingForm from '../../forms/consulting/ConsultingForm';
-import {
-  useDraft,
-  useDraftActions,
-  useDraftRevision,
-  useDraftsReady,
-} from '../../hooks/outbox/useDrafts';
-import { usePreparingPhotos } from '../../hooks/photos/usePhotoActions';
+import { useDraft, useDraftActions, useDraftRevision, useDraftsReady } from '../../hooks/outbox';
+import { usePreparingPhotos } from '../../hooks/photos';
 import { confirm } from '../../stores/confirm';
 import { showToast } from '../../stores/toast';
 import DraftNotice from '../outbox/DraftNotice';

@@ -9,7 +9,7 @@ import { TableHeader, TableRow } from '../../components/Table';
 import ConsultingOverviewRow, {
   overviewColumns,
 } from '../../forms/components/consulting/ConsultingOverviewRow';
-import { useConsultingOverview } from '../../hooks/consulting/useConsulting';
+import { useConsultingOverview } from '../../hooks/consulting';
 import useWideScreen from '../../hooks/useWideScreen';
 import ShareProgress from './ShareProgress';
 import UnsentConsulting from './UnsentConsulting';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Section from '../../components/Section';
 import ConsultingCard from '../../forms/components/consulting/ConsultingCard';
-import { useLatestSession } from '../../hooks/consulting/useConsulting';
-import useHistory from '../../hooks/history';
+import { useLatestSession } from '../../hooks/consulting';
+import { useHistory } from '../../hooks/history';
 import { useUser } from '../../stores/session';
 
 /** The operator's newest consulting record, if there is one, and the way to their history. */

@@ -4,7 +4,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import QueryState from '../../components/QueryState';
 import Section from '../../components/Section';
-import useProgrammes from '../../hooks/consulting/useProgrammes';
+import { useProgrammes } from '../../hooks/consulting';
 import ProgrammeCard from './ProgrammeCard';
 
 const begun = (programmes) => programmes.filter(({ status }) => status !== 'notStarted');

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ShareButton } from '../../components/DocumentButtons';
-import { loadWholeOverview } from '../../hooks/consulting/useConsulting';
+import { loadWholeOverview } from '../../hooks/consulting';
 import useFormat from '../../hooks/useFormat';
 import { useUser } from '../../stores/session';
 import { overviewText } from '../../exporters/consulting/consultingText';

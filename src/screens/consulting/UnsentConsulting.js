@@ -4,7 +4,7 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
 import wholeDates from '../../components/wholeDates';
-import { useOpenDrafts, useOutbox } from '../../hooks/outbox/useDrafts';
+import { useOpenDrafts, useOutbox } from '../../hooks/outbox';
 import useFormat from '../../hooks/useFormat';
 import { sessionTitle } from '../../utils/i18n/consulting';
 

@@ -9,8 +9,8 @@ import PillTabs from '../../components/PillTabs';
 import QueryState from '../../components/QueryState';
 import CorrectionCard from '../../forms/components/corrections/CorrectionCard';
 import CorrectionMoveForm from '../../forms/corrections/CorrectionMoveForm';
-import useCorrections from '../../hooks/corrections';
-import usePremises from '../../hooks/premises/usePremises';
+import { useCorrections } from '../../hooks/corrections';
+import { usePremises } from '../../hooks/premises';
 import { useUser } from '../../stores/session';
 
 const STATES = ['current', 'closed'];

@@ -10,7 +10,7 @@ import Section from '../../components/Section';
 import CorrectionChips, {
   correctionTone,
 } from '../../forms/components/corrections/CorrectionChips';
-import useCorrections from '../../hooks/corrections';
+import { useCorrections } from '../../hooks/corrections';
 import useFormat from '../../hooks/useFormat';
 import { useUser } from '../../stores/session';
 

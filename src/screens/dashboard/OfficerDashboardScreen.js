@@ -10,7 +10,7 @@ import Page from '../../components/Page';
 import QueryState from '../../components/QueryState';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
-import useDashboard from '../../hooks/dashboard';
+import { useDashboard } from '../../hooks/dashboard';
 import { useUser } from '../../stores/session';
 import { ConsultingFigures, KeyFigures } from './AreaFigures';
 import IneligiblePremises from './IneligiblePremises';

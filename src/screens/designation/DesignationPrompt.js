@@ -6,12 +6,12 @@ import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import wholeDates from '../../components/wholeDates';
 import useFormat from '../../hooks/useFormat';
-import usePremises from '../../hooks/premises/usePremises';
+import { usePremises } from '../../hooks/premises';
 import { useUser } from '../../stores/session';
 
 /** Asks an officer to decide on the designation after a failed follow-up. It decides nothing. */
 export default function DesignationPrompt({ premisesId, plain }) {
-  const { t } = useTranslation('premises');
+  const { t } = useTranslation('designation');
   const format = useFormat();
   const navigation = useNavigation();
   const { role } = useUser();

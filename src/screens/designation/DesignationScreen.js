@@ -10,7 +10,7 @@ import wholeDates from '../../components/wholeDates';
 import { DESIGNATION_TONES } from '../../forms/components/designation/DesignationChip';
 import DesignationForm from '../../forms/designation/DesignationForm';
 import useFormat from '../../hooks/useFormat';
-import usePremises from '../../hooks/premises/usePremises';
+import { usePremises } from '../../hooks/premises';
 import { useUser } from '../../stores/session';
 import { termText } from '../../utils/i18n/designation';
 import { errorText } from '../../utils/i18n/errorText';
@@ -18,14 +18,14 @@ import DesignationPrompt from './DesignationPrompt';
 import DesignationSummary from './DesignationSummary';
 
 function Act({ entry }) {
-  const { t } = useTranslation('premises');
+  const { t } = useTranslation('designation');
   const format = useFormat();
   const term = termText(entry, t, format);
   const designation = t(`common:designation.${entry.designation}`);
   return (
     <Card tone={DESIGNATION_TONES[entry.designation]}>
       <AppText bold level={3}>
-        {t(`designation.act.${entry.act}`, { designation })}
+        {t(`act.${entry.act}`, { designation })}
       </AppText>
       {Boolean(term) && <AppText>{wholeDates(term)}</AppText>}
       {Boolean(entry.reason) && <AppText selectable>{entry.reason}</AppText>}
@@ -38,16 +38,16 @@ function Act({ entry }) {
 
 // The offline copy of a premises has no history.
 function History({ entries, error }) {
-  const { t } = useTranslation('premises');
+  const { t } = useTranslation('designation');
   if (!entries) return error ? <AppText variant="secondary">{errorText(error)}</AppText> : <Busy />;
   if (entries.length === 0) {
-    return <AppText variant="secondary">{t('designation.noHistory')}</AppText>;
+    return <AppText variant="secondary">{t('noHistory')}</AppText>;
   }
   return entries.map((entry) => <Act key={entry.number} entry={entry} />);
 }
 
 export default function DesignationScreen({ route }) {
-  const { t } = useTranslation('premises');
+  const { t } = useTranslation('designation');
   const query = usePremises(route.params.id);
   const { role } = useUser();
   const [decisionsSaved, setDecisionsSaved] = useState(0);
@@ -68,7 +68,7 @@ export default function DesignationScreen({ route }) {
                 />
               </Section>
             )}
-            <Section title={t('designation.history')}>
+            <Section title={t('history')}>
               <History entries={premises.designationHistory} error={query.error} />
             </Section>
           </>

@@ -9,14 +9,14 @@ import wholeDates from '../../components/wholeDates';
 import DesignationChip, {
   DESIGNATION_TONES,
 } from '../../forms/components/designation/DesignationChip';
-import useDueLines from '../../hooks/assessments/useDueLines';
+import { useDueLines } from '../../hooks/premises';
 import useFormat from '../../hooks/useFormat';
 import { useUser } from '../../stores/session';
 import { termText } from '../../utils/i18n/designation';
 
 /** The designation with its term. With `plain`, it has no link to the Designation screen. */
 export default function DesignationSummary({ premises, title, plain }) {
-  const { t } = useTranslation('premises');
+  const { t } = useTranslation('designation');
   const format = useFormat();
   const navigation = useNavigation();
   const { role } = useUser();
@@ -30,19 +30,19 @@ export default function DesignationSummary({ premises, title, plain }) {
     <Card tone={warning ? 'attention' : DESIGNATION_TONES[premises.designation]}>
       <Row justify="space-between">
         <AppText variant="cardTitle" level={2}>
-          {title ?? t('designation.title')}
+          {title ?? t('title')}
         </AppText>
         <DesignationChip premises={premises} />
       </Row>
       {Boolean(term) && <AppText>{wholeDates(term)}</AppText>}
-      {Boolean(reason) && <AppText>{t('designation.because', { reason })}</AppText>}
-      {warning && <AppText tone="attention">{t(`designation.${role}.${warning}`)}</AppText>}
+      {Boolean(reason) && <AppText>{t('because', { reason })}</AppText>}
+      {warning && <AppText tone="attention">{t(`${role}.${warning}`)}</AppText>}
       {!plain && (
         <Row>
           <Button
             compact
             variant="secondary"
-            label={t(`designation.${role}.open`)}
+            label={t(`${role}.open`)}
             onPress={() => navigation.navigate('Designation', { id: premises.id })}
           />
         </Row>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import PagedList from '../../components/PagedList';
-import useHistory from '../../hooks/history';
+import { useHistory } from '../../hooks/history';
 import { useUser } from '../../stores/session';
 import TimelineRow from './TimelineRow';
 

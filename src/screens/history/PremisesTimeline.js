@@ -3,7 +3,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import QueryState from '../../components/QueryState';
 import Section from '../../components/Section';
-import useHistory from '../../hooks/history';
+import { useHistory } from '../../hooks/history';
 import TimelineRow from './TimelineRow';
 import UnsentConsulting from '../consulting/UnsentConsulting';
 

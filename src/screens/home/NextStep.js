@@ -4,8 +4,8 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
-import { useOpenDrafts, useOutbox } from '../../hooks/outbox/useDrafts';
-import useStartAssessment from '../../hooks/assessments/useStartAssessment';
+import { useOpenDrafts, useOutbox } from '../../hooks/outbox';
+import { useStartAssessment } from '../../hooks/assessments';
 import OpenDrafts from '../outbox/OpenDrafts';
 
 const StartButton = memo(function StartButton({ premises, variant }) {

@@ -1,10 +1,10 @@
 import Column from '../../components/Column';
-import { useDraft, useIsUnstored } from '../../hooks/outbox/useDrafts';
+import { useDraft, useIsUnstored } from '../../hooks/outbox';
 import EndedNotice from './EndedNotice';
 import LostEditNotice from './LostEditNotice';
 import NotStoredNotice from './NotStoredNotice';
 import RefusalNotice from './RefusalNotice';
-import useWorkPlaces from './useWorkPlaces';
+import useEntryRoutes from './useEntryRoutes';
 import WaitingNotice from './WaitingNotice';
 
 // Answers are left out, so that typing never draws this again.
@@ -36,15 +36,15 @@ function noticesFor({ state, refusal, copy, isAmending }, { isForm }) {
 export default function DraftNotice({ id }) {
   const entry = useDraft(id, outline);
   const isUnstored = useIsUnstored(id);
-  const places = useWorkPlaces(entry?.kind);
+  const routes = useEntryRoutes(entry?.kind);
   if (!entry) return null;
 
-  const warns = isUnstored && entry.state !== 'done' && !places.isOutbox;
-  const notices = [warns && NotStoredNotice, ...noticesFor(entry, places)];
+  const warns = isUnstored && entry.state !== 'done' && !routes.isOutbox;
+  const notices = [warns && NotStoredNotice, ...noticesFor(entry, routes)];
   if (!notices.some(Boolean)) return null;
   return (
     <Column>
-      {notices.map((Shown, slot) => Shown && <Shown key={slot} entry={entry} places={places} />)}
+      {notices.map((Shown, slot) => Shown && <Shown key={slot} entry={entry} routes={routes} />)}
     </Column>
   );
 }

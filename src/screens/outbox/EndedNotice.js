@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
-import { useDraftActions } from '../../hooks/outbox/useDrafts';
+import { useDraftActions } from '../../hooks/outbox';
 import DiscardButton from './DiscardButton';
 
 /** A draft that was submitted or discarded elsewhere. What it held here can be carried on. */
-export default function EndedNotice({ entry: { id, kind, state, ending }, places }) {
+export default function EndedNotice({ entry: { id, kind, state, ending }, routes }) {
   const { t } = useTranslation('outbox');
   const drafts = useDraftActions();
   const wasSent = ending === 'sent' || ending === 'alreadySubmitted';
@@ -17,15 +17,15 @@ export default function EndedNotice({ entry: { id, kind, state, ending }, places
           compact
           variant="secondary"
           label={t(`ended.carryOn.${kind}`)}
-          onPress={() => places.openForm(drafts.carryOn(id))}
+          onPress={() => routes.openForm(drafts.carryOn(id))}
         />
       )}
-      {wasSent && places.openRecord && (
+      {wasSent && routes.openRecord && (
         <Button
           compact
           variant="secondary"
           label={t(`openRecord.${kind}`)}
-          onPress={() => places.openRecord(id)}
+          onPress={() => routes.openRecord(id)}
         />
       )}
       {holdsEdits && <DiscardButton onDiscard={() => drafts.discard(id)} />}

@@ -3,7 +3,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import wholeDates from '../../components/wholeDates';
-import { useDraftActions } from '../../hooks/outbox/useDrafts';
+import { useDraftActions } from '../../hooks/outbox';
 import useFormat from '../../hooks/useFormat';
 import DiscardButton from './DiscardButton';
 
@@ -20,7 +20,7 @@ export default function LostEditNotice({ entry: { id, copy } }) {
         label={t(`lost.${copy.reason}.restore`)}
         onPress={() => drafts.restore(id)}
       />
-      <DiscardButton label={t('lost.drop')} onDiscard={() => drafts.dropCopy(id)} />
+      <DiscardButton label={t('lost.drop')} onDiscard={() => drafts.dropConflictCopy(id)} />
     </>
   );
   return (

@@ -10,10 +10,10 @@ import Column from '../../components/Column';
 import ProgressBar from '../../components/ProgressBar';
 import Row from '../../components/Row';
 import wholeDates from '../../components/wholeDates';
-import useDiscardAssessment from '../../hooks/assessments/useDiscardAssessment';
-import { useOpenDrafts } from '../../hooks/outbox/useDrafts';
+import { useDiscardAssessment } from '../../hooks/assessments';
+import { useOpenDrafts } from '../../hooks/outbox';
 import useFormat from '../../hooks/useFormat';
-import useTemplate from '../../hooks/checklists/useTemplate';
+import { useTemplate } from '../../hooks/checklists';
 import { useUser } from '../../stores/session';
 
 function OpenDraft({ draft: { id, content, updatedAt }, namesPremises }) {

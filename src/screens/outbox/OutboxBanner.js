@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
-import { useHasUnstoredWork, useOutbox } from '../../hooks/outbox/useDrafts';
+import { useHasUnstoredEntries, useOutbox } from '../../hooks/outbox';
 import NotStoredNotice from './NotStoredNotice';
 import SendNowButton from './SendNowButton';
 
@@ -11,7 +11,7 @@ export default function OutboxBanner() {
   const { t } = useTranslation('outbox');
   const navigation = useNavigation();
   const entries = useOutbox();
-  const hasUnstored = useHasUnstoredWork();
+  const hasUnstored = useHasUnstoredEntries();
   const stuck = entries.filter(({ state }) => state !== 'queued').length;
   const waiting = entries.length - stuck;
 

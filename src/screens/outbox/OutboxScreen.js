@@ -9,12 +9,12 @@ import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import Row from '../../components/Row';
 import PhotoStrip from '../../forms/components/photos/PhotoStrip';
-import { useDraftsReady, useHasUnstoredWork, useOutbox } from '../../hooks/outbox/useDrafts';
+import { useDraftsReady, useHasUnstoredEntries, useOutbox } from '../../hooks/outbox';
 import useFormat from '../../hooks/useFormat';
 import DraftNotice from './DraftNotice';
 import NotStoredNotice from './NotStoredNotice';
 import SendNowButton from './SendNowButton';
-import useWorkPlaces from './useWorkPlaces';
+import useEntryRoutes from './useEntryRoutes';
 import WaitingNotice from './WaitingNotice';
 
 const TONES = { queued: 'attention', refused: 'fail', closed: 'fail' };
@@ -25,7 +25,7 @@ function OutboxCard({ entry: { id, kind, state, content, sentAt, updatedAt } }) 
   const what = t(kind === 'assessment' ? `common:assessmentType.${content.type}` : `kind.${kind}`);
   const title = content.premisesName ?? what;
   const isWaiting = state === 'queued';
-  const { openRecord } = useWorkPlaces(kind);
+  const { openRecord } = useEntryRoutes(kind);
   return (
     <Card tone={TONES[state]} role="group" aria-label={title}>
       <AppText variant="cardTitle" level={2}>
@@ -58,8 +58,8 @@ export default function OutboxScreen() {
   const { t } = useTranslation('outbox');
   const isReady = useDraftsReady();
   const entries = useOutbox();
-  const hasUnstored = useHasUnstoredWork();
-  const places = useWorkPlaces();
+  const hasUnstored = useHasUnstoredEntries();
+  const routes = useEntryRoutes();
   const waiting = entries.filter(({ state }) => state === 'queued');
   const stuck = entries.filter(({ state }) => state !== 'queued');
 
@@ -76,7 +76,7 @@ export default function OutboxScreen() {
       )}
       {hasUnstored && <NotStoredNotice />}
       {stuck.map(cardOf)}
-      {waiting.length > 0 && <WaitingNotice entry={waiting[waiting.length - 1]} places={places} />}
+      {waiting.length > 0 && <WaitingNotice entry={waiting[waiting.length - 1]} routes={routes} />}
       {waiting.map(cardOf)}
     </Page>
   );

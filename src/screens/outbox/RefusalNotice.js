@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
-import { useDraftActions } from '../../hooks/outbox/useDrafts';
+import { useDraftActions } from '../../hooks/outbox';
 import { errorText } from '../../utils/i18n/errorText';
 import { problemText } from '../../utils/i18n/problems';
 import DiscardButton from './DiscardButton';
@@ -41,14 +41,14 @@ function remedies({ id, state, refusal }, { drafts, openForm }) {
   return openForm ? { mend, sendAgain } : { sendAgain };
 }
 
-export default function RefusalNotice({ entry, places }) {
+export default function RefusalNotice({ entry, routes }) {
   const { t } = useTranslation('outbox');
   const drafts = useDraftActions();
-  const buttons = Object.entries(remedies(entry, { drafts, ...places })).map(([name, onPress]) => (
+  const buttons = Object.entries(remedies(entry, { drafts, ...routes })).map(([name, onPress]) => (
     <Button key={name} compact variant="secondary" label={t(`refused.${name}`)} onPress={onPress} />
   ));
   // Discarding would take the other device's later copy with it.
-  const canDiscard = places.isOutbox && entry.refusal.error !== 'staleDraft';
+  const canDiscard = routes.isOutbox && entry.refusal.error !== 'staleDraft';
   const actions = buttons.length > 0 && (
     <>
       {buttons}

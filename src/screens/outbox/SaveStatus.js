@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
-import { useDraft, useSaveState } from '../../hooks/outbox/useDrafts';
+import { useDraft, useSaveState } from '../../hooks/outbox';
 import { colors } from '../../theme';
 
 const ICON_SIZE = 16;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
-import { useDraftActions } from '../../hooks/outbox/useDrafts';
+import { useDraftActions } from '../../hooks/outbox';
 import { showToast } from '../../stores/toast';
 
 export default function SendNowButton(props) {

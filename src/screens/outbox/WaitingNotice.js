@@ -1,22 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
-import { useSaveState } from '../../hooks/outbox/useDrafts';
+import { useSaveState } from '../../hooks/outbox';
 import SendNowButton from './SendNowButton';
 
-export default function WaitingNotice({ entry: { id, kind }, places }) {
+export default function WaitingNotice({ entry: { id, kind }, routes }) {
   const { t } = useTranslation('outbox');
   const { delay } = useSaveState(id);
-  const canRetry = delay && !places.isOutbox;
-  const actions = (canRetry || places.openRecord) && (
+  const canRetry = delay && !routes.isOutbox;
+  const actions = (canRetry || routes.openRecord) && (
     <>
       {canRetry && <SendNowButton compact variant="secondary" />}
-      {places.openRecord && (
+      {routes.openRecord && (
         <Button
           compact
           variant="secondary"
           label={t(`openRecord.${kind}`)}
-          onPress={() => places.openRecord(id)}
+          onPress={() => routes.openRecord(id)}
         />
       )}
     </>

@@ -13,9 +13,9 @@ import Row from '../../components/Row';
 import Section from '../../components/Section';
 import wholeDates from '../../components/wholeDates';
 import useFormat from '../../hooks/useFormat';
-import useLastFindings from '../../hooks/assessments/useLastFindings';
-import { keepThumbnails } from '../../hooks/photos/usePhotos';
-import useTemplate from '../../hooks/checklists/useTemplate';
+import { useLastFindings } from '../../hooks/premises';
+import { cacheThumbnails } from '../../hooks/photos';
+import { useTemplate } from '../../hooks/checklists';
 import { colors, spacing } from '../../theme';
 import { describeAnswer } from '../../utils/i18n/reports/items';
 
@@ -44,7 +44,7 @@ export default function LastFindings({ premisesId }) {
   const items = useTemplate(report?.templateVersion).data?.items;
 
   useEffect(() => {
-    if (report) keepThumbnails(photoIdsOf(report.answers));
+    if (report) cacheThumbnails(photoIdsOf(report.answers));
   }, [report]);
 
   if (!items) return null;

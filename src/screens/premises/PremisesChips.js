@@ -6,8 +6,8 @@ import { CONSULTING_TONES } from '../../forms/components/consulting/ConsultingSt
 import Row from '../../components/Row';
 import wholeDates from '../../components/wholeDates';
 import DesignationChip from '../../forms/components/designation/DesignationChip';
-import { useOutbox } from '../../hooks/outbox/useDrafts';
-import useDueLines from '../../hooks/assessments/useDueLines';
+import { useOutbox } from '../../hooks/outbox';
+import { useDueLines } from '../../hooks/premises';
 import useFormat from '../../hooks/useFormat';
 
 // An expired designation is left out, since the designation's own chip says so.

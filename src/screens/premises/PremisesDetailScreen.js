@@ -5,7 +5,7 @@ import Page from '../../components/Page';
 import QueryState, { hasData } from '../../components/QueryState';
 import Row from '../../components/Row';
 import { refreshAfter } from '../../hooks/refreshAfter';
-import usePremises from '../../hooks/premises/usePremises';
+import { usePremises } from '../../hooks/premises';
 import { useUser } from '../../stores/session';
 import useWideScreen from '../../hooks/useWideScreen';
 import DesignationPrompt from '../designation/DesignationPrompt';

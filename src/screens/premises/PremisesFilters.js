@@ -4,7 +4,7 @@ import FilterChoice from '../../forms/FilterChoice';
 import FilterDialog from '../../forms/FilterDialog';
 
 const FILTERS = [
-  { name: 'designation', label: 'designation.title', values: DESIGNATIONS },
+  { name: 'designation', label: 'designation:title', values: DESIGNATIONS },
   { name: 'consultingStatus', label: 'consulting', values: CONSULTING_STATUSES },
 ];
 

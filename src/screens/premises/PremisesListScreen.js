@@ -13,12 +13,12 @@ import PagedList from '../../components/PagedList';
 import PillTabs from '../../components/PillTabs';
 import Row from '../../components/Row';
 import PremisesSearchField from '../../forms/premises/PremisesSearchField';
-import usePremisesList from '../../hooks/premises/usePremisesList';
+import { usePremisesList } from '../../hooks/premises';
 import { useUser } from '../../stores/session';
 import { spacing } from '../../theme';
 import useWideScreen from '../../hooks/useWideScreen';
 import OutboxBanner from '../outbox/OutboxBanner';
-import OfflineDayStatus from './OfflineDayStatus';
+import OfflineCopyStatus from './OfflineCopyStatus';
 import PremisesFilters, { filtersIn } from './PremisesFilters';
 import PremisesRow, { PremisesTableHeader } from './PremisesRow';
 
@@ -108,10 +108,10 @@ export default function PremisesListScreen({ navigation, route: { params = {} } 
         {view && <AppText variant="secondary">{t(`list.about.${view}`, DUE_FIGURES)}</AppText>}
         <Row justify="space-between">
           <Count query={query} />
-          {wide && <OfflineDayStatus list={query} style={styles.status} />}
+          {wide && <OfflineCopyStatus list={query} style={styles.status} />}
           <PremisesFilters filters={filters} onChange={navigation.setParams} />
         </Row>
-        {!wide && <OfflineDayStatus list={query} />}
+        {!wide && <OfflineCopyStatus list={query} />}
       </Column>
       {wide && query.items.length > 0 && <PremisesTableHeader />}
     </>

@@ -7,7 +7,7 @@ import Card from '../../components/Card';
 import Section from '../../components/Section';
 import ReportCard from '../../forms/components/reports/ReportCard';
 import ScoreTrend from '../../forms/components/reports/ScoreTrend';
-import useReports from '../../hooks/reports/useReports';
+import { useReports } from '../../hooks/reports';
 import { latestResults } from './results';
 
 export default function PremisesResults({ premises }) {

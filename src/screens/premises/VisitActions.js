@@ -5,8 +5,8 @@ import ActionBar from '../../components/ActionBar';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import Notice from '../../components/Notice';
-import useStartAssessment from '../../hooks/assessments/useStartAssessment';
-import useStartConsulting from '../../hooks/consulting/useStartConsulting';
+import { useStartAssessment } from '../../hooks/assessments';
+import { useStartConsulting } from '../../hooks/consulting';
 
 /** The main action: a follow-up where there may be one, and else a consulting assessment. */
 export function EvaluationBar({ premises }) {

@@ -3,7 +3,7 @@ import { photoIdsOf } from '../../../rules/assessments/answers.js';
 import ActionBar from '../../components/ActionBar';
 import { PrintButton, ShareButton } from '../../components/DocumentButtons';
 import useFormat from '../../hooks/useFormat';
-import { loadPhotosForPrint } from '../../hooks/photos/usePhotos';
+import { loadPhotosForPrint } from '../../hooks/photos';
 import reportHtml from '../../exporters/reports/reportHtml';
 import reportText from '../../exporters/reports/reportText';
 

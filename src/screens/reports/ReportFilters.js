@@ -4,7 +4,7 @@ import { ASSESSMENT_TYPES, REPORT_VERDICTS } from '../../../rules/vocabulary.js'
 import Column from '../../components/Column';
 import DateField from '../../components/DateField';
 import PremisesPicker from '../../forms/premises/PremisesPicker';
-import usePremises from '../../hooks/premises/usePremises';
+import { usePremises } from '../../hooks/premises';
 import FilterChoice from '../../forms/FilterChoice';
 
 /** `onChange` takes the filters that changed. */

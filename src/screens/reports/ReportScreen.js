@@ -12,7 +12,7 @@ import ReportDocument from '../../forms/components/reports/ReportDocument';
 import ReportResult from '../../forms/components/reports/ReportResult';
 import useFormat from '../../hooks/useFormat';
 import { useMarkReportRead } from '../../hooks/useMarkRead';
-import useReport from '../../hooks/reports/useReport';
+import { useReport } from '../../hooks/reports';
 import { useUser } from '../../stores/session';
 import { layout } from '../../theme';
 import describeReport from '../../utils/i18n/reports/document';

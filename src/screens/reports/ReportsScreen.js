@@ -10,7 +10,7 @@ import PagedList from '../../components/PagedList';
 import Row from '../../components/Row';
 import ReportCard from '../../forms/components/reports/ReportCard';
 import useFormat from '../../hooks/useFormat';
-import useReports from '../../hooks/reports/useReports';
+import { useReports } from '../../hooks/reports';
 import { useUser } from '../../stores/session';
 import { spacing } from '../../theme';
 import underDayHeadings from '../../utils/underDayHeadings';

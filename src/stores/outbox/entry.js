@@ -24,7 +24,7 @@ export const newEntry = (id, kind, content, updatedAt) => ({
   refusal: null,
   // Of a closed or done entry: 'sent', 'alreadySubmitted', 'discarded' or 'elsewhere'.
   ending: null,
-  // Losing copies, newest first, each {content, updatedAt, reason}.
+  // Conflict copies, newest first, each {content, updatedAt, reason}.
   copies: [],
   // A saved record, still waiting or refused, that this draft amends.
   earlier: null,
@@ -32,7 +32,7 @@ export const newEntry = (id, kind, content, updatedAt) => ({
 
 export const isoTime = (ms) => new Date(ms).toISOString();
 
-export const keepCopy = (entry, { content, updatedAt }, reason) => ({
+export const addConflictCopy = (entry, { content, updatedAt }, reason) => ({
   ...entry,
   copies: [{ content, updatedAt, reason }, ...entry.copies],
 });
@@ -41,7 +41,7 @@ export const finish = (entry, ending) => ({ ...entry, state: 'done', ending, cop
 
 export const close = (entry, ending) => ({ ...entry, state: 'closed', ending, earlier: null });
 
-/** Ends an entry whose content is safe. A losing copy that nobody has dismissed outlives it. */
+/** Ends an entry whose content is safe. A conflict copy that nobody has dismissed outlives it. */
 export function finishUnlessCopies(entry, ending) {
   const [copy, ...copies] = entry.copies;
   if (!copy) return finish(entry, ending);
@@ -56,7 +56,7 @@ export const waitingIn = (entry) =>
 export const isInOutbox = ({ state }) => ['queued', 'refused', 'closed'].includes(state);
 
 /** Every copy in the entry that may yet be sent. */
-export function copiesHeldBy(entry) {
+export function versionsIn(entry) {
   const isOver = entry.state === 'done' || entry.state === 'discarding';
   return isOver ? entry.copies : [entry, entry.earlier, ...entry.copies].filter(Boolean);
 }

@@ -1,12 +1,12 @@
 import { warnBeforeClosing } from '../../platform/browserPage';
-import { copiesHeldBy } from './entry';
+import { versionsIn } from './entry';
 
 /** Has the browser ask before closing while memory holds the only copy of some work. */
 export default function guardClosing({ store, kinds }) {
   function isOnlyCopy(entry) {
     if (!entry || kinds[entry.kind].isHousekeeping?.(entry.content)) return false;
     const isOnServer = (copy) => copy.state === 'draft' && copy.onServer;
-    return !copiesHeldBy(entry).every(isOnServer);
+    return !versionsIn(entry).every(isOnServer);
   }
 
   let stopWarning = null;

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { api, serverNow } from '../../api/client';
 import newId from '../../platform/newId';
-import createWork from './createWork';
+import createOutbox from './createOutbox';
 import guardClosing from './guardClosing';
 import assessment from './kinds/assessment';
 import consulting from './kinds/consulting';
@@ -21,12 +21,12 @@ const clock = {
 // Kept past signing out: if the device's storage is full, memory holds the only copy.
 const byUser = new Map();
 
-export function workOf(userId) {
+export function outboxOf(userId) {
   if (!byUser.has(userId)) {
-    const work = createWork({ userId, storage: AsyncStorage, api, clock, kinds, newId });
-    watchPhotos(work);
-    guardClosing(work);
-    byUser.set(userId, work);
+    const outbox = createOutbox({ userId, storage: AsyncStorage, api, clock, kinds, newId });
+    watchPhotos(outbox);
+    guardClosing(outbox);
+    byUser.set(userId, outbox);
   }
   return byUser.get(userId);
 }

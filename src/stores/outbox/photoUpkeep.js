@@ -1,40 +1,41 @@
 import { reportError } from '../../platform/crashReports';
 import photoFiles from '../../platform/photoFiles';
 
-const isRefused = (work, id) => work.read(id)?.state === 'refused';
+const isRefused = (outbox, id) => outbox.read(id)?.state === 'refused';
 
 /** Tells the server that these photos are let go, but for those that unsent work still names. */
-export function releasePhotos(work, premisesId, photoIds) {
-  const inUse = work.photoIdsInUse();
+export function releasePhotos(outbox, premisesId, photoIds) {
+  const inUse = outbox.photoIdsInUse();
   for (const id of new Set(photoIds)) {
-    if (!inUse.has(id)) work.queue('photo', { premisesId, withdraws: id });
+    if (!inUse.has(id)) outbox.queue('photo', { premisesId, withdraws: id });
   }
 }
 
 /** A photo refused at the account's bound is taken once a record uses it. */
-function resendRefusedPhotos(work, photoIds) {
-  photoIds.filter((id) => isRefused(work, id)).forEach((id) => work.sendAgain(id));
+function resendRefusedPhotos(outbox, photoIds) {
+  photoIds.filter((id) => isRefused(outbox, id)).forEach((id) => outbox.sendAgain(id));
 }
 
-// Its refusal asks nothing more of the user. Spares are outside the bound, so one can still go.
-function letRefusedPhotoGo(work, id) {
-  if (work.read(id).refusal.error === 'tooManyUnusedPhotos') work.sendAgain(id, { spare: true });
-  else work.discard(id);
+// Its refusal asks nothing more of the user. Unattached photos are outside the bound, so one can still go.
+function letRefusedPhotoGo(outbox, id) {
+  if (outbox.read(id).refusal.error === 'tooManyUnusedPhotos')
+    outbox.sendAgain(id, { spare: true });
+  else outbox.discard(id);
 }
 
 /** Keeps photos in step with the drafts and records that name them. */
-export function watchPhotos(work) {
+export function watchPhotos(outbox) {
   const namedBy = ({ kind }, copies) =>
-    copies.flatMap(({ content }) => work.kinds[kind].photoIds?.(content) ?? []);
+    copies.flatMap(({ content }) => outbox.kinds[kind].photoIds?.(content) ?? []);
 
-  work.subscribe(({ type, entry, reply }) => {
+  outbox.subscribe(({ type, entry, reply }) => {
     if (type === 'discarded') {
       if (entry.kind === 'photo') photoFiles.remove(entry.id).catch(reportError);
-      releasePhotos(work, entry.content.premisesId, namedBy(entry, [entry, ...entry.copies]));
+      releasePhotos(outbox, entry.content.premisesId, namedBy(entry, [entry, ...entry.copies]));
     }
     if (type === 'delivered') {
-      resendRefusedPhotos(work, namedBy(entry, [entry]));
-      if (isRefused(work, reply.withdrawn)) letRefusedPhotoGo(work, reply.withdrawn);
+      resendRefusedPhotos(outbox, namedBy(entry, [entry]));
+      if (isRefused(outbox, reply.withdrawn)) letRefusedPhotoGo(outbox, reply.withdrawn);
     }
   });
 }

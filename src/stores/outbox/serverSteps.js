@@ -1,6 +1,13 @@
 // What the server's replies do to an entry. `sent` is the entry as it went out: the user may have
 // moved on since, and a reply about an older copy must leave the newer one alone.
-import { close, finishUnlessCopies, isoTime, keepCopy, newEntry, waitingIn } from './entry.js';
+import {
+  close,
+  finishUnlessCopies,
+  isoTime,
+  addConflictCopy,
+  newEntry,
+  waitingIn,
+} from './entry.js';
 
 const CLOCK_SLACK_MS = 60_000;
 
@@ -25,7 +32,7 @@ export function meetDraft(entry, current, kind) {
   if (kind.isStoredAs(entry.content, current)) {
     return entry.onServer && entry.updatedAt === updatedAt ? entry : agreed;
   }
-  const kept = entry.editedHere ? keepCopy(agreed, entry, 'overtaken') : agreed;
+  const kept = entry.editedHere ? addConflictCopy(agreed, entry, 'overtaken') : agreed;
   return { ...kept, content, editedHere: false };
 }
 
@@ -66,5 +73,5 @@ export function submissionRefused(entry, sent, refusal) {
   return hasEnded ? close(entry, refusal.error) : refused(entry);
 }
 
-export const discardHeard = (entry) =>
+export const discardConfirmed = (entry) =>
   entry.state === 'discarding' ? finishUnlessCopies(entry, 'discarded') : entry;

@@ -1,4 +1,4 @@
-import oneAtATime from './oneAtATime.js';
+import oneAtATime from '../../utils/oneAtATime.js';
 
 export const MARK_KEY = 'storageMark';
 

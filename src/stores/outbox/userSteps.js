@@ -1,6 +1,6 @@
 // What the user does to an entry. Each step is pure, because it runs again on the stored entry
 // if another tab wrote first; `seen` is then the entry that this tab was showing.
-import { close, finish, isoTime, keepCopy, newEntry } from './entry.js';
+import { close, finish, isoTime, addConflictCopy, newEntry } from './entry.js';
 import { meetDraft } from './serverSteps.js';
 
 const acted = (entry, time) => ({
@@ -29,7 +29,7 @@ const edited = (entry, content, time) => ({
 const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
 
 // `local` is a form's own notepad, such as where the user left off. It is never sent.
-const sameWork = (one, other) => isSame({ ...one, local: null }, { ...other, local: null });
+const sameContent = (one, other) => isSame({ ...one, local: null }, { ...other, local: null });
 
 const withoutCopies = (entry, unwanted) => ({
   ...entry,
@@ -39,7 +39,11 @@ const withoutCopies = (entry, unwanted) => ({
 // Another tab has submitted or discarded the draft that this one was still changing.
 function tooLate(entry, content, time) {
   if (entry.state === 'done') return close({ ...acted(entry, time), content }, entry.ending);
-  return keepCopy(acted(entry, time), { content, updatedAt: isoTime(time.server) }, 'tooLate');
+  return addConflictCopy(
+    acted(entry, time),
+    { content, updatedAt: isoTime(time.server) },
+    'tooLate',
+  );
 }
 
 export function begin(entry, { id, kind, content, time }) {
@@ -59,16 +63,19 @@ export function edit(entry, { seen, revise, time }) {
   const isOpen = entry.state === 'draft';
   const before = isOpen ? entry.content : seen.content;
   const content = revise(before);
-  if (sameWork(content, before)) return isOpen ? { ...entry, content } : entry;
+  if (sameContent(content, before)) return isOpen ? { ...entry, content } : entry;
   return isOpen ? edited(entry, content, time) : tooLate(entry, content, time);
 }
 
 /** Queues exactly what the user was looking at. */
 export function send(entry, { seen, shown, time, kind }) {
-  if (entry.state === 'queued' && sameWork(entry.content, seen.content)) return entry;
+  if (entry.state === 'queued' && sameContent(entry.content, seen.content)) return entry;
   if (entry.state !== 'draft') return tooLate(entry, seen.content, time);
-  const unchanged = sameWork(entry.content, shown);
-  const kept = withoutCopies(unchanged ? entry : keepCopy(entry, entry, 'tooLate'), seen.copies);
+  const unchanged = sameContent(entry.content, shown);
+  const kept = withoutCopies(
+    unchanged ? entry : addConflictCopy(entry, entry, 'tooLate'),
+    seen.copies,
+  );
   return {
     // The server weighs a submission against its draft by the last edit, not by this moment.
     ...(kind.serverDrafts ? acted(kept, time) : stamped(kept, time)),
@@ -83,7 +90,7 @@ export function send(entry, { seen, shown, time, kind }) {
 export function discard(entry, { seen, time, kind }) {
   const isAsSeen =
     entry.state === seen.state &&
-    sameWork(entry.content, seen.content) &&
+    sameContent(entry.content, seen.content) &&
     isSame(entry.copies, seen.copies);
   if (!isAsSeen || entry.state === 'done') return entry;
   if (entry.earlier) return { ...entry.earlier, deviceTime: acted(entry, time).deviceTime };
@@ -93,14 +100,18 @@ export function discard(entry, { seen, time, kind }) {
   return kind.serverDrafts ? { ...gone, state: 'discarding' } : gone;
 }
 
-/** Swaps the newest losing copy in. What it displaces is kept in turn. */
+/** Swaps the newest conflict copy in. What it displaces is kept in turn. */
 export function restore(entry, { seen, time }) {
   const [copy] = seen.copies;
   if (entry.state !== 'draft' || !copy) return entry;
-  return edited(keepCopy(withoutCopies(entry, [copy]), entry, 'displaced'), copy.content, time);
+  return edited(
+    addConflictCopy(withoutCopies(entry, [copy]), entry, 'displaced'),
+    copy.content,
+    time,
+  );
 }
 
-export const dropCopy = (entry, { seen, time }) =>
+export const dropConflictCopy = (entry, { seen, time }) =>
   withoutCopies(acted(entry, time), seen.copies.slice(0, 1));
 
 /** Makes a refused submission a draft again. If a later draft beat it, that one takes its place. */

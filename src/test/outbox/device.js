@@ -3,7 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import createClient from '../../api/createClient.js';
-import createWork from '../../stores/outbox/createWork.js';
+import createOutbox from '../../stores/outbox/createOutbox.js';
 import assessment from '../../stores/outbox/kinds/assessment.js';
 import consulting from '../../stores/outbox/kinds/consulting.js';
 import { MARK_KEY } from '../../stores/outbox/storageMark.js';
@@ -125,23 +125,23 @@ export function createDevice(app, account, { kinds = [], newId = randomUUID } = 
           return () => timers.delete(timer);
         },
       };
-      const work = createWork({
+      const outbox = createOutbox({
         ...{ api, clock, newId, userId: api.user().id, storage: storageOf(device, life) },
         kinds: [assessment, consulting, ...kinds],
       });
       const events = [];
-      work.subscribe((event) => events.push(event));
-      work.start();
+      outbox.subscribe((event) => events.push(event));
+      outbox.start();
       await settled();
 
       return {
-        ...work,
+        ...outbox,
         api,
         events,
         timers,
-        entries: () => Object.values(work.store.getState().entries),
+        entries: () => Object.values(outbox.store.getState().entries),
         async sync() {
-          work.sendNow();
+          outbox.sendNow();
           await settled();
         },
         async fireTimers() {
@@ -150,7 +150,7 @@ export function createDevice(app, account, { kinds = [], newId = randomUUID } = 
         },
         kill() {
           life.over = true;
-          work.stop();
+          outbox.stop();
         },
       };
     },

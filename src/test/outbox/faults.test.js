@@ -17,7 +17,7 @@ async function queuedOffline({ device, begin, answers }, account) {
   return { phone, tab, id };
 }
 
-test('fault 1: dying at any write of Submit leaves a whole draft or one submission', async () => {
+test('dying at any write of Submit leaves a whole draft or one submission', async () => {
   const survivors = [];
   for (const writes of [0, 1, 2]) {
     const { device, begin, answers, totals } = await scene();
@@ -42,7 +42,7 @@ test('fault 1: dying at any write of Submit leaves a whole draft or one submissi
   assert.deepEqual(survivors, ['draft', 'queued', '']);
 });
 
-test('fault 2: starting premises B leaves B blank and A intact', async () => {
+test('starting premises B leaves B blank and A intact', async () => {
   const { g, device, begin } = await scene();
   const tablet = device(g.officer);
   const tab = await tablet.open();
@@ -57,7 +57,7 @@ test('fault 2: starting premises B leaves B blank and A intact', async () => {
   assert.equal(scoreOf(restarted.read(a)), 8);
 });
 
-test('fault 3: ten identical submits, the first reply lost, make one report', async () => {
+test('ten identical submits, the first reply lost, make one report', async () => {
   const s = await scene();
   const { phone, tab, id } = await queuedOffline(s);
   phone.network = 'losesReplies';
@@ -75,7 +75,7 @@ test('fault 3: ten identical submits, the first reply lost, make one report', as
   assert.deepEqual([tab.read(id).ending, await s.totals()], ['sent', [82]]);
 });
 
-test('fault 4: a second tab that never heard of the first one’s Submit keeps its answers', async () => {
+test('a second tab that never heard of the first one’s Submit keeps its answers', async () => {
   for (const network of ['up', 'down']) {
     const { device, begin, answers, totals } = await scene();
     const computer = device();
@@ -102,7 +102,7 @@ test('fault 4: a second tab that never heard of the first one’s Submit keeps i
   }
 });
 
-test('fault 5: a draft stays on its version when the next one lowers a maximum', async () => {
+test('a draft stays on its version when the next one lowers a maximum', async () => {
   const { g, device, begin, answers } = await scene();
   const tab = await device().open();
   const id = begin(tab, { answers: answers() });
@@ -122,7 +122,7 @@ test('fault 5: a draft stays on its version when the next one lowers a maximum',
 });
 
 for (const moment of ['before it went offline', 'while it was offline']) {
-  test(`fault 6: a phone set to 2035 ${moment} loses to a later edit`, async (t) => {
+  test(`a phone set to 2035 ${moment} loses to a later edit`, async (t) => {
     freezeClock(t);
     const { g, device, begin } = await scene();
     const phone = device();
@@ -154,7 +154,7 @@ for (const moment of ['before it went offline', 'while it was offline']) {
   });
 }
 
-test('fault 7: work goes on while the token expires offline, and is sent once', async (t) => {
+test('work goes on while the token expires offline, and is sent once', async (t) => {
   freezeClock(t);
   const s = await scene();
   const { phone, tab } = await queuedOffline(s);
@@ -171,7 +171,7 @@ test('fault 7: work goes on while the token expires offline, and is sent once', 
   );
 });
 
-test('fault 8: a refresh that fails or loses its reply keeps the sign-in and the outbox', async () => {
+test('a refresh that fails or loses its reply keeps the sign-in and the outbox', async () => {
   const s = await scene();
   const { phone, tab, id } = await queuedOffline(s);
   tab.kill();
@@ -188,7 +188,7 @@ test('fault 8: a refresh that fails or loses its reply keeps the sign-in and the
   assert.deepEqual(await s.totals(), [82]);
 });
 
-test('fault 9: the next user of a device neither sees nor sends the first one’s work', async () => {
+test('the next user of a device neither sees nor sends the first one’s work', async () => {
   const s = await scene();
   const { phone, tab, id } = await queuedOffline(s, s.g.officer);
   await tab.api.signOut();
@@ -203,7 +203,7 @@ test('fault 9: the next user of a device neither sees nor sends the first one’
   assert.equal((await s.g.lead.get(`/api/reports/${id}`)).body.authorId, s.g.officer.user.id);
 });
 
-test('fault 11: work stays queued until a valid reply names its id', async () => {
+test('work stays queued until a valid reply names its id', async () => {
   const s = await scene();
   const { phone, tab, id } = await queuedOffline(s);
   for (const network of ['portal', 'proxyRefuses', 'strangeJson']) {
@@ -217,7 +217,7 @@ test('fault 11: work stays queued until a valid reply names its id', async () =>
 });
 
 for (const storageFault of ['full', 'blocked']) {
-  test(`fault 14: with storage ${storageFault}, older drafts are intact and online use works`, async () => {
+  test(`with storage ${storageFault}, older drafts are intact and online use works`, async () => {
     const { device, begin, answers, totals } = await scene();
     const phone = device();
     const tab = await phone.open();
@@ -242,7 +242,7 @@ for (const storageFault of ['full', 'blocked']) {
   });
 }
 
-test('fault 15: a timer delivers, with no word that the connection is back', async (t) => {
+test('a timer delivers, with no word that the connection is back', async (t) => {
   freezeClock(t);
   const s = await scene();
   const { phone, tab } = await queuedOffline(s);
@@ -258,7 +258,7 @@ test('fault 15: a timer delivers, with no word that the connection is back', asy
   assert.deepEqual([await s.totals(), tab.timers.size], [[82], 0]);
 });
 
-test('fault 16: one refused item of six holds up none, and can be mended', async () => {
+test('one refused item of six holds up none, and can be mended', async () => {
   const { device, begin, answers, totals } = await scene();
   const phone = device();
   const tab = await phone.open();

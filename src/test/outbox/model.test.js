@@ -61,7 +61,7 @@ const ACTIONS = {
     if (entry?.state === 'draft' && choice % 2) await tab.restore(entry.id);
     else if (entry?.state === 'draft') {
       day.letGo(entry.copies.slice(0, 1));
-      await tab.dropCopy(entry.id);
+      await tab.dropConflictCopy(entry.id);
     } else if (entry) {
       const decision = entry.state === 'closed' ? 'carryOn' : ['reopen', 'sendAgain'][choice % 2];
       if (decision !== 'sendAgain') day.reconsidered.add(entry.id);

@@ -7,10 +7,10 @@ import useFormat from '../../../hooks/useFormat';
 export const DESIGNATION_TONES = { none: 'neutral', designated: 'good', revoked: 'fail' };
 
 export default function DesignationChip({ premises }) {
-  const { t } = useTranslation('premises');
+  const { t } = useTranslation('designation');
   const format = useFormat();
   if (hasExpired(premises, format.today())) {
-    const label = t('designation.expiredOn', { day: format.day(premises.validUntil) });
+    const label = t('expiredOn', { day: format.day(premises.validUntil) });
     return <Chip label={wholeDates(label)} tone="attention" />;
   }
   const label = t(`common:designation.${premises.designation}`);

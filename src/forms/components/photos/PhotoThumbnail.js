@@ -5,7 +5,7 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
-import { usePhoto } from '../../../hooks/photos/usePhotos';
+import { usePhoto } from '../../../hooks/photos';
 import { colors, radius, spacing } from '../../../theme';
 import PhotoViewer from './PhotoViewer';
 

@@ -4,7 +4,7 @@ import Busy from '../../../components/Busy';
 import Dialog from '../../../components/Dialog';
 import Notice from '../../../components/Notice';
 import useSecondStep from '../../../components/useSecondStep';
-import { usePhoto } from '../../../hooks/photos/usePhotos';
+import { usePhoto } from '../../../hooks/photos';
 import { layout } from '../../../theme';
 
 function Picture({ id, name, thumbnail }) {

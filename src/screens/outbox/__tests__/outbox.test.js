@@ -1,17 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { completeAnswers } from '../../../../rules/test/support/completeAnswers.js';
-import { workOf } from '../../../stores/outbox';
+import { outboxOf } from '../../../stores/outbox';
 import { press } from '../../../test/actions';
 import { renderApp, withServer } from '../../../test/renderApp';
 
 const server = withServer();
 
 const storedWork = async () =>
-  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('work:'));
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('outbox:'));
 
 async function submit(g, wanted) {
-  const work = workOf(g.operator.user.id);
+  const outbox = outboxOf(g.operator.user.id);
   const content = {
     premisesId: g.premises.id,
     premisesName: g.premises.name,
@@ -19,7 +19,7 @@ async function submit(g, wanted) {
     type: 'self',
     answers: completeAnswers(g.template.items, wanted),
   };
-  await act(() => work.send(work.begin('assessment', content)));
+  await act(() => outbox.send(outbox.begin('assessment', content)));
 }
 
 test('the outbox says what waits and why, and Send now delivers it', async () => {

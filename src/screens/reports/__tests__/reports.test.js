@@ -59,7 +59,7 @@ test('an officer goes from the dashboard through Reports to a report and its pro
   await waitFor(() => expect(screen.queryByText('B02 Caps and masks')).toBeNull());
 });
 
-test('fault 18: a phone shares a text file and prints A4, with the note as typed', async () => {
+test('a phone shares a text file and prints A4, with the note as typed', async () => {
   const { operator, report } = await governmentWithFailedReport();
   await renderApp(operator, 'Report', { id: report.id });
 

@@ -1,5 +1,6 @@
 import { photoIdsOf, sameAssessment } from '../../../../rules/assessments/answers.js';
 import { NOTE_LIMIT } from '../../../../rules/limits.js';
+import { draftPath, DRAFTS_PATH, submitPath } from '../../../api/assessments.js';
 
 // The server stores no NUL and no half of a surrogate pair.
 const isStorable = (character) => {
@@ -37,10 +38,8 @@ function bodyOf(content, { text, day }) {
   };
 }
 
-const pathOf = ({ id }) => `/api/assessments/${id}`;
-
 async function listFrom(server, cursor) {
-  const { items, nextCursor } = await server.get('/api/assessments', { cursor });
+  const { items, nextCursor } = await server.get(DRAFTS_PATH, { cursor });
   return nextCursor ? [...items, ...(await listFrom(server, nextCursor))] : items;
 }
 
@@ -68,7 +67,7 @@ export default {
   photoIds: (content) => photoIdsOf(content.answers),
 
   deliver: (entry, server) =>
-    server.post(`${pathOf(entry)}/submit`, {
+    server.post(submitPath(entry.id), {
       ...bodyOf(entry.content, asTyped),
       updatedAt: entry.updatedAt,
       submittedAt: entry.sentAt,
@@ -77,11 +76,11 @@ export default {
   serverDrafts: {
     list: (server) => listFrom(server),
     store: (entry, server) =>
-      server.put(pathOf(entry), {
+      server.put(draftPath(entry.id), {
         ...bodyOf(entry.content, asStorable),
         updatedAt: entry.updatedAt,
       }),
-    remove: (entry, server) => server.delete(pathOf(entry)),
+    remove: (entry, server) => server.delete(draftPath(entry.id)),
   },
 
   contentOf: (stored) => ({ ...bodyOf(stored, asTyped), premisesName: stored.premisesName }),

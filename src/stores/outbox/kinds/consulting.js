@@ -1,3 +1,5 @@
+import { sessionById } from '../../../api/consulting.js';
+
 /** A consulting record stays on the device until Save. An amendment is sent under the same id. */
 export default {
   name: 'consulting',
@@ -7,10 +9,10 @@ export default {
   photoIds: (content) => content.photoIds ?? [],
 
   /** The query that the server's reply answers. */
-  replyKey: (id) => ['consulting-sessions', 'record', id],
+  replyKey: (id) => sessionById(id).queryKey,
 
   deliver({ id, content, updatedAt }, server) {
     const { local, premisesName, ...record } = content;
-    return server.put(`/api/consulting-sessions/${id}`, { ...record, updatedAt });
+    return server.put(sessionById(id).path, { ...record, updatedAt });
   },
 };

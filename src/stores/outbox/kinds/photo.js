@@ -1,17 +1,18 @@
 import ApiError from '../../../api/ApiError';
+import { photoPath } from '../../../api/photos';
 import photoFiles from '../../../platform/photoFiles';
 
 async function upload({ id, content: { premisesId, spare } }, server) {
   const bytes = await photoFiles.read(id);
   if (!bytes) throw new ApiError('refused', { body: { error: 'photoGone' } });
   const options = { contentType: 'image/jpeg', params: { premisesId, spare } };
-  return server.upload(`/api/photos/${id}`, bytes, options);
+  return server.upload(photoPath(id), bytes, options);
 }
 
-// The server keeps a photo that a record uses, and any other for a time, as a spare.
+// The server keeps a photo that a record uses, and any other for a time.
 async function withdraw({ id, content: { withdraws } }, server) {
   try {
-    await server.delete(`/api/photos/${withdraws}`);
+    await server.delete(photoPath(withdraws));
   } catch (error) {
     if (error.code === 'photoInUse') return { id };
     if (error.code !== 'notFound') throw error;

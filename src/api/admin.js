@@ -1,0 +1,11 @@
+import path from './path.js';
+
+export const PREMISES_PATH = '/api/admin/premises';
+export const OFFICERS_PATH = '/api/admin/officers';
+export const profilePath = (id) => path`/api/admin/premises/${id}`;
+export const userPath = (id) => path`/api/admin/users/${id}`;
+export const passwordPath = (id) => `${userPath(id)}/password`;
+
+export const accountList = { queryKey: ['admin', 'accounts'], path: '/api/admin/users' };
+export const auditLog = { queryKey: ['admin', 'log'], path: '/api/admin/log' };
+export const government = { queryKey: ['admin', 'government'], path: '/api/admin/government' };

@@ -1,0 +1,10 @@
+import path from './path.js';
+
+export const appointmentList = { queryKey: ['appointments', 'list'], path: '/api/appointments' };
+
+export const appointmentById = (id) => ({
+  queryKey: ['appointments', 'one', id],
+  path: path`/api/appointments/${id}`,
+});
+
+export const statusPath = (id) => path`/api/appointments/${id}/status`;

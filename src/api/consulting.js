@@ -1,0 +1,22 @@
+import path from './path.js';
+
+export const sessionById = (id) => ({
+  queryKey: ['consulting-sessions', 'record', id],
+  path: path`/api/consulting-sessions/${id}`,
+});
+
+export const latestSessionAt = (premisesId) => ({
+  queryKey: ['consulting-sessions', 'latest', premisesId],
+  path: '/api/consulting-sessions',
+  params: { premisesId, limit: 1 },
+});
+
+export const sessionReadPath = (id) => path`/api/consulting-sessions/${id}/read`;
+
+// These two are keyed as premises, since appointments change them too.
+export const overview = { queryKey: ['premises', 'consulting'], path: '/api/consulting-progress' };
+
+export const programmesAt = (premisesId) => ({
+  queryKey: ['premises', 'programmes', premisesId],
+  path: path`/api/premises/${premisesId}/programmes`,
+});

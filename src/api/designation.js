@@ -1,0 +1,3 @@
+import path from './path.js';
+
+export const designationPath = (premisesId) => path`/api/premises/${premisesId}/designation`;

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { confirm } from '../stores/confirm';
+import { showToast } from '../stores/toast';
+import { errorText } from '../utils/i18n/errorText';
+import { templateToStartOn, useTemplate } from './checklists';
+import { useDraftActions } from './outbox';
+import useFormat from './useFormat';
+
+/**
+ * Returns `start({ premises: { id, name }, type })`, which opens the wizard and resolves to the
+ * draft's id, or to null if none was opened. An unfinished draft is offered instead of a second.
+ */
+export function useStartAssessment() {
+  const { t } = useTranslation('assessments');
+  const format = useFormat();
+  const navigation = useNavigation();
+  const drafts = useDraftActions();
+  const starting = useRef(false);
+  // Keeps the checklist on the device, ready for a start with no connection.
+  useTemplate('current');
+
+  // Read when asked for, not watched: the caller stays mounted under the wizard as it is answered.
+  const findOpen = (premises, type) =>
+    Object.values(drafts.store.getState().entries).find(
+      ({ kind, state, content }) =>
+        kind === 'assessment' &&
+        state === 'draft' &&
+        content.premisesId === premises.id &&
+        content.type === type,
+    );
+
+  async function offerToContinue({ id, updatedAt }) {
+    const wanted = await confirm({
+      title: t('start.openTitle'),
+      message: t('start.openMessage', { time: format.dateTime(updatedAt) }),
+      confirmLabel: t('start.continue'),
+    });
+    return wanted ? id : null;
+  }
+
+  async function begin(premises, type) {
+    let template;
+    try {
+      template = await templateToStartOn();
+    } catch (error) {
+      showToast(error.transient ? t('start.noChecklist') : errorText(error), 'fail');
+      return null;
+    }
+    return drafts.begin('assessment', {
+      premisesId: premises.id,
+      premisesName: premises.name,
+      templateVersion: template.version,
+      type,
+    });
+  }
+
+  return async function start({ premises, type }) {
+    if (starting.current) return null;
+    starting.current = true;
+    try {
+      const unfinished = findOpen(premises, type);
+      const id = await (unfinished ? offerToContinue(unfinished) : begin(premises, type));
+      if (id) navigation.navigate('Assessment', { id });
+      return id;
+    } finally {
+      starting.current = false;
+    }
+  };
+}
+
+/** Returns `discard(id)`, which asks first and resolves to whether the draft was discarded. */
+export function useDiscardAssessment() {
+  const { t } = useTranslation('assessments');
+  const drafts = useDraftActions();
+
+  return async function discard(id) {
+    const sure = await confirm({
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: t('common:actions.discard'),
+      cancelLabel: t('discard.keep'),
+      danger: true,
+    });
+    if (sure) await drafts.discard(id);
+    return sure;
+  };
+}

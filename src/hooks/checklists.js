@@ -1,0 +1,70 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { PUBLISH_PATH, templateByVersion } from '../api/checklists';
+import { api } from '../api/client';
+import onStorageChange from '../platform/onStorageChange';
+import storedRecord from '../platform/storedRecord';
+import createChecklistEdits from '../stores/createChecklistEdits';
+import { useUser } from '../stores/session';
+import { useAdminChange } from './admin';
+import { queryClient } from './queryClient';
+
+const keyOf = (version) => templateByVersion(version).queryKey;
+
+/** Also files the checklist under its number, where a draft begun on it will look offline. */
+async function fetchTemplate(version, options) {
+  const template = await api.get(templateByVersion(version).path, options);
+  if (version === 'current') queryClient.setQueryData(keyOf(template.version), template);
+  return template;
+}
+
+/** A published version never changes, so only 'current' is ever asked for again. */
+export const templateQuery = (version) => ({
+  queryKey: keyOf(version),
+  queryFn: ({ signal }) => fetchTemplate(version, { signal }),
+  enabled: Boolean(version),
+  ...(version !== 'current' && { staleTime: 'static' }),
+});
+
+const PATIENCE_MS = 1500;
+
+/** The newest checklist, or the cached one when the server does not answer promptly. */
+export async function templateToStartOn() {
+  const cached = queryClient.getQueryData(keyOf('current'));
+  const newest = fetchTemplate('current');
+  if (!cached) return newest;
+  queryClient.setQueryData(keyOf(cached.version), cached);
+  return new Promise((resolve, reject) => {
+    // Not the request's own time limit, which does not count a renewal of the sign-in before it.
+    const timer = setTimeout(resolve, PATIENCE_MS, cached);
+    newest
+      .then(resolve, (error) => (error.transient ? resolve(cached) : reject(error)))
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+/** The query for a checklist, by version number or 'current'. It waits while there is no version. */
+export const useTemplate = (version) => useQuery(templateQuery(version));
+
+export const usePublishChecklist = () =>
+  useAdminChange((checklist) => api.post(PUBLISH_PATH, checklist), 'templates');
+
+/**
+ * A lead officer's unpublished edits, kept on this device for them alone. `edits` is undefined
+ * while they are read, and null when there are none. `change` takes a pure function of the edits.
+ */
+export function useChecklistEdits() {
+  const { id } = useUser();
+  const [{ store, load, change }] = useState(() =>
+    createChecklistEdits(storedRecord(`checklistEdits:${id}`, AsyncStorage)),
+  );
+
+  useEffect(() => {
+    load();
+    return onStorageChange(load);
+  }, [load]);
+
+  return { ...useStore(store), change };
+}

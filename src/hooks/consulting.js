@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { sessionContent, STANDARD_STEPS } from '../../rules/consulting/progress.js';
+import { PROGRAMMES } from '../../rules/vocabulary.js';
+import { api } from '../api/client';
+import { latestSessionAt, overview, programmesAt, sessionById } from '../api/consulting';
+import { useUser } from '../stores/session';
+import { useDraftActions, useSubmission } from './outbox';
+import { queryOf, usePagedQuery, usePolledQuery } from './queries';
+import useFormat from './useFormat';
+
+const LARGEST_PAGE = 500;
+
+export const useLatestSession = (premisesId) =>
+  usePolledQuery({ ...latestSessionAt(premisesId), select: ({ items }) => items[0] ?? null });
+
+/** The query for a record. While a save of it waits on this device, its data is that save. */
+export function useConsultingRecord(id) {
+  const user = useUser();
+  const submission = useSubmission(id);
+  const waiting = submission?.state === 'queued' ? submission : null;
+  const query = usePolledQuery({ ...sessionById(id), enabled: !waiting });
+  const unsent = waiting ?? (submission?.state === 'refused' ? submission : null);
+  if (!unsent) return query;
+  const author = { officerId: user.id, officerName: user.displayName };
+  const data = {
+    ...unsent.content,
+    ...author,
+    id,
+    versions: [],
+    unsent: unsent.state,
+    later: unsent.refusal?.current,
+  };
+  return { data, error: null, refetch: query.refetch };
+}
+
+/** The premises under consulting. */
+export const useConsultingOverview = (status) =>
+  usePagedQuery({ ...overview, params: { status }, poll: true });
+
+/** Every premises under consulting that the user may see, as the server has them now. */
+export async function loadWholeOverview() {
+  const rows = [];
+  let cursor = null;
+  do {
+    const page = await api.get(overview.path, { params: { cursor, limit: LARGEST_PAGE } });
+    rows.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return rows;
+}
+
+/** The four programmes at a premises, each with its status, visits and last recommendations. */
+export const programmesQuery = (premisesId) =>
+  queryOf({
+    ...programmesAt(premisesId),
+    select: ({ programmes }) => programmes,
+    enabled: Boolean(premisesId),
+  });
+
+export const useProgrammes = (premisesId) => usePolledQuery(programmesQuery(premisesId));
+
+const BLANK = {
+  programme: PROGRAMMES[0],
+  step: STANDARD_STEPS[0],
+  findings: '',
+  recommendations: '',
+  final: false,
+  photoIds: [],
+  assessmentId: null,
+  appointmentId: null,
+};
+
+const isUnsavedAt = (premisesId) => (entry) =>
+  entry.kind === 'consulting' &&
+  entry.state === 'draft' &&
+  entry.content.premisesId === premisesId &&
+  !entry.content.local?.amending;
+
+/** Returns `start({ premises: { id, name } })`, which opens a new record or the unfinished one. */
+export function useStartConsulting() {
+  const navigation = useNavigation();
+  const drafts = useDraftActions();
+  const format = useFormat();
+  return function start({ premises }) {
+    const unfinished = Object.values(drafts.store.getState().entries).find(
+      isUnsavedAt(premises.id),
+    );
+    const about = { premisesId: premises.id, premisesName: premises.name, date: format.today() };
+    const id = unfinished?.id ?? drafts.begin('consulting', { ...BLANK, ...about, local: {} });
+    navigation.navigate('ConsultingEdit', { id });
+  };
+}
+
+/** Returns `amend(session)`, which opens its text as a draft, unless one is open already. */
+export function useAmendConsulting() {
+  const navigation = useNavigation();
+  const drafts = useDraftActions();
+  return function amend(session) {
+    const { id, premisesId, premisesName } = session;
+    if (drafts.read(id)?.state !== 'draft') {
+      drafts.begin('consulting', { ...sessionContent(session), premisesId, premisesName }, id);
+      drafts.edit(id, { local: { amending: true } });
+    }
+    navigation.navigate('ConsultingEdit', { id });
+  };
+}

@@ -1,0 +1,121 @@
+import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
+import { fromByteArray } from 'base64-js';
+import { useState } from 'react';
+import { create } from 'zustand';
+import { api } from '../api/client';
+import { photoKey, photoPath } from '../api/photos';
+import newId from '../platform/newId';
+import photoFiles from '../platform/photoFiles';
+import { choosePictures, failingAs, takePicture, toPhoto } from '../platform/pickPhotos';
+import { releasePhotos } from '../stores/outbox/photoUpkeep';
+import { useDraft, useDraftActions } from './outbox';
+import { queryClient } from './queryClient';
+
+const RECHECK_MS = 15_000;
+const FULL_SIZE_CACHED_MS = 60_000;
+const STATUS_BY_ERROR = { photoOnItsWay: 'onItsWay', photoMissing: 'missing' };
+
+async function readAsUri(id, size, isOnDevice) {
+  let bytes = isOnDevice && (await photoFiles.read(id));
+  bytes ||= new Uint8Array((await api.download(photoPath(id), { params: { size } })).bytes);
+  return `data:image/jpeg;base64,${fromByteArray(bytes)}`;
+}
+
+// Only the server's thumbnails are small enough to keep for a day offline.
+function photoQuery(id, size, isOnDevice) {
+  const isPersisted = size === 'thumbnail' && !isOnDevice;
+  return queryOptions({
+    queryKey: photoKey(id, isOnDevice ? 'device' : size),
+    queryFn: () => readAsUri(id, size, isOnDevice),
+    // A stored photo never changes.
+    staleTime: ({ state }) => (state.data ? 'static' : 0),
+    ...(!isPersisted && { gcTime: FULL_SIZE_CACHED_MS, meta: { persist: false } }),
+  });
+}
+
+/**
+ * A photo at 'thumbnail' or 'full' size, from the device while it waits there. `status` is
+ * 'waiting' or 'refused' for such a one; otherwise 'stored', 'loading', 'onItsWay', 'missing'
+ * or 'unavailable'.
+ */
+export function usePhoto(id, size) {
+  const job = useDraft(id, (entry) => entry?.state);
+  const isOnDevice = job === 'queued' || job === 'refused';
+  const { data, error } = useQuery({
+    ...photoQuery(id, size, isOnDevice),
+    placeholderData: keepPreviousData,
+    refetchInterval: ({ state }) => !state.data && RECHECK_MS,
+  });
+  if (isOnDevice) return { uri: data, status: job === 'queued' ? 'waiting' : 'refused' };
+  if (data) return { uri: data, status: 'stored' };
+  if (!error) return { status: 'loading' };
+  return { status: STATUS_BY_ERROR[error.code] ?? 'unavailable' };
+}
+
+/** Puts thumbnails on the device, for when there is no signal. */
+export const cacheThumbnails = (photoIds) =>
+  Promise.all(photoIds.map((id) => queryClient.prefetchQuery(photoQuery(id, 'thumbnail', false))));
+
+/** A Map from id to a full-size data URI. A photo that cannot be had just now is left out. */
+export async function loadPhotosForPrint(photoIds) {
+  const results = await Promise.allSettled(photoIds.map((id) => readAsUri(id, 'full', true)));
+  return new Map(results.flatMap(({ value }, index) => (value ? [[photoIds[index], value]] : [])));
+}
+
+const usePreparingFields = create(() => 0);
+
+/** Whether a picked photo has yet to reach its form, which would be sent without it. */
+export const usePreparingPhotos = () => usePreparingFields((count) => count > 0);
+
+/**
+ * Adds photos to a list of ids and takes them out. `problem` is the code of the last failure.
+ * A form with no draft can vanish without a word, so it sends its photos as `unattached`.
+ */
+export function usePhotoActions({ premisesId, photoIds, onChange, limit, unattached }) {
+  const outbox = useDraftActions();
+  const [busy, showBusy] = useState(false);
+  const [problem, setProblem] = useState(null);
+  const room = limit - photoIds.length;
+
+  function setBusy(isBusy) {
+    showBusy(isBusy);
+    usePreparingFields.setState((count) => count + (isBusy ? 1 : -1));
+  }
+
+  // The bytes and the job come first, so that no answer ever names a photo that was not stored.
+  async function store(picture) {
+    const id = newId();
+    await photoFiles.write(id, await toPhoto(picture)).catch(failingAs('notKept'));
+    await outbox.queue('photo', { premisesId, spare: unattached }, id);
+    return id;
+  }
+
+  async function addFrom(pick) {
+    setProblem(null);
+    const fail = (error) => setProblem(error.code ?? 'notKept');
+    const pictures = (await pick(room).catch(fail)) ?? [];
+    if (pictures.length > room) setProblem('tooMany');
+    setBusy(true);
+    let ids = photoIds;
+    for (const picture of pictures.slice(0, room)) {
+      const id = await store(picture).catch(fail);
+      if (id) onChange((ids = [...ids, id]));
+    }
+    setBusy(false);
+  }
+
+  function remove(id) {
+    setProblem(null);
+    onChange(photoIds.filter((other) => other !== id));
+    releasePhotos(outbox, premisesId, [id]);
+  }
+
+  return {
+    room,
+    busy,
+    problem,
+    remove,
+    take: () => addFrom(takePicture),
+    choose: () => addFrom(choosePictures),
+  };
+}

@@ -1,0 +1,69 @@
+import { experimental_createQueryPersister as createPersister } from '@tanstack/react-query-persist-client';
+import { useEffect, useState } from 'react';
+import { useSession } from '../stores/session';
+import cacheStorage from '../platform/cacheStorage';
+import { reportError } from '../platform/crashReports';
+import { queryClient } from './queryClient';
+
+// Raise this when a reply changes its shape: older replies are then dropped.
+const CACHE_FORMAT = '1';
+const MOST_QUERIES = { premises: 2000, templates: 2000, other: 60 };
+
+function dropOldest(cache) {
+  const counts = {};
+  const newestFirst = cache.getAll().sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  for (const query of newestFirst) {
+    const [subject] = query.queryKey;
+    counts[subject] = (counts[subject] ?? 0) + 1;
+    if (counts[subject] > (MOST_QUERIES[subject] ?? MOST_QUERIES.other)) cache.remove(query);
+  }
+}
+
+function persistCache(userId) {
+  const prefix = `query-${userId}`;
+  const cache = queryClient.getQueryCache();
+  const persister = createPersister({
+    storage: cacheStorage,
+    prefix,
+    buster: CACHE_FORMAT,
+    maxAge: Infinity,
+  });
+  let stopped = false;
+  let unsubscribe;
+
+  function follow({ type, action, query }) {
+    if (useSession.getState().user?.id !== userId || query.meta?.persist === false) return;
+    if (type === 'removed') {
+      cacheStorage.removeItem(`${prefix}-${query.queryHash}`).catch(reportError);
+    } else if (action?.type === 'success') {
+      persister.persistQuery(query).catch(reportError);
+    }
+  }
+
+  const restored = persister
+    .restoreQueries(queryClient)
+    .catch(reportError)
+    .then(() => {
+      if (stopped) return;
+      unsubscribe = cache.subscribe(follow);
+      dropOldest(cache);
+    });
+
+  function stop() {
+    stopped = true;
+    unsubscribe?.();
+    queryClient.clear();
+  }
+  return { restored, stop };
+}
+
+/** Keeps this user's server data on the device. True once earlier replies are back in memory. */
+export default function usePersistedCache(userId) {
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    const { restored, stop } = persistCache(userId);
+    restored.then(() => setReady(true));
+    return stop;
+  }, [userId]);
+  return ready;
+}

@@ -1,0 +1,9 @@
+import useBackgroundSync from '../hooks/useBackgroundSync';
+import { useOfflineCopyRefresh } from '../hooks/offlineCopy';
+
+/** What runs for as long as someone is signed in, whichever screen is open. */
+export default function BackgroundSync() {
+  useBackgroundSync();
+  useOfflineCopyRefresh();
+  return null;
+}

@@ -1,0 +1,113 @@
+import { createStore } from 'zustand/vanilla';
+import {
+  FINDINGS_PER_REQUEST,
+  keptWithinLimit,
+  packRows,
+  splitByNeed,
+  unpackRows,
+} from '../../../rules/premises/offlineDay.js';
+import { searchKeyOf } from '../../../rules/premises/search.js';
+import { OFFLINE_FINDINGS_PATH } from '../../api/premises.js';
+import downloadPremises from './downloadPremises.js';
+
+// Raise this when what is stored changes its shape: an older copy is then downloaded afresh.
+const FORMAT = 1;
+
+/**
+ * One officer's copy of the premises and of their last findings. The store's `copy` is null, or
+ * `{premises, total, savedAt, findings}`, where `findings` maps the id of each premises whose
+ * findings are stored to `{reportCount, versions, savedAt}`.
+ */
+export default function createOfflineCopy({ api, storage, userId }) {
+  const store = createStore(() => ({ copy: null }));
+  const keyOf = (name) => `offline-day-${FORMAT}-${userId}-${name}`;
+  let storedList = null;
+  let restoring;
+
+  // A write that the device did not live to finish leaves half a text, which counts as none.
+  function parsed(text) {
+    try {
+      return JSON.parse(text);
+    } catch {
+      return null;
+    }
+  }
+
+  const read = async (name) => parsed(await storage.getItem(keyOf(name)));
+
+  // Signing out wipes the storage, and a download still under way must not fill it again.
+  async function write(name, text) {
+    if (api.user()?.id === userId) await storage.setItem(keyOf(name), text);
+  }
+
+  async function readCopy() {
+    const [marks, listText] = await Promise.all([read('marks'), storage.getItem(keyOf('list'))]);
+    const list = parsed(listText);
+    if (!marks || !list) return;
+    storedList = listText;
+    store.setState({ copy: { ...marks, premises: unpackRows(list) } });
+  }
+
+  /** Reads the stored copy, once. */
+  const restore = () => (restoring ??= readCopy());
+
+  async function save(copy) {
+    store.setState({ copy });
+    const { premises, ...marks } = copy;
+    const listText = JSON.stringify(packRows(premises));
+    if (listText !== storedList) await write('list', listText);
+    storedList = listText;
+    await write('marks', JSON.stringify(marks));
+  }
+
+  async function saveFindings(copy, needed) {
+    const findings = { ...copy.findings };
+    const stale = needed.filter((one) => one.reportCount !== (findings[one.id]?.reportCount ?? 0));
+    for (let first = 0; first < stale.length; first += FINDINGS_PER_REQUEST) {
+      const batch = stale.slice(first, first + FINDINGS_PER_REQUEST);
+      const counts = new Map(batch.map(({ id, reportCount }) => [id, reportCount]));
+      const body = { premisesIds: [...counts.keys()] };
+      for (const item of (await api.post(OFFLINE_FINDINGS_PATH, body)).items) {
+        await write(item.premisesId, JSON.stringify(item));
+        const versions = [item.officer, item.self].filter(Boolean).map((it) => it.templateVersion);
+        findings[item.premisesId] = {
+          reportCount: counts.get(item.premisesId),
+          versions,
+          savedAt: copy.savedAt,
+        };
+      }
+      // After each batch, so that a dropped connection keeps what has come.
+      const { premises, ...marks } = { ...copy, findings: { ...findings } };
+      await write('marks', JSON.stringify(marks));
+      store.setState({ copy: { ...marks, premises } });
+    }
+  }
+
+  async function findingsStillNeeded(findings = {}, needed) {
+    const neededIds = new Set(needed.map(({ id }) => id));
+    const entries = Object.entries(findings);
+    for (const [id] of entries) if (!neededIds.has(id)) await storage.removeItem(keyOf(id));
+    return Object.fromEntries(entries.filter(([id]) => neededIds.has(id)));
+  }
+
+  /** Brings the copy up to date. `opened` are the premises that the officer looked at lately. */
+  async function refresh({ opened, lines }) {
+    await restore();
+    const earlier = store.getState().copy;
+    const savedAt = Date.now();
+    const { byId, ...marks } = await downloadPremises(api, earlier);
+    for (const { designationHistory, ...one } of opened) {
+      if (!byId.has(one.id)) byId.set(one.id, { ...one, searchKey: searchKeyOf(one) });
+    }
+    const needs = { openedIds: opened.map(({ id }) => id), lines };
+    const premises = keptWithinLimit([...byId.values()], needs);
+    const { needed } = splitByNeed(premises, needs);
+    const findings = await findingsStillNeeded(earlier?.findings, needed);
+    const copy = { ...marks, savedAt, premises, findings };
+    await save(copy);
+    await saveFindings(copy, needed);
+    return store.getState().copy;
+  }
+
+  return { store, restore, refresh, readFindings: read };
+}

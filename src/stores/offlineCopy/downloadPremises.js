@@ -1,0 +1,46 @@
+import { OFFLINE_PREMISES_LIMIT, unpackRows } from '../../../rules/premises/offlineDay.js';
+import { OFFLINE_PREMISES_PATH as PATH } from '../../api/premises.js';
+
+// Changes alone would miss a restored backup, and premises past the limit that fell due with time.
+const WHOLE_AGAIN_MS = 24 * 60 * 60 * 1000;
+
+async function collect(api, byId, params, firstPage) {
+  let page = firstPage ?? (await api.get(PATH, { params }));
+  for (;;) {
+    for (const premises of unpackRows(page)) byId.set(premises.id, premises);
+    if (!page.nextCursor || byId.size >= OFFLINE_PREMISES_LIMIT) return;
+    page = await api.get(PATH, { params: { ...params, cursor: page.nextCursor } });
+  }
+}
+
+async function downloadWhole(api) {
+  const byId = new Map();
+  const first = await api.get(PATH);
+  if (first.total > OFFLINE_PREMISES_LIMIT) {
+    await collect(api, byId, { view: 'scheduled' });
+    await collect(api, byId, { view: 'due' });
+  }
+  await collect(api, byId, {}, first);
+  return { byId, total: first.total, since: first.nextSince, wholeAt: Date.now() };
+}
+
+async function downloadChanges(api, copy) {
+  const params = { changedSince: copy.since };
+  const first = await api.get(PATH, { params });
+  // A later release of the server may send more about each premises than the copy holds.
+  const lacksColumns = first.columns.some((column) => !(column in (copy.premises[0] ?? {})));
+  if (first.total > OFFLINE_PREMISES_LIMIT || lacksColumns) return downloadWhole(api);
+  const changed = new Map();
+  await collect(api, changed, params, first);
+  // Every scheduled premises is among the changes, so any other has no appointment now.
+  const unscheduled = (one) => (one.nextAppointment ? { ...one, nextAppointment: null } : one);
+  const byId = new Map([...copy.premises.map((one) => [one.id, unscheduled(one)]), ...changed]);
+  const total = Math.max(copy.total, byId.size);
+  return { byId, total, since: first.nextSince, wholeAt: copy.wholeAt };
+}
+
+/** The government's premises by id, with `total`, and the marks for the next download. */
+export default function downloadPremises(api, copy) {
+  const isRecent = copy && Math.abs(Date.now() - copy.wholeAt) < WHOLE_AGAIN_MS;
+  return isRecent ? downloadChanges(api, copy) : downloadWhole(api);
+}
