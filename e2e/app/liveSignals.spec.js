@@ -1,9 +1,6 @@
 import { recordSession } from '../../server/test/support/consulting.js';
 import { expect, signIn, test } from '../support/test.js';
 
-// Requests must reach `route`, and not a service worker.
-test.use({ serviceWorkers: 'block' });
-
 const signalled = (socket, word) =>
   socket.waitForEvent('framereceived', ({ payload }) => payload.includes(word));
 

@@ -1,5 +1,5 @@
 import { completeAnswers } from '../../rules/test/support/completeAnswers.js';
-import { findChromium } from '../support/chromium.js';
+import { findTestBrowser } from '../support/chromium.js';
 import { expect, signInByForm, test } from '../support/test.js';
 import { openStep, storeDraft, submitWizard } from '../support/wizard.js';
 
@@ -8,7 +8,7 @@ const HOST = 'office-server.test';
 
 test.use({
   launchOptions: {
-    executablePath: findChromium(),
+    executablePath: findTestBrowser(),
     args: ['--no-proxy-server', `--host-resolver-rules=MAP ${HOST} 127.0.0.1`],
   },
 });

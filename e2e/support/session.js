@@ -33,6 +33,19 @@ export async function signOut(page) {
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
 }
 
+/** Storing the whole app is costly, so the page's request to do so waits for `readyForOffline`. */
+export const holdServiceWorker = (context) =>
+  context.addInitScript(() => {
+    const workers = window.origin !== 'null' && navigator.serviceWorker;
+    if (!workers || workers.controller) return;
+    const register = workers.register.bind(workers);
+    const released = new Promise((resolve) => (window.releaseServiceWorker = resolve));
+    workers.register = (...args) => released.then(() => register(...args));
+  });
+
 /** Waits until the app could start again with no connection. */
 export const readyForOffline = (page) =>
-  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  page.waitForFunction(() => {
+    window.releaseServiceWorker?.();
+    return navigator.serviceWorker.controller?.state === 'activated';
+  });

@@ -1,6 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { startStandIn } from '../../server/test/support/standIn.js';
-import { signIn } from './session.js';
+import { holdServiceWorker, signIn } from './session.js';
 
 export { expect };
 export * from './screens.js';
@@ -24,6 +23,8 @@ export const test = base.extend({
 
   /** The real server, on a database and a port of this test's own, with its fault switch. */
   async server({ serverOptions }, use) {
+    // Imported here, so that the process that only lists the tests does not load the server.
+    const { startStandIn } = await import('../../server/test/support/standIn.js');
     const server = await startStandIn(serverOptions);
     await use(server);
     await server.close();
@@ -42,6 +43,7 @@ export const test = base.extend({
 
   async context({ context, consoleErrors }, use) {
     collectErrors(context, consoleErrors);
+    await holdServiceWorker(context);
     await use(context);
   },
 
@@ -52,6 +54,7 @@ export const test = base.extend({
       const context = await browser.newContext({ baseURL, ...options });
       contexts.push(context);
       collectErrors(context, consoleErrors);
+      await holdServiceWorker(context);
       const page = await context.newPage();
       await (account ? signIn(page, account, path) : page.goto(path));
       return page;

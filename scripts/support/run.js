@@ -13,14 +13,17 @@ export function run(program, args, { env, ...options } = {}) {
   if (status !== 0) throw error ?? new Error(`${basename(program)} ended with status ${status}`);
 }
 
-/** Runs the command of an installed package. */
-export function runTool(packageName, args, options) {
+/** The script that is the command of an installed package. */
+export function toolOf(packageName) {
   const require = createRequire(join(APP, 'package.json'));
   const manifest = require.resolve(`${packageName}/package.json`);
   const { bin } = require(manifest);
   const script = typeof bin === 'string' ? bin : Object.values(bin)[0];
-  run(process.execPath, [join(dirname(manifest), script), ...args], options);
+  return join(dirname(manifest), script);
 }
+
+export const runTool = (packageName, args, options) =>
+  run(process.execPath, [toolOf(packageName), ...args], options);
 
 // Expo needs no account or service to build, so it is told to contact none.
 const EXPO_ALONE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };

@@ -20,7 +20,10 @@ const env = Object.fromEntries(
     ([name]) => !/^npm_config_(local_|global_)?prefix$/.test(name),
   ),
 );
-const run = (cwd, program, ...args) => execFileSync(program, args, { cwd, env, stdio: 'pipe' });
+// Where no built SQLite can be fetched, npm compiles one, and this trial needs no fast one.
+const UNOPTIMISED = { CFLAGS: '-O0', CXXFLAGS: '-O0' };
+const run = (cwd, program, ...args) =>
+  execFileSync(program, args, { cwd, env: { ...env, ...UNOPTIMISED }, stdio: 'pipe' });
 
 function scratchFolder(t) {
   const folder = mkdtempSync(join(tmpdir(), 'food-hygiene-install-'));
