@@ -138,12 +138,16 @@ test('the main screens have URLs, and Back leads home', async ({ page, governmen
   await expect(page).toHaveURL('/dashboard');
 });
 
-test('another role’s screen is not found', async ({ page, government }) => {
+test('an officer who is no lead has no Admin, even by its address', async ({
+  page,
+  government,
+}) => {
   await signIn(page, government.officer, '/admin/accounts');
   await expect(heading(page, 'Not found')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Go to Home' }).click();
   await expect(page).toHaveURL('/dashboard');
+  await expect(page.getByRole('link', { name: 'Admin' })).toHaveCount(0);
 });
 
 test('signing out in one tab signs out the other', async ({ page, context, government }) => {

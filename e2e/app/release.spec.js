@@ -21,7 +21,7 @@ async function publishRelease(webRoot) {
   await addServiceWorker(webRoot);
 }
 
-test('a new release interrupts nothing, and starts offline with the work intact', async ({
+test('a new release interrupts nothing, and starts offline with the draft intact', async ({
   page,
   context,
   government,

@@ -31,7 +31,7 @@ test.describe('when the databases have been closed without an event', () => {
     }
   });
 
-  test('signing out still wipes the copies', async ({ page, context, government }) => {
+  test('signing out still wipes the cache', async ({ page, context, government }) => {
     const kept = async () => JSON.stringify(await context.storageState({ indexedDB: true }));
     await signIn(page, government.operator);
     await expect.poll(kept).toContain(government.premises.bizRegNo);
@@ -66,7 +66,7 @@ test('no transaction is left open for a page that freezes to hold', async ({
   expect(await page.evaluate(() => window.leftOpen)).not.toContain(true);
 });
 
-test('the app starts although another tab holds the lock on its copies', async ({
+test('the app starts although another tab holds the lock on its cache', async ({
   page,
   context,
   government,
@@ -79,9 +79,9 @@ test('the app starts although another tab holds the lock on its copies', async (
   await frozen.evaluate(async () => {
     const settled = (request) => new Promise((resolve) => (request.onsuccess = resolve));
     const database = (await settled(indexedDB.open('food-hygiene-copies'))).target.result;
-    const copies = database.transaction('copies', 'readwrite').objectStore('copies');
-    const hold = () => (copies.count().onsuccess = hold);
-    await settled(copies.count());
+    const cache = database.transaction('copies', 'readwrite').objectStore('copies');
+    const hold = () => (cache.count().onsuccess = hold);
+    await settled(cache.count());
     hold();
   });
 

@@ -116,7 +116,7 @@ test('acceptance 9: a score of 12 out of 10 is a field error, is not saved, and 
   await expect.poll(async () => (await reportAt(officer, path)).total).toBe(99.5);
 });
 
-test('fault 12: 7,5 is 7.5; 7.3 and 7,5,0 are field errors; an empty score is unanswered', async ({
+test('a score of 7,5 is 7.5; 7.3 and 7,5,0 are field errors; an empty score is unanswered', async ({
   page,
   government,
 }) => {
@@ -138,7 +138,7 @@ test('fault 12: 7,5 is 7.5; 7.3 and 7,5,0 are field errors; an empty score is un
   }
 });
 
-test('fault 13: a Korean syllable stays whole, and the cursor put, while the draft saves', async ({
+test('a Korean syllable stays whole, and the cursor put, while the draft saves', async ({
   page,
   context,
   government,

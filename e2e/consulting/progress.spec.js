@@ -10,7 +10,7 @@ const SHARE = 'Share progress and schedule';
 
 test.beforeEach(({ page }) => watchOutput(page));
 
-test('fault 17: a record dated 1 March is read as 1 March in Los Angeles', async ({
+test('a record dated 1 March is read as 1 March in Los Angeles', async ({
   government: g,
   openDevice,
 }) => {

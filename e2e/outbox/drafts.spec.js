@@ -1,5 +1,6 @@
 import { completeAnswers } from '../../rules/test/support/completeAnswers.js';
 import { button } from '../support/locators.js';
+import { totals } from '../support/outbox.js';
 import { DESKTOP, expect, expectAccessible, screenshot, signIn, test } from '../support/test.js';
 import {
   answerItem,
@@ -15,7 +16,6 @@ const SAVED = 'Saved on this device and the server';
 const OVERTAKEN = 'This draft was changed later on another device';
 
 const choice = (page, name) => itemCard(page, 'B01').getByRole('radio', { name, exact: true });
-const totals = async (g) => (await g.lead.get('/api/reports')).body.items.map(({ total }) => total);
 const storedDrafts = async (g) => (await g.operator.get('/api/assessments')).body.items;
 const storedVerdict = async (g) => (await storedDrafts(g))[0]?.answers[0]?.verdict;
 const scoring = (g, general) => completeAnswers(g.template.items, { general });
@@ -135,7 +135,7 @@ test('a slow server shows the local copy with a spinner', async ({
   await expect(page.getByRole('progressbar', { name: 'Contacting the server' })).toBeVisible();
 });
 
-test('fault 4: one tab submits 82; the other is told, and carries its answers on', async ({
+test('when one of two tabs submits, the other is told, and carries its answers on', async ({
   page: first,
   context,
   government: g,
@@ -176,7 +176,7 @@ test('fault 4: one tab submits 82; the other is told, and carries its answers on
   await expect.poll(() => totals(g)).toEqual([78, 82]);
 });
 
-test('fault 6: a phone set to 2035 loses to a later edit, and nothing is dated 2035', async ({
+test('a phone set to 2035 loses to a later edit, and nothing is dated 2035', async ({
   page: phone,
   openDevice,
   government: g,
@@ -198,7 +198,7 @@ test('fault 6: a phone set to 2035 loses to a later edit, and nothing is dated 2
   expect(JSON.stringify(await storedDrafts(g))).not.toContain('"2035-');
 });
 
-test('fault 14: full storage gives a lasting notice, keeps older drafts, and works online', async ({
+test('full storage gives a lasting notice, keeps older drafts, and works online', async ({
   page,
   government: g,
 }) => {

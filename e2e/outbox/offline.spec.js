@@ -1,6 +1,7 @@
 import { completeAnswers } from '../../rules/test/support/completeAnswers.js';
 import { makeReport } from '../../server/test/support/reports.js';
 import { button, shown } from '../support/locators.js';
+import { totals, WAITING } from '../support/outbox.js';
 import {
   expect,
   expectAccessible,
@@ -14,10 +15,7 @@ import {
 } from '../support/test.js';
 import { openStep, storeDraft, submitButton, submitWizard } from '../support/wizard.js';
 
-const WAITING = 'Will send when online';
 const SUBMIT = { path: '/submit$' };
-
-const totals = async (g) => (await g.lead.get('/api/reports')).body.items.map(({ total }) => total);
 
 async function openReview(page, g, account = g.operator) {
   const answers = completeAnswers(g.template.items, { general: 76, bonus: 6 });
@@ -55,7 +53,7 @@ test('acceptance 7: an offline submission waits, survives a reload, and makes on
   expect(server.requests.filter(({ url }) => url.endsWith('/submit'))).toHaveLength(1);
 });
 
-test('faults 7, 8 and 11: a portal, a lapsed token and failed refreshes lose nothing', async ({
+test('a portal, a lapsed token and failed refreshes lose nothing', async ({
   page,
   server,
   government: g,
@@ -82,7 +80,7 @@ test('faults 7, 8 and 11: a portal, a lapsed token and failed refreshes lose not
   await expect.poll(() => totals(g)).toEqual([82]);
 });
 
-test('fault 9: work queued by one user waits unseen for their return', async ({
+test('a submission queued by one user waits unseen for their return', async ({
   page,
   server,
   government: g,
@@ -106,7 +104,7 @@ test('fault 9: work queued by one user waits unseen for their return', async ({
   await expect.poll(() => totals(g)).toEqual([82]);
 });
 
-test('fault 10: signing out offline leaves the sign-in screen and no data', async ({
+test('signing out offline leaves the sign-in screen and no data', async ({
   page,
   context,
   government: g,
@@ -130,11 +128,7 @@ test('fault 10: signing out offline leaves the sign-in screen and no data', asyn
     .toBe(401);
 });
 
-test('fault 15: a device that says it is offline still delivers', async ({
-  page,
-  server,
-  government: g,
-}) => {
+test('a device that says it is offline still delivers', async ({ page, server, government: g }) => {
   await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
   await openReview(page, g);
   server.fault('offline', SUBMIT);
@@ -144,7 +138,7 @@ test('fault 15: a device that says it is offline still delivers', async ({
   await expect.poll(() => totals(g), { timeout: 15_000 }).toEqual([82]);
 });
 
-test('fault 16: five of six go, and the refused one says why and can be mended', async ({
+test('five of six queued submissions go, and the refused one says why and can be mended', async ({
   page,
   server,
   government: g,

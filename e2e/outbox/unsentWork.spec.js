@@ -2,6 +2,7 @@ import { completeAnswers } from '../../rules/test/support/completeAnswers.js';
 import { submission, submitPath } from '../../server/test/support/reports.js';
 import { saveRecord, writeRecord } from '../support/consulting.js';
 import { button, main } from '../support/locators.js';
+import { totals, WAITING } from '../support/outbox.js';
 import { openPremises } from '../support/premises.js';
 import {
   expect,
@@ -13,10 +14,12 @@ import {
 } from '../support/test.js';
 import { itemCard, openStep, storeDraft, submitWizard } from '../support/wizard.js';
 
-const WAITING = 'Will send when online';
-
-const totals = async (g) => (await g.lead.get('/api/reports')).body.items.map(({ total }) => total);
 const scoring = (g, general) => completeAnswers(g.template.items, { general });
+
+async function begin(page, name) {
+  await button(page, name).click();
+  await expect(itemCard(page, 'B01')).toBeVisible();
+}
 
 /** Signs in with a draft waiting on an older checklist, and starts again with no connection. */
 async function signInOnceAndGoOffline(page, g, account) {
@@ -41,8 +44,7 @@ test('after one sign-in an operator finishes an older draft and begins anew, off
   government: g,
 }) => {
   await signInOnceAndGoOffline(page, g, g.operator);
-  await button(page, 'New assessment').click();
-  await expect(itemCard(page, 'B01')).toBeVisible();
+  await begin(page, 'New assessment');
 });
 
 test('after one sign-in an officer also evaluates and records a session, offline', async ({
@@ -53,8 +55,7 @@ test('after one sign-in an officer also evaluates and records a session, offline
   await signInOnceAndGoOffline(page, g, g.officer);
   await openMainScreen(page, 'Premises');
   await openPremises(page, g.premises.name);
-  await button(page, 'Start follow-up evaluation').click();
-  await expect(itemCard(page, 'B01')).toBeVisible();
+  await begin(page, 'Start follow-up evaluation');
   await button(page, 'Back').click();
   await writeRecord(page, 'Grease on the hood');
   await saveRecord(page);
@@ -66,7 +67,7 @@ test('after one sign-in an officer also evaluates and records a session, offline
   expect((await g.operator.get('/api/consulting-sessions')).body.items).toHaveLength(1);
 });
 
-test('with a server that never answers, an assessment begins on the kept checklist', async ({
+test('with a server that never answers, an assessment begins on the cached checklist', async ({
   page,
   server,
   government: g,
@@ -76,11 +77,10 @@ test('with a server that never answers, an assessment begins on the kept checkli
   await page.waitForLoadState('networkidle');
   server.fault('timeout');
   await page.reload();
-  await button(page, 'New assessment').click();
-  await expect(itemCard(page, 'B01')).toBeVisible();
+  await begin(page, 'New assessment');
 });
 
-test('a refused copy never stands in for the report that another device made', async ({
+test('a refused submission never stands in for the report that another device made', async ({
   page,
   server,
   government: g,
@@ -126,7 +126,7 @@ test('unsent work outlasts a disabled account and a new temporary password', asy
   await expect.poll(() => totals(g)).toEqual([82]);
 });
 
-test('a later copy that arrives while Submit asks is shown, and not sent unseen', async ({
+test('a later draft that arrives from another device while Submit asks is shown, and not sent unseen', async ({
   page,
   government: g,
 }) => {

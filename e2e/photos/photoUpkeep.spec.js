@@ -84,7 +84,7 @@ test('an amendment that removes a photo and is discarded leaves the record its p
   await expect((await printedPage(owner)).locator('img')).toHaveJSProperty('naturalWidth', 640);
 });
 
-test('a refused photo that is removed from its draft leaves the outbox as a spare', async ({
+test('a refused photo that is removed from its draft leaves the outbox', async ({
   page,
   server,
   government: g,

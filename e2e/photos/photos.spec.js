@@ -55,7 +55,7 @@ const photosOnDevice = (page) =>
     return (await settled(count)).target.result;
   });
 
-test('fault 19: a photo attached offline outlives a reload and reaches the officer upright', async ({
+test('a photo attached offline outlives a reload and reaches the officer upright', async ({
   page,
   context,
   server,

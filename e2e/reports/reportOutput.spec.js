@@ -8,7 +8,7 @@ import { itemCard } from '../support/wizard.js';
 
 const TRICKY = '<script>alert(1)</script> {{count}} $t(x) $& &amp; "따옴표"';
 
-test('fault 18: markup in a note is the same on screen, in print and in the shared text', async ({
+test('markup in a note is the same on screen, in print and in the shared text', async ({
   page,
   server,
 }) => {

@@ -3,7 +3,7 @@ import { DEFAULT_TIME_ZONE } from '../../rules/calendar.js';
 import { LANGUAGES } from '../../rules/vocabulary.js';
 import { newTemporaryPassword } from '../../server/accounts/passwords.js';
 import { createGovernment } from '../../server/governments/create.js';
-import { ACTS } from './acts.js';
+import { EVENTS } from './events.js';
 import { STORY } from './story.js';
 
 /** Calls the API in this process, and throws on any refusal. */
@@ -52,7 +52,7 @@ async function seedGovernment(app, language, password) {
   const officer = await issue('officers', { loginId: 'officer', displayName: texts.officer });
 
   const premises = {};
-  for (const [index, [key, acts]] of Object.entries(STORY).entries()) {
+  for (const [index, [key, events]] of Object.entries(STORY).entries()) {
     // No real registration or telephone number begins with these zeros.
     const operator = await issue('premises', {
       ...texts.premises[key],
@@ -65,7 +65,7 @@ async function seedGovernment(app, language, password) {
     const made = { reportIds: [], draftIds: [], sessionIds: [], appointmentIds: [] };
     const { timeZone } = government;
     const scene = { premisesId, lead, officer, operator, template, texts, timeZone, made };
-    for (const { act, ...details } of acts) await ACTS[act](scene, details);
+    for (const { event, ...details } of events) await EVENTS[event](scene, details);
     premises[key] = { id: premisesId, name: texts.premises[key].name, loginId, ...made };
   }
   return {

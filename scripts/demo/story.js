@@ -1,17 +1,17 @@
 // What has happened at each sample premises, oldest first. `day` counts from today.
 // `lost` is the points lost by General item; `basic` the Basic items that were not compliant.
 
-const report = (day, type, details) => ({ act: 'report', day, type, ...details });
+const report = (day, type, details) => ({ event: 'report', day, type, ...details });
 const session = (day, programme, step, details) => ({
-  act: 'session',
+  event: 'session',
   day,
   programme,
   step,
   ...details,
 });
-const visit = (day, time, programme, ...moves) => ({ act: 'visit', day, time, programme, moves });
-const designate = (fromDay, untilDay) => ({ act: 'designate', fromDay, untilDay });
-const correct = (itemCode, ...moves) => ({ act: 'correct', itemCode, moves });
+const visit = (day, time, programme, ...moves) => ({ event: 'visit', day, time, programme, moves });
+const designate = (fromDay, untilDay) => ({ event: 'designate', fromDay, untilDay });
+const correct = (itemCode, ...moves) => ({ event: 'correct', itemCode, moves });
 
 const NEGLECTED = { G03: 4, G09: 4, G10: 3, G14: 7, G15: 3, G16: 2, G24: 2, G28: 2 };
 const IMPROVING = { G03: 2, G09: 3, G10: 2, G14: 5, G15: 2, G16: 2, G28: 2 };
@@ -40,7 +40,7 @@ export const STORY = {
     session(-2, 'cleaning', 'diagnosis', { amended: true, photo: true }),
     visit(3, '15:00', 'cleaning'),
     visit(17, '10:30', 'cleaning'),
-    { act: 'draft', answered: 23 },
+    { event: 'draft', answered: 23 },
   ],
   grill: [
     designate(-300, 429),
@@ -75,10 +75,10 @@ export const STORY = {
   seafood: [
     designate(-500, 229),
     report(-50, 'followUp', { basic: { B05: 'noncompliant' }, lost: NEGLECTED }),
-    { act: 'revoke' },
+    { event: 'revoke' },
     visit(4, '11:00', 'designation', 'cancelled'),
   ],
   lunchbox: [report(-3, 'self', { lost: NEGLECTED, bonus: ['C04'] })],
   cafe: [],
-  snacks: [{ act: 'disable' }],
+  snacks: [{ event: 'disable' }],
 };

@@ -1,4 +1,4 @@
-// Each act of the story, done through the API by whoever would do it. `scene` is one premises:
+// Each event of the story, done through the API by whoever would do it. `scene` is one premises:
 // `{premisesId, lead, officer, operator, template, texts, timeZone, made}`.
 import { randomUUID } from 'node:crypto';
 import { addDays, dayInZone, instantInZone } from '../../rules/calendar.js';
@@ -32,7 +32,7 @@ const assessment = ({ premisesId, template }, type, answers, at) => ({
   updatedAt: at,
 });
 
-export const ACTS = {
+export const EVENTS = {
   async report(scene, { day, type, photo, ...findings }) {
     const author = type === 'self' ? scene.operator : scene.officer;
     const answers = answersFor(scene, findings);
