@@ -18,7 +18,7 @@ const APP_LAYERS = {
 
 // Components know no subject and no server, which these files do not either.
 const FOR_COMPONENTS = {
-  hooks: ['useWideScreen.js'],
+  hooks: ['useClock.js', 'useWideScreen.js'],
   stores: ['toast.js', 'confirm.js'],
 };
 
@@ -97,6 +97,11 @@ export default defineConfig([
     files: ['{src,rules}/**'],
     ignores: [...TESTS, '**/*.web.js'],
     rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
+  },
+  {
+    // React Compiler silently skips a function whose syntax it lacks. These must not be skipped.
+    files: ['src/components/**', 'src/forms/assessments/**'],
+    rules: { 'react-hooks/todo': 'error' },
   },
   {
     files: TESTS,

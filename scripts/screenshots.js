@@ -20,7 +20,7 @@ const LOCALES = { en: 'en-GB', ko: 'ko-KR' };
 const GAP = 24;
 const TALLEST = 4000;
 const SIZES = [DESKTOP, TABLET, SMALL_PHONE, PHONE];
-// By role and stop, the keys of the buttons that open a dialog there.
+// By role and screen, the keys of the buttons that open a dialog there.
 const DIALOGS = {
   'operator-schedule': ['appointments:move.rescheduleRequested'],
   'operator-wizard-review': ['assessments:discard.action'],
@@ -39,7 +39,7 @@ const { password, governments } = await seedDemo(server.app);
 const browser = await chromium.launch({ executablePath: findChromium() });
 
 async function openAs(role, language, viewport) {
-  const { loginId, stops } = TOURS[role](governments[language]);
+  const { loginId, screens } = TOURS[role](governments[language]);
   const page = await browser.newPage({
     baseURL: server.url,
     locale: LOCALES[language],
@@ -47,13 +47,13 @@ async function openAs(role, language, viewport) {
     viewport,
   });
   if (loginId) await signIn(page, { loginId, password });
-  return { page, stops };
+  return { page, screens };
 }
 
 async function picture(role, name, language, viewport) {
-  const { page, stops } = await openAs(role, language, viewport);
-  const stop = stops.find((each) => each.name === name);
-  await visit(page, stop, language);
+  const { page, screens } = await openAs(role, language, viewport);
+  const screen = screens.find((each) => each.name === name);
+  await visit(page, screen, language);
   const image = await page.screenshot();
   await page.close();
   return image;
@@ -114,10 +114,10 @@ async function writeDialog(page, opener, path) {
 }
 
 async function writeTour(folder, role, language) {
-  const { page, stops } = await openAs(role, language, PHONE);
-  for (const stop of stops) {
-    const name = `${role}-${stop.name}`;
-    await visit(page, stop, language);
+  const { page, screens } = await openAs(role, language, PHONE);
+  for (const screen of screens) {
+    const name = `${role}-${screen.name}`;
+    await visit(page, screen, language);
     for (const size of SIZES) {
       const stem = join(folder, `${language}-${size.width}-${name}`);
       await page.setViewportSize(size);

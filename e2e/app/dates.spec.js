@@ -11,12 +11,12 @@ for (const language of ['en', 'ko']) {
     openDevice,
   }) => {
     const { password, governments } = await seedDemo(server.app, { languages: [language] });
-    const { loginId, stops } = TOURS.officer(governments[language]);
+    const { loginId, screens } = TOURS.officer(governments[language]);
     const device = { locale: language, viewport: SMALL_PHONE };
     const page = await openDevice({ loginId, password }, device);
     for (const name of DATED) {
-      const stop = stops.find((one) => one.name === name);
-      await visit(page, stop, language);
+      const screen = screens.find((one) => one.name === name);
+      await visit(page, screen, language);
       const { dates, broken } = await datesShown(page);
       expect(dates, name).not.toEqual([]);
       expect(broken, name).toEqual([]);

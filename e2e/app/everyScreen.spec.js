@@ -16,7 +16,7 @@ test.use({ viewport: SMALL_PHONE });
 
 test('the tour holds every route', async ({ server }) => {
   const { governments } = await seed(server);
-  const toured = Object.values(TOURS).flatMap((tour) => tour(governments.en).stops);
+  const toured = Object.values(TOURS).flatMap((tour) => tour(governments.en).screens);
   const names = toured.map(({ route }) => route).filter(Boolean);
   expect(new Set(names)).toEqual(new Set(ROUTES));
 });
@@ -28,11 +28,11 @@ for (const [role, tour] of Object.entries(TOURS)) {
   }) => {
     test.slow();
     const { password, governments } = await seed(server);
-    const { loginId, stops } = tour(governments.en);
+    const { loginId, screens } = tour(governments.en);
     if (loginId) await signIn(page, { loginId, password });
-    for (const stop of stops) {
-      await test.step(stop.name, async () => {
-        await visit(page, stop);
+    for (const screen of screens) {
+      await test.step(screen.name, async () => {
+        await visit(page, screen);
         await expectAccessible(page, [SMALL_PHONE]);
         await expectFitsLargeText(page);
       });

@@ -15,77 +15,77 @@ export function buttonOf(page, key, language) {
 }
 
 /** `press` names a button on the page at `path`, by its text's key, that leads to the screen. */
-const stop = (name, route, path, press) => ({ name, route, path, press });
+const screen = (name, route, path, press) => ({ name, route, path, press });
 
-function sharedStops({ id, reportIds, sessionIds, appointmentIds }) {
+function sharedScreens({ id, reportIds, sessionIds, appointmentIds }) {
   return [
-    stop('reports', 'Reports', '/reports'),
-    stop('report', 'Report', `/reports/${reportIds.at(-1)}`),
-    stop('premises', 'PremisesDetail', `/premises/${id}`),
-    stop('designation', 'Designation', `/premises/${id}/designation`),
-    stop('corrections', 'Corrections', `/premises/${id}/corrections`),
-    stop('consulting-record', 'ConsultingRecord', `/consulting/${sessionIds.at(-1)}`),
-    stop('programmes', 'Programmes', `/programmes?premisesId=${id}`),
-    stop('schedule', 'Schedule', '/schedule'),
-    stop('appointment', 'Appointment', `/appointments/${appointmentIds[1]}`),
+    screen('reports', 'Reports', '/reports'),
+    screen('report', 'Report', `/reports/${reportIds.at(-1)}`),
+    screen('premises', 'PremisesDetail', `/premises/${id}`),
+    screen('designation', 'Designation', `/premises/${id}/designation`),
+    screen('corrections', 'Corrections', `/premises/${id}/corrections`),
+    screen('consulting-record', 'ConsultingRecord', `/consulting/${sessionIds.at(-1)}`),
+    screen('programmes', 'Programmes', `/programmes?premisesId=${id}`),
+    screen('schedule', 'Schedule', '/schedule'),
+    screen('appointment', 'Appointment', `/appointments/${appointmentIds[1]}`),
   ];
 }
 
-const operatorStops = ({ noodles }) => [
-  stop('home', 'OperatorHome', '/home'),
+const operatorScreens = ({ noodles }) => [
+  screen('home', 'OperatorHome', '/home'),
   ...['basic', 'general', 'common', 'review'].map((step) =>
-    stop(`wizard-${step}`, 'Assessment', `/assessments/${noodles.draftIds[0]}?step=${step}`),
+    screen(`wizard-${step}`, 'Assessment', `/assessments/${noodles.draftIds[0]}?step=${step}`),
   ),
-  stop('history', 'History', '/history'),
-  ...sharedStops(noodles),
-  stop('outbox', 'Outbox', '/outbox'),
-  stop('settings', 'Settings', '/settings'),
-  stop('change-password', 'ChangePassword', '/change-password'),
-  stop('not-found', 'NotFound', '/nowhere'),
+  screen('history', 'History', '/history'),
+  ...sharedScreens(noodles),
+  screen('outbox', 'Outbox', '/outbox'),
+  screen('settings', 'Settings', '/settings'),
+  screen('change-password', 'ChangePassword', '/change-password'),
+  screen('not-found', 'NotFound', '/nowhere'),
 ];
 
-const officerStops = ({ noodles, grill }) => [
-  stop('dashboard', 'OfficerDashboard', '/dashboard'),
-  stop('premises-list', 'PremisesList', '/premises'),
-  stop('consulting-list', 'ConsultingList', '/consulting'),
-  ...sharedStops(noodles),
-  stop('failed-report', 'Report', `/reports/${grill.reportIds.at(-1)}`),
-  stop('new-appointment', 'Appointment', '/appointments/new'),
-  stop(
+const officerScreens = ({ noodles, grill }) => [
+  screen('dashboard', 'OfficerDashboard', '/dashboard'),
+  screen('premises-list', 'PremisesList', '/premises'),
+  screen('consulting-list', 'ConsultingList', '/consulting'),
+  ...sharedScreens(noodles),
+  screen('failed-report', 'Report', `/reports/${grill.reportIds.at(-1)}`),
+  screen('new-appointment', 'Appointment', '/appointments/new'),
+  screen(
     'consulting-form',
     'ConsultingEdit',
     `/premises/${noodles.id}`,
     'premises:detail.recordConsulting',
   ),
-  stop('evaluation', 'Assessment', `/premises/${noodles.id}`, 'premises:detail.startFollowUp'),
+  screen('evaluation', 'Assessment', `/premises/${noodles.id}`, 'premises:detail.startFollowUp'),
 ];
 
-const LEAD_STOPS = [
-  stop('admin', 'Admin', '/admin'),
-  stop('new-premises', 'AdminPremises', '/admin/premises/new'),
-  stop('accounts', 'AdminAccounts', '/admin/accounts'),
-  stop('new-officer', 'AdminOfficer', '/admin/new-officer'),
-  stop('checklist', 'AdminChecklist', '/admin/checklist'),
-  stop('government', 'AdminGovernment', '/admin/government'),
-  stop('log', 'AdminLog', '/admin/log'),
+const LEAD_SCREENS = [
+  screen('admin', 'Admin', '/admin'),
+  screen('new-premises', 'AdminPremises', '/admin/premises/new'),
+  screen('accounts', 'AdminAccounts', '/admin/accounts'),
+  screen('new-officer', 'AdminOfficer', '/admin/new-officer'),
+  screen('checklist', 'AdminChecklist', '/admin/checklist'),
+  screen('government', 'AdminGovernment', '/admin/government'),
+  screen('log', 'AdminLog', '/admin/log'),
 ];
 
-/** For each role, `(government of seedDemo) => {loginId, stops}`. A visitor has no login ID. */
+/** For each role, `(government of seedDemo) => {loginId, screens}`. A visitor has no login ID. */
 export const TOURS = {
-  visitor: () => ({ stops: [stop('sign-in', null, '/')] }),
+  visitor: () => ({ screens: [screen('sign-in', null, '/')] }),
   newcomer: ({ premises }) => ({
     loginId: premises.cafe.loginId,
-    stops: [stop('home', 'OperatorHome', '/home')],
+    screens: [screen('home', 'OperatorHome', '/home')],
   }),
   operator: ({ premises }) => ({
     loginId: premises.noodles.loginId,
-    stops: operatorStops(premises),
+    screens: operatorScreens(premises),
   }),
-  officer: ({ officer, premises }) => ({ loginId: officer, stops: officerStops(premises) }),
-  lead: ({ lead }) => ({ loginId: lead, stops: LEAD_STOPS }),
+  officer: ({ officer, premises }) => ({ loginId: officer, screens: officerScreens(premises) }),
+  lead: ({ lead }) => ({ loginId: lead, screens: LEAD_SCREENS }),
 };
 
-/** Opens a stop, and waits until its data and its font have come. */
+/** Opens a screen, and waits until its data and its font have come. */
 export async function visit(page, { path, press }, language = 'en') {
   await page.goto(path);
   if (press) {

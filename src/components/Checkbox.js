@@ -4,9 +4,6 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-// The thumb moves by a transform, since a new layout is slow above a long report.
-const THUMB_TRAVEL = 20;
-
 /** The whole row is the target. A switch acts at once; a checkbox waits for its form. */
 export default function Checkbox({ label, description, value, onChange, asSwitch, style }) {
   return (
@@ -18,7 +15,7 @@ export default function Checkbox({ label, description, value, onChange, asSwitch
     >
       {asSwitch ? (
         <View style={[styles.track, value && styles.trackOn]}>
-          <View style={[styles.thumb, { transform: [{ translateX: value ? THUMB_TRAVEL : 0 }] }]} />
+          <View style={styles.thumb} />
         </View>
       ) : (
         <View style={[styles.box, value && styles.boxOn]}>
@@ -54,6 +51,6 @@ const styles = StyleSheet.create({
   },
   boxOn: { borderColor: colors.blue, backgroundColor: colors.blue },
   track: { width: 48, padding: 3, borderRadius: radius.pill, backgroundColor: colors.outline },
-  trackOn: { backgroundColor: colors.blue },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colors.blue },
   thumb: { width: 22, height: 22, borderRadius: radius.pill, backgroundColor: colors.surface },
 });

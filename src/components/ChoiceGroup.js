@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, layout, radius, spacing, tones } from '../theme';
+import { colors, layout, spacing, tones } from '../theme';
 import arrowKeys from '../platform/arrowKeys';
 import AppText from './AppText';
-import FieldFrame from './FieldFrame';
+import FieldFrame, { outlinedBox } from './FieldFrame';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
@@ -62,17 +62,12 @@ const styles = StyleSheet.create({
   group: { gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap' },
   choice: {
+    ...outlinedBox,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     maxWidth: '100%',
     minHeight: layout.target,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radius.chip,
-    backgroundColor: colors.surface,
   },
   inRow: { flexGrow: 1, justifyContent: 'center' },
   words: { flexShrink: 1 },

@@ -40,19 +40,23 @@ export default function FieldFrame({ label, hideLabel, hint, error, aside, style
   );
 }
 
+export const outlinedBox = {
+  paddingHorizontal: spacing.md,
+  paddingVertical: spacing.sm,
+  borderWidth: 1,
+  borderColor: colors.outline,
+  borderRadius: radius.chip,
+  backgroundColor: colors.surface,
+};
+
 /** The box of anything that is typed in or picked. */
 export const fieldStyles = StyleSheet.create({
   box: {
+    ...outlinedBox,
     ...fontStyle,
     fontSize: type.body.fontSize,
     color: colors.text,
     minHeight: layout.target + spacing.xs,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radius.chip,
-    backgroundColor: colors.surface,
   },
   invalid: { borderColor: tones.fail.text, backgroundColor: tones.fail.wash },
 });

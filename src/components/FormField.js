@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { problemText } from '../utils/i18n/problems';
 import TextField from './TextField';
 
@@ -14,11 +15,12 @@ export default function FormField({
 }) {
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onBlur, onChange: setValue } = field;
+  const lng = useTranslation().i18n.language;
   const code = fieldState.error?.message;
   return (
     <Field
       {...{ ref, value, onBlur }}
-      error={code && problemText(code, { ns, limit: props.limit, ...problemValues })}
+      error={code && problemText(code, { ns, lng, limit: props.limit, ...problemValues })}
       onChange={(next) => {
         setValue(next);
         onChange?.(next);

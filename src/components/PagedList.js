@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import Busy from './Busy';
@@ -14,15 +14,16 @@ const FOLLOW_TOP = { disabled: true };
 /** A long list that fetches its next page as the end comes near. It fills its parent. */
 export default function PagedList({
   query,
-  data = query.items,
+  data: rows,
   header,
   empty = null,
   gap = 'md',
   style,
   ...props
 }) {
+  const data = rows ?? query.items;
   const [pulled, setPulled] = useState(false);
-  const Gap = useCallback(() => <View style={{ height: spacing[gap] ?? 0 }} />, [gap]);
+  const Gap = () => <View style={{ height: spacing[gap] ?? 0 }} />;
   const ready = hasData(query);
 
   async function refresh() {

@@ -1,4 +1,3 @@
-import { startTransition, useOptimistic } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { colors, layout, radius, spacing } from '../theme';
 import arrowKeys from '../platform/arrowKeys';
@@ -6,25 +5,18 @@ import AppText from './AppText';
 import Touchable from './Touchable';
 
 export default function PillTabs({ label, tabs, value, onChange, style }) {
-  // The pill moves at once, and what it opens follows.
-  const [chosen, showChosen] = useOptimistic(value);
-  const choose = (next) =>
-    startTransition(() => {
-      showChosen(next);
-      onChange(next);
-    });
   return (
     <View role="tablist" aria-label={label} style={[styles.tabs, style]}>
       {tabs.map((tab, index) => {
-        const selected = tab.value === chosen;
+        const selected = tab.value === value;
         const ink = [styles.words, selected && styles.selectedWords];
         return (
           <Touchable
             key={tab.value}
             role="tab"
             aria-selected={selected}
-            onPress={() => choose(tab.value)}
-            {...arrowKeys(tabs, index, chosen, choose)}
+            onPress={() => onChange(tab.value)}
+            {...arrowKeys(tabs, index, value, onChange)}
             style={[styles.tab, tab.detail && styles.detailed, selected && styles.selected]}
           >
             <AppText variant="label" align="center" style={ink}>

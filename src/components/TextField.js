@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { countCharacters } from '../../rules/text.js';
@@ -9,17 +9,14 @@ import FieldFrame, { fieldStyles } from './FieldFrame';
 import Icon from './Icon';
 import TextInput from './TextInput';
 
-const RoomLeft = memo(function RoomLeft({ room }) {
+function RoomLeft({ room }) {
   const { t } = useTranslation();
   return (
     <AppText variant="secondary" tone={room < 0 ? 'fail' : undefined}>
       {room < 0 ? t('field.over', { count: -room }) : t('field.left', { count: room })}
     </AppText>
   );
-});
-
-// A typed letter shows first. The count follows, without drawing the field again.
-const LateRoomLeft = ({ room }) => <RoomLeft room={useDeferredValue(room)} />;
+}
 
 /**
  * Text is never cut or rewritten as it is typed, which would break a Korean syllable in the making.
@@ -42,7 +39,7 @@ export default function TextField({
   const { t } = useTranslation();
   const [revealed, setRevealed] = useState(false);
   const text = value ?? '';
-  const aside = limit ? <LateRoomLeft room={limit - countCharacters(text)} /> : null;
+  const aside = limit ? <RoomLeft room={limit - countCharacters(text)} /> : null;
   return (
     <FieldFrame {...{ label, hideLabel, error, hint, aside, style }}>
       {(ties) => (

@@ -1,3 +1,4 @@
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import ActionBar from '../components/ActionBar';
 import Button from '../components/Button';
@@ -12,7 +13,7 @@ import { showToast } from '../stores/toast';
  */
 export default function FormPage({ title, form, ns, saveLabel, save, onSaved, children }) {
   const { t } = useTranslation(ns);
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const allowLeave = useLeaveGuard(isDirty);
 
   const submit = form.handleSubmit((values) =>

@@ -1,14 +1,12 @@
 // The screens' way to drafts and the outbox. stores/outbox/entry.js describes an entry.
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { draftsKey } from '../api/assessments';
 import { useUser } from '../stores/session';
 import { outboxOf } from '../stores/outbox';
 import { isInOutbox, waitingIn } from '../stores/outbox/entry';
-import afterPaint from '../utils/afterPaint';
 import { usePolledQuery, usePolling } from './queries';
 
 /** begin, edit, answer, send, discard and the rest, as stores/outbox/createOutbox.js describes them. */
@@ -19,17 +17,11 @@ const useOutboxState = (select) => useStore(useDraftActions().store, useShallow(
 /** Whether the device's storage has been read. */
 export const useDraftsReady = () => useOutboxState((state) => state.ready);
 
-/** The entry, or what `select` takes from it. Only an entry whose state is 'draft' can be edited. */
-export const useDraft = (id, select = (entry) => entry) =>
-  useOutboxState((state) => select(state.entries[id]));
+const whole = (entry) => entry;
 
-/** As `useDraft`, for what can wait until a tap or a typed letter has been painted. */
-export function useDraftAfterPaint(id, select) {
-  const { store } = useDraftActions();
-  const subscribe = useCallback((redraw) => store.subscribe(() => afterPaint(redraw)), [store]);
-  const selectEntry = useShallow((state) => select(state.entries[id]));
-  return useStore({ ...store, subscribe }, selectEntry);
-}
+/** The entry, or what `select` takes from it. Only an entry whose state is 'draft' can be edited. */
+export const useDraft = (id, select = whole) =>
+  useOutboxState((state) => select(state.entries[id]));
 
 export const answerIn = (entry, itemCode) =>
   entry?.content.answers.find((answer) => answer.itemCode === itemCode);

@@ -1,11 +1,9 @@
 import { CommonActions } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import PageSurround from '../components/PageSurround';
-import TitleBar from '../components/TitleBar';
-import useSecondStep from '../components/useSecondStep';
 import { useUser } from '../stores/session';
 import { colors } from '../theme';
 import useWideScreen from '../hooks/useWideScreen';
@@ -22,15 +20,6 @@ function openMainScreen(navigation, home, name) {
   navigation.dispatch(CommonActions.reset({ ...state, index: stack.length - 1, routes: stack }));
 }
 
-function Opening({ name }) {
-  const { t } = useTranslation();
-  return (
-    <View aria-hidden inert style={styles.opening}>
-      <TitleBar title={t(`routes.${name}`)} />
-    </View>
-  );
-}
-
 /** Puts the main navigation around a screen, and tells its page the ways out. */
 export default function ScreenFrame({ route, navigation, children }) {
   const user = useUser();
@@ -40,21 +29,20 @@ export default function ScreenFrame({ route, navigation, children }) {
     navigation.getState().routes.findIndex(({ key }) => key === route.key),
   );
   const home = homeOf(user);
-  // A tap is answered at once by the new screen's title, and its contents follow.
-  const isDue = useSecondStep(route.name === home);
+  // Home stays under Settings, and words that no hook gave it would stay in the old language.
+  const { i18n } = useTranslation();
+  const contentKey = route.name === home ? i18n.language : null;
   const isMain = destinationsFor(user).all.some(({ name }) => name === route.name);
   const hasTabs = isMain && !wide;
 
-  const surround = useMemo(() => {
-    const goHome = () => openMainScreen(navigation, home, home);
-    const goBack = () => (navigation.canGoBack() ? navigation.goBack() : goHome());
-    return {
-      goBack: isMain && depth <= 1 ? null : goBack,
-      goHome: wide || hasTabs ? null : goHome,
-      topInset: wide ? 0 : top,
-      bottomInset: hasTabs ? 0 : bottom,
-    };
-  }, [navigation, home, isMain, depth, wide, hasTabs, top, bottom]);
+  const goHome = () => openMainScreen(navigation, home, home);
+  const goBack = () => (navigation.canGoBack() ? navigation.goBack() : goHome());
+  const surround = {
+    goBack: isMain && depth <= 1 ? null : goBack,
+    goHome: wide || hasTabs ? null : goHome,
+    topInset: wide ? 0 : top,
+    bottomInset: hasTabs ? 0 : bottom,
+  };
 
   const bar = (
     <MainNavigation
@@ -66,8 +54,8 @@ export default function ScreenFrame({ route, navigation, children }) {
   return (
     <View style={[styles.frame, { paddingLeft: left, paddingRight: right }]}>
       {wide && bar}
-      <PageSurround value={surround}>
-        {isDue ? children : <Opening name={route.name} />}
+      <PageSurround key={contentKey} value={surround}>
+        {children}
       </PageSurround>
       {isMain && <ReleaseNotice />}
       {hasTabs && bar}
@@ -77,5 +65,4 @@ export default function ScreenFrame({ route, navigation, children }) {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: colors.page },
-  opening: { flex: 1 },
 });

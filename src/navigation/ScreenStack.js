@@ -1,5 +1,4 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { useMemo } from 'react';
 import usePersistedCache from '../hooks/usePersistedCache';
 import { useUser } from '../stores/session';
 import { addFonts } from '../platform/fonts';
@@ -19,7 +18,7 @@ const frameScreen = (props) => <ScreenFrame {...props} />;
 export default function ScreenStack(containerProps) {
   const user = useUser();
   const isCacheReady = usePersistedCache(user.id);
-  const linking = useMemo(() => linkingFor(user), [user]);
+  const linking = linkingFor(user);
   if (!isCacheReady) return null;
   return (
     <NavigationContainer

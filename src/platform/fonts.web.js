@@ -1,5 +1,3 @@
-import afterPaint from '../utils/afterPaint';
-
 export const FONT_STYLESHEET = '/fonts/pretendard.css';
 
 export const fontStyle = {
@@ -17,5 +15,5 @@ const link = Object.assign(document.createElement('link'), {
 
 /** Call once a screen is drawn. Reading the font's many ranges sooner would hold back its paint. */
 export function addFonts() {
-  if (!link.isConnected) afterPaint(() => document.head.append(link));
+  if (!link.isConnected) document.head.append(link);
 }

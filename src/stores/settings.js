@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import afterPaint from '../utils/afterPaint';
 import { setPageLanguage } from '../platform/browserPage';
 import i18n, { deviceLanguage } from '../utils/i18n/index';
 import storedRecord from '../platform/storedRecord';
@@ -23,9 +22,6 @@ export async function loadSettings() {
 
 export async function changeSettings(changes) {
   useSettings.setState(changes);
-  const stored = storage.write(useSettings.getState());
-  // A new language redraws every screen, so the choice shows first.
-  await new Promise(afterPaint);
   applyLanguage();
-  return stored;
+  return storage.write(useSettings.getState());
 }

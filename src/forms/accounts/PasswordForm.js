@@ -24,6 +24,7 @@ const BLANK = { currentPassword: '', newPassword: '', repeated: '' };
 export default function PasswordForm({ temporary, onChanged }) {
   const { t } = useTranslation('accounts');
   const form = useForm({ resolver: zodResolver(schema), defaultValues: BLANK });
+  const { isSubmitting } = form.formState;
 
   const submit = form.handleSubmit(async ({ currentPassword, newPassword }) => {
     try {
@@ -62,9 +63,9 @@ export default function PasswordForm({ temporary, onChanged }) {
         label={t('password.repeat')}
         autoComplete="new-password"
         enterKeyHint="go"
-        onSubmitEditing={() => form.formState.isSubmitting || submit()}
+        onSubmitEditing={() => isSubmitting || submit()}
       />
-      <Button label={t('password.submit')} busy={form.formState.isSubmitting} onPress={submit} />
+      <Button label={t('password.submit')} busy={isSubmitting} onPress={submit} />
     </Column>
   );
 }

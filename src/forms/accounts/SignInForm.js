@@ -9,7 +9,7 @@ import { errorText } from '../../utils/i18n/errorText';
 
 // Plain state rather than react-hook-form and zod, which would slow every first visit.
 export default function SignInForm({ knownLoginId = '' }) {
-  const { t } = useTranslation('accounts');
+  const { t, i18n } = useTranslation('accounts');
   const endedBecause = useSession((session) => session.endedBecause);
   const [loginId, setLoginId] = useState(knownLoginId);
   const [password, setPassword] = useState('');
@@ -57,7 +57,9 @@ export default function SignInForm({ knownLoginId = '' }) {
         blurOnSubmit={false}
         onSubmitEditing={submit}
       />
-      {attempt?.error && <Notice tone="fail">{errorText(attempt.error, 'accounts')}</Notice>}
+      {attempt?.error && (
+        <Notice tone="fail">{errorText(attempt.error, 'accounts', i18n.language)}</Notice>
+      )}
       <Button label={t('signIn.submit')} busy={attempt?.busy} onPress={submit} />
     </Column>
   );

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
@@ -13,7 +12,7 @@ import { useWizard } from './WizardContext';
 const TILE_HEIGHT = 68;
 const NARROWEST_TILE = 72;
 
-const Face = memo(function Face({ choice, number, chosen }) {
+function Face({ choice, number, chosen }) {
   const { text, icon } = tones[choice.tone];
   return (
     <>
@@ -29,10 +28,10 @@ const Face = memo(function Face({ choice, number, chosen }) {
       )}
     </>
   );
-});
+}
 
 /** An item's one-tap answers, as equal tiles that keep their places from card to card. */
-function AnswerTiles({ item, choices, onChange }) {
+export default function AnswerTiles({ item, choices, onChange }) {
   const { id, fontScale, showsKeys } = useWizard();
   const value = useDraft(id, (draft) => chosenValue(answerIn(draft, item.code)));
   // Tiles wrap onto more rows before large text would break inside a word.
@@ -63,8 +62,6 @@ function AnswerTiles({ item, choices, onChange }) {
     </View>
   );
 }
-
-export default memo(AnswerTiles);
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm - 2 },

@@ -1,11 +1,10 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Notice from '../../components/Notice';
 import { BASIC_TONES } from '../../utils/i18n/reports/verdictTones';
 
 /** What a Basic finding means for the designation, said as soon as it is chosen. */
-function Consequence({ item, verdict }) {
+export default function Consequence({ item, verdict }) {
   const { t } = useTranslation('assessments');
   if (!verdict || verdict === 'compliant') return null;
   return (
@@ -17,5 +16,3 @@ function Consequence({ item, verdict }) {
     </Notice>
   );
 }
-
-export default memo(Consequence);

@@ -1,4 +1,4 @@
-import { createContext, memo, useContext, useMemo } from 'react';
+import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { answersByCode, fallsShort, isAnswered } from '../../../rules/assessments/answers.js';
@@ -18,16 +18,14 @@ const EarlierContext = createContext({});
 // An earlier answer is read against its own version, whose maximum may differ from today's.
 function useAnswersOf(report) {
   const items = useTemplate(report?.templateVersion).data?.items;
-  return useMemo(() => {
-    if (!items) return null;
-    const answers = answersByCode(report.answers);
-    return new Map(
-      items
-        .map((item) => ({ item, answer: answers.get(item.code), submittedAt: report.submittedAt }))
-        .filter(({ item, answer }) => isAnswered(item, answer))
-        .map((earlier) => [earlier.item.code, earlier]),
-    );
-  }, [items, report]);
+  if (!items) return null;
+  const answers = answersByCode(report.answers);
+  return new Map(
+    items
+      .map((item) => ({ item, answer: answers.get(item.code), submittedAt: report.submittedAt }))
+      .filter(({ item, answer }) => isAnswered(item, answer))
+      .map((earlier) => [earlier.item.code, earlier]),
+  );
 }
 
 /** Fetches once, for every item below it, the last answers of an officer and of the operator. */
@@ -36,7 +34,7 @@ export function WithEarlierAnswers({ premisesId, children }) {
   const officer = useAnswersOf(data?.officer);
   const self = useAnswersOf(data?.self);
   const unavailable = isError && !data;
-  const earlier = useMemo(() => ({ officer, self, unavailable }), [officer, self, unavailable]);
+  const earlier = { officer, self, unavailable };
   return <EarlierContext value={earlier}>{children}</EarlierContext>;
 }
 
@@ -47,10 +45,7 @@ export function EarlierUnavailable() {
   return <Notice icon="cloud-off">{t('earlier.unavailable')}</Notice>;
 }
 
-const EarlierAnswer = memo(function EarlierAnswer({
-  source,
-  earlier: { item, answer, submittedAt },
-}) {
+function EarlierAnswer({ source, earlier: { item, answer, submittedAt } }) {
   const { t } = useTranslation('assessments');
   const { t: reportText } = useTranslation('reports');
   const format = useFormat();
@@ -67,7 +62,7 @@ const EarlierAnswer = memo(function EarlierAnswer({
       {answer.photoIds?.length > 0 && <PhotoStrip photoIds={answer.photoIds} label={heading} />}
     </View>
   );
-});
+}
 
 /** What the last officer and the operator said of this item. It is shown, and never filled in. */
 export default function EarlierAnswers({ item, answer }) {

@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { fallsShort } from '../../../rules/assessments/answers.js';
@@ -15,7 +15,6 @@ import Remarks from './Remarks';
 import ScoreField from './ScoreField';
 import SideBySide from './SideBySide';
 import FocusTarget from './FocusTarget';
-import useFocusInView from './useFocusInView';
 import { useProgress, useWizard } from './WizardContext';
 
 // An answer without the words of its remarks, so that typing a note redraws the note alone.
@@ -25,7 +24,7 @@ function markOf(item, { byCode, problems }) {
   return { verdict, score, scoreText, bonusApplied, hasRemarks, wrong: problems.has(item.code) };
 }
 
-function ItemCard({ item }) {
+export default function ItemCard({ item }) {
   const { t } = useTranslation('assessments');
   const { t: reportText } = useTranslation('reports');
   const { id, byOfficer, moves } = useWizard();
@@ -33,22 +32,15 @@ function ItemCard({ item }) {
   const { code, area } = item;
   const mark = useProgress((progress) => markOf(item, progress));
   const { wrong, hasRemarks } = mark;
-  const choices = useMemo(() => choicesOf(item, t), [item, t]);
+  const choices = choicesOf(item, t);
   const scoreInput = useRef(null);
   const remarks = useRef(null);
 
-  const change = useCallback(
-    (patch) => {
-      drafts.answer(id, code, { ...patch, touchedAt: Date.now() });
-      moves.touch(code);
-    },
-    [drafts, id, code, moves],
-  );
-  const keepFocusInView = useFocusInView();
-  const goOn = useCallback(() => {
-    moves.step(code, 1);
-    keepFocusInView();
-  }, [moves, code, keepFocusInView]);
+  const change = (patch) => {
+    drafts.answer(id, code, { ...patch, touchedAt: Date.now() });
+    moves.touch(code);
+  };
+  const goOn = () => moves.step(code, 1);
 
   const commands = {
     choose(index, withNote) {
@@ -104,8 +96,6 @@ function ItemCard({ item }) {
     </FocusTarget>
   );
 }
-
-export default memo(ItemCard);
 
 const styles = StyleSheet.create({
   // When one card grows, a browser then moves those below it without painting them again.

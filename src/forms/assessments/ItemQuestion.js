@@ -1,8 +1,18 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 
-function ItemQuestion({ item }) {
+function Labelled({ label, text }) {
+  return (
+    <AppText variant="secondary">
+      <AppText variant="secondary" bold>
+        {label}
+      </AppText>{' '}
+      {text}
+    </AppText>
+  );
+}
+
+export default function ItemQuestion({ item }) {
   const { t } = useTranslation('assessments');
   const worth = item.area !== 'basic' && t(`item.worth.${item.area}`, { count: item.maxScore });
   return (
@@ -14,22 +24,10 @@ function ItemQuestion({ item }) {
         {item.title}
       </AppText>
       <AppText>{item.criterion}</AppText>
-      <AppText variant="secondary">
-        <AppText variant="secondary" bold>
-          {t('item.standard')}
-        </AppText>{' '}
-        {item.standard}
-      </AppText>
+      <Labelled label={t('item.standard')} text={item.standard} />
       {item.area === 'common' && Boolean(item.improvementText) && (
-        <AppText variant="secondary">
-          <AppText variant="secondary" bold>
-            {t('item.guidance')}
-          </AppText>{' '}
-          {item.improvementText}
-        </AppText>
+        <Labelled label={t('item.guidance')} text={item.improvementText} />
       )}
     </>
   );
 }
-
-export default memo(ItemQuestion);

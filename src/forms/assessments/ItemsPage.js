@@ -1,4 +1,3 @@
-import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BONUS_CAP } from '../../../rules/assessments/scoring.js';
 import AppText from '../../components/AppText';
@@ -6,19 +5,9 @@ import Column from '../../components/Column';
 import { EarlierUnavailable } from './EarlierAnswers';
 import ItemCard from './ItemCard';
 import { pageTitle } from './pages';
-import { useWizard } from './WizardContext';
 
-/** One page of items. Those below the screen are drawn just after it, so turning a page is quick. */
-function ItemsPage({ page, target }) {
+export default function ItemsPage({ page }) {
   const { t } = useTranslation('assessments');
-  const whole = useDeferredValue(true, false);
-  const upToTarget = Math.max(
-    page.items.findIndex(({ code }) => code === target),
-    0,
-  );
-  // The heading and one card fill a phone. Scrolling to a later card needs another below it.
-  const following = useWizard().wide || upToTarget > 0 ? 1 : 0;
-  const items = whole ? page.items : page.items.slice(0, upToTarget + 1 + following);
   return (
     <>
       <Column gap="xs">
@@ -28,11 +17,9 @@ function ItemsPage({ page, target }) {
         <AppText variant="secondary">{t(`intro.${page.step}`, { cap: BONUS_CAP })}</AppText>
       </Column>
       {page.key === 'basic' && <EarlierUnavailable />}
-      {items.map((item) => (
+      {page.items.map((item) => (
         <ItemCard key={item.code} item={item} />
       ))}
     </>
   );
 }
-
-export default memo(ItemsPage);

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
@@ -10,7 +9,7 @@ import { pageTitle } from './pages';
 import { useProgress, useWizard } from './WizardContext';
 
 /** A section with how much of it is answered. */
-function PageLink({ page, current, asTile }) {
+export default function PageLink({ page, current, asTile }) {
   const { t } = useTranslation('assessments');
   const { moves } = useWizard();
   const done = useProgress(({ doneOf }) => doneOf(page.items));
@@ -34,8 +33,6 @@ function PageLink({ page, current, asTile }) {
     </Touchable>
   );
 }
-
-export default memo(PageLink);
 
 const styles = StyleSheet.create({
   link: { minHeight: layout.target, justifyContent: 'space-between', borderRadius: radius.chip },

@@ -1,4 +1,4 @@
-import { memo, useCallback, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NOTE_LIMIT, PHOTOS_PER_ANSWER } from '../../../rules/limits.js';
 import { typedCorrectBy } from '../../../rules/assessments/answerForm.js';
@@ -11,7 +11,7 @@ import PhotoField from '../photos/PhotoField';
 import useAnswerForm from './useAnswerForm';
 import { useWizard } from './WizardContext';
 
-const Photos = memo(function Photos({ label, photoIds, onChange }) {
+function Photos({ label, photoIds, onChange }) {
   return (
     <PhotoField
       premisesId={useWizard().premisesId}
@@ -21,9 +21,9 @@ const Photos = memo(function Photos({ label, photoIds, onChange }) {
       label={label}
     />
   );
-});
+}
 
-const Remedy = memo(function Remedy({ itemCode, control, onChange }) {
+function Remedy({ itemCode, control, onChange }) {
   const { t } = useTranslation('assessments');
   const { id, firstDay } = useWizard();
   const onSite = useDraft(id, (draft) => answerIn(draft, itemCode)?.correctedOnSite);
@@ -48,7 +48,7 @@ const Remedy = memo(function Remedy({ itemCode, control, onChange }) {
       )}
     </>
   );
-});
+}
 
 function Fields({ item, finding, wrong, onChange, onFocus, noteRef }) {
   const { t } = useTranslation('assessments');
@@ -75,23 +75,23 @@ function Fields({ item, finding, wrong, onChange, onFocus, noteRef }) {
   );
 }
 
-const AddNote = memo(function AddNote({ onPress }) {
+function AddNote({ onPress }) {
   const { t } = useTranslation('assessments');
   return <Button label={t('note.add')} icon="edit-3" variant="quiet" compact onPress={onPress} />;
-});
+}
 
 /**
  * An answer's note and photos and, for an officer's finding, what is to be done about it. They
  * unfold by themselves for a finding. `ref` gets `openNote()`.
  */
-function Remarks({ item, finding, hasRemarks, wrong, onChange, ref }) {
+export default function Remarks({ item, finding, hasRemarks, wrong, onChange, ref }) {
   const noteInput = useRef(null);
   const [requests, setRequests] = useState(0);
   // Once written in, the note stays open even while it is empty.
   const [visited, setVisited] = useState(false);
 
-  const openNote = useCallback(() => setRequests((count) => count + 1), []);
-  useImperativeHandle(ref, () => ({ openNote }), [openNote]);
+  const openNote = () => setRequests((count) => count + 1);
+  useImperativeHandle(ref, () => ({ openNote }));
   useLayoutEffect(() => {
     if (requests > 0) noteInput.current.focus();
   }, [requests]);
@@ -105,5 +105,3 @@ function Remarks({ item, finding, hasRemarks, wrong, onChange, ref }) {
     />
   );
 }
-
-export default memo(Remarks);

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { typedScore } from '../../../rules/assessments/answerForm.js';
@@ -8,10 +7,8 @@ import FormField from '../../components/FormField';
 import Row from '../../components/Row';
 import { layout, spacing } from '../../theme';
 import useAnswerForm from './useAnswerForm';
-import { useWizard } from './WizardContext';
 
-// Memoised, since the form itself redraws it when the score changes.
-const ScoreInput = memo(function ScoreInput({ maxScore, control, onChange, onDone, ref }) {
+function ScoreInput({ maxScore, control, onChange, onDone, ref }) {
   const { t } = useTranslation('assessments');
   return (
     <FormField
@@ -33,20 +30,17 @@ const ScoreInput = memo(function ScoreInput({ maxScore, control, onChange, onDon
       inputStyle={styles.input}
     />
   );
-});
+}
 
 /** A score between the quick choices: stepped by half points, or typed. */
-function ScoreField({ item, mark, wrong, onChange, onDone, ref }) {
+export default function ScoreField({ item, mark, wrong, onChange, onDone, ref }) {
   const { t } = useTranslation('assessments');
   const { maxScore } = item;
   const { score } = mark;
-  const { readProgress } = useWizard();
   const { control, setValue } = useAnswerForm(item, mark, wrong);
 
   function stepBy(step, ifUnanswered) {
-    // `mark` is a frame behind a tap on a tile.
-    const from = readProgress().byCode.get(item.code)?.score ?? ifUnanswered;
-    const next = Math.min(Math.max(from + step, 0), maxScore);
+    const next = Math.min(Math.max((score ?? ifUnanswered) + step, 0), maxScore);
     setValue('score', String(next), { shouldValidate: true });
     onChange({ score: next, scoreText: '' });
   }
@@ -75,8 +69,6 @@ function ScoreField({ item, mark, wrong, onChange, onDone, ref }) {
     </Row>
   );
 }
-
-export default memo(ScoreField);
 
 const styles = StyleSheet.create({
   step: { minHeight: layout.target + spacing.xs },

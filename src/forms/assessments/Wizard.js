@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { itemInLanguage } from '../../../rules/checklists/itemTexts.js';
@@ -29,14 +29,12 @@ function useChecklist(id, template) {
   const { premisesId, type, startedAt } = drafts.read(id).content;
   const firstDay = useFormat().dayOf(startedAt);
 
-  return useMemo(() => {
-    const pages = pagesOf(template.items.map((item) => itemInLanguage(item, i18n.language)));
-    const items = pages.flatMap((page) => page.items);
-    const reader = createProgressReader(items, firstDay);
-    const readProgress = () => reader.read(drafts.read(id).content.answers);
-    const byOfficer = type !== 'self';
-    return { id, premisesId, byOfficer, firstDay, items, pages, reader, readProgress };
-  }, [id, premisesId, type, firstDay, template, i18n.language, drafts]);
+  const pages = pagesOf(template.items.map((item) => itemInLanguage(item, i18n.language)));
+  const items = pages.flatMap((page) => page.items);
+  const reader = createProgressReader(items, firstDay);
+  const readProgress = () => reader.read(drafts.read(id).content.answers);
+  const byOfficer = type !== 'self';
+  return { id, premisesId, byOfficer, firstDay, items, pages, reader, readProgress };
 }
 
 /** Basic, General, Common and Review for one draft. `notice` and `saveStatus` are nodes. */
@@ -49,21 +47,14 @@ export default function Wizard(props) {
   const { pinsSteps, pinsStatus, measureSteps } = usePinning();
   const scrollRef = useRef(null);
   const checklist = useChecklist(id, template);
-  const { place, chosenPage, moves } = useMoves(checklist, pageKey, scrollRef);
+  const { page, moves } = useMoves(checklist, pageKey, scrollRef);
   useConflictInView(id, scrollRef);
-  const wizard = useMemo(
-    () => ({ ...checklist, moves, scrollRef, onSubmitted, wide, showsKeys, fontScale }),
-    [checklist, moves, onSubmitted, wide, showsKeys, fontScale],
-  );
-  const { page } = place;
-
-  // Changing the URL redraws the navigator, which can wait until the page has been painted.
-  const settledKey = useDeferredValue(page.key);
-  useEffect(() => onPageChange(settledKey), [settledKey, onPageChange]);
+  const wizard = { ...checklist, moves, scrollRef, onSubmitted, wide, showsKeys, fontScale };
+  useEffect(() => onPageChange(page.key), [page.key, onPageChange]);
 
   const steps = (
     <View onLayout={measureSteps}>
-      <StepTabs page={chosenPage} />
+      <StepTabs page={page} />
     </View>
   );
   // On lines of their own, so that the bar keeps its height as the words change.
@@ -84,7 +75,7 @@ export default function Wizard(props) {
         scroll={false}
         footer={
           <ActionBar status={pinsStatus && barStatus}>
-            <PageActions page={chosenPage} />
+            <PageActions page={page} />
           </ActionBar>
         }
       >
@@ -97,14 +88,14 @@ export default function Wizard(props) {
             {!pinsSteps && steps}
             {!pinsStatus && status}
             {notice}
-            {!wide && <SectionLinks step={page.step} current={chosenPage} />}
+            {!wide && <SectionLinks step={page.step} current={page} />}
             {page === REVIEW ? (
               <ReviewPage onDiscard={onDiscard} />
             ) : (
-              <ItemsPage key={page.key} page={page} target={place.name} />
+              <ItemsPage key={page.key} page={page} />
             )}
           </ScrollView>
-          {wide && <SidePanel page={chosenPage} />}
+          {wide && <SidePanel page={page} />}
         </View>
       </Page>
     </WizardContext>

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { countCharacters } from '../../../rules/text.js';
@@ -15,7 +14,7 @@ import { vouchFor, withText } from './entries';
 const SINGLE_LINE = ['section', 'title'];
 
 /** One text of an item, in both languages. `onEdit` takes a function of the entry. */
-function BilingualField({ field, wording, stale, problem, autoFocus, onEdit }) {
+export default function BilingualField({ field, wording, stale, problem, autoFocus, onEdit }) {
   const { t, i18n } = useTranslation('checklists');
   const labelIn = (language) => `${t(`fields.${field}`)} (${t(`languages.${language}`)})`;
 
@@ -62,8 +61,6 @@ function BilingualField({ field, wording, stale, problem, autoFocus, onEdit }) {
     </Column>
   );
 }
-
-export default memo(BilingualField);
 
 const styles = StyleSheet.create({
   half: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },

@@ -1,4 +1,4 @@
-import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AREAS } from '../../../rules/vocabulary.js';
 import AppText from '../../components/AppText';
@@ -12,43 +12,33 @@ import useLeaveGuard from '../../hooks/useLeaveGuard';
 import newId from '../../platform/newId';
 import { entryOf, newEntry, settled } from './entries';
 import EntryCard from './EntryCard';
-import { TypedEntries } from './EntryFields';
 import PublishBar from './PublishBar';
 import review from './review';
 
-const Editor = memo(function Editor({ current, edits, unsaved, change }) {
+export default function ChecklistEditor({ current, edits, unsaved, change }) {
   const { t } = useTranslation('checklists');
   const format = useFormat();
   const [area, setArea] = useState(AREAS[0]);
   const [openKey, setOpenKey] = useState(null);
   useLeaveGuard(unsaved);
 
-  const untouched = useMemo(
-    () => ({ basedOnVersion: current.version, entries: current.items.map(entryOf) }),
-    [current],
-  );
+  const untouched = { basedOnVersion: current.version, entries: current.items.map(entryOf) };
   const { basedOnVersion, entries } = edits ?? untouched;
-  const verdict = useMemo(() => review(entries, current), [entries, current]);
+  const verdict = review(entries, current);
   const inArea = (name) => entries.filter((entry) => entry.area === name);
   const shown = inArea(area);
 
-  const changeEntries = useCallback(
-    (update) =>
-      change((latest) => {
-        const before = latest ?? untouched;
-        return { ...before, entries: update(before.entries) };
-      }),
-    [change, untouched],
-  );
+  const changeEntries = (update) =>
+    change((latest) => {
+      const before = latest ?? untouched;
+      return { ...before, entries: update(before.entries) };
+    });
 
-  const open = useCallback(
-    (key) => {
-      const settle = (entry) => (entry.key === key ? settled(entry) : entry);
-      change((latest) => latest && { ...latest, entries: latest.entries.map(settle) });
-      setOpenKey(key);
-    },
-    [change],
-  );
+  const open = (key) => {
+    const settle = (entry) => (entry.key === key ? settled(entry) : entry);
+    change((latest) => latest && { ...latest, entries: latest.entries.map(settle) });
+    setOpenKey(key);
+  };
 
   function add() {
     const key = newId();
@@ -114,14 +104,5 @@ const Editor = memo(function Editor({ current, edits, unsaved, change }) {
       </Column>
       <Button label={t('add')} icon="plus" variant="secondary" onPress={add} />
     </Page>
-  );
-});
-
-/** A typed letter shows in its field at once, and the rest of the page is checked just after. */
-export default function ChecklistEditor({ edits, ...props }) {
-  return (
-    <TypedEntries value={edits?.entries}>
-      <Editor edits={useDeferredValue(edits)} {...props} />
-    </TypedEntries>
   );
 }

@@ -1,4 +1,3 @@
-import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -14,7 +13,15 @@ const isOnlyStale = (problems) =>
   Object.values(problems).every((code) => code === 'staleTranslation');
 
 /** `changeEntries` takes a function of the whole list. */
-function EntryCard({ entry, problems, isOpen, isFirst, isLast, onOpen, changeEntries }) {
+export default function EntryCard({
+  entry,
+  problems,
+  isOpen,
+  isFirst,
+  isLast,
+  onOpen,
+  changeEntries,
+}) {
   const { t, i18n } = useTranslation('checklists');
   const { key, code, area } = entry;
   const title = `${code} ${shownText(entry, 'title', i18n.language)}`.trim();
@@ -22,13 +29,10 @@ function EntryCard({ entry, problems, isOpen, isFirst, isLast, onOpen, changeEnt
   const facts = [shownText(entry, 'section', i18n.language), points].filter(Boolean).join(' · ');
   const tone = problems && (isOnlyStale(problems) ? 'attention' : 'fail');
 
-  const edit = useCallback(
-    (update) =>
-      changeEntries((entries) =>
-        entries.map((each) => (each.key === key ? { ...update(each), edited: true } : each)),
-      ),
-    [changeEntries, key],
-  );
+  const edit = (update) =>
+    changeEntries((entries) =>
+      entries.map((each) => (each.key === key ? { ...update(each), edited: true } : each)),
+    );
 
   async function remove() {
     const agreed = await confirm({
@@ -86,8 +90,6 @@ function EntryCard({ entry, problems, isOpen, isFirst, isLast, onOpen, changeEnt
     </Card>
   );
 }
-
-export default memo(EntryCard);
 
 const styles = StyleSheet.create({
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },

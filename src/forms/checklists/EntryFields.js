@@ -1,4 +1,3 @@
-import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ITEM_TEXT_FIELDS } from '../../../rules/checklists/itemTexts.js';
 import AppText from '../../components/AppText';
@@ -8,11 +7,7 @@ import { problemText } from '../../utils/i18n/problems';
 import BilingualField from './BilingualField';
 import { staleLanguage } from './entries';
 
-/** The entries as typed, which those in the list trail by a moment. */
-export const TypedEntries = createContext(undefined);
-
-export default function EntryFields({ entry: listed, problems = {}, onEdit }) {
-  const entry = useContext(TypedEntries)?.find(({ key }) => key === listed.key) ?? listed;
+export default function EntryFields({ entry, problems = {}, onEdit }) {
   const { t } = useTranslation('checklists');
   const isBasic = entry.area === 'basic';
   const texts = ITEM_TEXT_FIELDS.filter((field) => isBasic || field !== 'actionGuidance');

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isOpen } from '../../../rules/appointments/transitions.js';
@@ -33,7 +32,7 @@ export default function ConsultingForm({ form, premises, amending }) {
   const known = useProgrammes(premises.id).data;
   const progress = known ?? UNKNOWN_PROGRESS;
   const { items } = useAppointments({ premisesId: premises.id });
-  const appointments = useMemo(() => items.filter(isOpen).sort(soonestFirst), [items]);
+  const appointments = items.filter(isOpen).sort(soonestFirst);
   useSuggestions(form, { progress, appointments });
 
   const passage = (name) => (

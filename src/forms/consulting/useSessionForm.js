@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { sessionContent } from '../../../rules/consulting/progress.js';
 import { sessionUpTo } from '../../../rules/consulting/schemas.js';
@@ -20,34 +19,32 @@ export default function useSessionForm(id) {
     mode: 'onTouched',
   });
 
-  return useMemo(() => {
-    const { control, setValue, getValues, handleSubmit } = form;
-    const keep = (changes) =>
-      drafts.edit(id, ({ local }) => ({ ...changes, local: { ...local, touched: true } }));
-    const show = (changes) =>
-      Object.entries(changes).forEach(([name, value]) =>
-        setValue(name, value, { shouldValidate: Boolean(value) }),
-      );
-    return {
+  const { control, setValue, getValues, handleSubmit } = form;
+  const keep = (changes) =>
+    drafts.edit(id, ({ local }) => ({ ...changes, local: { ...local, touched: true } }));
+  const show = (changes) =>
+    Object.entries(changes).forEach(([name, value]) =>
+      setValue(name, value, { shouldValidate: Boolean(value) }),
+    );
+  return {
+    control,
+    getValues,
+    handleSubmit,
+    field: (name) => ({
       control,
-      getValues,
-      handleSubmit,
-      field: (name) => ({
-        control,
-        name,
-        ns: 'consulting',
-        onChange: (value) => keep({ [name]: value }),
-      }),
-      set(changes) {
-        show(changes);
-        keep(changes);
-      },
-      suggest(changes) {
-        const { local } = drafts.read(id).content;
-        if (local?.touched || local?.amending) return;
-        show(changes);
-        drafts.edit(id, changes);
-      },
-    };
-  }, [form, drafts, id]);
+      name,
+      ns: 'consulting',
+      onChange: (value) => keep({ [name]: value }),
+    }),
+    set(changes) {
+      show(changes);
+      keep(changes);
+    },
+    suggest(changes) {
+      const { local } = drafts.read(id).content;
+      if (local?.touched || local?.amending) return;
+      show(changes);
+      drafts.edit(id, changes);
+    },
+  };
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
-import Button from '../../components/Button';
+import MoreButton from '../../components/MoreButton';
 import QueryState from '../../components/QueryState';
 import Section from '../../components/Section';
 import { useAppointments } from '../../hooks/appointments';
@@ -28,14 +28,7 @@ export default function PremisesAppointments({ premisesId }) {
       >
         {() => listed.map((each) => <ListedAppointment key={each.id} appointment={each} />)}
       </QueryState>
-      {query.hasNextPage && (
-        <Button
-          label={t('atPremises.earlier')}
-          variant="quiet"
-          busy={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <MoreButton query={query} label={t('atPremises.earlier')} variant="quiet" />
     </Section>
   );
 }

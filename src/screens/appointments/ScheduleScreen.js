@@ -1,4 +1,3 @@
-import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { addMonths } from '../../../rules/calendar.js';
@@ -19,7 +18,7 @@ import ShareProgress from '../consulting/ShareProgress';
 
 const MONTH = /^2\d{3}-(0[1-9]|1[0-2])$/;
 
-const MonthList = memo(function MonthList({ month, role }) {
+function MonthList({ month, role }) {
   const { t } = useTranslation('appointments');
   const format = useFormat();
   const query = useAppointments({ month });
@@ -45,14 +44,13 @@ const MonthList = memo(function MonthList({ month, role }) {
       empty={<EmptyState icon="calendar" title={t('empty.title')} message={t(`empty.${role}`)} />}
     />
   );
-});
+}
 
 export default function ScheduleScreen({ navigation, route }) {
   const { t } = useTranslation('appointments');
   const format = useFormat();
   const { role } = useUser();
   const month = MONTH.test(route.params?.month) ? route.params.month : format.today().slice(0, 7);
-  const listedMonth = useDeferredValue(month);
 
   const turn = (count) =>
     navigation.setParams({ month: addMonths(`${month}-01`, count).slice(0, 7) });
@@ -88,7 +86,7 @@ export default function ScheduleScreen({ navigation, route }) {
         )
       }
     >
-      <MonthList key={listedMonth} month={listedMonth} role={role} />
+      <MonthList key={month} month={month} role={role} />
     </Page>
   );
 }

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import Busy from '../../components/Busy';
 import Button from '../../components/Button';
@@ -51,8 +50,8 @@ export default function AssessmentScreen({ navigation, route }) {
   const template = useTemplate(draft.templateVersion);
   const discard = useDiscardAssessment();
 
-  const showReport = useCallback(() => navigation.replace('Report', { id }), [navigation, id]);
-  const showPageInUrl = useCallback((key) => navigation.setParams({ step: key }), [navigation]);
+  const showReport = () => navigation.replace('Report', { id });
+  const showPageInUrl = (key) => navigation.setParams({ step: key });
 
   async function discardAndLeave() {
     if (!(await discard(id))) return;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { mostPressingFirst } from '../../../rules/corrections/moves.js';
 import AppText from '../../components/AppText';
-import Button from '../../components/Button';
+import MoreButton from '../../components/MoreButton';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import PillTabs from '../../components/PillTabs';
@@ -72,14 +72,7 @@ export default function CorrectionsScreen({ route }) {
                 form={formFor(correction)}
               />
             ))}
-            {query.hasNextPage && (
-              <Button
-                variant="secondary"
-                label={t('common:actions.more')}
-                busy={query.isFetchingNextPage}
-                onPress={query.fetchNextPage}
-              />
-            )}
+            <MoreButton query={query} />
             <AppText variant="secondary">{t('unchanged')}</AppText>
           </>
         )}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
-import Button from '../../components/Button';
+import MoreButton from '../../components/MoreButton';
 import QueryState from '../../components/QueryState';
 import Section from '../../components/Section';
 import { useHistory } from '../../hooks/history';
@@ -29,14 +29,7 @@ export default function PremisesTimeline({ premisesId }) {
           ))
         }
       </QueryState>
-      {history.hasNextPage && (
-        <Button
-          variant="secondary"
-          label={t('history.more')}
-          busy={history.isFetchingNextPage}
-          onPress={history.fetchNextPage}
-        />
-      )}
+      <MoreButton query={history} label={t('history.more')} />
     </Section>
   );
 }

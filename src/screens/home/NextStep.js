@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -8,7 +7,7 @@ import { useOpenDrafts, useOutbox } from '../../hooks/outbox';
 import { useStartAssessment } from '../../hooks/assessments';
 import OpenDrafts from '../outbox/OpenDrafts';
 
-const StartButton = memo(function StartButton({ premises, variant }) {
+function StartButton({ premises, variant }) {
   const { t } = useTranslation('home');
   const start = useStartAssessment();
   return (
@@ -19,7 +18,7 @@ const StartButton = memo(function StartButton({ premises, variant }) {
       onPress={() => start({ premises, type: 'self' })}
     />
   );
-});
+}
 
 /** Home's one filled button: continue the open assessment, or else start one. */
 export default function NextStep({ premises, hasNoReports }) {

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
@@ -45,8 +44,6 @@ export default function OperatorHomeScreen({ navigation }) {
   const { t } = useTranslation('home');
   const { premisesId, premisesName, government } = useUser();
   const wide = useWideScreen();
-  // On a phone, what lies below the first screenful is drawn a moment later.
-  const restIsDue = useDeferredValue(true, wide);
   const premises = usePremises(premisesId);
   const reports = useReports({ limit: RECENT_REPORTS });
   const name = premises.data?.name ?? premisesName;
@@ -71,15 +68,14 @@ export default function OperatorHomeScreen({ navigation }) {
           <OpenCorrections premisesId={premisesId} />
           {wide && recent}
         </Column>
-        {restIsDue && (
-          <Column gap="xl" style={wide && styles.side}>
-            <NextAppointment premisesId={premisesId} />
-            <LatestConsulting />
-            {!wide && recent}
-            {hasDesignation && <DesignationSummary premises={premises.data} />}
-            <Shortcuts />
-          </Column>
-        )}
+
+        <Column gap="xl" style={wide && styles.side}>
+          <NextAppointment premisesId={premisesId} />
+          <LatestConsulting />
+          {!wide && recent}
+          {hasDesignation && <DesignationSummary premises={premises.data} />}
+          <Shortcuts />
+        </Column>
       </Column>
     </Page>
   );

@@ -1,5 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { scoreAssessment } from '../../../rules/assessments/scoring.js';
@@ -54,19 +53,15 @@ function OpenDraft({ draft: { id, content, updatedAt }, namesPremises }) {
   );
 }
 
-// Under the wizard a card is hidden, and need not follow each answer.
-const RestingDraft = memo(OpenDraft, (_, next) => next.hidden);
-
 /** The user's unfinished assessments, of one premises or of all. Draws nothing without any. */
 export default function OpenDrafts({ premisesId }) {
   const drafts = useOpenDrafts({ kind: 'assessment', premisesId });
   const namesPremises = useUser()?.role === 'officer' && !premisesId;
-  const hidden = !useIsFocused();
   if (drafts.length === 0) return null;
   return (
     <Column>
       {drafts.map((draft) => (
-        <RestingDraft hidden={hidden} key={draft.id} draft={draft} namesPremises={namesPremises} />
+        <OpenDraft key={draft.id} draft={draft} namesPremises={namesPremises} />
       ))}
     </Column>
   );

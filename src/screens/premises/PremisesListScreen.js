@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RENEWAL_NOTICE_DAYS } from '../../../rules/designation/decisions.js';
@@ -84,11 +84,8 @@ export default function PremisesListScreen({ navigation, route: { params = {} } 
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query.term, view, filters.designation, filters.consultingStatus]);
 
-  const open = useCallback(({ id }) => navigation.navigate('PremisesDetail', { id }), [navigation]);
-  const renderItem = useCallback(
-    ({ item }) => <PremisesRow premises={item} wide={wide} onOpen={open} />,
-    [wide, open],
-  );
+  const open = ({ id }) => navigation.navigate('PremisesDetail', { id });
+  const renderItem = ({ item }) => <PremisesRow premises={item} wide={wide} onOpen={open} />;
 
   const toolbar = (
     <>

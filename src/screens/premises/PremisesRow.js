@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatBizRegNo } from '../../../rules/text.js';
 import AppText from '../../components/AppText';
@@ -80,7 +79,7 @@ export function PremisesTableHeader() {
   return <TableHeader columns={titled} />;
 }
 
-function PremisesRow({ premises, wide, onOpen }) {
+export default function PremisesRow({ premises, wide, onOpen }) {
   if (wide) return <TableRow columns={COLUMNS} row={premises} onPress={onOpen} />;
   const verdicts = [premises.lastVerdict, premises.officerVerdict];
   const worst = WORST_FIRST.find((verdict) => verdicts.includes(verdict));
@@ -93,5 +92,3 @@ function PremisesRow({ premises, wide, onOpen }) {
     </Card>
   );
 }
-
-export default memo(PremisesRow);

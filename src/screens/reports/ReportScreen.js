@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -23,10 +22,7 @@ import ReportActions from './ReportActions';
 function useReportWords(report) {
   const { t, i18n } = useTranslation('reports');
   const format = useFormat();
-  return useMemo(
-    () => report && describeReport(report, { t, format, language: i18n.language }),
-    [report, t, format, i18n.language],
-  );
+  return report && describeReport(report, { t, format, language: i18n.language });
 }
 
 function Subject({ words, onPress }) {

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { REPORT_FILTERS, usableFilters } from '../../../rules/reports/schemas.js';
@@ -25,10 +24,7 @@ const PANEL_WIDTH = 300;
 function ReportList({ filters, showPremises, ...list }) {
   const format = useFormat();
   const query = useReports(filters);
-  const rows = useMemo(
-    () => underDayHeadings(query.items, (report) => format.dayOf(report.submittedAt)),
-    [query.items, format],
-  );
+  const rows = underDayHeadings(query.items, (report) => format.dayOf(report.submittedAt));
   return (
     <PagedList
       {...list}
@@ -83,11 +79,7 @@ export default function ReportsScreen({ route, navigation }) {
             <>
               {!hasPanel && (isOfficer || clear) && (
                 <Row>
-                  {isOfficer && (
-                    <FilterDialog inUse={inUse} long>
-                      {fields}
-                    </FilterDialog>
-                  )}
+                  {isOfficer && <FilterDialog inUse={inUse}>{fields}</FilterDialog>}
                   {clear}
                 </Row>
               )}

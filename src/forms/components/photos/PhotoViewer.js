@@ -3,7 +3,6 @@ import { Image, StyleSheet } from 'react-native';
 import Busy from '../../../components/Busy';
 import Dialog from '../../../components/Dialog';
 import Notice from '../../../components/Notice';
-import useSecondStep from '../../../components/useSecondStep';
 import { usePhoto } from '../../../hooks/photos';
 import { layout } from '../../../theme';
 
@@ -26,10 +25,9 @@ function Picture({ id, name, thumbnail }) {
 
 /** The photo at full size. Its thumbnail stands in until then, and where there is no signal. */
 export default function PhotoViewer({ onClose, ...photo }) {
-  const isDue = useSecondStep();
   return (
     <Dialog visible scroll={false} title={photo.name} onClose={onClose} style={styles.dialog}>
-      {isDue && <Picture {...photo} />}
+      <Picture {...photo} />
     </Dialog>
   );
 }

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
@@ -42,7 +41,7 @@ function Remarks({ item, remarks, photoIds }) {
   );
 }
 
-export const ItemCard = memo(function ItemCard({ row }) {
+export function ItemCard({ row }) {
   const { t } = useTranslation('reports');
   const { item, answer, remarks } = row;
   // With no note, the unmet standard is the finding, and a card need not say it twice.
@@ -63,7 +62,7 @@ export const ItemCard = memo(function ItemCard({ row }) {
       <Remarks {...row} />
     </Card>
   );
-});
+}
 
 const COLUMNS = [
   { key: 'item', flex: 5, render: (row) => <Question item={row.item} /> },
@@ -90,6 +89,6 @@ export function ItemTableHeader() {
   return <TableHeader columns={columns} inTable />;
 }
 
-export const ItemTableRow = memo(function ItemTableRow({ row }) {
+export function ItemTableRow({ row }) {
   return <TableRow columns={COLUMNS} row={row} inTable />;
-});
+}

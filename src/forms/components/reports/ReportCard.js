@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import useFormat from '../../../hooks/useFormat';
@@ -12,7 +11,7 @@ import VerdictChip from './VerdictChip';
 import wholeDates from '../../../components/wholeDates';
 
 /** A listed report. Children join its chips. */
-function ReportCard({ report, showPremises, underDayHeading, children }) {
+export default function ReportCard({ report, showPremises, underDayHeading, children }) {
   const { t } = useTranslation('reports');
   const format = useFormat();
   const navigation = useNavigation();
@@ -47,8 +46,6 @@ function ReportCard({ report, showPremises, underDayHeading, children }) {
     </Card>
   );
 }
-
-export default memo(ReportCard);
 
 const styles = StyleSheet.create({
   about: { flex: 1 },

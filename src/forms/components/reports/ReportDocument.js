@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -11,11 +11,9 @@ import { problemsIn } from '../../../utils/i18n/reports/items';
 import useWideScreen from '../../../hooks/useWideScreen';
 import { ItemCard, ItemTableHeader, ItemTableRow } from './ItemRows';
 
-const NO_GROUPS = [];
-
 const countRows = (groups) => groups.reduce((count, { rows }) => count + rows.length, 0);
 
-const Group = memo(function Group({ title, rows, wide }) {
+function Group({ title, rows, wide }) {
   return (
     <Column>
       <AppText variant="cardTitle" level={3}>
@@ -33,16 +31,15 @@ const Group = memo(function Group({ title, rows, wide }) {
       )}
     </Column>
   );
-});
+}
 
 /** The wizard's read-only twin: a sheet with ruled tables, whose rows stack as cards on phones. */
 export default function ReportDocument({ words }) {
   const { t } = useTranslation('reports');
   const wide = useWideScreen();
   const [problemsOnly, setProblemsOnly] = useState(false);
-  const problems = useMemo(() => problemsIn(words.groups), [words.groups]);
-  // The verdict and the switch are painted first; a long checklist follows without holding them up.
-  const groups = useDeferredValue(problemsOnly ? problems : words.groups, NO_GROUPS);
+  const problems = problemsIn(words.groups);
+  const groups = problemsOnly ? problems : words.groups;
   const counts = { count: countRows(problems), total: countRows(words.groups) };
 
   return (
