@@ -38,7 +38,7 @@ test('half-point steps start from the last tap, however quick, and stop at the m
   const card = await showItem(page, itemOf('G14'));
   const tapWithinOneFrame = (names) =>
     card.evaluate((element, wanted) => {
-      const buttons = [...element.querySelectorAll('button')];
+      const buttons = [...element.querySelectorAll('button, [role=radio]')];
       for (const name of wanted) {
         buttons.find((one) => (one.ariaLabel ?? one.textContent) === name).click();
       }

@@ -34,7 +34,7 @@ export function focusRegion(region) {
 export function catchLostFocus(main) {
   const frame = requestAnimationFrame(() => {
     const focused = document.activeElement;
-    if (focused === document.body || !focused.offsetParent) focusRegion(main);
+    if (focused === document.body || focused.closest('[aria-hidden="true"]')) focusRegion(main);
   });
   return () => cancelAnimationFrame(frame);
 }

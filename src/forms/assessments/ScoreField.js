@@ -7,6 +7,7 @@ import FormField from '../../components/FormField';
 import Row from '../../components/Row';
 import { layout, spacing } from '../../theme';
 import useAnswerForm from './useAnswerForm';
+import { useWizard } from './WizardContext';
 
 function ScoreInput({ maxScore, control, onChange, onDone, ref }) {
   const { t } = useTranslation('assessments');
@@ -37,10 +38,13 @@ export default function ScoreField({ item, mark, wrong, onChange, onDone, ref })
   const { t } = useTranslation('assessments');
   const { maxScore } = item;
   const { score } = mark;
+  const { readProgress } = useWizard();
   const { control, setValue } = useAnswerForm(item, mark, wrong);
 
   function stepBy(step, ifUnanswered) {
-    const next = Math.min(Math.max((score ?? ifUnanswered) + step, 0), maxScore);
+    // A second tap can come before the first is drawn.
+    const from = readProgress().byCode.get(item.code)?.score ?? ifUnanswered;
+    const next = Math.min(Math.max(from + step, 0), maxScore);
     setValue('score', String(next), { shouldValidate: true });
     onChange({ score: next, scoreText: '' });
   }

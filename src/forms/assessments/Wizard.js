@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { itemInLanguage } from '../../../rules/checklists/itemTexts.js';
@@ -23,18 +23,24 @@ import useMoves from './useMoves';
 import usePinning from './usePinning';
 import { WizardContext } from './WizardContext';
 
-function useChecklist(id, template) {
-  const { i18n } = useTranslation();
-  const drafts = useDraftActions();
+function checklistOf({ id, template, drafts, format, language }) {
   const { premisesId, type, startedAt } = drafts.read(id).content;
-  const firstDay = useFormat().dayOf(startedAt);
-
-  const pages = pagesOf(template.items.map((item) => itemInLanguage(item, i18n.language)));
+  const firstDay = format.dayOf(startedAt);
+  const pages = pagesOf(template.items.map((item) => itemInLanguage(item, language)));
   const items = pages.flatMap((page) => page.items);
   const reader = createProgressReader(items, firstDay);
   const readProgress = () => reader.read(drafts.read(id).content.answers);
   const byOfficer = type !== 'self';
   return { id, premisesId, byOfficer, firstDay, items, pages, reader, readProgress };
+}
+
+// Made once, since pages are told apart by identity.
+function useChecklist(id, template) {
+  const { language } = useTranslation().i18n;
+  const drafts = useDraftActions();
+  const format = useFormat();
+  const [checklist] = useState(() => checklistOf({ id, template, drafts, format, language }));
+  return checklist;
 }
 
 /** Basic, General, Common and Review for one draft. `notice` and `saveStatus` are nodes. */

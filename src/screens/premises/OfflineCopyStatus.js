@@ -5,6 +5,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
+import useClock from '../../hooks/useClock';
 import useFormat from '../../hooks/useFormat';
 import { useOfflineCopy, useOfflineCopyRefresh } from '../../hooks/offlineCopy';
 
@@ -44,9 +45,10 @@ export default function OfflineCopyStatus({ list, style }) {
   const copy = useOfflineCopy();
   useRedrawEachMinute();
   const state = stateOf(refresh, copy, list.isOffline);
+  const age = useClock(() => copy && format.age(copy.savedAt));
   const kept = copy?.premises.length;
   const words = [
-    t(`offline.${state}`, { age: copy && format.age(copy.savedAt) }),
+    t(`offline.${state}`, { age }),
     kept < copy?.total && t('offline.partial', { kept, total: copy.total }),
   ];
 
