@@ -8,7 +8,7 @@ import { renderApp, withServer } from '../../../test/renderApp';
 const server = withServer();
 
 const storedWork = async () =>
-  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('outbox:'));
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('work:'));
 
 async function submit(g, wanted) {
   const outbox = outboxOf(g.operator.user.id);
