@@ -13,4 +13,5 @@ export const foldUnhyphenated = (text) => foldKey(text).replace(HYPHENS, '');
 
 export const foldPassword = (password) => password.normalize('NFKC');
 
-export const formatBizRegNo = (digits) => digits.replace(/^(\d{3})(\d{2})(\d{5})$/, '$1-$2-$3');
+export const formatBizRegNo = (digits) =>
+  (digits ?? '').replace(/^(\d{3})(\d{2})(\d{5})$/, '$1-$2-$3');

@@ -10,7 +10,7 @@ const fold = (text) =>
   foldUnhyphenated(text).normalize('NFD').replace(SMALL_MARKS, '').normalize('NFC');
 
 /** The order of the list. No search term holds a space, so none matches across name and number. */
-export const searchKeyOf = ({ name, bizRegNo }) => `${fold(name)} ${bizRegNo}`;
+export const searchKeyOf = ({ name, bizRegNo }) => `${fold(name)} ${bizRegNo ?? ''}`;
 
 /** What to look for inside search keys. Empty means every premises. */
 export const searchTermOf = (typed) => fold(typed).replace(UNFINISHED_SYLLABLE, '$1');

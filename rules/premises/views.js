@@ -35,7 +35,11 @@ export const IN_VIEW = {
   scheduled: (premises) => Boolean(premises.nextAppointment),
 };
 
-export const passesFilters = (premises, { view, designation, consultingStatus }, lines) =>
-  (!designation || premises.designation === designation) &&
-  (!consultingStatus || premises.consultingStatus === consultingStatus) &&
-  (!view || IN_VIEW[view](premises, lines));
+/** The filters that name a field of the premises, and the value that it must have. */
+export const EXACT_FILTERS = ['designation', 'consultingStatus', 'neighbourhood', 'officerId'];
+
+export const passesFilters = (premises, filters, lines) =>
+  EXACT_FILTERS.every((name) => !filters[name] || premises[name] === filters[name]) &&
+  Boolean(premises.closedOn) === Boolean(filters.closed) &&
+  (!filters.numberClaimed || Boolean(premises.claimedBizRegNo)) &&
+  (!filters.view || IN_VIEW[filters.view](premises, lines));

@@ -2,13 +2,14 @@ import { inScope } from '../access.js';
 import { scheduledPremises, upcomingAt } from '../appointments/next.js';
 import { unionOf } from '../db/unionOf.js';
 import { fetchPage } from '../http/paging.js';
+import { isOpen } from '../premises/open.js';
 import { byPremises, progressOf } from './progress.js';
 
 const ORDER = ['premises.name', 'premises.id'];
 
 /** A select for each status, since an index gives the names in order only within one. */
 function underConsulting(db, user, status) {
-  const all = db.selectFrom('premises').where(inScope(user, 'premises'));
+  const all = db.selectFrom('premises').where(inScope(user, 'premises')).where(isOpen);
   // Consulting begins with the first appointment, before there is any record.
   const sources = { notStarted: scheduledPremises(db, user), inProgress: all, completed: all };
   return (status ? [status] : Object.keys(sources)).map((one) =>

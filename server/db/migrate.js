@@ -1,5 +1,6 @@
 import { readdir } from 'node:fs/promises';
-import { columnTypes, lockKey } from './engine.js';
+import { sql } from 'kysely';
+import { columnTypes, isPostgres, lockKey } from './engine.js';
 
 const FOLDER = new URL('migrations/', import.meta.url);
 
@@ -12,7 +13,7 @@ async function migrationNames() {
  * Applies what is missing in one locked transaction, so that processes may start together.
  * Kysely's own migrator takes neither a lock nor a transaction on SQLite.
  */
-export async function migrate(db) {
+async function applyMissing(db) {
   const known = await migrationNames();
   const type = columnTypes(db);
   await db.transaction().execute(async (trx) => {
@@ -33,4 +34,12 @@ export async function migrate(db) {
       await trx.insertInto('migrations').values({ name }).execute();
     }
   });
+}
+
+export async function migrate(db) {
+  if (isPostgres(db)) return applyMissing(db);
+  // To rebuild a table that others refer to, SQLite needs this off before the transaction begins.
+  await sql`pragma foreign_keys = off`.execute(db);
+  await applyMissing(db);
+  await sql`pragma foreign_keys = on`.execute(db);
 }

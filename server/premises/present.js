@@ -16,6 +16,9 @@ export async function presentPremisesList(db, user, rows) {
   for (const row of rows) {
     row.lastEligible = asBoolean(row.lastEligible);
     row.officerEligible = asBoolean(row.officerEligible);
+    row.bizRegNoAsked = asBoolean(row.bizRegNoAsked);
+    // A new owner sees nothing of the old one.
+    if (user.role !== 'officer') row.predecessorId = null;
     row.designationExpired = hasExpired(row, today);
     row.nextAppointment = appointments.get(row.id) ?? null;
   }

@@ -10,7 +10,10 @@ const result = (of) => ({
 });
 
 export const premisesReply = object({
-  ...each(text, 'id', 'localGovId', 'name', 'bizRegNo', 'category', 'address', 'phone'),
+  ...each(text, 'id', 'localGovId', 'name', 'address', 'phone'),
+  ...each(nullable(text), 'bizRegNo', 'category', 'licenceNo', 'neighbourhood', 'officerId'),
+  ...each(nullable(text), 'closedOn', 'predecessorId', 'handedOverOn', 'claimedBizRegNo'),
+  bizRegNoAsked: boolean,
   ...each(text, 'designation', 'consultingStatus', 'createdAt', 'changedAt'),
   ...each(nullable(text), 'designatedFrom', 'validUntil'),
   ...each(nullable(text), 'designationDecidedAt', 'designationEndedAt'),

@@ -37,6 +37,10 @@ const listQuery = pageQuery.extend({
   view,
   designation: field.choice(DESIGNATIONS).optional(),
   consultingStatus: field.choice(CONSULTING_STATUSES).optional(),
+  neighbourhood: field.freeText(NAME_LIMIT).optional(),
+  officerId: field.recordId.optional(),
+  closed: z.stringbool('invalidChoice').optional(),
+  numberClaimed: z.stringbool('invalidChoice').optional(),
 });
 
 const offlineQuery = pageQuery

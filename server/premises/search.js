@@ -1,12 +1,13 @@
 // The SQL twin of rules/premises/views.js, which filters a device's cache.
 import { sql } from 'kysely';
 import { searchTermOf } from '../../rules/premises/search.js';
-import { dueLines } from '../../rules/premises/views.js';
+import { dueLines, EXACT_FILTERS } from '../../rules/premises/views.js';
 import { inScope } from '../access.js';
 import { scheduledPremises } from '../appointments/next.js';
 import { contains } from '../db/engine.js';
 import { unionOf } from '../db/unionOf.js';
 import { fetchPage } from '../http/paging.js';
+import { isClosed, isOpen } from './open.js';
 
 const ORDER = ['premises.searchKey', 'premises.id'];
 
@@ -49,14 +50,18 @@ function sources(db, user, { view, changedSince }) {
 
 /** Selects of the keys of the user's premises that pass the filters. */
 function matchingKeys(db, user, filters) {
-  const { q = '', view, designation, consultingStatus } = filters;
+  const { q = '', view, closed, changedSince, numberClaimed } = filters;
   const term = searchTermOf(q);
   return sources(db, user, filters).map((source) => {
     let query = source;
     if (term) query = query.where(contains(db, 'searchKey', term));
     if (IN_VIEW[view]) query = query.where((eb) => IN_VIEW[view](eb, user));
-    if (designation) query = query.where('designation', '=', designation);
-    if (consultingStatus) query = query.where('consultingStatus', '=', consultingStatus);
+    for (const name of EXACT_FILTERS) {
+      if (filters[name]) query = query.where(`premises.${name}`, '=', filters[name]);
+    }
+    if (numberClaimed) query = query.where('claimedBizRegNo', 'is not', null);
+    // Among the changes are the closings, by which a device learns to drop a premises.
+    if (!changedSince) query = query.where(closed ? isClosed : isOpen);
     return query;
   });
 }

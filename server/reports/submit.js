@@ -17,7 +17,7 @@ function reportRow({ id, user, premises, template, assessment, now }) {
     arrival: premises.reportCount + 1,
     // Names are copied, so that a later change of name leaves the report as it was.
     premisesName: premises.name,
-    bizRegNo: premises.bizRegNo,
+    bizRegNo: premises.bizRegNo ?? '',
     authorId: user.id,
     authorName: user.displayName,
     eligible: Number(result.eligible),

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import {
   FINDINGS_PER_REQUEST,
   keptWithinLimit,
+  OFFLINE_PREMISES_LIMIT,
   packRows,
   splitByNeed,
   unpackRows,
@@ -96,8 +97,11 @@ export default function createOfflineCopy({ api, storage, userId }) {
     const earlier = store.getState().copy;
     const savedAt = Date.now();
     const { byId, ...marks } = await downloadPremises(api, earlier);
-    for (const { designationHistory, ...one } of opened) {
-      if (!byId.has(one.id)) byId.set(one.id, { ...one, searchKey: searchKeyOf(one) });
+    // A whole copy lacks only those that have closed.
+    const leftOut = marks.total > OFFLINE_PREMISES_LIMIT ? opened : [];
+    for (const { designationHistory, ...one } of leftOut) {
+      if (!byId.has(one.id) && !one.closedOn)
+        byId.set(one.id, { ...one, searchKey: searchKeyOf(one) });
     }
     const needs = { openedIds: opened.map(({ id }) => id), lines };
     const premises = keptWithinLimit([...byId.values()], needs);

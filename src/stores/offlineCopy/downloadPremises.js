@@ -35,7 +35,11 @@ async function downloadChanges(api, copy) {
   // Every scheduled premises is among the changes, so any other has no appointment now.
   const unscheduled = (one) => (one.nextAppointment ? { ...one, nextAppointment: null } : one);
   const byId = new Map([...copy.premises.map((one) => [one.id, unscheduled(one)]), ...changed]);
-  const total = Math.max(copy.total, byId.size);
+  const closed = [...changed.values()].filter((one) => one.closedOn);
+  const wereCopied = new Set(copy.premises.map(({ id }) => id));
+  for (const { id } of closed) byId.delete(id);
+  const dropped = closed.filter(({ id }) => wereCopied.has(id)).length;
+  const total = Math.max(copy.total - dropped, byId.size);
   return { byId, total, since: first.nextSince, wholeAt: copy.wholeAt };
 }
 

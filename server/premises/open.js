@@ -1,0 +1,24 @@
+// The one way to leave closed premises out.
+import { conflict } from '../http/errors.js';
+
+/** A filter for a query that has `premises`: `.where(isOpen)`. */
+export const isOpen = (eb) => eb('premises.closedOn', 'is', null);
+
+export const isClosed = (eb) => eb('premises.closedOn', 'is not', null);
+
+/** A filter for any table with `premisesId`: `.where(atOpenPremises(user, 'reports'))`. */
+export const atOpenPremises = (user, table) => (eb) =>
+  eb(
+    `${table}.premisesId`,
+    'not in',
+    eb
+      .selectFrom('premises')
+      .select('premises.id')
+      .where('premises.localGovId', '=', user.localGovId)
+      .where(isClosed),
+  );
+
+/** For acts that look ahead. Work that may have waited on a device is still accepted. */
+export function refuseClosed(premises) {
+  if (premises.closedOn) throw conflict('premisesClosed', 'This premises has closed.');
+}
