@@ -5,12 +5,16 @@ export const NAME_LIMIT = 100;
 
 export const TEMPLATE_ITEM_LIMIT = 500;
 
+export const DAILY_WRITE_MEGABYTES = 500;
+
 export const PHOTOS_PER_ANSWER = 3;
 export const PHOTOS_PER_SESSION = 6;
 export const PHOTOS_PER_CORRECTION = 3;
 export const PHOTO_LONGEST_SIDE = 1600;
 export const PHOTO_MEGABYTE_LIMIT = 20;
 export const PHOTO_MEGAPIXEL_LIMIT = 64;
+// For the formats that must be decoded whole: progressive JPEG, interlaced PNG and WebP.
+export const WHOLE_PHOTO_MEGAPIXEL_LIMIT = 16;
 export const UNUSED_PHOTO_LIMIT = 500;
 export const REMOVED_PHOTO_LIMIT = 500;
 export const REMOVED_PHOTO_DAYS = 90;

@@ -6,13 +6,17 @@ import { loadTokenSecret } from './accounts/signIns.js';
 import admin from './admin/routes.js';
 import appointments from './appointments/routes.js';
 import assessments from './assessments/routes.js';
+import { lastRestoreOf } from './backup/restores.js';
+import backup from './backup/routes.js';
 import checklists from './checklists/routes.js';
 import consulting from './consulting/routes.js';
 import corrections from './corrections/routes.js';
 import dashboard from './dashboard/routes.js';
+import { watchDisk } from './db/room.js';
 import designation from './designation/routes.js';
 import governments from './governments/routes.js';
 import history from './history/routes.js';
+import { boundBodies, USUAL_BODY_LIMIT } from './http/bodies.js';
 import { replyWithError } from './http/errorReplies.js';
 import health from './http/health.js';
 import { describeApi } from './http/openApi.js';
@@ -21,6 +25,7 @@ import { nullable, object, requireReplySchemas, text } from './http/replies.js';
 import { securityHeaders } from './http/securityHeaders.js';
 import { acceptJson, validatorCompiler } from './http/validation.js';
 import webApp, { WEB_BUILD } from './http/webApp.js';
+import { limitWrites } from './http/writeLimits.js';
 import live from './live/routes.js';
 import { addLiveSignals } from './live/signals.js';
 import photos from './photos/routes.js';
@@ -31,6 +36,7 @@ const SUBJECTS = [
   health,
   accounts,
   admin,
+  backup,
   governments,
   checklists,
   premises,
@@ -46,8 +52,9 @@ const SUBJECTS = [
   live,
 ];
 
-const BODY_LIMIT = 2 * 1024 * 1024;
 const REQUEST_TIMEOUT_MS = 300_000;
+// Longer than Caddy's two minutes, or it would send requests down connections that are closing.
+const KEEP_ALIVE_MS = 150_000;
 
 async function api(app, { sentryDsn = null }) {
   app.addHook('onRequest', (request, reply, done) => {
@@ -55,6 +62,8 @@ async function api(app, { sentryDsn = null }) {
     done();
   });
   app.addHook('onRequest', authenticate);
+  limitWrites(app);
+  boundBodies(app);
   requireReplySchemas(app);
   await describeApi(app);
   const schema = { reply: object({ sentryDsn: nullable(text) }) };
@@ -67,11 +76,16 @@ export async function buildApp({ db, databaseUrl, webRoot = WEB_BUILD, ...settin
   const app = Fastify({
     logger: settings.logger,
     trustProxy: settings.trustProxy,
-    bodyLimit: BODY_LIMIT,
+    bodyLimit: USUAL_BODY_LIMIT,
+    keepAliveTimeout: KEEP_ALIVE_MS,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: replyWithError,
   });
   app.decorate('db', db);
+  app.decorate('disk', watchDisk(db, databaseUrl ? undefined : settings.dataDir));
+  app.decorate('nightlyBackup', { failed: false });
+  // A restore is refused while a server runs.
+  app.decorate('lastRestore', await lastRestoreOf(db));
   app.decorateRequest('signInId', null);
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(replyWithError);
@@ -79,6 +93,7 @@ export async function buildApp({ db, databaseUrl, webRoot = WEB_BUILD, ...settin
   app.addHook('onRequest', securityHeaders(settings.sentryDsn));
   app.addHook('onSend', (request, reply, payload, done) => {
     reply.header('x-server-time', Date.now());
+    if (app.lastRestore) reply.header('x-restore-id', app.lastRestore.id);
     done();
   });
   await addLiveSignals(app, databaseUrl);

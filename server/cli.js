@@ -2,8 +2,8 @@
 import { createRequire } from 'node:module';
 import { Option, program } from 'commander';
 import { GOVERNMENT_LEVELS } from '../rules/vocabulary.js';
-import { addGovernment, resetAccountPassword } from './commands/accounts.js';
-import { backup, restore } from './commands/backup.js';
+import { addGovernment, listLeadOfficers, resetAccountPassword } from './commands/accounts.js';
+import { afterRestore, backup, restore } from './commands/backup.js';
 import { readSettings } from './settings.js';
 
 const { description, version } = createRequire(import.meta.url)('../package.json');
@@ -14,6 +14,7 @@ Settings, from the environment:
   HOST           default 127.0.0.1
   DATA_DIR       the folder for SQLite; default: your standard data folder
   DATABASE_URL   postgres://..., to use PostgreSQL instead
+  BACKUP_DIR     the folder for nightly backups; default on SQLite: DATA_DIR/backups
   TRUST_PROXY    addresses of the proxies whose X-Forwarded headers are believed
   SENTRY_DSN     turns on the app's crash reports`;
 
@@ -51,6 +52,11 @@ program
   .action(withSettings(resetAccountPassword));
 
 program
+  .command('accounts')
+  .description("list each government's lead officers")
+  .action(withSettings(listLeadOfficers));
+
+program
   .command('backup <file>')
   .description('copy everything into one file; the server may keep running')
   .option('--overwrite', 'replace the file if it exists')
@@ -60,7 +66,13 @@ program
   .command('restore <file>')
   .description('load a backup into SQLite or PostgreSQL; stop the server first')
   .option('--overwrite', 'replace the data that is there')
+  .option('--keep-sign-ins', 'for a move: leave everyone signed in')
   .action(withSettings(restore));
+
+program
+  .command('after-restore')
+  .description('after a restore by other means, such as pg_restore: end sign-ins and tell devices')
+  .action(withSettings(afterRestore));
 
 try {
   await program.parseAsync();

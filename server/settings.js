@@ -4,6 +4,8 @@ import envPaths from 'env-paths';
 import { z } from 'zod';
 
 const DATABASE_FILE = 'food-hygiene.db';
+const BACKUPS = 'backups';
+const LOGS = 'logs';
 
 const WRONG_PORT = 'must be a whole number from 0 to 65535';
 const WRONG_PROXY = 'must list the addresses or ranges of your proxies, such as 127.0.0.1';
@@ -23,6 +25,7 @@ const environmentSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://, or be unset for SQLite')
     .optional(),
   DATA_DIR: z.string().default(envPaths('food-hygiene', { suffix: '' }).data),
+  BACKUP_DIR: z.string().optional(),
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(/\s*,\s*/))
@@ -44,6 +47,12 @@ export function readSettings(environment = process.env) {
     host: data.HOST,
     dataDir,
     database: { url: data.DATABASE_URL, file: join(dataDir, DATABASE_FILE) },
+    // PostgreSQL may have many servers, on other machines, so there one of them must be asked to.
+    backupDir:
+      data.DATABASE_URL && !data.BACKUP_DIR
+        ? undefined
+        : resolve(data.BACKUP_DIR ?? join(dataDir, BACKUPS)),
+    logDir: join(dataDir, LOGS),
     trustProxy: data.TRUST_PROXY,
     sentryDsn: data.SENTRY_DSN,
   };
@@ -52,6 +61,8 @@ export function readSettings(environment = process.env) {
 /** Makes the folder its owner's alone, unless it also holds things that are not ours. */
 export function prepareDataDir(dataDir) {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const isOurs = readdirSync(dataDir).every((name) => name.startsWith(DATABASE_FILE));
+  const isOurs = readdirSync(dataDir).every(
+    (name) => name.startsWith(DATABASE_FILE) || [BACKUPS, LOGS].includes(name),
+  );
   if (isOurs) chmodSync(dataDir, 0o700);
 }

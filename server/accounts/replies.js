@@ -1,3 +1,4 @@
+import { restoreReply } from '../backup/replies.js';
 import { governmentReply } from '../governments/replies.js';
 import { boolean, each, extend, nullable, object, text } from '../http/replies.js';
 
@@ -9,6 +10,7 @@ export const userReply = object({
 
 export const tokensReply = object({
   ...each(text, 'accessToken', 'refreshToken'),
+  lastRestore: restoreReply,
   user: extend(userReply, { government: governmentReply }),
 });
 

@@ -1,9 +1,11 @@
 import fastifyCookie from '@fastify/cookie';
 import { z } from 'zod';
 import { loginSchema, passwordChangeSchema } from '../../rules/accounts/schemas.js';
+import { skipIfOutOfRoom } from '../db/engine.js';
 import { okReply } from '../http/replies.js';
 import { changePassword, signInWithPassword } from './credentials.js';
 import { tokensReply } from './replies.js';
+import { blameRestore } from './restored.js';
 import {
   endSignIn,
   extendSignIn,
@@ -49,8 +51,8 @@ function send(reply, signIn, useCookie) {
 export default async function accountRoutes(app) {
   await app.register(fastifyCookie);
 
-  const namedSignIn = ({ body, cookies }) =>
-    readToken(app.jwt, body?.refreshToken ?? cookies[COOKIE], 'refresh');
+  const tokenOf = ({ body, cookies }) => body?.refreshToken ?? cookies[COOKIE];
+  const namedSignIn = (request) => readToken(app.jwt, tokenOf(request), 'refresh');
 
   app.post('/auth/login', loginRoute, async ({ body, ip }, reply) => {
     const signInId = await signInWithPassword(app.db, { ...body, address: ip });
@@ -60,8 +62,10 @@ export default async function accountRoutes(app) {
   // The refresh token stays valid after use, so a lost reply or a second tab signs no one out.
   app.post('/auth/refresh', tokenRoute(tokensReply), async (request, reply) => {
     const signInId = namedSignIn(request);
-    const signIn = await signInReply(app, signInId);
-    await extendSignIn(app.db, signInId);
+    const signIn = await signInReply(app, signInId).catch(
+      blameRestore(app, signInId && tokenOf(request)),
+    );
+    await extendSignIn(app.db, signInId).catch(skipIfOutOfRoom);
     return send(reply, signIn, !request.body?.refreshToken);
   });
 

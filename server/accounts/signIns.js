@@ -26,9 +26,9 @@ export async function loadTokenSecret(db) {
   return row[0].value;
 }
 
-const issueTokens = (jwt, signInId) => ({
+const issueTokens = (jwt, signInId, restoreId) => ({
   accessToken: jwt.sign({ signInId, use: 'access' }, { expiresIn: `${ACCESS_TOKEN_SECONDS}s` }),
-  refreshToken: jwt.sign({ signInId, use: 'refresh' }),
+  refreshToken: jwt.sign({ signInId, use: 'refresh', restoreId }),
 });
 
 /** The id of the sign-in that a token names, or null if it is forged, expired or of another use. */
@@ -99,8 +99,12 @@ export async function signedInUser(db, signInId) {
 }
 
 /** What signing in, refreshing and changing a password all reply. */
-export async function signInReply({ db, jwt }, signInId) {
+export async function signInReply({ db, jwt, lastRestore }, signInId) {
   const user = await signedInUser(db, signInId);
   const premisesName = user.premisesId && (await findPremises(db, user, user.premisesId)).name;
-  return { ...issueTokens(jwt, signInId), user: { ...user, premisesName } };
+  return {
+    ...issueTokens(jwt, signInId, lastRestore?.id),
+    lastRestore,
+    user: { ...user, premisesName },
+  };
 }

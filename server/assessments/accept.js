@@ -3,8 +3,12 @@ import { answerProblems } from '../../rules/assessments/answers.js';
 import { allowsFollowUp } from '../../rules/designation/decisions.js';
 import { lockPremises } from '../access.js';
 import { loadTemplate } from '../checklists/templates.js';
+import { MEGABYTE } from '../http/bodies.js';
 import { badInput, conflict, forbidden } from '../http/errors.js';
 import { discarded, findAssessment } from './stored.js';
+
+/** The longest checklist, with every note at its limit and escaped. */
+export const ASSESSMENT_BODY_LIMIT = 4 * MEGABYTE;
 
 const TYPES_BY_ROLE = { operator: ['self'], officer: ['followUp', 'consulting'] };
 const FIXED_FIELDS = ['premisesId', 'type', 'templateVersion'];

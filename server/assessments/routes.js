@@ -1,12 +1,13 @@
 import { draftSchema } from '../../rules/assessments/schemas.js';
-import { fetchPage, pageQuery } from '../http/paging.js';
+import { fetchPage, shortPageQuery } from '../http/paging.js';
 import { object, pageOf, text } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
+import { ASSESSMENT_BODY_LIMIT } from './accept.js';
 import { discardDraft, readAssessment, storeDraft } from './drafts.js';
 import { assessmentReply as reply } from './replies.js';
 import { presentAssessment, selectOpenDrafts } from './stored.js';
 
-const list = { querystring: pageQuery, reply: pageOf(reply) };
+const list = { querystring: shortPageQuery(10), reply: pageOf(reply) };
 const discarding = { params: idParams, reply: object({ id: text, status: text }), current: reply };
 
 export default async function assessmentsRoutes(app) {
@@ -21,7 +22,7 @@ export default async function assessmentsRoutes(app) {
 
   app.put(
     '/api/assessments/:id',
-    { schema: { params: idParams, body: draftSchema, reply } },
+    { bodyLimit: ASSESSMENT_BODY_LIMIT, schema: { params: idParams, body: draftSchema, reply } },
     ({ user, params: { id }, body }) =>
       app.db.transaction().execute((trx) => storeDraft(trx, { user, id, input: body })),
   );

@@ -1,60 +1,81 @@
 // A backup is a SQLite database in one file, whichever engine it was taken from.
-import { chmod, copyFile, mkdtemp, rename, rm } from 'node:fs/promises';
+import { chmod, copyFile, rename } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
-import { sql } from 'kysely';
+import { Kysely, sql, SqliteDialect } from 'kysely';
+import { skipIfOutOfRoom } from '../db/engine.js';
+import { pendingMigrations } from '../db/migrate.js';
 import { openDatabase } from '../db/open.js';
-import { copyTables } from './transfer.js';
+import { checkingKeysLast } from './foreignKeys.js';
+import { withScratchFile } from './scratch.js';
 import { describeTables } from './tables.js';
+import { copyTables } from './transfer.js';
 
-async function withScratchFile(prefix, run) {
-  const folder = await mkdtemp(prefix);
+export const PARTIAL = '.partial-';
+
+async function closing(db, use) {
   try {
-    return await run(join(folder, 'backup.db'));
+    return await use(db);
   } finally {
-    await rm(folder, { recursive: true });
+    await db.destroy();
   }
 }
 
-async function withBackup(file, run) {
-  const backup = await openDatabase({ file });
-  try {
+/** Opens a backup to write to it, in this release's format and with no file left beside it. */
+const withWritable = async (file, use) =>
+  closing(await openDatabase({ file }), async (backup) => {
     await sql`pragma journal_mode = delete`.execute(backup);
-    return await run(backup, await describeTables(backup));
-  } finally {
-    await backup.destroy();
-  }
-}
-
-/** The file appears only once it is whole. */
-export const writeBackup = (db, file, onProgress) =>
-  withScratchFile(`${file}.partial-`, async (partial) => {
-    await withBackup(partial, (to, tables) => copyTables({ from: db, to, tables, onProgress }));
-    await chmod(partial, 0o600);
-    await rename(partial, file);
+    return use(backup);
   });
 
-function isWholeBackup(file) {
-  const database = new Database(file);
+const withReadable = (file, use) => {
+  const database = new Database(file, { readonly: true });
+  return closing(new Kysely({ dialect: new SqliteDialect({ database }) }), use);
+};
+
+async function isWhole(backup) {
   try {
-    const governments = database.prepare('select count(*) from governments').pluck().get();
-    return governments > 0 && database.pragma('integrity_check', { simple: true }) === 'ok';
+    const government = await backup.selectFrom('governments').select('id').executeTakeFirst();
+    const { rows } = await sql`pragma integrity_check`.execute(backup);
+    return Boolean(government) && rows[0].integrity_check === 'ok';
   } catch (error) {
     if (/^SQLITE_(NOTADB|CORRUPT|ERROR)/.test(error.code)) return false;
     throw error;
-  } finally {
-    database.close();
   }
 }
 
-/** Checks a backup, then calls `run(loadInto)`. It works on a copy, which may need migrating. */
-export const readBackup = (file, run) =>
-  withScratchFile(join(tmpdir(), 'food-hygiene-restore-'), async (copy) => {
-    await copyFile(file, copy);
-    await chmod(copy, 0o600);
-    if (!isWholeBackup(copy)) throw new Error(`${file} is not a backup, or is damaged.`);
-    return withBackup(copy, (from, tables) =>
-      run((to, onProgress) => copyTables({ from, to, tables, onProgress })),
-    );
+const noteBackup = (db, takenAt) =>
+  db
+    .insertInto('backups')
+    .values({ takenAt })
+    .onConflict((clash) => clash.doNothing())
+    .execute();
+
+/** The file appears only once it is whole, and has passed SQLite's check. */
+export async function writeBackup(db, file, onProgress) {
+  const takenAt = new Date().toISOString();
+  await withScratchFile(file + PARTIAL, async (partial) => {
+    await withWritable(partial, async (backup) => {
+      const tables = await describeTables(backup);
+      await checkingKeysLast(backup, (to) => copyTables({ from: db, to, tables, onProgress }));
+      await noteBackup(backup, takenAt);
+      if (!(await isWhole(backup))) throw new Error('The new backup failed its check.');
+    });
+    await chmod(partial, 0o600);
+    await rename(partial, file);
+  });
+  await noteBackup(db, takenAt).catch(skipIfOutOfRoom);
+}
+
+/** Checks a backup, then calls `use(backup)`. One by an earlier release is migrated in a copy. */
+export const readBackup = (file, use) =>
+  withReadable(file, async (backup) => {
+    if (!(await isWhole(backup))) throw new Error(`${file} is not a backup, or is damaged.`);
+    if ((await pendingMigrations(backup)).length === 0) return use(backup);
+    return withScratchFile(join(tmpdir(), 'food-hygiene-restore-'), async (copy) => {
+      await copyFile(file, copy);
+      await chmod(copy, 0o600);
+      return withWritable(copy, use);
+    });
   });

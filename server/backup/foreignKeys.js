@@ -9,21 +9,23 @@ const onPostgres = (db, write) =>
       where contype = 'f' and connamespace = current_schema()::regnamespace`.execute(trx);
     const alter = (table, change) => sql`alter table ${sql.raw(table)} ${change}`.execute(trx);
     for (const { table, name } of keys) await alter(table, sql`drop constraint ${sql.id(name)}`);
-    await write(trx);
+    const result = await write(trx);
     for (const { table, name, definition } of keys) {
       await alter(table, sql`add constraint ${sql.id(name)} ${sql.raw(definition)}`);
     }
+    return result;
   });
 
 async function onSqlite(db, write) {
   await sql`pragma foreign_keys = off`.execute(db);
   try {
-    await db.transaction().execute(async (trx) => {
-      await write(trx);
+    return await db.transaction().execute(async (trx) => {
+      const result = await write(trx);
       const [broken] = (await sql`select * from pragma_foreign_key_check limit 1`.execute(trx))
         .rows;
       if (broken)
         throw new Error(`A row of ${broken.table} names a missing one of ${broken.parent}.`);
+      return result;
     });
   } finally {
     await sql`pragma foreign_keys = on`.execute(db);

@@ -1,5 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
 import { orderedAfter } from '../db/keyset.js';
-import { checkingKeysLast } from './foreignKeys.js';
 
 const ROWS_PER_BATCH = 200;
 const FILES_PER_BATCH = 10;
@@ -14,20 +14,20 @@ async function copyTable(source, target, { name, key, holdsFiles }, onProgress) 
     await target.insertInto(name).values(rows).execute();
     lastKeys = key.map((column) => rows.at(-1)[column]);
     done += rows.length;
-    onProgress({ table: name, done, total });
+    onProgress?.({ table: name, done, total });
+    // SQLite's calls never yield, and an interrupt must be heard.
+    await setImmediate();
   }
 }
 
-/** Replaces the rows of `to`, all or nothing, with those that `from` held at one moment. */
+/** Replaces the rows of the transaction `to` with those that `from` held at one moment. */
 export function copyTables({ from, to, tables, onProgress }) {
   const snapshot = from
     .transaction()
     .setIsolationLevel('repeatable read')
     .setAccessMode('read only');
-  return snapshot.execute((source) =>
-    checkingKeysLast(to, async (target) => {
-      for (const { name } of tables) await target.deleteFrom(name).execute();
-      for (const table of tables) await copyTable(source, target, table, onProgress);
-    }),
-  );
+  return snapshot.execute(async (source) => {
+    for (const { name } of tables) await to.deleteFrom(name).execute();
+    for (const table of tables) await copyTable(source, to, table, onProgress);
+  });
 }

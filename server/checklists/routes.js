@@ -1,10 +1,14 @@
 import { z } from 'zod';
 import { publishSchema } from '../../rules/checklists/schemas.js';
 import { templateVersion } from '../../rules/fields.js';
+import { MEGABYTE } from '../http/bodies.js';
 import { notFound } from '../http/errors.js';
 import { publishTemplate } from './publish.js';
 import { templateReply as reply } from './replies.js';
 import { loadCurrentTemplate, loadTemplate } from './templates.js';
+
+// The most items, with every text and translation at its limit, at up to four bytes a character.
+const BODY_LIMIT = 36 * MEGABYTE;
 
 const params = z.object({ version: z.coerce.number('invalidVersion').pipe(templateVersion) });
 
@@ -21,7 +25,7 @@ export default async function checklistRoutes(app) {
 
   app.post(
     '/api/admin/templates',
-    { config: { role: 'admin' }, schema: { body: publishSchema, reply } },
+    { config: { role: 'admin' }, bodyLimit: BODY_LIMIT, schema: { body: publishSchema, reply } },
     async ({ user, body }) => {
       const template = await app.db
         .transaction()

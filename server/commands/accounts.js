@@ -49,6 +49,22 @@ export async function addFirstGovernment(db) {
     printSignIn('Created a first local government. Its lead officer signs in with:', signIn);
 }
 
+export async function listLeadOfficers(settings) {
+  const leads = await withExistingDatabase(settings, (db) =>
+    db
+      .selectFrom('users')
+      .innerJoin('governments', 'governments.id', 'users.localGovId')
+      .select(['name', 'loginId', 'displayName', 'active'])
+      .where('isAdmin', '=', 1)
+      .orderBy('name')
+      .orderBy('loginId')
+      .execute(),
+  );
+  for (const { name, loginId, displayName, active } of leads) {
+    console.log(`${name}: ${loginId} (${displayName}${active ? '' : ', disabled'})`);
+  }
+}
+
 export async function resetAccountPassword(settings, typedId, options) {
   const { temporaryPassword, passwordHash } = await newTemporaryPassword();
   const { loginId, active } = await withExistingDatabase(settings, async (db) => {

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { openDatabase } from '../db/open.js';
 import { prepareDataDir } from '../settings.js';
+import { refuseIfMoved } from './moved.js';
 
 /** Where the data is, without the password that a URL may hold. */
 export const placeOf = ({ database, dataDir }) =>
@@ -11,6 +12,7 @@ export async function hasData(db) {
 }
 
 async function openConfigured(settings) {
+  refuseIfMoved(settings);
   try {
     if (!settings.database.url) prepareDataDir(settings.dataDir);
     return await openDatabase(settings.database);

@@ -18,6 +18,14 @@ const PASSING_CODES =
   /^(08|53|57P0|58|40P01|40001|SQLITE_(BUSY|FULL|IOERR|CANTOPEN)|E(CONN|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNREACH))/;
 const PASSING_MESSAGES = /^(Connection terminated|Client has encountered a conn|timeout exceeded)/;
 
+// A quota or a limit on a file's size shows in SQLite as a failed write.
+export const isOutOfRoom = (error) => /^(53100|SQLITE_(FULL|IOERR_(WRITE|SHM)))/.test(error.code);
+
+/** For `.catch` on bookkeeping that must not stop a read or a backup. */
+export function skipIfOutOfRoom(error) {
+  if (!isOutOfRoom(error)) throw error;
+}
+
 export const isDatabaseUnavailable = (error) =>
   PASSING_CODES.test(error.code) || PASSING_MESSAGES.test(error.message);
 

@@ -14,7 +14,6 @@ async function migrationNames() {
  * Kysely's own migrator takes neither a lock nor a transaction on SQLite.
  */
 async function applyMissing(db) {
-  const known = await migrationNames();
   const type = columnTypes(db);
   await db.transaction().execute(async (trx) => {
     await lockKey(trx, 'migrations');
@@ -23,12 +22,7 @@ async function applyMissing(db) {
       .ifNotExists()
       .addColumn('name', type.text, (column) => column.primaryKey())
       .execute();
-    const rows = await trx.selectFrom('migrations').select('name').execute();
-    const applied = rows.map((row) => row.name);
-    if (applied.some((name) => !known.includes(name))) {
-      throw new Error('This database was made by a newer release. Upgrade food-hygiene to use it.');
-    }
-    for (const name of known.filter((candidate) => !applied.includes(candidate))) {
+    for (const name of await pendingMigrations(trx)) {
       const { up } = await import(new URL(`${name}.js`, FOLDER));
       await up(trx, type);
       await trx.insertInto('migrations').values({ name }).execute();
@@ -42,4 +36,14 @@ export async function migrate(db) {
   await sql`pragma foreign_keys = off`.execute(db);
   await applyMissing(db);
   await sql`pragma foreign_keys = on`.execute(db);
+}
+
+export async function pendingMigrations(db) {
+  const known = await migrationNames();
+  const rows = await db.selectFrom('migrations').select('name').execute();
+  const applied = rows.map((row) => row.name);
+  if (applied.some((name) => !known.includes(name))) {
+    throw new Error('This database was made by a newer release. Upgrade food-hygiene to use it.');
+  }
+  return known.filter((name) => !applied.includes(name));
 }

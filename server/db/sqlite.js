@@ -1,15 +1,34 @@
 import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteDialect, SqliteDriver, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { isOutOfRoom } from './engine.js';
 
 const BUSY_TIMEOUT_MS = 10_000;
+const SHARE_AGAIN_MS = 5000;
 
-function openFile(file) {
+function connect(file, lockingMode) {
   const database = new Database(file, { timeout: BUSY_TIMEOUT_MS });
-  database.pragma('journal_mode = WAL');
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
-  return database;
+  try {
+    database.pragma(`locking_mode = ${lockingMode}`);
+    database.pragma('journal_mode = WAL');
+    database.pragma('synchronous = FULL');
+    database.pragma('foreign_keys = ON');
+  } catch (error) {
+    database.close();
+    throw error;
+  }
+  const statements = new LRUCache({ max: 500, memoMethod: (text) => database.prepare(text) });
+  return { database, statements };
+}
+
+// Sharing the database takes a file beside it. With no room for that, one process can still read.
+function openFile(file) {
+  try {
+    return connect(file, 'normal');
+  } catch (error) {
+    if (!isOutOfRoom(error)) throw error;
+    return { ...connect(file, 'exclusive'), shareAgainAt: Date.now() + SHARE_AGAIN_MS };
+  }
 }
 
 class WriteLockingDriver extends SqliteDriver {
@@ -40,13 +59,17 @@ class LocklessCompiler extends SqliteQueryCompiler {
 }
 
 export function sqliteDialect(file) {
-  const database = openFile(file);
-  const statements = new LRUCache({ max: 500, memoMethod: (text) => database.prepare(text) });
-  const config = {
-    database: { prepare: (text) => statements.memo(text), close: () => database.close() },
-  };
+  let open = openFile(file);
+  function prepare(text) {
+    if (Date.now() > open.shareAgainAt && !open.database.inTransaction) {
+      open.database.close();
+      open = openFile(file);
+    }
+    return open.statements.memo(text);
+  }
+  const config = { database: { prepare, close: () => open.database.close() } };
   return Object.assign(new SqliteDialect(config), {
-    createDriver: () => new WriteLockingDriver(config, () => database.inTransaction),
+    createDriver: () => new WriteLockingDriver(config, () => open.database.inTransaction),
     createQueryCompiler: () => new LocklessCompiler(),
   });
 }

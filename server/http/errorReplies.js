@@ -21,6 +21,7 @@ function asApiError(error, log) {
 }
 
 export function replyWithError(error, request, reply) {
+  request.server.disk.noteFailure(error);
   const { status, code, message, extra } = asApiError(error, request.log);
   if (extra.retryAfter) reply.header('retry-after', extra.retryAfter);
   reply.code(status).send({ error: code, message, ...extra });

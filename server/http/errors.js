@@ -27,4 +27,11 @@ export const forbidden = (message, code = 'forbidden') => new ApiError(403, code
 /** Someone else's record gets the same reply as one that does not exist. */
 export const notFound = (what) => new ApiError(404, 'notFound', `No such ${what}.`);
 
+export const diskFull = () =>
+  new ApiError(
+    503,
+    'diskFull',
+    "The server's disk is full: it can be read, but stores nothing new.",
+  );
+
 export const conflict = (code, message, extra) => new ApiError(409, code, message, extra);

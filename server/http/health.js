@@ -1,9 +1,14 @@
 import { sql } from 'kysely';
-import { okReply } from './replies.js';
+import { diskFull } from './errors.js';
+import { extend, okReply, text } from './replies.js';
+
+const reply = extend(okReply, { warning: text });
 
 export default async function healthRoutes(app) {
-  app.get('/api/health', { config: { public: true }, schema: { reply: okReply } }, async () => {
+  app.get('/api/health', { config: { public: true }, schema: { reply } }, async () => {
     await sql`select 1`.execute(app.db);
-    return { ok: true };
+    const disk = await app.disk.state();
+    if (disk === 'full') throw diskFull();
+    return { ok: true, ...(disk === 'low' && { warning: 'diskLow' }) };
   });
 }

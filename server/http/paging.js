@@ -12,6 +12,10 @@ export const pageQuery = z.object({
   limit: z.coerce.number().int().min(1).max(PAGE_SIZE_LIMIT).default(PAGE_SIZE),
 });
 
+/** The same, for a list of long records: a page is cut to `most`, whatever was asked for. */
+export const shortPageQuery = (most) =>
+  pageQuery.extend({ limit: pageQuery.shape.limit.transform((limit) => Math.min(limit, most)) });
+
 export const encodeCursor = (keys) => Buffer.from(JSON.stringify(keys)).toString('base64url');
 
 const cursorKeys = z.array(freeText(4000));

@@ -22,6 +22,8 @@ export default async function webApp(app, { root }) {
     await app.register(fastifyStatic, { ...options, setHeaders });
   }
 
+  // Or a stranger could have a body read for an address that does not exist.
+  app.removeAllContentTypeParsers();
   app.setNotFoundHandler((request, reply) => {
     const [path] = request.url.split('?');
     const isPage = ['GET', 'HEAD'].includes(request.method) && !API_PATH.test(path);

@@ -4,16 +4,28 @@ import { standingSignIns } from '../accounts/signIns.js';
 export const CLOSE_SIGNED_OUT = 4401;
 
 const UNREAD_BYTES_LIMIT = 1024 * 1024;
+const SOCKETS_PER_ACCOUNT = 20;
 const RECHECK_BATCH = 500;
 
 /** The signed-in sockets of this process. A listener is `{socket, user, signInId}`. */
 export function createAudience(db) {
   const listeners = new Set();
+  const countByUser = new Map();
+  const countOf = (user) => countByUser.get(user.id) ?? 0;
 
   return {
+    size: () => listeners.size,
+
+    hasRoomFor: (user) => countOf(user) < SOCKETS_PER_ACCOUNT,
+
     add(listener) {
+      const { socket, user } = listener;
       listeners.add(listener);
-      listener.socket.on('close', () => listeners.delete(listener));
+      countByUser.set(user.id, countOf(user) + 1);
+      socket.on('close', () => {
+        listeners.delete(listener);
+        countByUser.set(user.id, countOf(user) - 1);
+      });
     },
 
     tell(signal) {

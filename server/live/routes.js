@@ -4,6 +4,7 @@ import { errorReply } from '../http/replies.js';
 import { CLOSE_SIGNED_OUT } from './audience.js';
 
 const SOCKET_LIMIT = 20_000;
+const UNKNOWN_SOCKET_LIMIT = 2000;
 const GREETING_TIMEOUT_MS = 10_000;
 const CLOSE_TRY_LATER = 1013;
 
@@ -20,6 +21,7 @@ export default async function liveRoutes(app) {
     try {
       const signIn = await authorise(app, accessTokenIn(message));
       if (socket.readyState !== socket.OPEN) return;
+      if (!app.audience.hasRoomFor(signIn.user)) return socket.close(CLOSE_TRY_LATER);
       app.audience.add({ socket, ...signIn });
       socket.send(JSON.stringify({ ready: true }));
     } catch (error) {
@@ -31,7 +33,9 @@ export default async function liveRoutes(app) {
 
   // The token comes as a message, not in the URL, which proxies write to their logs.
   function awaitGreeting(socket) {
-    if (app.websocketServer.clients.size > SOCKET_LIMIT) return socket.close(CLOSE_TRY_LATER);
+    const { size } = app.websocketServer.clients;
+    const isCrowded = size > SOCKET_LIMIT || size - app.audience.size() > UNKNOWN_SOCKET_LIMIT;
+    if (isCrowded) return socket.close(CLOSE_TRY_LATER);
     const timer = setTimeout(() => socket.close(CLOSE_TRY_LATER), GREETING_TIMEOUT_MS);
     socket.once('close', () => clearTimeout(timer));
     socket.once('message', (message) => {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { PHOTO_MEGABYTE_LIMIT } from '../../rules/limits.js';
 import { choice, recordId } from '../../rules/fields.js';
 import { findPremises } from '../access.js';
+import { MEGABYTE, oneAtATime } from '../http/bodies.js';
 import { bytes, idReply } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
 import { readPhoto, storePhoto, removePhoto } from './store.js';
@@ -9,7 +10,7 @@ import { readPhoto, storePhoto, removePhoto } from './store.js';
 const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
 const uploadRoute = {
-  bodyLimit: PHOTO_MEGABYTE_LIMIT * 1024 * 1024,
+  bodyLimit: PHOTO_MEGABYTE_LIMIT * MEGABYTE,
   schema: {
     params: idParams,
     querystring: z.object({ premisesId: recordId, spare: choice(['true', 'false']).optional() }),
@@ -30,12 +31,19 @@ const removal = { params: idParams, reply: idReply };
 export default async function photoRoutes(app) {
   app.addContentTypeParser(PHOTO_TYPES, { parseAs: 'buffer' }, async (request, body) => body);
 
-  app.put('/api/photos/:id', uploadRoute, async ({ user, params: { id }, query, body: upload }) => {
+  app.put('/api/photos/:id', uploadRoute, async (request) => {
+    const {
+      user,
+      params: { id },
+      query,
+      body: upload,
+    } = request;
     // Before decoding, which is the costly part.
     const { id: premisesId, localGovId } = await findPremises(app.db, user, query.premisesId);
     // Loaded on first use: the image library is the server's largest.
     const { encodePhoto } = await import('./encode.js');
-    const encoded = await encodePhoto(upload);
+    const encoded = await oneAtATime(() => encodePhoto(upload));
+    request.storedBytes = encoded.image.length + encoded.thumbnail.length;
     const removed = query.spare === 'true';
     const awaited = await app.db
       .transaction()

@@ -91,7 +91,7 @@ export default async function premisesRoutes(app) {
 
   app.post(
     '/api/offline-day/findings',
-    { config: FOR_OFFICERS, schema: manyFindings },
+    { config: { ...FOR_OFFICERS, onlyReads: true }, schema: manyFindings },
     async ({ user, body }) => ({ items: await lastFindings(db, user, body.premisesIds) }),
   );
 }

@@ -1,5 +1,6 @@
 import { submissionSchema } from '../../rules/assessments/schemas.js';
 import { REPORT_FILTERS } from '../../rules/reports/schemas.js';
+import { ASSESSMENT_BODY_LIMIT } from '../assessments/accept.js';
 import { assessmentReply } from '../assessments/replies.js';
 import { pageQuery } from '../http/paging.js';
 import { okReply, pageOf } from '../http/replies.js';
@@ -21,7 +22,7 @@ const detail = { params: idParams, reply: reportReply };
 export default async function reportsRoutes(app) {
   app.post(
     '/api/assessments/:id/submit',
-    { schema: submitting },
+    { bodyLimit: ASSESSMENT_BODY_LIMIT, schema: submitting },
     async ({ user, params: { id }, body }) => {
       const { report, changed } = await app.db
         .transaction()

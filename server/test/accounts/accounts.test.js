@@ -158,7 +158,7 @@ onEachEngine('signing in', (server) => {
 
     const cookie = headers['set-cookie'].split(';')[0];
     const overHttps = await post('/auth/refresh', {}, { cookie, origin: 'https://example.org' });
-    assert.deepEqual(Object.keys(overHttps.body), ['accessToken', 'user']);
+    assert.deepEqual(Object.keys(overHttps.body), ['accessToken', 'lastRestore', 'user']);
     assert.match(overHttps.headers['set-cookie'], /Secure/);
     assert.match((await post('/auth/logout', {}, { cookie })).headers['set-cookie'], /Max-Age=0/);
     assert.equal((await post('/auth/refresh', {}, { cookie })).status, 401);

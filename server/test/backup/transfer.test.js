@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'kysely';
+import { checkingKeysLast } from '../../backup/foreignKeys.js';
 import { describeTables } from '../../backup/tables.js';
 import { copyTables } from '../../backup/transfer.js';
 import { contentsOf } from '../support/contents.js';
@@ -17,7 +18,7 @@ onEachEngine('copying tables', (server) => {
     }
     const setHead = (db, head) => db.updateTable('governments').set({ head }).execute();
     const tables = await describeTables(from);
-    const transfer = () => copyTables({ from, to: server.db, tables, onProgress() {} });
+    const transfer = () => checkingKeysLast(server.db, (to) => copyTables({ from, to, tables }));
 
     await setHead(from, lead.user.id);
     await transfer();

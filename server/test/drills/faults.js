@@ -7,6 +7,7 @@ const SUITES = {
   crashes: 'db',
   scaleOut: 'db',
   connections: 'http',
+  memory: 'http',
   fullDisk: 'db',
   backup: 'backup',
   badInput: 'http',

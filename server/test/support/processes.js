@@ -1,4 +1,5 @@
 // The real command, as separate processes on a database of their own.
+import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -11,12 +12,19 @@ import { WITHOUT_POSTGRES } from './engines.js';
 import { createPostgresDatabase, openServer } from './server.js';
 import { spawnServer } from './spawnServer.js';
 
-const CLI = [process.execPath, fileURLToPath(new URL('../../cli.js', import.meta.url))];
+export const CLI = [process.execPath, fileURLToPath(new URL('../../cli.js', import.meta.url))];
 
 export const testOnEachEngine = (title, run) => {
   test(`${title} (SQLite)`, (t) => run(t, 'SQLite'));
   test(`${title} (PostgreSQL)`, { skip: WITHOUT_POSTGRES }, (t) => run(t, 'PostgreSQL'));
 };
+
+/** Runs a command that must succeed, and returns what it printed. */
+export async function succeed(site, ...args) {
+  const { code, stdout, stderr } = await site.run(args);
+  assert.equal(code, 0, stderr);
+  return stdout;
+}
 
 /** The same account, calling the server at `base` over HTTP. */
 const over = (base, account = {}) =>
@@ -30,10 +38,10 @@ const over = (base, account = {}) =>
   });
 
 async function startServing([program, ...args], env, cleanups) {
-  const { listening, stop, output } = spawnServer(program, [...args, 'serve'], { env });
+  const { pid, listening, stop, output } = spawnServer(program, [...args, 'serve'], { env });
   cleanups.push(() => stop('SIGKILL'));
   const url = await listening;
-  return { url, stop, output, as: (account) => over(url, account) };
+  return { pid, url, stop, output, as: (account) => over(url, account) };
 }
 
 /** An empty installation, cleared away with all its processes when the test ends. */
