@@ -13,14 +13,14 @@ import {
 
 const POLL_MS = 15_000;
 const SAVED = 'Saved on this device and the server';
-const OVERTAKEN = 'This draft was changed later on another device';
+const OVERTAKEN = 'The same answers were changed on another device';
 
 const choice = (page, name) => itemCard(page, 'B01').getByRole('radio', { name, exact: true });
 const storedDrafts = async (g) => (await g.operator.get('/api/assessments')).body.items;
 const storedVerdict = async (g) => (await storedDrafts(g))[0]?.answers[0]?.verdict;
 const scoring = (g, general) => completeAnswers(g.template.items, { general });
 
-test('a draft begun on a phone continues on a computer, and the losing copy can be restored', async ({
+test('a draft begun on a phone continues on a computer, and their answers are merged', async ({
   page: phone,
   context,
   openDevice,
@@ -36,6 +36,7 @@ test('a draft begun on a phone continues on a computer, and the losing copy can 
   await expect(choice(computer, 'Compliant')).toBeChecked();
 
   await context.setOffline(true);
+  await itemCard(phone, 'B02').getByRole('radio').first().click();
   await choice(phone, 'Needs correction').click();
   await expect(phone.getByText('Saved on this device, not yet on the server')).toBeVisible();
   await expect(phone.getByText(/^Could not save to the server/)).toBeVisible();
@@ -45,12 +46,13 @@ test('a draft begun on a phone continues on a computer, and the losing copy can 
   await context.setOffline(false);
   await expect(phone.getByText(OVERTAKEN)).toBeVisible();
   await expect(choice(phone, 'Non-compliant')).toBeChecked();
+  await expect(itemCard(phone, 'B02').getByRole('radio').first()).toBeChecked();
   await phone.reload();
-  await expect(phone.getByText(OVERTAKEN)).toBeVisible();
+  await expect(phone.getByText('Kept: Needs correction')).toBeVisible();
   await expectAccessible(phone);
   await screenshot(phone, 'overtaken');
 
-  await button(phone, 'Restore my copy').click();
+  await button(phone, 'Restore the earlier answers').click();
   await expect(choice(phone, 'Needs correction')).toBeChecked();
   await expect.poll(() => storedVerdict(g)).toBe('correction');
 });
@@ -84,6 +86,7 @@ test('a conflict brings its notice into view, with the focus and no toast over i
   await signIn(phone, g.operator, path);
   await expect(phone.getByText(SAVED)).toBeVisible();
   await context.setOffline(true);
+  await choice(phone, 'Compliant').click();
   await itemCard(phone, 'B09').getByRole('radio').first().click();
   const computer = await openDevice(g.operator, { path });
   await choice(computer, 'Non-compliant').click();
@@ -94,12 +97,12 @@ test('a conflict brings its notice into view, with the focus and no toast over i
   // Counted once, since a toast would leave by itself while an assertion waited.
   expect(await button(phone, 'Dismiss').count()).toBe(0);
   await expect(phone.getByText(OVERTAKEN)).toBeInViewport();
-  await expect(button(phone, 'Restore my copy')).toBeInViewport();
+  await expect(button(phone, 'Restore the earlier answers')).toBeInViewport();
   await screenshot(phone, 'conflict');
   await phone.keyboard.press('3');
   await phone.keyboard.press('Tab');
-  await expect(button(phone, 'Restore my copy')).toBeFocused();
-  await expect(itemCard(phone, 'B09').getByRole('radio', { checked: true })).toHaveCount(0);
+  await expect(button(phone, 'Restore the earlier answers')).toBeFocused();
+  await expect(itemCard(phone, 'B09').getByRole('radio').first()).toBeChecked();
 });
 
 test('a draft that changes while Submit asks is not sent, and the user is told', async ({
@@ -120,6 +123,32 @@ test('a draft that changes while Submit asks is not sent, and the user is told',
   expect(await totals(g)).toEqual([]);
   await submitWizard(page);
   await expect.poll(() => totals(g)).toEqual([100]);
+});
+
+test('a second device continues the open draft, and one begun offline can be joined to it', async ({
+  page: phone,
+  context,
+  openDevice,
+  government: g,
+}) => {
+  await signIn(phone, g.operator);
+  await phone.waitForLoadState('networkidle');
+  const tablet = await openDevice(g.operator);
+  await expect(button(tablet, 'New assessment')).toBeVisible();
+  await storeDraft(g, [{ itemCode: 'B02', verdict: 'compliant' }]);
+  await context.setOffline(true);
+  await button(tablet, 'New assessment').click();
+  await expect(tablet.getByText('You have an unfinished assessment')).toBeVisible();
+
+  await button(phone, 'New assessment').dblclick();
+  await choice(phone, 'Non-compliant').click();
+  await context.setOffline(false);
+  await expect(button(phone, 'Keep both')).toBeVisible();
+  await screenshot(phone, 'second-draft');
+  await button(phone, 'Bring its answers in here').click();
+  await expect
+    .poll(async () => (await storedDrafts(g)).map(({ answers }) => answers.length))
+    .toEqual([2]);
 });
 
 test('a slow server shows the local copy with a spinner', async ({
@@ -192,8 +221,8 @@ test('a phone set to 2035 loses to a later edit, and nothing is dated 2035', asy
   await expect.poll(() => storedVerdict(g)).toBe('compliant');
 
   await phone.reload();
-  await expect(phone.getByText(OVERTAKEN)).toBeVisible();
   await expect(choice(phone, 'Compliant')).toBeChecked();
+  await expect(phone.getByText(OVERTAKEN)).toBeHidden();
   await expect(phone.locator('body')).not.toContainText('2035');
   expect(JSON.stringify(await storedDrafts(g))).not.toContain('"2035-');
 });

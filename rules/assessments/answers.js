@@ -51,27 +51,3 @@ export function answerProblems(items, answers, { complete = false } = {}) {
   }
   return problems;
 }
-
-// Only what an answer says: blank fields and the order of answers make no difference.
-function statements(answers) {
-  return answers
-    .map((answer) => [
-      answer.itemCode,
-      answer.verdict ?? null,
-      answer.score ?? null,
-      answer.bonusApplied || null,
-      answer.note || null,
-      answer.photoIds?.join() || null,
-      answer.correctedOnSite || null,
-      answer.correctBy ?? null,
-    ])
-    .filter(([, ...said]) => said.some(isGiven))
-    .map((statement) => JSON.stringify(statement))
-    .sort()
-    .join();
-}
-
-/** Whether two copies of an assessment would give the same report. */
-export const sameAssessment = (one, other) =>
-  (one.attendees ?? '') === (other.attendees ?? '') &&
-  statements(one.answers) === statements(other.answers);

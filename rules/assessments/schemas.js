@@ -13,6 +13,21 @@ const answerSchema = z.object({
   photoIds: field.photoIds(PHOTOS_PER_ANSWER).optional(),
   correctedOnSite: z.boolean().nullish(),
   correctBy: field.day.nullish(),
+  updatedAt: field.instant.optional(),
+});
+
+const MOST_WRITERS = 1000;
+const writer = z.string().regex(/^[a-z0-9]{1,16}$/);
+const count = z.int().positive();
+
+// merge.js describes these.
+export const seenSchema = z
+  .record(writer, count)
+  .refine((seen) => Object.keys(seen).length <= MOST_WRITERS);
+
+const editsSchema = z.object({
+  last: z.record(z.string(), z.object({ by: writer, count, updatedAt: field.instant })),
+  seen: seenSchema,
 });
 
 export const draftSchema = z.object({
@@ -23,6 +38,11 @@ export const draftSchema = z.object({
   attendees: field.freeText(NOTE_LIMIT).default(''),
   startedAt: field.instant,
   updatedAt: field.instant,
+  edits: editsSchema.nullish(),
 });
 
-export const submissionSchema = draftSchema.extend({ submittedAt: field.instant.optional() });
+export const submissionSchema = draftSchema.extend({
+  submittedAt: field.instant.optional(),
+  // The user has chosen this version over a stored draft that differs.
+  replacesDraft: z.boolean().optional(),
+});

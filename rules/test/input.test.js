@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { answerProblems, sameAssessment } from '../assessments/answers.js';
+import { answerProblems } from '../assessments/answers.js';
+import { sameAssessment } from '../assessments/parts.js';
 import { freeText, instant } from '../fields.js';
 import { readScore } from '../assessments/scoreInput.js';
 import { foldKey, foldPassword, foldUnhyphenated } from '../text.js';

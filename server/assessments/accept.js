@@ -1,5 +1,6 @@
 // What saving a draft and submitting have in common.
 import { answerProblems } from '../../rules/assessments/answers.js';
+import { redated } from '../../rules/assessments/merge.js';
 import { allowsFollowUp } from '../../rules/designation/decisions.js';
 import { lockPremises } from '../access.js';
 import { loadTemplate } from '../checklists/templates.js';
@@ -18,6 +19,10 @@ function clampTimes(input, now) {
   const clamp = (instant) => (instant < now ? instant : now);
   return {
     ...input,
+    answers: input.answers.map((answer) =>
+      answer.updatedAt ? { ...answer, updatedAt: clamp(answer.updatedAt) } : answer,
+    ),
+    edits: input.edits && redated(input.edits, clamp),
     startedAt: clamp(input.startedAt),
     updatedAt: clamp(input.updatedAt),
     submittedAt: clamp(input.submittedAt ?? now),
@@ -31,7 +36,7 @@ function checkStart(premises, { type, startedAt }) {
 }
 
 function checkSequel(stored, input) {
-  if (stored.status === 'discarded') throw discarded();
+  if (stored.status === 'discarded') throw discarded(stored);
   const changed = FIXED_FIELDS.find((field) => stored[field] !== input[field]);
   if (changed) throw conflict('otherAssessment', `This assessment has another ${changed}.`);
 }

@@ -1,4 +1,4 @@
-import { boolean, each, listOf, nullable, number, object, text } from '../http/replies.js';
+import { boolean, each, extend, listOf, nullable, number, object, text } from '../http/replies.js';
 
 export const answerReply = object({
   ...each(text, 'itemCode', 'note'),
@@ -8,10 +8,18 @@ export const answerReply = object({
   photoIds: listOf(text),
 });
 
+const mapOf = (value) => ({ type: 'object', additionalProperties: value });
+
+const editsReply = object({
+  last: mapOf(object({ by: text, count: number, updatedAt: text })),
+  seen: mapOf(number),
+});
+
 export const assessmentReply = object({
   ...each(text, 'id', 'authorId', 'premisesId', 'premisesName', 'type', 'status'),
   ...each(text, 'startedAt', 'updatedAt', 'attendees'),
   submittedAt: nullable(text),
   templateVersion: number,
-  answers: listOf(answerReply),
+  answers: listOf(extend(answerReply, { updatedAt: text })),
+  edits: nullable(editsReply),
 });

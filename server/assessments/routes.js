@@ -1,4 +1,5 @@
-import { draftSchema } from '../../rules/assessments/schemas.js';
+import { z } from 'zod';
+import { draftSchema, seenSchema } from '../../rules/assessments/schemas.js';
 import { fetchPage, shortPageQuery } from '../http/paging.js';
 import { object, pageOf, text } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
@@ -8,7 +9,23 @@ import { assessmentReply as reply } from './replies.js';
 import { presentAssessment, selectOpenDrafts } from './stored.js';
 
 const list = { querystring: shortPageQuery(10), reply: pageOf(reply) };
-const discarding = { params: idParams, reply: object({ id: text, status: text }), current: reply };
+
+const seenQuery = z.object({
+  // As `writer:count,writer:count`.
+  seen: z
+    .string()
+    .transform((pairs) => [...pairs.matchAll(/([^:,]+):(\d+)/g)])
+    .transform((pairs) => Object.fromEntries(pairs.map(([, by, count]) => [by, Number(count)])))
+    .pipe(seenSchema)
+    .optional(),
+});
+
+const discarding = {
+  params: idParams,
+  querystring: seenQuery,
+  reply: object({ id: text, status: text }),
+  current: reply,
+};
 
 export default async function assessmentsRoutes(app) {
   app.get('/api/assessments', { schema: list }, async ({ user, query }) => {
@@ -27,7 +44,7 @@ export default async function assessmentsRoutes(app) {
       app.db.transaction().execute((trx) => storeDraft(trx, { user, id, input: body })),
   );
 
-  app.delete('/api/assessments/:id', { schema: discarding }, ({ user, params: { id } }) =>
-    app.db.transaction().execute((trx) => discardDraft(trx, { user, id })),
+  app.delete('/api/assessments/:id', { schema: discarding }, ({ user, params: { id }, query }) =>
+    app.db.transaction().execute((trx) => discardDraft(trx, { user, id, ...query })),
   );
 }

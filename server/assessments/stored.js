@@ -16,6 +16,7 @@ export const presentAssessment = (row) => ({
   submittedAt: null,
   ...row,
   answers: JSON.parse(row.answers),
+  edits: JSON.parse(row.edits),
 });
 
 /**
@@ -26,14 +27,18 @@ export async function findAssessment(db, user, id) {
   const report = db
     .selectFrom('reports')
     .select([...COLUMNS, sql.lit('submitted').as('status'), 'submittedAt as updatedAt'])
+    .select(sql.lit(null).as('edits'))
     .where('id', '=', id);
   const draft = db
     .selectFrom('drafts')
-    .select([...COLUMNS, 'status', 'updatedAt'])
+    .select([...COLUMNS, 'status', 'updatedAt', 'edits'])
     .where('id', '=', id);
   const rows = await report.unionAll(draft).execute();
   const submitted = rows.find(({ status }) => status === 'submitted');
-  const row = submitted ? { ...submitted, submittedAt: submitted.updatedAt } : rows[0];
+  const asDraft = rows.find((one) => one !== submitted);
+  const row = submitted
+    ? { ...submitted, submittedAt: submitted.updatedAt, edits: asDraft?.edits ?? null }
+    : asDraft;
   if (row && row.authorId !== user.id) throw notFound('assessment');
   return row && presentAssessment(row);
 }
@@ -42,17 +47,18 @@ export const selectOpenDrafts = (db, user) =>
   db
     .selectFrom('drafts')
     .innerJoin('premises', 'premises.id', 'drafts.premisesId')
-    .select([...COLUMNS, 'status', 'updatedAt'].map((column) => `drafts.${column}`))
+    .select([...COLUMNS, 'status', 'updatedAt', 'edits'].map((column) => `drafts.${column}`))
     .select('premises.name as premisesName')
     .where('drafts.authorId', '=', user.id)
     .where('drafts.status', '=', 'draft');
 
 export const staleDraft = (current) =>
-  conflict('staleDraft', 'A later version of this draft is stored.', { current });
+  conflict('staleDraft', 'The stored draft has edits that this version lacks.', { current });
 
 export const alreadySubmitted = (current) =>
   conflict('alreadySubmitted', 'This assessment has been submitted, and cannot be changed.', {
     current,
   });
 
-export const discarded = () => conflict('discarded', 'This draft has been discarded.');
+export const discarded = ({ id, status, edits }) =>
+  conflict('discarded', 'This draft has been discarded.', { current: { id, status, edits } });

@@ -1,6 +1,9 @@
-import { photoIdsOf, sameAssessment } from '../../rules/assessments/answers.js';
+import { photoIdsOf } from '../../rules/assessments/answers.js';
+import { sameAssessment } from '../../rules/assessments/parts.js';
 import { reportResult } from '../../rules/reports/report.js';
 import { acceptAssessment } from '../assessments/accept.js';
+import { endSubmittedDraft } from '../assessments/drafts.js';
+import { isStaleSubmission } from '../assessments/edits.js';
 import { alreadySubmitted, staleDraft } from '../assessments/stored.js';
 import { recordCorrections } from '../corrections/record.js';
 import { notFound } from '../http/errors.js';
@@ -23,7 +26,7 @@ function reportRow({ id, user, premises, template, assessment, now }) {
     eligible: Number(result.eligible),
     reasonDetails: JSON.stringify(result.reasonDetails),
     reasons: JSON.stringify(result.reasons),
-    answers: JSON.stringify(answers),
+    answers: JSON.stringify(answers.map(({ updatedAt, ...answer }) => answer)),
     createdAt: now,
   };
 }
@@ -83,13 +86,11 @@ export async function submitAssessment(trx, { user, id, input }) {
   const accepted = await acceptAssessment(trx, { user, id, input, complete: true });
   const { premises, template, assessment, stored } = accepted;
   if (stored?.status === 'submitted') return sameReportAgain(trx, stored, assessment);
-  if (stored?.updatedAt > assessment.updatedAt && !sameAssessment(stored, assessment)) {
-    throw staleDraft(stored);
-  }
+  if (stored && isStaleSubmission(stored, assessment)) throw staleDraft(stored);
 
   const row = reportRow({ id, user, ...accepted });
   await storeReport(trx, premises, row);
-  if (stored) await trx.deleteFrom('drafts').where('id', '=', id).execute();
+  if (stored) await endSubmittedDraft(trx, { user, stored, assessment });
 
   const report = toSummary(row);
   const { answers } = assessment;

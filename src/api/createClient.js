@@ -34,10 +34,12 @@ export default function createClient({ baseUrl, fetch, vault = memoryVault(), no
   const exchange = createTransport({
     baseUrl,
     fetch,
-    onServerTime(serverTime) {
+    now,
+    onServerTime(serverTime, sentAt) {
       const previous = clockOffset;
       heardAt = serverTime;
-      clockOffset = serverTime - now();
+      // The server read its clock at some moment of the call, so a slow reply sets nothing back.
+      clockOffset = Math.max(serverTime - now(), Math.min(previous, serverTime - sentAt));
       if (session && Math.abs(clockOffset - previous) > CLOCK_TOLERANCE_MS) remember();
     },
   });

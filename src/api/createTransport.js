@@ -24,7 +24,7 @@ async function readReply(response, wantsImage) {
 }
 
 /** One HTTP exchange, which gives our server's reply or throws an ApiError. */
-export default function createTransport({ baseUrl, fetch, onServerTime }) {
+export default function createTransport({ baseUrl, fetch, now, onServerTime }) {
   return async function exchange(method, path, options = {}) {
     const { params, json, bytes, contentType, token, signal, wantsImage } = options;
     const controller = new AbortController();
@@ -32,6 +32,7 @@ export default function createTransport({ baseUrl, fetch, onServerTime }) {
     const timer = setTimeout(abort, options.timeout ?? TIMEOUT_MS);
     signal?.addEventListener('abort', abort);
     const bodyType = json === undefined ? contentType : 'application/json';
+    const sentAt = now();
     try {
       const response = await fetch(`${baseUrl}${path}${queryString(params)}`, {
         method,
@@ -44,7 +45,7 @@ export default function createTransport({ baseUrl, fetch, onServerTime }) {
       });
       const serverTime = Number(response.headers.get('x-server-time'));
       // An image may come from the browser's cache, with the time of its first visit.
-      if (serverTime > 0 && !wantsImage) onServerTime(serverTime);
+      if (serverTime > 0 && !wantsImage) onServerTime(serverTime, sentAt);
       return await readReply(response, wantsImage);
     } catch (cause) {
       if (cause instanceof ApiError) throw cause;

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm } from '../stores/confirm';
+import { draftsLike } from '../stores/outbox/entry';
 import { showToast } from '../stores/toast';
 import { errorText } from '../utils/i18n/errorText';
+import unlessSlow from '../utils/unlessSlow';
 import { templateToStartOn, useTemplate } from './checklists';
 import { useDraftActions } from './outbox';
 import useFormat from './useFormat';
@@ -21,16 +23,6 @@ export function useStartAssessment() {
   // Keeps the checklist on the device, ready for a start with no connection.
   useTemplate('current');
 
-  // Read when asked for, not watched: the caller stays mounted under the wizard as it is answered.
-  const findOpen = (premises, type) =>
-    Object.values(drafts.store.getState().entries).find(
-      ({ kind, state, content }) =>
-        kind === 'assessment' &&
-        state === 'draft' &&
-        content.premisesId === premises.id &&
-        content.type === type,
-    );
-
   async function offerToContinue({ id, updatedAt }) {
     const wanted = await confirm({
       title: t('start.openTitle'),
@@ -40,11 +32,16 @@ export function useStartAssessment() {
     return wanted ? id : null;
   }
 
-  async function begin(premises, type) {
-    let template;
-    try {
-      template = await templateToStartOn();
-    } catch (error) {
+  async function open(premises, type) {
+    // Another device or tab may have begun one since this screen last asked.
+    const [{ value: template, reason: error }] = await Promise.allSettled([
+      templateToStartOn(),
+      unlessSlow(drafts.checkDrafts()),
+    ]);
+    const { entries } = drafts.store.getState();
+    const [unfinished] = draftsLike(entries, { premisesId: premises.id, type });
+    if (unfinished) return offerToContinue(unfinished);
+    if (error) {
       showToast(error.transient ? t('start.noChecklist') : errorText(error), 'fail');
       return null;
     }
@@ -57,11 +54,10 @@ export function useStartAssessment() {
   }
 
   return async function start({ premises, type }) {
-    if (starting.current) return null;
+    if (starting.current || !navigation.isFocused()) return null;
     starting.current = true;
     try {
-      const unfinished = findOpen(premises, type);
-      const id = await (unfinished ? offerToContinue(unfinished) : begin(premises, type));
+      const id = await open(premises, type);
       if (id) navigation.navigate('Assessment', { id });
       return id;
     } finally {

@@ -8,6 +8,7 @@ import onStorageChange from '../platform/onStorageChange';
 import storedRecord from '../platform/storedRecord';
 import createChecklistEdits from '../stores/createChecklistEdits';
 import { useUser } from '../stores/session';
+import unlessSlow from '../utils/unlessSlow';
 import { useAdminChange } from './admin';
 import { queryClient } from './queryClient';
 
@@ -28,21 +29,15 @@ export const templateQuery = (version) => ({
   ...(version !== 'current' && { staleTime: 'static' }),
 });
 
-const PATIENCE_MS = 1500;
-
 /** The newest checklist, or the cached one when the server does not answer promptly. */
 export async function templateToStartOn() {
   const cached = queryClient.getQueryData(keyOf('current'));
   const newest = fetchTemplate('current');
   if (!cached) return newest;
   queryClient.setQueryData(keyOf(cached.version), cached);
-  return new Promise((resolve, reject) => {
-    // Not the request's own time limit, which does not count a renewal of the sign-in before it.
-    const timer = setTimeout(resolve, PATIENCE_MS, cached);
-    newest
-      .then(resolve, (error) => (error.transient ? resolve(cached) : reject(error)))
-      .finally(() => clearTimeout(timer));
-  });
+  // Not the request's own time limit, which does not count a renewal of the sign-in before it.
+  const orCached = (error) => (error.transient ? cached : Promise.reject(error));
+  return unlessSlow(newest.catch(orCached), cached);
 }
 
 /** The query for a checklist, by version number or 'current'. It waits while there is no version. */

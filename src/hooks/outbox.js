@@ -6,7 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { draftsKey } from '../api/assessments';
 import { useUser } from '../stores/session';
 import { outboxOf } from '../stores/outbox';
-import { isInOutbox, waitingIn } from '../stores/outbox/entry';
+import { draftsLike, isInOutbox, waitingIn } from '../stores/outbox/entry';
 import { usePolledQuery, usePolling } from './queries';
 
 /** begin, edit, answer, send, discard and the rest, as stores/outbox/createOutbox.js describes them. */
@@ -37,9 +37,8 @@ const checkOf = ({ checkDrafts }, id) => ({
   meta: { persist: false },
 });
 
-/** Asks the server for a later copy. Gives 'loading', 'found', 'missing' or 'unreachable'. */
+/** Asks the server for other devices' edits. Gives 'loading', 'found', 'missing' or 'unreachable'. */
 export function useDraftLookup(id) {
-  // Left open and out of date, the draft would overwrite another device's answers at the next tap.
   const polling = usePolling(useDraft(id, (entry) => entry?.state === 'draft'));
   const { isSuccess: wasAsked } = useQuery({ ...checkOf(useDraftActions(), id), ...polling });
   return useOutboxState(({ entries, check }) => {
@@ -90,6 +89,16 @@ export const useSubmission = (id) =>
     if (!entry) return undefined;
     const isOwn = entry.state === 'refused' || (entry.state === 'done' && entry.ending === 'sent');
     return isOwn ? entry : (waitingIn(entry) ?? undefined);
+  });
+
+/** The id of a second open draft for the same visit, unless the user has chosen to keep both. */
+export const useSecondDraft = (id) =>
+  useOutboxState(({ entries }) => {
+    const entry = entries[id];
+    if (entry?.state !== 'draft') return undefined;
+    const keeps = (one, other) => one.content.local?.keptBeside?.includes(other.id);
+    const isSecond = (other) => other !== entry && !keeps(entry, other) && !keeps(other, entry);
+    return draftsLike(entries, entry.content).find(isSecond)?.id;
   });
 
 export const useIsUnstored = (id) => useOutboxState((state) => Boolean(state.unstored[id]));

@@ -47,6 +47,25 @@ onEachEngine('drafts', (server) => {
     assert.equal((await put(9)).status, 200);
   });
 
+  test('a later save whose answers have their own times is stale if it lacks a later one', async () => {
+    const g = await server.government();
+    const url = newUrl();
+    const dated = (itemCode, score, minute) => ({
+      itemCode,
+      score,
+      note: '',
+      updatedAt: at(minute),
+    });
+    const put = (...answers) => g.operator.put(url, draftFor(g, { answers, updatedAt: at(9) }));
+    await g.operator.put(url, draftFor(g, { updatedAt: at(5) }));
+
+    for (const stale of [[dated('G14', 3, 2), dated('G01', 1, 9)], [dated('G01', 1, 9)]]) {
+      const { status, body } = await put(...stale);
+      assert.deepEqual([status, body.current.answers], [409, scored(8)]);
+    }
+    assert.deepEqual((await put(dated('G14', 3, 6))).body.answers, [dated('G14', 3, 6)]);
+  });
+
   test('times in the future become now, so a later edit still wins', async () => {
     const g = await server.government();
     const url = newUrl();

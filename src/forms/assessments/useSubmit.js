@@ -32,6 +32,8 @@ export default function useSubmit() {
   async function submit() {
     const revision = () => drafts.store.getState().revisions[id];
     const reviewed = revision();
+    // What another device has added then shows before the question is answered.
+    drafts.checkDrafts();
     // Submit takes the place of "Next", so a double tap must not be enough.
     const sure = await confirm({
       title: t('submit.title'),

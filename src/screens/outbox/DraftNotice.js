@@ -1,9 +1,10 @@
 import Column from '../../components/Column';
-import { useDraft, useIsUnstored } from '../../hooks/outbox';
+import { useDraft, useIsUnstored, useSecondDraft } from '../../hooks/outbox';
 import EndedNotice from './EndedNotice';
 import LostEditNotice from './LostEditNotice';
 import NotStoredNotice from './NotStoredNotice';
 import RefusalNotice from './RefusalNotice';
+import SecondDraftNotice from './SecondDraftNotice';
 import useEntryRoutes from './useEntryRoutes';
 import WaitingNotice from './WaitingNotice';
 
@@ -19,11 +20,12 @@ const outline = (entry) =>
     isAmending: entry.earlier?.state === 'queued',
   };
 
-function noticesFor({ state, refusal, copy, isAmending }, { isForm }) {
+function noticesFor({ state, refusal, copy, isAmending, secondId }, { isForm }) {
   if (state === 'draft') {
     return [
       isForm && copy && LostEditNotice,
       refusal && RefusalNotice,
+      isForm && secondId && SecondDraftNotice,
       !isForm && isAmending && WaitingNotice,
     ];
   }
@@ -34,11 +36,13 @@ function noticesFor({ state, refusal, copy, isAmending }, { isForm }) {
 
 /** Whatever the user must know or decide about a draft or a submission. Mostly that is nothing. */
 export default function DraftNotice({ id }) {
-  const entry = useDraft(id, outline);
+  const draft = useDraft(id, outline);
+  const secondId = useSecondDraft(id);
   const isUnstored = useIsUnstored(id);
-  const routes = useEntryRoutes(entry?.kind);
-  if (!entry) return null;
+  const routes = useEntryRoutes(draft?.kind);
+  if (!draft) return null;
 
+  const entry = { ...draft, secondId };
   const warns = isUnstored && entry.state !== 'done' && !routes.isOutbox;
   const notices = [warns && NotStoredNotice, ...noticesFor(entry, routes)];
   if (!notices.some(Boolean)) return null;

@@ -5,9 +5,10 @@ import Notice from '../../components/Notice';
 import wholeDates from '../../components/wholeDates';
 import { useDraftActions } from '../../hooks/outbox';
 import useFormat from '../../hooks/useFormat';
+import ConflictingAnswers from './ConflictingAnswers';
 import DiscardButton from './DiscardButton';
 
-export default function LostEditNotice({ entry: { id, copy } }) {
+export default function LostEditNotice({ entry: { id, kind, copy } }) {
   const { t } = useTranslation('outbox');
   const format = useFormat();
   const drafts = useDraftActions();
@@ -32,6 +33,7 @@ export default function LostEditNotice({ entry: { id, copy } }) {
       <AppText>
         {wholeDates(t(`lost.${copy.reason}.message`, { time: format.dateTime(copy.updatedAt) }))}
       </AppText>
+      {kind === 'assessment' && <ConflictingAnswers id={id} copy={copy} />}
     </Notice>
   );
 }

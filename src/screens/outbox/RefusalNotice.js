@@ -36,7 +36,7 @@ function remedies({ id, state, refusal }, { drafts, openForm }) {
     return state === 'draft' ? { asConsulting } : { asConsulting, sendAgain };
   }
   if (state === 'draft') return {};
-  if (refusal.error === 'staleDraft') return { openLater: mend, sendMine: sendAgain };
+  if (refusal.error === 'staleDraft') return { review: mend, sendMine: sendAgain };
   if (refusal.error === 'staleRecord') return { mend, sendMine: sendAgain };
   return openForm ? { mend, sendAgain } : { sendAgain };
 }
@@ -47,7 +47,7 @@ export default function RefusalNotice({ entry, routes }) {
   const buttons = Object.entries(remedies(entry, { drafts, ...routes })).map(([name, onPress]) => (
     <Button key={name} compact variant="secondary" label={t(`refused.${name}`)} onPress={onPress} />
   ));
-  // Discarding would take the other device's later copy with it.
+  // Discarding would take the other device's edits with it.
   const canDiscard = routes.isOutbox && entry.refusal.error !== 'staleDraft';
   const actions = buttons.length > 0 && (
     <>

@@ -11,7 +11,7 @@ const actingAs = (api, asUser) => ({
   get: (path, params) => api.get(path, { params, asUser }),
   put: (path, body) => api.put(path, body, { asUser }),
   post: (path, body) => api.post(path, body, { asUser }),
-  delete: (path) => api.delete(path, { asUser }),
+  delete: (path, params) => api.delete(path, { params, asUser }),
   upload: (path, bytes, options) => api.upload(path, bytes, { ...options, asUser }),
 });
 
@@ -39,9 +39,15 @@ export default function createOutbox({ userId, storage, api, clock, kinds: kindL
   const server = actingAs(api, userId);
   const sync = createSync({ entries, store, server, kinds, clock, emit });
 
+  // Names this run of the app in the edits that it makes.
+  const by = newId().slice(0, 8);
+  let count = 0;
+
   async function apply(id, step, { delayMs = 0, typed, ...details } = {}) {
     const seen = entries.get(id);
-    const context = { id, seen, kind: kinds[seen?.kind], time: clock.read(), ...details };
+    count += 1;
+    const time = clock.read();
+    const context = { id, seen, kind: kinds[seen?.kind], time, by, count, ...details };
     const stored = entries.change(id, (entry) => step(entry, context), { typed });
     sync.runIn(delayMs);
     return stored;
@@ -127,6 +133,13 @@ export default function createOutbox({ userId, storage, api, clock, kinds: kindL
     restore: (id) => apply(id, steps.restore),
     reopen: (id) => apply(id, steps.reopen),
     sendAgain: (id, changes) => apply(id, steps.sendAgain, { changes }),
+
+    /** Moves the answers of another draft into this one. The other goes once they are safe. */
+    async combine(id, otherId) {
+      const other = entries.get(otherId);
+      const stored = await apply(id, steps.combine, { other });
+      if (stored && isDraft(id)) await apply(otherId, steps.discard, { seen: other });
+    },
 
     /** Moves what an ended entry holds into a new draft, and returns the new id. */
     carryOn(id, changes) {

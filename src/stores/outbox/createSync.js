@@ -66,7 +66,7 @@ export default function createSync({ entries, store, server, kinds, clock, emit 
     const isDelivery = sent.state === 'queued';
     if (isDelivery) emit({ type: 'delivered', entry: sent, reply });
     note('delays', sent.id, null);
-    await entries.change(sent.id, (entry) => accepted(entry, sent, reply));
+    await entries.change(sent.id, (entry) => accepted(entry, sent, reply, kind));
     if (isDelivery) await kind.afterDelivery?.(sent);
   }
 
@@ -91,7 +91,7 @@ export default function createSync({ entries, store, server, kinds, clock, emit 
   }
 
   /** Resolves to false when the entry must be tried again. */
-  async function attempt(id, kind) {
+  async function attempt(id, kind, { isRetry = false } = {}) {
     const time = clock.read();
     // Until the server has answered, it may be the clock that is wrong, and not the entry's time.
     const isTimeKnown = store.getState().check === 'answered';
@@ -103,9 +103,15 @@ export default function createSync({ entries, store, server, kinds, clock, emit 
       await send(request, kind);
       return true;
     } catch (error) {
-      if (isFinal(error)) await takeRefusal(request, kind, refusalIn(error));
-      else delay(request.sent, reasonFor(error));
-      return isFinal(error);
+      if (!isFinal(error)) {
+        delay(request.sent, reasonFor(error));
+        return false;
+      }
+      await takeRefusal(request, kind, refusalIn(error));
+      // A stale draft has now been merged, and goes again.
+      return (
+        error.code !== 'staleDraft' || (!isRetry && (await attempt(id, kind, { isRetry: true })))
+      );
     } finally {
       note('sending', id, false);
     }

@@ -13,8 +13,10 @@ export const newEntry = (id, kind, content, updatedAt) => ({
   kind,
   state: 'draft',
   content,
-  // By the server's clock: the later copy wins.
+  // By the server's clock: when it was last edited.
   updatedAt,
+  // Of a draft that the server holds too: see rules/assessments/merge.js.
+  edits: null,
   // By the device's clock: when the user last acted on it.
   deviceTime: 0,
   sentAt: null,
@@ -24,7 +26,8 @@ export const newEntry = (id, kind, content, updatedAt) => ({
   refusal: null,
   // Of a closed or done entry: 'sent', 'alreadySubmitted', 'discarded' or 'elsewhere'.
   ending: null,
-  // Conflict copies, newest first, each {content, updatedAt, reason}.
+  // Conflict copies, newest first, each {content, updatedAt, reason}. One that names `parts`
+  // differs in those alone.
   copies: [],
   // A saved record, still waiting or refused, that this draft amends.
   earlier: null,
@@ -32,9 +35,12 @@ export const newEntry = (id, kind, content, updatedAt) => ({
 
 export const isoTime = (ms) => new Date(ms).toISOString();
 
-export const addConflictCopy = (entry, { content, updatedAt }, reason) => ({
+/** An entry in the shape that the server and the merge rules give a draft. */
+export const versionOf = ({ content, updatedAt, edits }) => ({ ...content, updatedAt, edits });
+
+export const addConflictCopy = (entry, { content, updatedAt, parts }, reason) => ({
   ...entry,
-  copies: [{ content, updatedAt, reason }, ...entry.copies],
+  copies: [{ content, updatedAt, reason, ...(parts && { parts }) }, ...entry.copies],
 });
 
 export const finish = (entry, ending) => ({ ...entry, state: 'done', ending, copies: [] });
@@ -60,3 +66,13 @@ export function versionsIn(entry) {
   const isOver = entry.state === 'done' || entry.state === 'discarding';
   return isOver ? entry.copies : [entry, entry.earlier, ...entry.copies].filter(Boolean);
 }
+
+/** The open assessment drafts of that type for that premises. */
+export const draftsLike = (entries, { premisesId, type }) =>
+  Object.values(entries).filter(
+    ({ kind, state, content }) =>
+      kind === 'assessment' &&
+      state === 'draft' &&
+      content.premisesId === premisesId &&
+      content.type === type,
+  );

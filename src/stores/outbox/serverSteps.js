@@ -1,13 +1,9 @@
 // What the server's replies do to an entry. `sent` is the entry as it went out: the user may have
 // moved on since, and a reply about an older copy must leave the newer one alone.
-import {
-  close,
-  finishUnlessCopies,
-  isoTime,
-  addConflictCopy,
-  newEntry,
-  waitingIn,
-} from './entry.js';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { editsOf, hasSeenAll, redated } from '../../../rules/assessments/merge.js';
+import { close, finishUnlessCopies, isoTime, newEntry, waitingIn } from './entry.js';
+import { isAccountedFor, mergedEntry } from './merging.js';
 
 const CLOCK_SLACK_MS = 60_000;
 
@@ -18,22 +14,28 @@ export function correctClock(entry, time) {
   if (Date.parse(entry.updatedAt) <= time.server + CLOCK_SLACK_MS) return entry;
   const age = Math.max(time.device - entry.deviceTime, 0);
   const updatedAt = isoTime(time.server - age);
-  return { ...entry, updatedAt, sentAt: entry.sentAt && updatedAt };
+  const error = Date.parse(entry.updatedAt) - Date.parse(updatedAt);
+  const redate = (at) => (Date.parse(at) > time.server ? isoTime(Date.parse(at) - error) : at);
+  const edits = entry.edits && redated(entry.edits, redate);
+  return { ...entry, updatedAt, edits, sentAt: entry.sentAt && updatedAt };
 }
 
-/** The server holds `current` as the draft of this id. The later copy wins. */
+/** The server holds `current` as the draft of this id. The two are merged. */
 export function meetDraft(entry, current, kind) {
   const { id, updatedAt } = current;
   const content = kind.contentOf(current);
-  if (!entry) return { ...newEntry(id, kind.name, content, updatedAt), onServer: true };
+  const edits = editsOf(current);
+  if (!entry) return { ...newEntry(id, kind.name, content, updatedAt), edits, onServer: true };
   if (entry.state !== 'draft') return entry;
-  if (updatedAt < entry.updatedAt) return missFromServer(entry);
-  const agreed = { ...entry, updatedAt, onServer: true, refusal: null };
-  if (kind.isStoredAs(entry.content, current)) {
-    return entry.onServer && entry.updatedAt === updatedAt ? entry : agreed;
-  }
-  const kept = entry.editedHere ? addConflictCopy(agreed, entry, 'overtaken') : agreed;
-  return { ...kept, content, editedHere: false };
+  const merged = mergedEntry(entry, { ...content, updatedAt, edits });
+  const onServer =
+    hasSeenAll(edits.seen, merged.edits.seen) && kind.isStoredAs(merged.content, current);
+  return replaceEqualDeep(entry, {
+    ...merged,
+    onServer,
+    updatedAt: onServer || updatedAt > entry.updatedAt ? updatedAt : entry.updatedAt,
+    refusal: onServer ? null : entry.refusal,
+  });
 }
 
 /** The server lacks this copy. Sending it again either stores it or tells how the draft ended. */
@@ -44,10 +46,7 @@ export function missFromServer(entry) {
   return entry.state === 'draft' && entry.onServer ? { ...entry, onServer: false } : entry;
 }
 
-export const draftStored = (entry, sent, reply) =>
-  isStill(entry, sent)
-    ? { ...entry, updatedAt: reply.updatedAt, onServer: true, refusal: null }
-    : entry;
+export const draftStored = (entry, _sent, reply, kind) => meetDraft(entry, reply, kind);
 
 export function draftRefused(entry, sent, refusal, kind) {
   const { error, current } = refusal;
@@ -56,7 +55,7 @@ export function draftRefused(entry, sent, refusal, kind) {
   if (error !== 'alreadySubmitted' && error !== 'discarded') {
     return isStill(entry, sent) ? { ...entry, refusal } : entry;
   }
-  const isSafe = !entry.editedHere || (current && kind.isPartOf(entry.content, current));
+  const isSafe = !entry.editedHere || isAccountedFor(entry, current);
   return isSafe ? finishUnlessCopies(entry, error) : close(entry, error);
 }
 

@@ -1,6 +1,8 @@
 // What the user does to an entry. Each step is pure, because it runs again on the stored entry
 // if another tab wrote first; `seen` is then the entry that this tab was showing.
-import { close, finish, isoTime, addConflictCopy, newEntry } from './entry.js';
+import { editsOf } from '../../../rules/assessments/merge.js';
+import { close, finish, isoTime, versionOf, addConflictCopy, newEntry } from './entry.js';
+import { editsAfter, mergedEntry, restoredContent } from './merging.js';
 import { meetDraft } from './serverSteps.js';
 
 const acted = (entry, time) => ({
@@ -19,12 +21,11 @@ const stamped = (entry, time, after = entry.updatedAt) => ({
 // came back would move the form under the user's thumb.
 const pastRefusal = ({ refusal }) => refusal && { ...refusal, isOfOlderCopy: true };
 
-const edited = (entry, content, time) => ({
-  ...stamped(entry, time),
-  content,
-  editedHere: true,
-  refusal: pastRefusal(entry),
-});
+function edited(entry, content, { time, kind, by, count }) {
+  const next = { ...stamped(entry, time), content, editedHere: true, refusal: pastRefusal(entry) };
+  if (!kind.serverDrafts) return next;
+  return { ...next, edits: editsAfter(entry, content, { by, count, updatedAt: next.updatedAt }) };
+}
 
 const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
 
@@ -59,12 +60,13 @@ export function queue(entry, job) {
   return { ...begin(undefined, job), state: 'queued', sentAt: isoTime(job.time.server) };
 }
 
-export function edit(entry, { seen, revise, time }) {
+export function edit(entry, context) {
+  const { seen, revise, time } = context;
   const isOpen = entry.state === 'draft';
   const before = isOpen ? entry.content : seen.content;
   const content = revise(before);
   if (sameContent(content, before)) return isOpen ? { ...entry, content } : entry;
-  return isOpen ? edited(entry, content, time) : tooLate(entry, content, time);
+  return isOpen ? edited(entry, content, context) : tooLate(entry, content, time);
 }
 
 /** Queues exactly what the user was looking at. */
@@ -77,10 +79,12 @@ export function send(entry, { seen, shown, time, kind }) {
     seen.copies,
   );
   return {
-    // The server weighs a submission against its draft by the last edit, not by this moment.
+    // The server weighs a submission against its draft by its edits, not by this moment.
     ...(kind.serverDrafts ? acted(kept, time) : stamped(kept, time)),
     state: 'queued',
     content: seen.content,
+    edits: seen.edits,
+    replacesDraft: undefined,
     sentAt: isoTime(time.server),
     refusal: null,
     earlier: null,
@@ -101,20 +105,28 @@ export function discard(entry, { seen, time, kind }) {
 }
 
 /** Swaps the newest conflict copy in. What it displaces is kept in turn. */
-export function restore(entry, { seen, time }) {
-  const [copy] = seen.copies;
+export function restore(entry, context) {
+  const [copy] = context.seen.copies;
   if (entry.state !== 'draft' || !copy) return entry;
-  return edited(
-    addConflictCopy(withoutCopies(entry, [copy]), entry, 'displaced'),
-    copy.content,
-    time,
-  );
+  const { content, updatedAt } = entry;
+  const displaced = { content, updatedAt, parts: copy.parts };
+  const swapped = addConflictCopy(withoutCopies(entry, [copy]), displaced, 'displaced');
+  const restored = context.kind.serverDrafts ? restoredContent(content, copy) : copy.content;
+  return edited(swapped, restored, context);
+}
+
+/** Takes in the answers of another draft for the same visit. Neither has seen the other's edits. */
+export function combine(entry, context) {
+  if (entry.state !== 'draft') return entry;
+  const unseen = (one) => ({ ...one, edits: { ...editsOf(versionOf(one)), seen: {} } });
+  const { content, copies } = mergedEntry(unseen(entry), versionOf(unseen(context.other)));
+  return edited({ ...entry, copies: [...copies, ...context.other.copies] }, content, context);
 }
 
 export const dropConflictCopy = (entry, { seen, time }) =>
   withoutCopies(acted(entry, time), seen.copies.slice(0, 1));
 
-/** Makes a refused submission a draft again. If a later draft beat it, that one takes its place. */
+/** Makes a refused submission a draft again. If the server's draft had moved on, that is merged in. */
 export function reopen(entry, { time, kind }) {
   if (entry.state !== 'refused') return entry;
   const { error, current } = entry.refusal;
@@ -128,11 +140,16 @@ export function reopen(entry, { time, kind }) {
   return error === 'staleDraft' ? meetDraft(draft, current, kind) : draft;
 }
 
-/** Queues a refused submission again, as later than whatever beat it. */
+/** Queues a refused submission again, in place of whatever beat it. */
 export function sendAgain(entry, { time, changes }) {
   if (entry.state !== 'refused') return entry;
   const content = changes ? { ...entry.content, ...changes } : entry.content;
-  return { ...stamped(entry, time, entry.refusal.current?.updatedAt), state: 'queued', content };
+  return {
+    ...stamped(entry, time, entry.refusal.current?.updatedAt),
+    state: 'queued',
+    content,
+    replacesDraft: entry.replacesDraft || entry.refusal.error === 'staleDraft',
+  };
 }
 
 export const carryOn = (entry, { from, ...draft }) =>

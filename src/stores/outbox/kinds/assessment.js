@@ -1,6 +1,9 @@
-import { photoIdsOf, sameAssessment } from '../../../../rules/assessments/answers.js';
+import { photoIdsOf } from '../../../../rules/assessments/answers.js';
+import { editsOf } from '../../../../rules/assessments/merge.js';
+import { BLANK_FIELDS, fieldsOf, sameAssessment } from '../../../../rules/assessments/parts.js';
 import { NOTE_LIMIT } from '../../../../rules/limits.js';
 import { draftPath, DRAFTS_PATH, submitPath } from '../../../api/assessments.js';
+import { versionOf } from '../entry.js';
 
 // The server stores no NUL and no half of a surrogate pair.
 const isStorable = (character) => {
@@ -33,10 +36,23 @@ function bodyOf(content, { text, day }) {
     templateVersion,
     type,
     answers,
+    ...fieldsOf(content),
     attendees: text(content.attendees),
     startedAt,
   };
 }
+
+const requestBody = (entry, form) => ({
+  ...bodyOf(entry.content, form),
+  updatedAt: entry.updatedAt,
+  edits: editsOf(versionOf(entry)),
+});
+
+// Never empty, since a discard that names nothing is taken to have seen everything.
+const seenBy = (entry) =>
+  Object.entries(editsOf(versionOf(entry)).seen)
+    .map((pair) => pair.join(':'))
+    .join() || 'none';
 
 async function listFrom(server, cursor) {
   const { items, nextCursor } = await server.get(DRAFTS_PATH, { cursor });
@@ -45,15 +61,15 @@ async function listFrom(server, cursor) {
 
 /**
  * Every kind has a `name`, the subject that a delivery has `changed`, and `deliver`, whose reply
- * names the entry's id. The rest is optional; with `serverDrafts` come `contentOf`, `isStoredAs`
- * and `isPartOf`.
+ * names the entry's id. The rest is optional; with `serverDrafts` come `contentOf` and
+ * `isStoredAs`, and drafts are merged as rules/assessments/merge.js says.
  */
 export default {
   name: 'assessment',
   changed: 'reports',
   hasDraft: true,
 
-  begin: (content, now) => ({ answers: [], attendees: '', ...content, startedAt: now }),
+  begin: (content, now) => ({ answers: [], ...BLANK_FIELDS, ...content, startedAt: now }),
 
   /** Other answers keep their identity, so that their items are not drawn again. */
   withAnswer(content, itemCode, patch) {
@@ -68,31 +84,18 @@ export default {
 
   deliver: (entry, server) =>
     server.post(submitPath(entry.id), {
-      ...bodyOf(entry.content, asTyped),
-      updatedAt: entry.updatedAt,
+      ...requestBody(entry, asTyped),
+      replacesDraft: entry.replacesDraft,
       submittedAt: entry.sentAt,
     }),
 
   serverDrafts: {
     list: (server) => listFrom(server),
-    store: (entry, server) =>
-      server.put(draftPath(entry.id), {
-        ...bodyOf(entry.content, asStorable),
-        updatedAt: entry.updatedAt,
-      }),
-    remove: (entry, server) => server.delete(draftPath(entry.id)),
+    store: (entry, server) => server.put(draftPath(entry.id), requestBody(entry, asStorable)),
+    remove: (entry, server) => server.delete(draftPath(entry.id), { seen: seenBy(entry) }),
   },
 
   contentOf: (stored) => ({ ...bodyOf(stored, asTyped), premisesName: stored.premisesName }),
 
   isStoredAs: (content, stored) => sameAssessment(bodyOf(content, asStorable), stored),
-
-  /** Whether a submitted assessment says all that this content does. */
-  isPartOf(content, submitted) {
-    const codes = new Set(content.answers.map(({ itemCode }) => itemCode));
-    return sameAssessment(content, {
-      attendees: content.attendees && submitted.attendees,
-      answers: submitted.answers.filter(({ itemCode }) => codes.has(itemCode)),
-    });
-  },
 };
