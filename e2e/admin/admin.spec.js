@@ -1,4 +1,5 @@
 import { button, main, textbox } from '../support/locators.js';
+import { printedPage, watchOutput } from '../support/output.js';
 import {
   expect,
   expectAccessible,
@@ -57,7 +58,7 @@ test('a new premises gets a temporary password that is shown once and kept nowhe
   government,
   openDevice,
 }) => {
-  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await watchOutput(page);
   await signIn(page, government.lead, '/admin');
   await expect(page.getByRole('heading', { name: 'Admin' })).toBeVisible();
   await expectAccessible(page);
@@ -85,7 +86,10 @@ test('a new premises gets a temporary password that is shown once and kept nowhe
   await expect(page.getByText('The ID and password are copied.')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(issued.password);
 
-  await button(page, 'Done').click();
+  await expect(await printedPage(page)).toContainText(issued.password);
+  // With no touch or key, as when the sign-in ends in another tab.
+  await button(page, 'Done').dispatchEvent('click');
+  await expect(page.locator('#printed-page')).toHaveCount(0);
   await openTask(page, 'Admin log');
   await expect(page.getByText('Premises created: Harbour Porridge')).toBeVisible();
   await expectAccessible(page);

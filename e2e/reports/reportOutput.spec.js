@@ -1,8 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { uploadPhoto } from '../../server/test/support/pictures.js';
 import { makeReport } from '../../server/test/support/reports.js';
-import { printedPage, sharedText, watchOutput } from '../support/output.js';
+import { button } from '../support/locators.js';
+import {
+  pageCount,
+  pdfOf,
+  printedDocument,
+  printedPage,
+  savedFile,
+  sharedText,
+  watchOutput,
+} from '../support/output.js';
 import { expect, signIn, test } from '../support/test.js';
 import { itemCard } from '../support/wizard.js';
 
@@ -12,8 +20,8 @@ test('markup in a note is the same on screen, in print and in the shared text', 
   page,
   server,
 }) => {
-  const name = '<b>{{name}}</b> $t(common:yes)';
-  const government = await server.government({ premises: { name } });
+  const name = "</style><b>{{name}}</b>'; } $t(common:yes)";
+  const government = await server.government({ name, premises: { name } });
   const basic = { B01: 'noncompliant' };
   const { id } = await makeReport(government, { basic, extras: { B01: { note: TRICKY } } });
   await watchOutput(page);
@@ -27,10 +35,12 @@ test('markup in a note is the same on screen, in print and in the shared text', 
   expect(text).toContain(`Premises: ${name}`);
   expect(text).toContain('Verdict: Ineligible');
   expect(text).toContain('Total: 100 / 100');
+  expect(text).toContain('not an official decision');
 
   const printed = await printedPage(page);
-  await expect(printed.locator('body')).toContainText(TRICKY);
-  await expect(printed.locator('body')).toContainText(name);
+  await expect(printed).toContainText(TRICKY);
+  await expect(printed).toContainText(name);
+  await expect(printed.locator('.letterhead')).toHaveText(name);
   await expect(printed.locator('script')).toHaveCount(0);
 });
 
@@ -64,11 +74,37 @@ test('where a browser can neither share nor copy, the summary is downloaded', as
   await watchOutput(page);
   await page.addInitScript(() => delete Navigator.prototype.clipboard);
   await signIn(page, government.operator, `/reports/${id}`);
-  const downloading = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Share' }).click();
-  const download = await downloading;
-  expect(download.suggestedFilename()).toMatch(/^Hygiene-assessment-report-Sample-Kitchen.*\.txt$/);
-  expect(await readFile(await download.path(), 'utf8')).toContain('Total: 88.5 / 100');
+  const { name, bytes } = await savedFile(page, 'Share');
+  expect(name).toMatch(/^Hygiene-assessment-report-Sample-Kitchen.*\.txt$/);
+  expect(bytes.toString()).toContain('Total: 88.5 / 100');
+});
+
+test('offline, Ctrl+P and the browser’s menu print the whole report, until it is left', async ({
+  page,
+  context,
+  government,
+}) => {
+  const photoIds = [randomUUID()];
+  await uploadPhoto(government.officer, { id: photoIds[0], premisesId: government.premises.id });
+  const finding = { basic: { B01: 'noncompliant' }, extras: { B01: { photoIds } } };
+  const { id } = await makeReport(government, { type: 'followUp', ...finding });
+  await watchOutput(page);
+  await signIn(page, government.officer, `/reports/${id}`);
+  await itemCard(page, 'B01').locator('img').waitFor({ state: 'attached' });
+  await context.setOffline(true);
+
+  const byMenu = await pdfOf(page, 'report-by-menu');
+  expect(pageCount(byMenu)).toBeGreaterThan(2);
+  expect(byMenu.toString('latin1')).toContain('/Subtype /Image');
+
+  await page.keyboard.press('Control+p');
+  await expect(printedDocument(page).locator('img')).toHaveCount(1);
+  await expect(printedDocument(page)).toBeHidden();
+
+  await button(page, 'Back').click();
+  await expect(page).not.toHaveURL(/reports\/./);
+  await pdfOf(page, 'another-screen');
+  await expect(page.locator('#printed-page')).toHaveCount(0);
 });
 
 test.describe('in Korean', () => {
@@ -76,10 +112,12 @@ test.describe('in Korean', () => {
 
   test('the printed report is A4, in our own font, with every item and its photos', async ({
     page,
-    context,
     server,
   }) => {
-    const government = await server.government({ premises: { name: '예시 국밥집' } });
+    const government = await server.government({
+      name: '강변구',
+      premises: { name: '예시 국밥집' },
+    });
     const photoIds = [randomUUID(), randomUUID()];
     await uploadPhoto(government.officer, { id: photoIds[0], premisesId: government.premises.id });
     await makeReport(government, { general: 96 });
@@ -92,27 +130,19 @@ test.describe('in Korean', () => {
     await watchOutput(page);
     await signIn(page, government.officer, `/reports/${id}`);
 
-    const printed = await printedPage(page, '인쇄');
+    await button(page, '인쇄').click();
+    await expect(page.getByRole('dialog')).toContainText('사진 1장을 불러오지 못했습니다');
+    const printed = await printedPage(page, '빼고 인쇄');
     await expect(printed.locator('h1')).toHaveText('위생 평가 결과 보고서');
-    await expect(printed.locator('body')).toContainText('사진 1장은 불러오지 못해');
+    await expect(printed).toContainText('사진 1장은 불러오지 못해');
     expect(await printed.locator('img').evaluate((img) => img.naturalWidth)).toBeGreaterThan(0);
-    const words = await printed.locator('body').textContent();
+    const words = await printed.textContent();
     for (const item of government.template.items)
       expect(words).toContain(item.translations.ko.title);
 
-    const hasEveryGlyph = (root) => {
-      const { body, fonts } = root.ownerDocument;
-      return fonts.size > 0 && fonts.check(getComputedStyle(body).font, body.textContent);
-    };
-    expect(await printed.evaluate(hasEveryGlyph)).toBe(true);
-
-    const paper = await context.newPage();
-    await paper.goto('/manifest.json');
-    await paper.setContent(await page.locator('#printed-page').getAttribute('srcdoc'));
-    await paper.evaluate(() => document.fonts.ready);
-    const path = process.env.SCREENSHOTS && `${process.env.SCREENSHOTS}/report.pdf`;
-    const pdf = (await paper.pdf({ preferCSSPageSize: true, path })).toString('latin1');
+    const pdf = (await pdfOf(page, 'report')).toString('latin1');
     expect(pdf).toMatch(/MediaBox \[0 0 59[45][.\d]* 84[12][.\d]*\]/);
-    expect(pdf).toMatch(/FontName \S+Pretendard/);
+    const fonts = pdf.match(/FontName \S+/g);
+    expect(fonts.filter((font) => !font.includes('Pretendard'))).toEqual([]);
   });
 });

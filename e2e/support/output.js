@@ -1,7 +1,9 @@
+import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
+import { button } from './locators.js';
 
 const NO_PRINT_DIALOG = () => {
-  window.print = () => document.documentElement.setAttribute('data-printed', '');
+  window.print = () => document.getElementById('printed-page').setAttribute('data-printed', '');
 };
 
 /** Call before the page loads: the print dialog is left out, and Share falls back to copying. */
@@ -19,10 +21,28 @@ export async function sharedText(page, name = 'Share') {
   return read();
 }
 
-/** Presses Print, and gives the root of the document that was printed. */
+/** The document that the print dialog was opened on. It lasts until the next click or key. */
+export const printedDocument = (page) => page.locator('#printed-page[data-printed] .paper');
+
+/** Presses Print, and gives the document that was printed. */
 export async function printedPage(page, name = 'Print') {
-  await page.getByRole('button', { name, exact: true }).click();
-  const root = page.frameLocator('#printed-page').locator('html[data-printed]');
-  await root.waitFor({ state: 'attached' });
-  return root;
+  await button(page, name).click();
+  await printedDocument(page).waitFor({ state: 'attached' });
+  return printedDocument(page);
+}
+
+/** What the browser's own Print gives. It is saved as `<name>.pdf` when SCREENSHOTS names a folder. */
+export function pdfOf(page, name) {
+  const path = process.env.SCREENSHOTS && `${process.env.SCREENSHOTS}/${name}.pdf`;
+  return page.pdf({ preferCSSPageSize: true, path });
+}
+
+export const pageCount = (pdf) => pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
+
+/** Presses a button, and gives the file that it downloads. */
+export async function savedFile(page, name) {
+  const downloading = page.waitForEvent('download');
+  await button(page, name).click();
+  const download = await downloading;
+  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }

@@ -13,7 +13,31 @@ export const fieldsHtml = (fields) =>
     )}
   </dl>`;
 
-/** Photos on paper, from what `loadPhotosForPrint` gives. It says how many could not be had. */
+/** A table's head, which is repeated on each page. */
+export const tableHeadHtml = (titles) =>
+  html`<thead>
+    <tr>
+      ${titles.map((title) => html`<th>${title}</th>`)}
+    </tr>
+  </thead>`;
+
+/** A ruled table. Each row is a list of texts or markups. */
+export const tableHtml = (titles, rows) =>
+  html`<table>
+    ${tableHeadHtml(titles)}
+    ${rows.map(
+      (cells) =>
+        html`<tr>
+          ${cells.map((cell) => html`<td>${cell}</td>`)}
+        </tr>`,
+    )}
+  </table>`;
+
+/** Each markup begins a new sheet of paper. */
+export const sheetsHtml = (markups) =>
+  markups.map((markup) => html`<section class="sheet">${markup}</section>`);
+
+/** Photos on paper, from what `photosForPrint` loads. It says how many could not be had. */
 export function photosHtml(photoIds, urisById) {
   const uris = photoIds.map((id) => urisById.get(id)).filter(Boolean);
   const count = photoIds.length - uris.length;

@@ -1,3 +1,6 @@
+// A document to print is `{title, issuer, css, body}`. `body` comes from the `html` tag, and `css`
+// holds rules of its own. With an `issuer`, the government's name, it gets a letterhead, a running
+// header and page numbers.
 import { colors, tones } from '../theme';
 import { fontStyle } from '../platform/fonts';
 import html from './html';
@@ -10,11 +13,9 @@ const TONE_RULES = Object.entries(tones).map(([name, { text }]) => `.${name} { c
 
 // Beyond headings, lists and tables: dl.fields, .boxed, .aside, .photos, a class for each tone, and
 // .typed for what people wrote, whose line breaks are kept.
-const STYLE = `
-  @page { size: A4; margin: ${PAGE_MARGIN_PT}pt; }
-  @page { @bottom-center { content: counter(page) ' / ' counter(pages); font: 8pt ${FAMILY}; } }
+export const PAPER_CSS = `
   * { box-sizing: border-box; margin: 0; padding: 0; }
-  body {
+  .paper {
     font: 9.5pt/1.45 ${FAMILY}; color: ${colors.text}; padding: 0 1pt;
     word-break: keep-all; overflow-wrap: anywhere; text-rendering: geometricPrecision;
     -webkit-print-color-adjust: exact; print-color-adjust: exact;
@@ -34,14 +35,48 @@ const STYLE = `
   dt, .aside { color: ${colors.muted}; font-size: 8.5pt; }
   .boxed { margin: 12pt 0 8pt; padding: 8pt 10pt; border: 1pt solid ${colors.tableHeader}; }
   .boxed h2 { margin-top: 0; font-size: 14pt; }
+  .letterhead { margin-bottom: 10pt; padding-bottom: 3pt; border-bottom: 1pt solid; font-weight: bold; }
+  .sheet + .sheet { break-before: page; }
   .typed { white-space: pre-wrap; }
   .photos { margin-top: 4pt; }
   .photos img { max-width: 100%; max-height: 120pt; margin: 0 4pt 4pt 0; vertical-align: top; }
   ${TONE_RULES.join('\n')}
 `;
 
-/** A whole A4 page around `body`. `font` is the markup that brings Pretendard in. */
-export default function printedPage({ title, body, font }) {
-  const head = html`<meta charset="utf-8" /><title>${title}</title>`;
-  return `<!doctype html><html lang="${i18n.language}"><head>${head}${font}<style>${STYLE}</style></head><body>${html`${body}`}</body></html>`;
+const LONGEST_HEADING = 70;
+
+// Every character is escaped, so that no name can end the string or the style element.
+const cssString = (text) =>
+  `'${[...text].map((character) => `\\${character.codePointAt(0).toString(16)} `).join('')}'`;
+
+const shortened = (text) =>
+  [...text].length > LONGEST_HEADING ? `${[...text].slice(0, LONGEST_HEADING).join('')}…` : text;
+
+// A box that is empty still keeps the browser's own date and address off that edge.
+const marginBox = (place, content = "''") =>
+  `@${place} { content: ${content}; font: 8pt ${FAMILY}; color: ${colors.muted}; }`;
+
+/** The size of the paper, and what stands in its margins. */
+export function pageRules({ title, issuer }) {
+  const boxes = [
+    marginBox('top-left', issuer && cssString(shortened(issuer))),
+    marginBox('top-right', issuer && cssString(shortened(title))),
+    marginBox('bottom-center', issuer && "counter(page) ' / ' counter(pages)"),
+  ];
+  return `
+    @page { size: A4; margin: ${PAGE_MARGIN_PT}pt; ${boxes.join(' ')} }
+    @page :first { ${marginBox('top-left')} ${marginBox('top-right')} }
+  `;
+}
+
+export const paperHtml = ({ issuer, body }) =>
+  html`<article class="paper">
+    ${issuer && html`<p class="letterhead">${issuer}</p>`}${body}
+  </article>`;
+
+/** The document as a page of its own. `fontFaces` are the rules that bring Pretendard in. */
+export function standalonePage(printed, fontFaces) {
+  const head = html`<meta charset="utf-8" /><title>${printed.title}</title>`;
+  const style = [fontFaces, pageRules(printed), PAPER_CSS, printed.css].join('');
+  return `<!doctype html><html lang="${i18n.language}"><head>${head}<style>${style}</style></head><body>${paperHtml(printed)}</body></html>`;
 }

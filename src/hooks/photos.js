@@ -56,10 +56,23 @@ export function usePhoto(id, size) {
 export const cacheThumbnails = (photoIds) =>
   Promise.all(photoIds.map((id) => queryClient.prefetchQuery(photoQuery(id, 'thumbnail', false))));
 
-/** A Map from id to a full-size data URI. A photo that cannot be had just now is left out. */
-export async function loadPhotosForPrint(photoIds) {
-  const results = await Promise.allSettled(photoIds.map((id) => readAsUri(id, 'full', true)));
-  return new Map(results.flatMap(({ value }, index) => (value ? [[photoIds[index], value]] : [])));
+const cachedUri = (id) =>
+  ['full', 'device', 'thumbnail']
+    .map((size) => queryClient.getQueryData(photoKey(id, size)))
+    .find(Boolean);
+
+/**
+ * The `photos` of a PrintButton. `load` and `atHand` give a Map from id to data URI, without the
+ * photos that cannot be had. Where the full size is out of reach, a cached thumbnail stands in.
+ */
+export function photosForPrint(photoIds) {
+  const byId = (uris) => new Map(photoIds.map((id, at) => [id, uris[at]]).filter(([, uri]) => uri));
+  const bestUri = (id) => readAsUri(id, 'full', true).catch(() => cachedUri(id));
+  return {
+    count: new Set(photoIds).size,
+    load: async () => byId(await Promise.all(photoIds.map(bestUri))),
+    atHand: () => byId(photoIds.map(cachedUri)),
+  };
 }
 
 const usePreparingFields = create(() => 0);

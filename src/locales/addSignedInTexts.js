@@ -10,6 +10,7 @@ const NAMESPACES = {
   corrections: { en: require('./en/corrections.json'), ko: require('./ko/corrections.json') },
   dashboard: { en: require('./en/dashboard.json'), ko: require('./ko/dashboard.json') },
   designation: { en: require('./en/designation.json'), ko: require('./ko/designation.json') },
+  documents: { en: require('./en/documents.json'), ko: require('./ko/documents.json') },
   home: { en: require('./en/home.json'), ko: require('./ko/home.json') },
   outbox: { en: require('./en/outbox.json'), ko: require('./ko/outbox.json') },
   photos: { en: require('./en/photos.json'), ko: require('./ko/photos.json') },

@@ -2,6 +2,7 @@
 // room, and is wiped at sign-out.
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { removeSavedFiles } from './saveFile.js';
 
 async function readEntry(file) {
   const contents = await file.text();
@@ -43,4 +44,7 @@ const queries = storageNamed('copies');
 /** For the offline copy, which is read only when asked for and never at the start. */
 export const bulkStorage = storageNamed('bulk');
 
-export default { ...queries, clear: () => Promise.all([queries.clear(), bulkStorage.clear()]) };
+export default {
+  ...queries,
+  clear: () => Promise.all([queries.clear(), bulkStorage.clear(), removeSavedFiles()]),
+};

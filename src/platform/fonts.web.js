@@ -1,4 +1,4 @@
-export const FONT_STYLESHEET = '/fonts/pretendard.css';
+const FONT_STYLESHEET = '/fonts/pretendard.css';
 
 export const fontStyle = {
   fontFamily:

@@ -4,7 +4,7 @@ import { printAsync } from 'expo-print';
 import boldFont from 'pretendard/dist/web/static/woff2-subset/Pretendard-Bold.subset.woff2';
 import regularFont from 'pretendard/dist/web/static/woff2-subset/Pretendard-Regular.subset.woff2';
 import { fontStyle } from './fonts';
-import printedPage, { PAGE_MARGIN_PT } from '../exporters/printedPage';
+import { PAGE_MARGIN_PT, standalonePage } from '../exporters/printedPage';
 
 const A4_PT = { width: 595, height: 842 };
 const MARGINS = Object.fromEntries(
@@ -18,10 +18,10 @@ async function fontFace(asset, weight) {
   return `@font-face { font-family: ${fontStyle.fontFamily}; font-weight: ${weight}; src: ${source}; }`;
 }
 
-/** Opens the system's print dialog, which can also save a PDF. `body` comes from the `html` tag. */
-export default async function printDocument({ title, body }) {
+/** Opens the system's print dialog, which can also save a PDF. */
+export default async function printDocument(printed) {
   const faces = await Promise.all([fontFace(regularFont, 400), fontFace(boldFont, 700)]);
-  const page = printedPage({ title, body, font: `<style>${faces.join('')}</style>` });
+  const page = standalonePage(printed, faces.join(''));
   try {
     await printAsync({ html: page, ...A4_PT, margins: MARGINS });
   } catch (error) {
@@ -29,3 +29,6 @@ export default async function printDocument({ title, body }) {
     if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
   }
 }
+
+// A phone has no Print of its own: see the web twin.
+export function takeOverPrinting() {}

@@ -1,12 +1,5 @@
 import fileNameFor from '../exporters/fileNameFor';
-
-function download({ title, text }) {
-  const link = document.createElement('a');
-  link.href = `data:text/plain;charset=utf-8,${encodeURIComponent(text)}`;
-  link.download = fileNameFor(title, 'txt');
-  link.click();
-  return 'downloaded';
-}
+import saveFile from './saveFile';
 
 /** Resolves to how the text left: 'shared', 'cancelled', 'copied' or 'downloaded'. */
 export default async function shareText({ title, text }) {
@@ -18,5 +11,6 @@ export default async function shareText({ title, text }) {
     if (error.name !== 'NotAllowedError') throw error;
   }
   // Pages on plain http have neither of the two, and a browser may refuse them.
-  return download({ title, text });
+  await saveFile({ name: fileNameFor(title, 'txt'), type: 'text/plain', bytes: text });
+  return 'downloaded';
 }

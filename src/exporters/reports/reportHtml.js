@@ -1,6 +1,6 @@
 import { AREAS } from '../../../rules/vocabulary.js';
 import html from '../html';
-import { fieldsHtml, photosHtml } from '../printParts';
+import { fieldsHtml, photosHtml, tableHeadHtml, tableHtml } from '../printParts';
 import { itemName } from '../../utils/i18n/reports/result';
 
 const list = (texts) =>
@@ -9,12 +9,6 @@ const list = (texts) =>
   </ul>`;
 const aside = (text) => text && html`<p class="aside">${text}</p>`;
 const toned = ({ tone, label }) => html`<b class="${tone}">${label}</b>`;
-const headerRow = (titles) =>
-  html`<thead>
-    <tr>
-      ${titles.map((title) => html`<th>${title}</th>`)}
-    </tr>
-  </thead>`;
 
 const verdictPart = ({ verdict, corrections }, t) =>
   html`<section class="boxed">
@@ -23,16 +17,19 @@ const verdictPart = ({ verdict, corrections }, t) =>
     ${list(verdict.reasons.map(({ text }) => text))} ${aside(corrections?.label)}
   </section>`;
 
-const scoresPart = ({ scores }, t) =>
-  html`<table>
-    ${headerRow([...AREAS.map((area) => t(`common:area.${area}`)), t('scores.total')])}
-    <tr>
-      ${AREAS.map((area) => scores.areas[area]).map(
-        ({ value, cap }) => html`<td>${value}${aside(cap)}</td>`,
-      )}
-      <td><b>${scores.total}</b>${[scores.margin, scores.totalCap, scores.change].map(aside)}</td>
-    </tr>
-  </table>`;
+function scoresPart({ scores }, t) {
+  const areas = AREAS.map((area) => scores.areas[area]);
+  const asides = [scores.margin, scores.totalCap, scores.change].map(aside);
+  return tableHtml(
+    [...AREAS.map((area) => t(`common:area.${area}`)), t('scores.total')],
+    [
+      [
+        ...areas.map(({ value, cap }) => [value, aside(cap)]),
+        html`<b>${scores.total}</b>${asides}`,
+      ],
+    ],
+  );
+}
 
 const wayPart = ({ way }, t) =>
   html`<h2>${t('way.title')}</h2>
@@ -48,24 +45,16 @@ const comparisonPart = ({ title, since, groups }, t) =>
     ${groups.map((group) => html`<p>${toned(group)} ${group.names.join(' · ')}</p>`)}
     ${groups.length === 0 && html`<p>${t('comparison.none')}</p>`}`;
 
-const differenceRow = ({ name, operator, officer }) =>
-  html`<tr>
-    <td>${name}</td>
-    <td>${toned(operator)}</td>
-    <td>${toned(officer)}</td>
-  </tr>`;
-
-const selfPart = ({ since, rows }, t) =>
-  html`<h2>${t('self.title')}</h2>
-    ${aside(since)}
-    ${
-      rows.length === 0
-        ? html`<p>${t('self.none')}</p>`
-        : html`<table>
-            ${headerRow(['items.item', 'self.operator', 'self.officer'].map((key) => t(key)))}
-            ${rows.map(differenceRow)}
-          </table>`
-    }`;
+const selfPart = ({ since, rows }, t) => [
+  html`<h2>${t('self.title')}</h2>`,
+  aside(since),
+  rows.length === 0
+    ? html`<p>${t('self.none')}</p>`
+    : tableHtml(
+        ['items.item', 'self.operator', 'self.officer'].map((key) => t(key)),
+        rows.map(({ name, operator, officer }) => [name, toned(operator), toned(officer)]),
+      ),
+];
 
 const remarkPart = ({ label, text, tone }) =>
   html`<p><b class="${tone}">${label}</b> <span class="typed">${text}</span></p>`;
@@ -86,7 +75,7 @@ const groupPart = ({ title, rows }, t, photos) =>
       <colgroup>
         ${Object.values(COLUMN_SHARES).map((share) => html`<col width="${share}%" />`)}
       </colgroup>
-      ${headerRow(Object.keys(COLUMN_SHARES).map((key) => t(`items.${key}`)))}
+      ${tableHeadHtml(Object.keys(COLUMN_SHARES).map((key) => t(`items.${key}`)))}
       ${rows.map((row) => itemRow(row, photos))}
     </table>`;
 

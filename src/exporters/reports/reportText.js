@@ -45,6 +45,7 @@ export default function reportText(words, t) {
     comparison?.groups.length > 0 &&
       labelled(comparison.title, comparison.groups.map(({ label }) => label).join(', ')),
     findings.length > 0 && lines(t('share.findings'), findings.map(findingLines)),
+    t('items.guidanceOnly'),
   ]
     .filter(Boolean)
     .join('\n\n');

@@ -1,16 +1,23 @@
 import ActionBar from '../../components/ActionBar';
 import { PrintButton, ShareButton } from '../../components/DocumentButtons';
-import { loadPhotosForPrint } from '../../hooks/photos';
+import { photosForPrint } from '../../hooks/photos';
+import { useUser } from '../../stores/session';
 import { sessionText } from '../../exporters/consulting/consultingText';
 import { sessionHtml } from '../../exporters/consulting/sessionHtml';
 
 export default function ConsultingActions({ session, words }) {
   const { premisesName, date, photoIds } = session;
   const title = `${words.title} ${premisesName} ${date}`;
-  const body = async () => sessionHtml(words, photoIds, await loadPhotosForPrint(photoIds));
+  const { government } = useUser();
   return (
     <ActionBar>
-      <PrintButton title={title} body={body} />
+      <PrintButton
+        title={title}
+        issuer={government.name}
+        photos={photosForPrint(photoIds)}
+        body={(photos) => sessionHtml(words, photoIds, photos)}
+        printsScreen
+      />
       <ShareButton title={title} text={() => sessionText(words)} />
     </ActionBar>
   );
