@@ -1,4 +1,4 @@
-import { itemInLanguage } from '../../rules/checklists/itemTexts.js';
+import { itemInLanguage, withoutHelp } from '../../rules/checklists/itemTexts.js';
 import { button, textbox } from '../support/locators.js';
 import { expect, expectAccessible, screenshot, signIn, test } from '../support/test.js';
 
@@ -104,4 +104,31 @@ test('two tabs keep each other’s typing, also past a publishing that did not s
   expect(items.slice(0, 2).map(({ title }) => title)).toEqual(['First tab', 'Second tab']);
   await page.reload();
   await expect(page.getByText('B02 Typed late')).toBeVisible();
+});
+
+test('a checklist without help is offered the starter’s, for the standards that it still has', async ({
+  page,
+  government,
+}) => {
+  const starter = await currentOf(government);
+  const items = starter.items.map(withoutHelp);
+  items[0].standard = 'Our own rule.';
+  await government.lead.post('/api/admin/templates', { items });
+
+  await signIn(page, government.lead, '/admin');
+  await page.getByText('New help for your items').click();
+  await expect(page.getByText('are ready for 46 items')).toBeVisible();
+  await screenshot(page, 'checklist-offer');
+  await button(page, 'Add to my edits').click();
+  await button(page, 'Edit: B02').click();
+  await textbox(page, 'Usual findings, one on each line (English)').fill('No cap.\nNo mask.');
+  await button(page, /^Still right/).click();
+  expect((await currentOf(government)).version).toBe(2);
+  await publish(page, 3);
+
+  const published = (await currentOf(government)).items;
+  expect(published[0].whereToLook).toBeUndefined();
+  expect(published[1].usualFindings).toBe('No cap.\nNo mask.');
+  expect(published.slice(2)).toEqual(starter.items.slice(2));
+  expect((await government.lead.get('/api/admin/templates/help-offer')).body.items).toEqual([]);
 });

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { ITEM_TEXT_FIELDS } from './itemTexts.js';
-import { TEMPLATE_ITEM_LIMIT } from '../limits.js';
+import { HELP_FIELDS, ITEM_TEXT_FIELDS, usualFindingsOf } from './itemTexts.js';
+import { NOTE_LIMIT, TEMPLATE_ITEM_LIMIT } from '../limits.js';
 import { GENERAL_TOTAL } from './templates.js';
+import { countCharacters } from '../text.js';
 import { AREAS, LANGUAGES } from '../vocabulary.js';
 import * as field from '../fields.js';
 
@@ -12,6 +13,18 @@ const requiredText = field.requiredText(ITEM_TEXT_LIMIT);
 
 const eachOptional = (keys, schema) =>
   z.object(Object.fromEntries(keys.map((key) => [key, schema.nullish()])));
+
+// A chosen finding becomes the answer's note, so it must fit one.
+const findings = text.refine(
+  (usualFindings) =>
+    usualFindingsOf({ usualFindings }).every((line) => countCharacters(line) <= NOTE_LIMIT),
+  'findingTooLong',
+);
+
+const optionalTexts = (keys) =>
+  Object.fromEntries(
+    keys.map((key) => [key, (key === 'usualFindings' ? findings : text).nullish()]),
+  );
 
 // The shape only: `templateProblems` checks the items as a whole.
 export const templateItemSchema = z.object({
@@ -27,8 +40,8 @@ export const templateItemSchema = z.object({
   criterion: requiredText,
   standard: requiredText,
   improvementText: text.default(''),
-  actionGuidance: text.nullish(),
-  translations: eachOptional(LANGUAGES, eachOptional(ITEM_TEXT_FIELDS, text)).nullish(),
+  ...optionalTexts(['actionGuidance', ...HELP_FIELDS]),
+  translations: eachOptional(LANGUAGES, z.object(optionalTexts(ITEM_TEXT_FIELDS))).nullish(),
 });
 
 export const publishSchema = z.object({

@@ -1,7 +1,7 @@
 // The server builds the stored report from these, and the app its provisional one.
 import { answersByCode } from '../assessments/answers.js';
 import { violationText } from './findings.js';
-import { itemInLanguage } from '../checklists/itemTexts.js';
+import { itemInLanguage, withoutHelp } from '../checklists/itemTexts.js';
 import { scoreAssessment } from '../assessments/scoring.js';
 
 export const TREND_LENGTH = 5;
@@ -41,6 +41,6 @@ export function reportItems(items, answers) {
   const byCode = answersByCode(answers);
   return items.map((item) => {
     const answer = byCode.get(item.code) ?? null;
-    return { ...item, answer, violationText: violationText(item, answer) };
+    return { ...withoutHelp(item), answer, violationText: violationText(item, answer) };
   });
 }

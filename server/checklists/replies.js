@@ -17,3 +17,5 @@ export const templateReply = object({
   items: listOf(itemReply),
   retiredCodes: listOf(text),
 });
+
+export const helpOfferReply = object({ items: listOf(itemReply) });

@@ -3,8 +3,9 @@ import { publishSchema } from '../../rules/checklists/schemas.js';
 import { templateVersion } from '../../rules/fields.js';
 import { MEGABYTE } from '../http/bodies.js';
 import { notFound } from '../http/errors.js';
+import { helpOnOffer } from './helpOffer.js';
 import { publishTemplate } from './publish.js';
-import { templateReply as reply } from './replies.js';
+import { helpOfferReply, templateReply as reply } from './replies.js';
 import { loadCurrentTemplate, loadTemplate } from './templates.js';
 
 // The most items, with every text and translation at its limit, at up to four bytes a character.
@@ -22,6 +23,14 @@ export default async function checklistRoutes(app) {
     if (!template) throw notFound('checklist version');
     return template;
   });
+
+  app.get(
+    '/api/admin/templates/help-offer',
+    { config: { role: 'admin' }, schema: { reply: helpOfferReply } },
+    async ({ user }) => ({
+      items: helpOnOffer(await loadCurrentTemplate(app.db, user.localGovId)),
+    }),
+  );
 
   app.post(
     '/api/admin/templates',

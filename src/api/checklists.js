@@ -6,3 +6,8 @@ export const templateByVersion = (version) => ({
   queryKey: ['templates', version],
   path: path`/api/templates/${version}`,
 });
+
+export const helpOffer = {
+  queryKey: ['templates', 'helpOffer'],
+  path: `${PUBLISH_PATH}/help-offer`,
+};

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { PUBLISH_PATH, templateByVersion } from '../api/checklists';
+import { helpOffer, PUBLISH_PATH, templateByVersion } from '../api/checklists';
 import { api } from '../api/client';
 import onStorageChange from '../platform/onStorageChange';
 import storedRecord from '../platform/storedRecord';
@@ -10,6 +10,7 @@ import createChecklistEdits from '../stores/createChecklistEdits';
 import { useUser } from '../stores/session';
 import unlessSlow from '../utils/unlessSlow';
 import { useAdminChange } from './admin';
+import { queryOf } from './queries';
 import { queryClient } from './queryClient';
 
 const keyOf = (version) => templateByVersion(version).queryKey;
@@ -42,6 +43,10 @@ export async function templateToStartOn() {
 
 /** The query for a checklist, by version number or 'current'. It waits while there is no version. */
 export const useTemplate = (version) => useQuery(templateQuery(version));
+
+/** The starter's items whose help the checklist could take. None until the server has answered. */
+export const useHelpOffer = () =>
+  useQuery({ ...queryOf(helpOffer), meta: { persist: false } }).data?.items ?? [];
 
 export const usePublishChecklist = () =>
   useAdminChange((checklist) => api.post(PUBLISH_PATH, checklist), 'templates');

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { answerProblems } from '../../../rules/assessments/answers.js';
-import { ITEM_TEXT_FIELDS } from '../../../rules/checklists/itemTexts.js';
+import { textFieldsOf, usualFindingsOf } from '../../../rules/checklists/itemTexts.js';
 import { BONUS_CAP, scoreAssessment } from '../../../rules/assessments/scoring.js';
 import { completeAnswers } from '../../../rules/test/support/completeAnswers.js';
 import starter from '../../checklists/starter.js';
@@ -32,13 +32,15 @@ test('its General sections are worth 100, and its bonuses more than the cap', ()
 });
 
 test('each of its items has every text of its area, in English and in Korean', () => {
-  const onlyIn = { section: 'general', actionGuidance: 'basic' };
   for (const item of starter) {
-    const fields = ITEM_TEXT_FIELDS.filter((field) => (onlyIn[field] ?? item.area) === item.area);
+    const fields = textFieldsOf(item.area).filter(
+      (field) => field !== 'section' || item.area === 'general',
+    );
     for (const field of fields) {
       assert.match(item[field], /^[A-Z][^가-힣]+$/, `${item.code} ${field}`);
       assert.match(item.translations.ko[field], HANGUL, `${item.code} ${field}`);
     }
+    assert.equal(usualFindingsOf(item.translations.ko).length, usualFindingsOf(item).length);
   }
 });
 

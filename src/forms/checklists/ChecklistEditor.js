@@ -12,6 +12,7 @@ import useLeaveGuard from '../../hooks/useLeaveGuard';
 import newId from '../../platform/newId';
 import { entryOf, newEntry, settled } from './entries';
 import EntryCard from './EntryCard';
+import HelpOffer from './HelpOffer';
 import PublishBar from './PublishBar';
 import review from './review';
 
@@ -87,6 +88,7 @@ export default function ChecklistEditor({ current, edits, unsaved, change }) {
       {basedOnVersion !== current.version && (
         <Notice tone="attention">{t('overtaken', { version: current.version })}</Notice>
       )}
+      <HelpOffer entries={entries} changeEntries={changeEntries} />
       <PillTabs label={t('areas')} tabs={tabs} value={area} onChange={setArea} />
       <Column role="list">
         {shown.map((entry, index) => (

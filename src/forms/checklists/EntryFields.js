@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { ITEM_TEXT_FIELDS } from '../../../rules/checklists/itemTexts.js';
+import { textFieldsOf } from '../../../rules/checklists/itemTexts.js';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
 import TextField from '../../components/TextField';
 import { problemText } from '../../utils/i18n/problems';
 import BilingualField from './BilingualField';
-import { staleLanguage } from './entries';
+import { staleLanguage, wordingIn } from './entries';
 
 export default function EntryFields({ entry, problems = {}, onEdit }) {
   const { t } = useTranslation('checklists');
   const isBasic = entry.area === 'basic';
-  const texts = ITEM_TEXT_FIELDS.filter((field) => isBasic || field !== 'actionGuidance');
+  const texts = textFieldsOf(entry.area);
 
   // Focus brings the first faulty field into view, however far down the list its item is.
   const focused = ['code', 'maxScore', ...texts].find((field) => problems[field]);
@@ -39,7 +39,7 @@ export default function EntryFields({ entry, problems = {}, onEdit }) {
         <BilingualField
           key={field}
           {...{ field, onEdit }}
-          wording={entry.texts[field]}
+          wording={wordingIn(entry, field)}
           stale={staleLanguage(entry, field)}
           problem={problems[field]}
           autoFocus={field === focused}

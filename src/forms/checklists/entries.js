@@ -1,7 +1,7 @@
 // An entry is a checklist item as it is edited: `texts` holds each text in both languages,
 // `maxScore` is as typed, and `agreed` holds, for each text that is being changed, the last wording
 // in which the two languages said the same.
-import { ITEM_TEXT_FIELDS } from '../../../rules/checklists/itemTexts.js';
+import { HELP_FIELDS, ITEM_TEXT_FIELDS } from '../../../rules/checklists/itemTexts.js';
 import { foldKey } from '../../../rules/text.js';
 import { LANGUAGES } from '../../../rules/vocabulary.js';
 
@@ -29,8 +29,22 @@ export const entryOf = (item) => ({
   agreed: {},
 });
 
+/** Edits that a device stored earlier may lack a text that items have since gained. */
+export const wordingIn = ({ texts }, field) => texts[field] ?? wordingOf({}, field);
+
+/** Takes the help of the offered item of the same code, where the entry has none of its own. */
+export function withHelpFrom(offered, entry) {
+  const source = offered.find(({ code }) => code === entry.key);
+  const isEmpty = (field) => Object.values(wordingIn(entry, field)).every(isBlank);
+  if (!source || !HELP_FIELDS.every(isEmpty)) return entry;
+  const help = Object.fromEntries(HELP_FIELDS.map((field) => [field, wordingOf(source, field)]));
+  return { ...entry, edited: true, texts: { ...entry.texts, ...help } };
+}
+
 /** A text left blank in one language shows in the other. */
-export function itemOf({ code, area, maxScore, texts }) {
+export function itemOf(entry) {
+  const { code, area, maxScore } = entry;
+  const texts = forEachText((field) => wordingIn(entry, field));
   const typedScore = foldKey(maxScore);
   const given = (text) => (isBlank(text) ? undefined : text);
   return {
@@ -59,8 +73,8 @@ export function newEntry({ key, area, entries, usedCodes }) {
 
 export const withText = (entry, field, language, text) => ({
   ...entry,
-  texts: { ...entry.texts, [field]: { ...entry.texts[field], [language]: text } },
-  agreed: { [field]: entry.texts[field], ...entry.agreed },
+  texts: { ...entry.texts, [field]: { ...wordingIn(entry, field), [language]: text } },
+  agreed: { [field]: wordingIn(entry, field), ...entry.agreed },
 });
 
 /** The language that still has its old wording while the other's has changed, if any. */

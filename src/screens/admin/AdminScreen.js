@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import Chip from '../../components/Chip';
 import Icon from '../../components/Icon';
 import Page from '../../components/Page';
 import Row from '../../components/Row';
+import { useHelpOffer } from '../../hooks/checklists';
 
 const TASKS = [
   { route: 'AdminPremises', params: { id: 'new' }, icon: 'plus-square', title: 'premises.new' },
@@ -17,6 +19,7 @@ const TASKS = [
 
 export default function AdminScreen({ navigation }) {
   const { t } = useTranslation('admin');
+  const hasOffer = useHelpOffer().length > 0;
   return (
     <Page title={t('common:routes.Admin')} narrow>
       {TASKS.map(({ route, params, icon, title = `common:routes.${route}` }) => (
@@ -26,6 +29,11 @@ export default function AdminScreen({ navigation }) {
             <View style={styles.words}>
               <AppText variant="cardTitle">{t(title)}</AppText>
               <AppText variant="secondary">{t(`tasks.${route}`)}</AppText>
+              {route === 'AdminChecklist' && hasOffer && (
+                <Row>
+                  <Chip label={t('checklists:helpOffer.title')} tone="attention" />
+                </Row>
+              )}
             </View>
             <Icon name="chevron-right" tone="neutral" />
           </Row>
