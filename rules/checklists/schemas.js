@@ -7,6 +7,7 @@ import { AREAS, LANGUAGES } from '../vocabulary.js';
 import * as field from '../fields.js';
 
 export const ITEM_TEXT_LIMIT = 1000;
+export const CHECKLIST_TEXT_LIMIT = 2_000_000;
 
 const text = field.freeText(ITEM_TEXT_LIMIT);
 const requiredText = field.requiredText(ITEM_TEXT_LIMIT);
@@ -44,7 +45,16 @@ export const templateItemSchema = z.object({
   translations: eachOptional(LANGUAGES, z.object(optionalTexts(ITEM_TEXT_FIELDS))).nullish(),
 });
 
+const lengthOf = (items) =>
+  items
+    .flatMap((item) => [item, ...Object.values(item.translations ?? {})])
+    .flatMap((texts) => ITEM_TEXT_FIELDS.map((name) => countCharacters(texts?.[name] ?? '')))
+    .reduce((sum, length) => sum + length, 0);
+
 export const publishSchema = z.object({
-  items: z.array(templateItemSchema).max(TEMPLATE_ITEM_LIMIT, 'tooManyItems'),
+  items: z
+    .array(templateItemSchema)
+    .max(TEMPLATE_ITEM_LIMIT, 'tooManyItems')
+    .refine((items) => lengthOf(items) <= CHECKLIST_TEXT_LIMIT, 'checklistTooLong'),
   basedOnVersion: field.templateVersion.optional(),
 });

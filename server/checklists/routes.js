@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { publishSchema } from '../../rules/checklists/schemas.js';
+import { CHECKLIST_TEXT_LIMIT, publishSchema } from '../../rules/checklists/schemas.js';
 import { templateVersion } from '../../rules/fields.js';
 import { MEGABYTE } from '../http/bodies.js';
 import { notFound } from '../http/errors.js';
@@ -8,8 +8,8 @@ import { publishTemplate } from './publish.js';
 import { helpOfferReply, templateReply as reply } from './replies.js';
 import { loadCurrentTemplate, loadTemplate } from './templates.js';
 
-// The most items, with every text and translation at its limit, at up to four bytes a character.
-const BODY_LIMIT = 36 * MEGABYTE;
+// The longest checklist at four bytes a character, and its field names.
+const BODY_LIMIT = 4 * CHECKLIST_TEXT_LIMIT + MEGABYTE;
 
 const params = z.object({ version: z.coerce.number('invalidVersion').pipe(templateVersion) });
 

@@ -4,7 +4,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { ITEM_TEXT_FIELDS } from '../../../rules/checklists/itemTexts.js';
-import { ITEM_TEXT_LIMIT } from '../../../rules/checklists/schemas.js';
+import { CHECKLIST_TEXT_LIMIT } from '../../../rules/checklists/schemas.js';
 import { dayInZone } from '../../../rules/calendar.js';
 import { DAILY_WRITE_MEGABYTES, NOTE_LIMIT, TEMPLATE_ITEM_LIMIT } from '../../../rules/limits.js';
 import { onEachEngine } from '../support/engines.js';
@@ -44,19 +44,23 @@ onEachEngine("an account's writes", (server) => {
   });
 });
 
-test('a checklist and its answers, with every text at its limit in Korean, are taken', async (t) => {
+test('a checklist and its answers, at their limits in Korean, are taken', async (t) => {
   const { government, close } = await openServer({ timed: true });
   t.after(close);
   const g = await government();
-  const texts = Object.fromEntries(
-    ITEM_TEXT_FIELDS.map((name) => [name, '위'.repeat(ITEM_TEXT_LIMIT)]),
+  const length = Math.floor(
+    CHECKLIST_TEXT_LIMIT / TEMPLATE_ITEM_LIMIT / 3 / ITEM_TEXT_FIELDS.length,
   );
+  const texts = Object.fromEntries(ITEM_TEXT_FIELDS.map((name) => [name, '위'.repeat(length)]));
   const items = Array.from({ length: TEMPLATE_ITEM_LIMIT }, (_, index) => ({
     ...{ code: `N${index}`, ...texts, translations: { en: texts, ko: texts } },
     ...(index < 100 ? { area: 'general', maxScore: 1 } : { area: 'basic' }),
   }));
   const published = await g.lead.post('/api/admin/templates', { items });
   assert.equal(published.status, 200);
+  const longer = items.map((item) => ({ ...item, title: item.title.repeat(2) }));
+  const refused = await g.lead.post('/api/admin/templates', { items: longer });
+  assert.deepEqual(refused.body.fields, { items: 'checklistTooLong' });
   const body = submission({ ...g, template: published.body });
   for (const answer of body.answers) answer.note = '🍜'.repeat(NOTE_LIMIT);
   assert.equal((await g.operator.post(submitPath(), body)).status, 200);
