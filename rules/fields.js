@@ -44,3 +44,6 @@ export const photoIds = (limit) =>
     .array(recordId)
     .max(limit, 'tooManyPhotos')
     .refine((ids) => new Set(ids).size === ids.length, 'repeatedPhoto');
+
+/** The revision of a record that the sender of an edit saw. */
+export const revision = z.int32('invalidRevision').min(1, 'invalidRevision').optional();

@@ -3,6 +3,9 @@ export const NOTE_LIMIT = 500;
 export const LONG_TEXT_LIMIT = 4000;
 export const NAME_LIMIT = 100;
 
+export const LETTERS_PER_REQUEST = 1000;
+export const SECURITY_LOG_DAYS = 365;
+
 export const TEMPLATE_ITEM_LIMIT = 500;
 
 export const DAILY_WRITE_MEGABYTES = 500;

@@ -9,3 +9,4 @@ export const ASSESSMENT_TYPES = ['self', 'followUp', 'consulting'];
 export const DESIGNATIONS = ['none', 'designated', 'revoked'];
 export const PROGRAMMES = ['designation', 'cleaning', 'organising', 'foodPoisoning'];
 export const CONSULTING_STATUSES = ['notStarted', 'inProgress', 'completed'];
+export const SECURITY_EVENTS = ['signIn', 'failure', 'download'];

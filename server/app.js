@@ -3,6 +3,7 @@ import Fastify from 'fastify';
 import { authenticate } from './accounts/authenticate.js';
 import accounts from './accounts/routes.js';
 import { loadTokenSecret } from './accounts/signIns.js';
+import adminAccounts from './admin/accountRoutes.js';
 import admin from './admin/routes.js';
 import appointments from './appointments/routes.js';
 import assessments from './assessments/routes.js';
@@ -26,6 +27,7 @@ import { securityHeaders } from './http/securityHeaders.js';
 import { acceptJson, validatorCompiler } from './http/validation.js';
 import webApp, { WEB_BUILD } from './http/webApp.js';
 import { limitWrites } from './http/writeLimits.js';
+import letters from './letters/routes.js';
 import live from './live/routes.js';
 import { addLiveSignals } from './live/signals.js';
 import photos from './photos/routes.js';
@@ -37,6 +39,8 @@ const SUBJECTS = [
   accounts,
   admin,
   backup,
+  adminAccounts,
+  letters,
   governments,
   checklists,
   premises,
@@ -75,7 +79,7 @@ async function api(app, { sentryDsn = null }) {
 export async function buildApp({ db, databaseUrl, webRoot = WEB_BUILD, ...settings }) {
   const app = Fastify({
     logger: settings.logger,
-    trustProxy: settings.trustProxy,
+    trustProxy: settings.trustProxy ?? 'loopback',
     bodyLimit: USUAL_BODY_LIMIT,
     keepAliveTimeout: KEEP_ALIVE_MS,
     requestTimeout: REQUEST_TIMEOUT_MS,

@@ -29,12 +29,16 @@ function zoneName(typed) {
 
 const timeZone = name.transform(zoneName).refine(Boolean, 'invalidTimeZone');
 
+const contact = {
+  address: field.freeText(ADDRESS_LIMIT).optional(),
+  phone: field.freeText(PHONE_LIMIT).optional(),
+};
+
 export const premisesProfileSchema = z.object({
   name,
   bizRegNo,
   category: name,
-  address: field.freeText(ADDRESS_LIMIT).optional(),
-  phone: field.freeText(PHONE_LIMIT).optional(),
+  ...contact,
 });
 
 const blankAsAbsent = (value) => (value === null || value?.trim?.() === '' ? undefined : value);
@@ -50,7 +54,9 @@ export const newOfficerSchema = z.object({
   isAdmin: z.boolean().default(false),
 });
 
-export const governmentSchema = z.object({ name, timeZone });
+export const officerSchema = z.object({ displayName: name, isAdmin: z.boolean() });
+
+export const governmentSchema = z.object({ name, timeZone, ...contact });
 
 export const newGovernmentSchema = z.object({
   name,

@@ -1,11 +1,11 @@
 import { restoreReply } from '../backup/replies.js';
 import { governmentReply } from '../governments/replies.js';
-import { boolean, each, extend, nullable, object, text } from '../http/replies.js';
+import { boolean, each, extend, nullable, object, revisionFields, text } from '../http/replies.js';
 
 export const userReply = object({
   ...each(text, 'id', 'loginId', 'role', 'localGovId', 'displayName'),
   ...each(boolean, 'isAdmin', 'active', 'mustChangePassword'),
-  ...each(nullable(text), 'premisesId', 'premisesName'),
+  ...each(nullable(text), 'premisesId', 'premisesName', 'passwordIssuedAt'),
 });
 
 export const tokensReply = object({
@@ -14,4 +14,11 @@ export const tokensReply = object({
   user: extend(userReply, { government: governmentReply }),
 });
 
-export const credentialsReply = object({ user: userReply, temporaryPassword: text });
+/** An account as its lead officers see it. */
+export const managedAccountReply = extend(userReply, {
+  hasSignedIn: boolean,
+  ...each(nullable(text), 'lastSignInAt', 'address', 'closedOn'),
+  ...revisionFields,
+});
+
+export const credentialsReply = object({ user: managedAccountReply, temporaryPassword: text });

@@ -1,6 +1,7 @@
 import fastifyCookie from '@fastify/cookie';
 import { z } from 'zod';
 import { loginSchema, passwordChangeSchema } from '../../rules/accounts/schemas.js';
+import * as field from '../../rules/fields.js';
 import { skipIfOutOfRoom } from '../db/engine.js';
 import { okReply } from '../http/replies.js';
 import { changePassword, signInWithPassword } from './credentials.js';
@@ -19,17 +20,27 @@ const COOKIE = 'foodHygieneSignIn';
 // A browser asks for the cookie, so that no script on its page can read the refresh token.
 const cookieChoice = { useCookie: z.boolean().optional() };
 
+const device = { deviceId: field.recordId.nullish() };
+const tokenBody = z.object({ refreshToken: z.string().nullish(), ...device }).nullish();
+
+const callerOf = ({ ip, body }) => ({ address: ip, deviceId: body?.deviceId });
+
 const tokenRoute = (reply) => ({
   config: { public: true },
-  schema: { body: z.object({ refreshToken: z.string().nullish() }).nullish(), reply },
+  schema: { body: tokenBody, reply },
 });
 const loginRoute = {
   config: { public: true, checksPassword: true },
-  schema: { body: loginSchema.extend(cookieChoice), reply: tokensReply },
+  schema: { body: loginSchema.extend({ ...cookieChoice, ...device }), reply: tokensReply },
 };
 const passwordRoute = {
   config: { temporaryPassword: true, checksPassword: true },
-  schema: { body: passwordChangeSchema.extend(cookieChoice), reply: tokensReply },
+  schema: {
+    body: passwordChangeSchema
+      .partial({ currentPassword: true })
+      .extend({ ...cookieChoice, ...device }),
+    reply: tokensReply,
+  },
 };
 
 const cookieOptions = (request) => ({
@@ -54,8 +65,9 @@ export default async function accountRoutes(app) {
   const tokenOf = ({ body, cookies }) => body?.refreshToken ?? cookies[COOKIE];
   const namedSignIn = (request) => readToken(app.jwt, tokenOf(request), 'refresh');
 
-  app.post('/auth/login', loginRoute, async ({ body, ip }, reply) => {
-    const signInId = await signInWithPassword(app.db, { ...body, address: ip });
+  app.post('/auth/login', loginRoute, async (request, reply) => {
+    const { body } = request;
+    const signInId = await signInWithPassword(app.db, body, callerOf(request));
     return send(reply, await signInReply(app, signInId), body.useCookie);
   });
 
@@ -65,7 +77,7 @@ export default async function accountRoutes(app) {
     const signIn = await signInReply(app, signInId).catch(
       blameRestore(app, signInId && tokenOf(request)),
     );
-    await extendSignIn(app.db, signInId).catch(skipIfOutOfRoom);
+    await extendSignIn(app.db, signInId, callerOf(request)).catch(skipIfOutOfRoom);
     return send(reply, signIn, !request.body?.refreshToken);
   });
 
@@ -77,8 +89,9 @@ export default async function accountRoutes(app) {
     return { ok: true };
   });
 
-  app.post('/auth/password', passwordRoute, async ({ body, ip, user, signInId }, reply) => {
-    await changePassword(app.db, { ...body, loginId: user.loginId, signInId, address: ip });
+  app.post('/auth/password', passwordRoute, async (request, reply) => {
+    const { body, user, signInId } = request;
+    await changePassword(app.db, { user, signInId }, body, callerOf(request));
     app.recheckSockets(user.id);
     return send(reply, await signInReply(app, signInId), body.useCookie);
   });

@@ -1,7 +1,9 @@
 // Both tokens only name a sign-in. Its row decides, so ending it takes effect in every process.
 import { randomBytes, randomUUID } from 'node:crypto';
+import { hasLapsed } from '../../rules/accounts/temporaryPasswords.js';
 import { findPremises } from '../access.js';
 import { notSignedIn } from '../http/errors.js';
+import { rememberSource } from './knownSources.js';
 import { presentUser, USER_COLUMNS } from './users.js';
 
 const DAY_SECONDS = 86_400;
@@ -12,6 +14,8 @@ const secondsAgo = (seconds) => new Date(Date.now() - seconds * 1000).toISOStrin
 const idleCutoff = () => secondsAgo(SIGN_IN_IDLE_SECONDS);
 
 export const accountDisabled = () => notSignedIn('disabled', 'Account disabled');
+export const passwordExpired = () =>
+  notSignedIn('passwordExpired', 'This temporary password has expired. Ask for a new one.');
 const signedOut = () => notSignedIn('signedOut', 'This sign-in has ended. Sign in again.');
 
 /** Kept in the database, so that tokens outlive a restart and hold in every process. */
@@ -41,6 +45,13 @@ export function readToken(jwt, token, use) {
   }
 }
 
+const noteSignIn = (db, userId) =>
+  db
+    .updateTable('users')
+    .set({ hasSignedIn: 1, lastSignInAt: secondsAgo(0) })
+    .where('id', '=', userId)
+    .execute();
+
 export async function beginSignIn(db, userId) {
   const id = randomUUID();
   await db
@@ -52,17 +63,23 @@ export async function beginSignIn(db, userId) {
     .insertInto('signIns')
     .values({ id, userId, refreshedAt: secondsAgo(0) })
     .execute();
+  await noteSignIn(db, userId);
   return id;
 }
 
-// At most one write a day, so that reading goes on while the disk is full.
-export const extendSignIn = (db, id) =>
-  db
+// It writes at most once a day, so that reading goes on while the disk is full.
+export async function extendSignIn(db, id, caller) {
+  const extended = await db
     .updateTable('signIns')
     .set({ refreshedAt: secondsAgo(0) })
     .where('id', '=', id)
     .where('refreshedAt', '<', secondsAgo(DAY_SECONDS))
-    .execute();
+    .returning('userId')
+    .executeTakeFirst();
+  if (!extended) return;
+  await noteSignIn(db, extended.userId);
+  await rememberSource(db, extended.userId, caller);
+}
 
 export const endSignIn = (db, id) =>
   db.deleteFrom('signIns').where('id', '=', id).returning('userId').executeTakeFirst();
@@ -89,13 +106,14 @@ export async function signedInUser(db, signInId) {
     .selectFrom('signIns')
     .innerJoin('users', 'users.id', 'signIns.userId')
     .innerJoin('governments', 'governments.id', 'users.localGovId')
-    .select([...USER_COLUMNS, 'name', 'level', 'timeZone', 'refreshedAt'])
+    .select([...USER_COLUMNS, 'name', 'level', 'timeZone', 'phone', 'address', 'refreshedAt'])
     .where('signIns.id', '=', signInId)
     .executeTakeFirstOrThrow(signedOut);
   if (!row.active) throw accountDisabled();
   if (row.refreshedAt < idleCutoff()) throw signedOut();
-  const { localGovId: id, name, level, timeZone } = row;
-  return { ...presentUser(row), government: { id, name, level, timeZone } };
+  const { localGovId: id, name, level, timeZone, phone, address } = row;
+  if (hasLapsed(row, Date.now(), timeZone)) throw passwordExpired();
+  return { ...presentUser(row), government: { id, name, level, timeZone, phone, address } };
 }
 
 /** What signing in, refreshing and changing a password all reply. */

@@ -1,69 +1,88 @@
-import { foldUnhyphenated } from '../../rules/text.js';
+import { changesAnything } from '../../rules/revisions.js';
+import { findPremises } from '../access.js';
 import { endSignInsOf } from '../accounts/signIns.js';
-import { insertUser, presentUser, USER_COLUMNS } from '../accounts/users.js';
-import { contains } from '../db/engine.js';
+import { insertUser, nameColumns, temporaryPasswordColumns } from '../accounts/users.js';
+import { checkRevision, nextRevision } from '../db/revisions.js';
 import { lockGovernment } from '../governments/lock.js';
-import { conflict, notFound } from '../http/errors.js';
-import { fetchPage } from '../http/paging.js';
+import { badInput, conflict } from '../http/errors.js';
+import { refuseClosed } from '../premises/open.js';
+import { findAccount } from './accountList.js';
 import { logAction } from './auditLog.js';
 
-const accountsOf = (db, actor) =>
-  db.selectFrom('users').select(USER_COLUMNS).where('users.localGovId', '=', actor.localGovId);
-
-const lockAccount = (trx, actor, id) =>
-  accountsOf(trx, actor)
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => notFound('account'));
-
-async function updateAccount(trx, id, changes) {
-  const update = trx.updateTable('users').set(changes).where('id', '=', id).returningAll();
-  return presentUser(await update.executeTakeFirstOrThrow());
+async function lockAccount(trx, actor, id) {
+  const user = trx.selectFrom('users').select('id').where('id', '=', id);
+  await user.where('localGovId', '=', actor.localGovId).forNoKeyUpdate().execute();
+  return findAccount(trx, actor, id);
 }
 
-export async function listAccounts(db, actor, { q, role, premisesId, ...page }) {
-  let select = accountsOf(db, actor);
-  if (q) select = select.where(contains(db, 'searchKey', foldUnhyphenated(q)));
-  if (role) select = select.where('role', '=', role);
-  if (premisesId) select = select.where('premisesId', '=', premisesId);
-  const { items, nextCursor } = await fetchPage(select, { ...page, by: ['loginId'] });
-  // An operator's account bears the name of its premises.
-  const present = (row) => ({
-    ...presentUser(row),
-    premisesName: row.premisesId && row.displayName,
-  });
-  return { items: items.map(present), nextCursor };
+async function updateAccount(trx, actor, id, columns) {
+  await trx.updateTable('users').set(columns).where('id', '=', id).execute();
+  return findAccount(trx, actor, id);
 }
 
-export async function createOfficer(trx, actor, account) {
-  const user = await insertUser(trx, { ...account, localGovId: actor.localGovId });
+export async function createOfficer(trx, actor, { accountId: id, ...account }) {
+  const user = await insertUser(trx, { ...account, id, localGovId: actor.localGovId });
   await logAction(trx, actor, user.isAdmin ? 'leadOfficerCreated' : 'officerCreated', user.loginId);
-  return user;
+  return { user };
 }
 
-const requireAnotherLead = (trx, actor, id) =>
-  accountsOf(trx, actor)
-    .where((eb) => eb.and({ role: 'officer', isAdmin: 1, active: 1 }))
+const leads = ({ isAdmin, active }) => isAdmin && active;
+
+const requireAnotherLead = (trx, { id, localGovId }) =>
+  trx
+    .selectFrom('users')
+    .select('id')
+    .where((eb) => eb.and({ localGovId, role: 'officer', isAdmin: 1, active: 1 }))
     .where('id', '!=', id)
     .executeTakeFirstOrThrow(() =>
-      conflict('lastLeadOfficer', 'The last lead officer cannot be disabled.'),
+      conflict('lastLeadOfficer', 'A government needs one lead officer. Make another first.'),
     );
 
-export async function setActive(trx, actor, id, active) {
+/** The audit log's `[action, subject]` for each difference. */
+function actionsBetween(before, after) {
+  const { loginId, displayName, active, isAdmin } = after;
+  const actions = {
+    displayName: ['officerRenamed', `${before.displayName} → ${displayName} (${loginId})`],
+    isAdmin: [isAdmin ? 'leadOfficerMade' : 'leadOfficerUnmade', loginId],
+    active: [active ? 'accountEnabled' : 'accountDisabled', loginId],
+  };
+  return Object.keys(actions)
+    .filter((name) => before[name] !== after[name])
+    .map((name) => actions[name]);
+}
+
+/** Changes `active`, or an officer's `displayName` or `isAdmin`. */
+export async function editAccount(trx, actor, id, { revision, ...changes }) {
   await lockGovernment(trx, actor.localGovId);
-  const user = presentUser(await lockAccount(trx, actor, id));
-  if (user.active === active) return user;
-  if (user.isAdmin && !active) await requireAnotherLead(trx, actor, id);
+  const before = await lockAccount(trx, actor, id);
+  const after = { ...before, ...changes };
+  if (before.premisesId) {
+    const name = ['displayName', 'isAdmin'].find((one) => before[one] !== after[one]);
+    if (name) throw badInput({ [name]: 'forOfficersOnly' });
+    if (after.active) refuseClosed(await findPremises(trx, actor, before.premisesId));
+  }
+  // One that its premises' closing disabled now stays disabled after a reopening.
+  if (changes.active === false) await updateAccount(trx, actor, id, { pausedByClosing: 0 });
+  if (!changesAnything(before, changes)) return before;
+  await checkRevision(before, revision, () => before);
+  if (leads(before) && !leads(after)) await requireAnotherLead(trx, before);
   // Sign-ins stay while it is disabled, so that a refresh can say why. None comes back to life.
-  if (active) await endSignInsOf(trx, id);
-  await logAction(trx, actor, active ? 'accountEnabled' : 'accountDisabled', user.loginId);
-  return updateAccount(trx, id, { active: Number(active) });
+  if (after.active && !before.active) await endSignInsOf(trx, id);
+  for (const action of actionsBetween(before, after)) await logAction(trx, actor, ...action);
+  return updateAccount(trx, actor, id, {
+    ...{ active: Number(after.active), isAdmin: Number(after.isAdmin) },
+    ...nameColumns(after),
+    ...nextRevision(before, actor),
+  });
+}
+
+export async function storeTemporaryPassword(trx, actor, { id, loginId }, passwordHash) {
+  await endSignInsOf(trx, id);
+  await logAction(trx, actor, 'passwordReset', loginId);
+  return updateAccount(trx, actor, id, temporaryPasswordColumns(passwordHash));
 }
 
 export async function resetPassword(trx, actor, id, passwordHash) {
   if (id === actor.id) throw conflict('ownPassword', 'Change your own password in Settings.');
-  const { loginId } = await lockAccount(trx, actor, id);
-  await endSignInsOf(trx, id);
-  await logAction(trx, actor, 'passwordReset', loginId);
-  return updateAccount(trx, id, { passwordHash, mustChangePassword: 1 });
+  return storeTemporaryPassword(trx, actor, await lockAccount(trx, actor, id), passwordHash);
 }

@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { nextStamp } from '../db/stamps.js';
 import { fetchPage } from '../http/paging.js';
-
-let lastStamp = 0;
 
 /** `actor` is a user, or only `{localGovId}` for the command line. */
 export function logAction(trx, actor, action, subject) {
-  // Two actions in one millisecond are still listed in order.
-  lastStamp = Math.max(Date.now(), lastStamp + 1);
   return trx
     .insertInto('adminActs')
     .values({
@@ -16,14 +13,30 @@ export function logAction(trx, actor, action, subject) {
       actorName: actor.displayName,
       act: action,
       subject: String(subject),
-      createdAt: new Date(lastStamp).toISOString(),
+      createdAt: nextStamp(),
     })
     .execute();
 }
 
-export const listAuditLog = (db, user, page) =>
-  fetchPage(db.selectFrom('adminActs').selectAll().where('localGovId', '=', user.localGovId), {
-    ...page,
-    by: ['createdAt', 'id'],
-    direction: 'desc',
-  });
+// The subject of each of these is an account's ID, which is listed with that account's name.
+const ACCOUNT_ACTIONS = [
+  ...['officerCreated', 'leadOfficerCreated', 'leadOfficerMade', 'leadOfficerUnmade'],
+  ...['accountEnabled', 'accountDisabled', 'passwordReset'],
+];
+
+const accountName = (eb) =>
+  eb
+    .selectFrom('users')
+    .select('displayName')
+    .whereRef('users.loginId', '=', 'adminActs.subject')
+    .where('adminActs.act', 'in', ACCOUNT_ACTIONS)
+    .as('accountName');
+
+export function listAuditLog(db, user, page) {
+  const actions = db
+    .selectFrom('adminActs')
+    .selectAll()
+    .select(accountName)
+    .where('localGovId', '=', user.localGovId);
+  return fetchPage(actions, { ...page, by: ['createdAt', 'id'], direction: 'desc' });
+}

@@ -1,14 +1,15 @@
-import { readableCode } from '../accounts/passwords.js';
-import { insertUser, userSearchKey } from '../accounts/users.js';
+import { insertUser, renameOperators } from '../accounts/users.js';
 import { createPremises, editPremises } from '../premises/create.js';
 import { logAction } from './auditLog.js';
 
-export async function createPremisesWithAccount(trx, actor, { loginId, passwordHash, ...profile }) {
+export async function createPremisesWithAccount(trx, actor, input) {
+  const { accountId, loginId, passwordHash, ...profile } = input;
   const premises = await createPremises(trx, actor, profile);
   const user = await insertUser(trx, {
+    id: accountId,
     localGovId: actor.localGovId,
     premisesId: premises.id,
-    loginId: loginId ?? `shop-${readableCode(8)}`,
+    loginId,
     displayName: premises.name,
     passwordHash,
   });
@@ -19,15 +20,7 @@ export async function createPremisesWithAccount(trx, actor, { loginId, passwordH
 /** Its account takes the new name too. */
 export async function editPremisesProfile(trx, actor, id, changes) {
   const premises = await editPremises(trx, actor, id, changes);
-  const displayName = premises.name;
-  const accounts = trx.selectFrom('users').select('loginId').where('premisesId', '=', id);
-  for (const { loginId } of await accounts.execute()) {
-    await trx
-      .updateTable('users')
-      .set({ displayName, searchKey: userSearchKey({ loginId, displayName }) })
-      .where('loginId', '=', loginId)
-      .execute();
-  }
+  await renameOperators(trx, premises);
   await logAction(trx, actor, 'premisesEdited', premises.name);
   return premises;
 }

@@ -1,10 +1,12 @@
-// Records go back with a restore. Who may sign in, and with what password, does not.
+// Records go back with a restore. Who may sign in, with what password and as what, does not.
 const ACCESS_COLUMNS = [
   'active',
+  'isAdmin',
   'passwordHash',
   'mustChangePassword',
-  'passwordExpiresOn',
+  'passwordIssuedAt',
   'hasSignedIn',
+  'lastSignInAt',
 ];
 
 const rowsOf = (db, table) => db.selectFrom(table).selectAll().execute();

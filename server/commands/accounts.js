@@ -1,3 +1,4 @@
+import { TEMPORARY_PASSWORD_DAYS } from '../../rules/accounts/temporaryPasswords.js';
 import { DEFAULT_TIME_ZONE } from '../../rules/calendar.js';
 import { newGovernmentSchema } from '../../rules/admin/schemas.js';
 import { foldKey } from '../../rules/text.js';
@@ -13,7 +14,7 @@ function printSignIn(heading, { loginId, temporaryPassword }, { json } = {}) {
     heading,
     `  ID: ${loginId}`,
     `  Temporary password: ${temporaryPassword}`,
-    'The password is shown only this once, and must be changed at the first sign-in.',
+    `The password is shown only this once. Sign in within ${TEMPORARY_PASSWORD_DAYS} days, and change it.`,
   ];
   console.log(json ? JSON.stringify({ loginId, temporaryPassword }) : lines.join('\n'));
 }

@@ -34,6 +34,6 @@ export async function lockKey(trx, key) {
   if (isPostgres(trx)) await sql`select pg_advisory_xact_lock(hashtext(${key}))`.execute(trx);
 }
 
-/** A filter for text that holds `part` exactly. */
-export const contains = (db, column, part) =>
-  sql`${sql.raw(isPostgres(db) ? 'strpos' : 'instr')}(${sql.ref(column)}, ${part}) > 0`;
+/** Where `part` first stands in a column's text, counted from 1, or 0. Nothing is a wildcard. */
+export const positionIn = (db, column, part) =>
+  sql`${sql.raw(isPostgres(db) ? 'strpos' : 'instr')}(${sql.ref(column)}, ${part})`;

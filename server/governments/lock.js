@@ -2,7 +2,7 @@
 export const lockGovernment = (trx, id) =>
   trx
     .selectFrom('governments')
-    .select(['id', 'name', 'level', 'timeZone'])
+    .select(['id', 'name', 'level', 'timeZone', 'phone', 'address'])
     .where('id', '=', id)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();

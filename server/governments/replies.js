@@ -1,3 +1,5 @@
 import { each, object, text } from '../http/replies.js';
 
-export const governmentReply = object(each(text, 'id', 'name', 'level', 'timeZone'));
+export const governmentReply = object(
+  each(text, 'id', 'name', 'level', 'timeZone', 'phone', 'address'),
+);

@@ -13,7 +13,7 @@ export async function limitRates(app) {
   const countPasswordCheck = app.createRateLimit({ max: PASSWORD_CHECKS_A_MINUTE });
 
   app.addHook('onRequest', async (request) => {
-    // Behind a local proxy that is not trusted, everyone has this address and would share a limit.
+    // The machine itself, or a proxy on it that names no caller: everyone would share one limit.
     if (LOOPBACK.test(request.ip)) return;
     const count = request.routeOptions.config.checksPassword ? countPasswordCheck : countCall;
     const { isExceeded, ttlInSeconds: retryAfter } = await count(request);

@@ -17,6 +17,12 @@ export const pageOf = (item) => object({ items: listOf(item), nextCursor: nullab
 /** Several fields of one kind: `object({ ...each(text, 'id', 'name') })`. */
 export const each = (schema, ...names) => Object.fromEntries(names.map((name) => [name, schema]));
 
+/** Of a record that can be edited. */
+export const revisionFields = {
+  revision: number,
+  ...each(nullable(text), 'revisedBy', 'revisedAt'),
+};
+
 export const okReply = object({ ok: boolean });
 export const idReply = object({ id: text });
 

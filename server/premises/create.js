@@ -1,18 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { searchKeyOf } from '../../rules/premises/search.js';
+import { searchKeyOf } from '../../rules/premises/searchKey.js';
 import { lockPremises } from '../access.js';
 import { isUniqueViolation } from '../db/engine.js';
 import { conflict } from '../http/errors.js';
 import { registerDesignation } from '../designation/decide.js';
 
-function profileColumns({ name, bizRegNo, category, address = '', phone = '' }) {
-  const searchKey = searchKeyOf({ name, bizRegNo });
+function profileColumns(profile) {
+  const { name, bizRegNo, category, address = '', phone = '' } = profile;
+  const searchKey = searchKeyOf(profile);
   return {
     name,
     bizRegNo,
     category,
     address,
     phone,
+    neighbourhood: profile.neighbourhood,
     searchKey,
     changedAt: new Date().toISOString(),
   };

@@ -27,6 +27,8 @@ export const premisesReply = object({
 
 export const premisesDetailReply = extend(premisesReply, {
   designationHistory: listOf(decisionReply),
+  // For an offline copy that is too small to hold every premises.
+  searchKey: text,
 });
 
 /** A device searches its cache by the same key as the server does. */

@@ -9,6 +9,7 @@ import { PREMISES_VIEWS } from '../../rules/premises/views.js';
 import * as field from '../../rules/fields.js';
 import { CONSULTING_STATUSES, DESIGNATIONS } from '../../rules/vocabulary.js';
 import { findPremises } from '../access.js';
+import { recordDownload } from '../accounts/securityLog.js';
 import { notFound } from '../http/errors.js';
 import { pageQuery } from '../http/paging.js';
 import { extend, listOf, number, object, pageOf } from '../http/replies.js';
@@ -80,7 +81,10 @@ export default async function premisesRoutes(app) {
   app.get(
     '/api/offline-day/premises',
     { config: FOR_OFFICERS, schema: { querystring: offlineQuery, reply: offlinePageReply } },
-    async ({ user, query }) => {
+    async (request) => {
+      const { user, query } = request;
+      const beginsWholeCopy = !query.cursor && !query.view && !query.changedSince;
+      if (beginsWholeCopy) await recordDownload(request, 'offlineCopy');
       const nextSince = new Date(Date.now() - COMMIT_ALLOWANCE_MS).toISOString();
       const filters = { ...query, limit: PREMISES_PER_REQUEST };
       const { items, ...page } = await searchPremises(db, user, filters);

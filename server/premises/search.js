@@ -1,13 +1,13 @@
 // The SQL twin of rules/premises/views.js, which filters a device's cache.
 import { sql } from 'kysely';
-import { searchTermOf } from '../../rules/premises/search.js';
+import { searchFor } from '../../rules/premises/search.js';
 import { dueLines, EXACT_FILTERS } from '../../rules/premises/views.js';
 import { inScope } from '../access.js';
 import { scheduledPremises } from '../appointments/next.js';
-import { contains } from '../db/engine.js';
 import { unionOf } from '../db/unionOf.js';
 import { fetchPage } from '../http/paging.js';
 import { isClosed, isOpen } from './open.js';
+import { meets, rankBy } from './searchSql.js';
 
 const ORDER = ['premises.searchKey', 'premises.id'];
 
@@ -50,11 +50,10 @@ function sources(db, user, { view, changedSince }) {
 
 /** Selects of the keys of the user's premises that pass the filters. */
 function matchingKeys(db, user, filters) {
-  const { q = '', view, closed, changedSince, numberClaimed } = filters;
-  const term = searchTermOf(q);
+  const { search, view, closed, changedSince, numberClaimed } = filters;
   return sources(db, user, filters).map((source) => {
     let query = source;
-    if (term) query = query.where(contains(db, 'searchKey', term));
+    if (search) query = query.where(meets(db, search.conditions));
     if (IN_VIEW[view]) query = query.where((eb) => IN_VIEW[view](eb, user));
     for (const name of EXACT_FILTERS) {
       if (filters[name]) query = query.where(`premises.${name}`, '=', filters[name]);
@@ -82,13 +81,27 @@ export function premisesPage(db, user, { cursor, limit, ...filters }) {
   return fetchPage(rows, { by: ORDER, cursor, limit });
 }
 
+/** A page of rows, the best matches first. */
+async function matchesPage(db, user, { cursor, limit, ...filters }) {
+  const rank = rankBy(db, filters.search.ranking).as('rank');
+  const ranked = matchingKeys(db, user, filters).map((keys) => keys.select(rank));
+  const matches = db.selectFrom(unionOf(db, ranked).as('matches')).selectAll();
+  const page = await fetchPage(matches, { by: ['rank', 'searchKey', 'id'], cursor, limit });
+  const ids = page.items.map(({ id }) => id);
+  if (ids.length === 0) return page;
+  const rows = await db.selectFrom('premises').selectAll().where('id', 'in', ids).execute();
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return { ...page, items: ids.map((id) => byId.get(id)) };
+}
+
 /**
  * The first page also has the `total`, but for a search that fills it: counting its matches would
- * read every name on each keystroke.
+ * read every key a second time.
  */
-export async function searchPremises(db, user, query) {
-  const page = await premisesPage(db, user, query);
-  if (query.cursor || (page.nextCursor && query.q)) return page;
+export async function searchPremises(db, user, { q = '', ...filters }) {
+  const query = { ...filters, search: searchFor(q) };
+  const page = await (query.search ? matchesPage : premisesPage)(db, user, query);
+  if (query.cursor || (page.nextCursor && query.search)) return page;
   if (!page.nextCursor) return { ...page, total: page.items.length };
   return { ...page, ...(await countPremises(db, user, query).executeTakeFirstOrThrow()) };
 }

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { startOfDay } from '../../rules/calendar.js';
-import { searchTermOf } from '../../rules/premises/search.js';
+import { bestMatches, searchFor } from '../../rules/premises/search.js';
 import { dueLines, passesFilters } from '../../rules/premises/views.js';
 import { api } from '../api/client';
 import { findingsAt, offlineFindingsKey, premisesById, premisesList } from '../api/premises';
@@ -27,7 +27,7 @@ function useLastError({ error, isPending, isPlaceholderData }) {
  */
 export function usePremisesList({ search = '', view, designation, consultingStatus }) {
   const filters = { view, designation, consultingStatus };
-  const term = searchTermOf(search);
+  const term = search.trim();
   const query = usePagedQuery({
     ...premisesList,
     params: { q: term, ...filters },
@@ -41,9 +41,9 @@ export function usePremisesList({ search = '', view, designation, consultingStat
   const answered = query.isSuccess && !query.isPlaceholderData;
   const source = answered ? null : copy?.premises;
 
-  const items = source?.filter(
-    (premises) => premises.searchKey.includes(term) && passesFilters(premises, filters, lines),
-  );
+  const items =
+    source &&
+    bestMatches(source, searchFor(term)).filter((one) => passesFilters(one, filters, lines));
 
   if (!items) return { ...query, term, total: query.data?.pages[0].total };
   const fromCopy = { items, data: items, total: items.length, dataUpdatedAt: copy.savedAt };

@@ -25,8 +25,15 @@ onEachEngine('signing in', (server) => {
     assert.deepEqual(body.user, {
       ...{ id: operator.user.id, loginId: operator.loginId, role: 'operator', isAdmin: false },
       ...{ localGovId: id, premisesId: premises.id, active: true, mustChangePassword: false },
-      ...{ displayName: premises.name, premisesName: premises.name },
-      government: { id, name: 'Riverside District', level: 'district', timeZone: 'Asia/Seoul' },
+      ...{ displayName: premises.name, premisesName: premises.name, passwordIssuedAt: null },
+      government: {
+        id,
+        name: 'Riverside District',
+        level: 'district',
+        timeZone: 'Asia/Seoul',
+        phone: '',
+        address: '',
+      },
     });
     assert.equal((await read(body)).status, 200);
     assert.deepEqual((await refresh(body)).body.user, body.user);
@@ -103,6 +110,7 @@ onEachEngine('signing in', (server) => {
     assert.deepEqual(outcome(await read(elsewhere)), [401, 'signedOut']);
     assert.deepEqual(outcome(await refresh(elsewhere)), [401, 'signedOut']);
     assert.equal((await refresh(officer)).status, 200);
+    assert.equal((await change(officer, officer.password, NEW_PASSWORD)).status, 200);
   });
 
   test('a refresh token survives reuse and a restart, and ends at sign-out', async () => {

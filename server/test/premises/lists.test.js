@@ -4,7 +4,8 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { addDays } from '../../../rules/calendar.js';
-import { searchKeyOf, searchTermOf } from '../../../rules/premises/search.js';
+import { bestMatches, searchFor } from '../../../rules/premises/search.js';
+import { searchKeyOf } from '../../../rules/premises/searchKey.js';
 import { dueLines, passesFilters, PREMISES_VIEWS } from '../../../rules/premises/views.js';
 import { CONSULTING_STATUSES, DESIGNATIONS } from '../../../rules/vocabulary.js';
 import { countPremises, searchPremises } from '../../premises/search.js';
@@ -15,7 +16,7 @@ import { openServer } from '../support/server.js';
 
 const SEED = 11;
 const CHANGES = ['2026-01-01', '2026-02-01', '2026-03-01'];
-const WORDS = ['김밥', 'Grill', '100%', 'a_b', '\\'];
+const WORDS = ['김밥', '김바보', '밥', 'Grill', '100%', 'a_b', '\\'];
 
 const oneOf = (values) => fc.constantFrom(...values);
 const maybe = (values) => fc.option(oneOf(values), { nil: undefined, freq: 2 });
@@ -39,7 +40,7 @@ const anyPremises = (lines) =>
   });
 
 const anyQuery = fc.record({
-  q: maybe([...WORDS, '%', '_', '7']),
+  q: maybe([...WORDS, '%', '_', '7', 'ㄱㅂ', '김바', 'grill 김밥', '밥 ㄱ', 'ril', '0000']),
   view: maybe(PREMISES_VIEWS),
   designation: maybe(DESIGNATIONS),
   consultingStatus: maybe(CONSULTING_STATUSES),
@@ -82,9 +83,8 @@ async function randomGovernment(server, count) {
   return { g, lines, all: all.sort((one, other) => (place(one) < place(other) ? -1 : 1)) };
 }
 
-const passes = (premises, { q = '', changedSince = '', ...filters }, lines) =>
+const passes = (premises, { changedSince = '', ...filters }, lines) =>
   passesFilters(premises, filters, lines) &&
-  premises.searchKey.includes(searchTermOf(q)) &&
   (premises.changedAt >= changedSince || premises.nextAppointment);
 
 const idsOf = (list) => list.map(({ id }) => id);
@@ -95,7 +95,8 @@ onEachEngine('lists of random premises', (server) => {
     const { g, lines, all } = await randomGovernment(server, 120);
     const own = all.filter(({ id }) => id === g.premises.id);
     async function agrees({ user }, visible, query) {
-      const expected = visible.filter((premises) => passes(premises, query, lines));
+      const passing = visible.filter((premises) => passes(premises, query, lines));
+      const expected = bestMatches(passing, searchFor(query.q ?? ''));
       let page = await searchPremises(server.db, user, query);
       assert.equal(page.total, query.q && page.nextCursor ? undefined : expected.length);
       const found = [...page.items];

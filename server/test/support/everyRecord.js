@@ -22,6 +22,7 @@ export async function fillWithEveryRecord(g) {
     if (status >= 300) throw new Error(`${row.route} answered ${status}: ${body.message}`);
     if (row.route.startsWith('GET')) reads.push({ member, url: call.url });
   }
+  await g.lead.post('/auth/login', { loginId: g.lead.loginId, password: g.lead.password });
   const amended = sessionUrl(randomUUID());
   for (const findings of ['Greasy hood', 'Greasy hood and filter']) {
     await g.officer.put(amended, sessionBody(g.premises, { findings }));

@@ -33,7 +33,11 @@ export async function buildGovernment(app, options = {}) {
   const passwordHash = await cheapHash();
 
   async function signIn({ id, loginId }) {
-    await db.updateTable('users').set({ mustChangePassword: 0 }).where('id', '=', id).execute();
+    await db
+      .updateTable('users')
+      .set({ mustChangePassword: 0, passwordIssuedAt: null })
+      .where('id', '=', id)
+      .execute();
     const reply = await signInReply(app, await beginSignIn(db, id));
     return asActor({ ...reply, loginId, password: PASSWORD }, sendTo(app));
   }

@@ -7,7 +7,6 @@ import {
   splitByNeed,
   unpackRows,
 } from '../../../rules/premises/offlineDay.js';
-import { searchKeyOf } from '../../../rules/premises/search.js';
 import { OFFLINE_FINDINGS_PATH } from '../../api/premises.js';
 import downloadPremises from './downloadPremises.js';
 
@@ -100,8 +99,7 @@ export default function createOfflineCopy({ api, storage, userId }) {
     // A whole copy lacks only those that have closed.
     const leftOut = marks.total > OFFLINE_PREMISES_LIMIT ? opened : [];
     for (const { designationHistory, ...one } of leftOut) {
-      if (!byId.has(one.id) && !one.closedOn)
-        byId.set(one.id, { ...one, searchKey: searchKeyOf(one) });
+      if (one.searchKey && !one.closedOn && !byId.has(one.id)) byId.set(one.id, one);
     }
     const needs = { openedIds: opened.map(({ id }) => id), lines };
     const premises = keptWithinLimit([...byId.values()], needs);

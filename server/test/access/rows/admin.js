@@ -33,6 +33,20 @@ export default [
   row('GET /api/admin/users', 'list', (g) => ({
     url: `/api/admin/users?q=operator&role=operator&premisesId=${g.premises.id}&limit=5`,
   })),
+  row('GET /api/admin/users/:id', 'premises', (g) => ({
+    url: `/api/admin/users/${g.operator.user.id}`,
+  })),
+  row('GET /api/admin/letters/recipients', 'list', () => ({
+    url: '/api/admin/letters/recipients?replace=true&limit=5',
+  })),
+  row('POST /api/admin/letters', 'premises', (g) => ({
+    url: '/api/admin/letters',
+    body: { premisesIds: [g.premises.id] },
+  })),
+  row('GET /api/admin/security-log', 'list', async (g) => {
+    await g.officer.get('/api/offline-day/premises');
+    return { url: '/api/admin/security-log?kind=download&limit=5' };
+  }),
   row('PATCH /api/admin/users/:id', 'premises', (g) => ({
     url: `/api/admin/users/${g.operator.user.id}`,
     body: { active: false },

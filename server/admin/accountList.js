@@ -1,0 +1,54 @@
+import { searchFor } from '../../rules/premises/search.js';
+import { foldUnhyphenated } from '../../rules/text.js';
+import { inScope } from '../access.js';
+import { isUnused, presentUser, USER_COLUMNS } from '../accounts/users.js';
+import { positionIn } from '../db/engine.js';
+import { notFound } from '../http/errors.js';
+import { fetchPage } from '../http/paging.js';
+import { meets } from '../premises/searchSql.js';
+
+const MORE_COLUMNS = [
+  ...['users.lastSignInAt', 'users.revision', 'users.revisedBy', 'users.revisedAt'],
+  ...['premises.name as premisesName', 'premises.address', 'premises.closedOn'],
+];
+
+const accountsOf = (db, actor) =>
+  db
+    .selectFrom('users')
+    .leftJoin('premises', 'premises.id', 'users.premisesId')
+    .select([...USER_COLUMNS, 'users.hasSignedIn', ...MORE_COLUMNS])
+    .where('users.localGovId', '=', actor.localGovId);
+
+const present = (row) => ({ ...row, ...presentUser(row), hasSignedIn: Boolean(row.hasSignedIn) });
+
+export const findAccount = async (db, actor, id) =>
+  present(
+    await accountsOf(db, actor)
+      .where('users.id', '=', id)
+      .executeTakeFirstOrThrow(() => notFound('account')),
+  );
+
+/** A filter for accounts by their ID or name, or by all that finds their premises. */
+function matches(db, actor, q) {
+  const premises = db
+    .selectFrom('premises')
+    .select('premises.id')
+    .where(inScope(actor, 'premises'))
+    .where(meets(db, searchFor(q).conditions));
+  return (eb) =>
+    eb(positionIn(db, 'users.searchKey', foldUnhyphenated(q)), '>', 0).or(
+      'users.premisesId',
+      'in',
+      premises,
+    );
+}
+
+export async function listAccounts(db, actor, { q = '', role, premisesId, unused, ...page }) {
+  let select = accountsOf(db, actor);
+  if (searchFor(q)) select = select.where(matches(db, actor, q));
+  if (role) select = select.where('role', '=', role);
+  if (premisesId) select = select.where('premisesId', '=', premisesId);
+  if (unused) select = select.where(isUnused);
+  const { items, nextCursor } = await fetchPage(select, { ...page, by: ['loginId'] });
+  return { items: items.map(present), nextCursor };
+}
