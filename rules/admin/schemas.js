@@ -4,6 +4,7 @@ import { NAME_LIMIT } from '../limits.js';
 import { foldUnhyphenated } from '../text.js';
 import { DESIGNATIONS, GOVERNMENT_LEVELS } from '../vocabulary.js';
 import { newLoginId } from '../accounts/schemas.js';
+import { enteredTerm } from '../designation/schemas.js';
 import * as field from '../fields.js';
 
 const ADDRESS_LIMIT = 300;
@@ -45,6 +46,7 @@ const blankAsAbsent = (value) => (value === null || value?.trim?.() === '' ? und
 
 export const newPremisesSchema = premisesProfileSchema.extend({
   designation: field.choice(DESIGNATIONS).default('none'),
+  ...enteredTerm,
   loginId: z.preprocess(blankAsAbsent, newLoginId.optional()).optional(),
 });
 

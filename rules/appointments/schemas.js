@@ -18,13 +18,17 @@ export const newAppointmentSchema = z.object({
   note: details.note.default(''),
 });
 
-export const appointmentEditSchema = z.object(details).partial();
+export const appointmentEditSchema = z
+  .object(details)
+  .partial()
+  .extend({ revision: field.revision });
 
 /** `startsAt` is the time that the sender saw. */
 export const statusChangeSchema = z.object({
   status: field.choice(APPOINTMENT_STATUSES),
   operatorNote: field.freeText(NOTE_LIMIT).nullish(),
   startsAt: field.instant.optional(),
+  revision: field.revision,
 });
 
 /** The form asks for the day and time on the government's wall clock. */

@@ -1,3 +1,5 @@
+import { changesAnything } from '../revisions.js';
+
 export const APPOINTMENT_STATUSES = [
   'proposed',
   'confirmed',
@@ -35,8 +37,12 @@ export function transitionProblem(from, to, role) {
 export const canMove = (appointment, to, role) =>
   transitionProblem(appointment.status, to, role) === null;
 
-export const changesAnything = (appointment, changes) =>
-  Object.entries(changes).some(([name, value]) => appointment[name] !== value);
+/** Its time has come, or a consulting record tells of it: there is nothing left to ask the operator. */
+export const isOver = ({ recorded, startsAt }, nowMs) => recorded || Date.parse(startsAt) <= nowMs;
+
+/** Whether an officer has proposed a time since the operator wrote their note. */
+export const hasEarlierNote = ({ status, startsAt, operatorNoteAbout }) =>
+  status === 'proposed' || operatorNoteAbout !== startsAt;
 
 /**
  * An officer's edit goes back to the operator as a proposal. Saving with nothing changed keeps a

@@ -17,6 +17,7 @@ export const sessionSchema = z.object({
   assessmentId: link,
   appointmentId: link,
   updatedAt: field.instant.optional(),
+  revision: field.revision,
 });
 
 /** `today` gives the day in the government's zone: a record tells of a visit already made. */

@@ -3,6 +3,17 @@ import { addDays, addMonths } from '../calendar.js';
 const DESIGNATION_MONTHS = 24;
 export const RENEWAL_NOTICE_DAYS = 60;
 
+/**
+ * What a decision holds beside its `designation`. A date of null is not known. An assumed term is
+ * one that version 1.0 made up for a premises that was entered as already designated.
+ */
+export const NO_TERM = {
+  designatedFrom: null,
+  validUntil: null,
+  termAssumed: false,
+  designationNo: null,
+};
+
 export const isDesignated = (premises) => premises.designation === 'designated';
 
 /** `validUntil` is the last day on which the designation holds. */
@@ -23,43 +34,11 @@ export const awaitsDecision = (premises) =>
   Boolean(premises.failedFollowUpAt) &&
   premises.failedFollowUpAt >= (premises.designationDecidedAt ?? '');
 
-const lastDayOfTerm = (firstDay) => addDays(addMonths(firstDay, DESIGNATION_MONTHS), -1);
+export const lastDayOfTerm = (firstDay) => addDays(addMonths(firstDay, DESIGNATION_MONTHS), -1);
 
 /** A renewal in good time runs on from the old end, so that asking early costs no days. */
 export function defaultValidUntil(premises, today) {
   const { validUntil } = premises;
   const endsSoon = validUntil >= today && validUntil <= addDays(today, RENEWAL_NOTICE_DAYS);
   return lastDayOfTerm(isDesignated(premises) && endsSoon ? addDays(validUntil, 1) : today);
-}
-
-function endingDecision(premises, designation) {
-  const act = designation === 'revoked' ? 'revoke' : 'clear';
-  const allowed = act === 'revoke' ? isDesignated(premises) : premises.designation !== 'none';
-  if (!allowed) return { conflict: 'notDesignated' };
-  return { act, designation, designatedFrom: null, validUntil: null };
-}
-
-/**
- * What an officer's request does to a premises: `{act, designation, designatedFrom, validUntil}`,
- * or else `{conflict}` or `{problems}`. An end date already past is accepted, since an office
- * enters the designations that it has on paper.
- */
-export function designationDecision(premises, request, today) {
-  if (request.designation !== 'designated') return endingDecision(premises, request.designation);
-
-  const standing = isDesignated(premises);
-  const validUntil =
-    request.validUntil ??
-    (request.designatedFrom && !standing
-      ? lastDayOfTerm(request.designatedFrom)
-      : defaultValidUntil(premises, today));
-  const knownStart = standing ? premises.designatedFrom : today;
-  const designatedFrom = request.designatedFrom ?? (knownStart <= validUntil ? knownStart : null);
-
-  if (designatedFrom > today) return { problems: { designatedFrom: 'startInFuture' } };
-  if (designatedFrom > validUntil) return { problems: { validUntil: 'endBeforeStart' } };
-
-  const ifStanding = validUntil > premises.validUntil ? 'renew' : 'keep';
-  const act = standing ? ifStanding : 'designate';
-  return { act, designation: 'designated', designatedFrom, validUntil };
 }

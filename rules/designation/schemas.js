@@ -1,42 +1,55 @@
 import { z } from 'zod';
-import { designationDecision } from './decisions.js';
-import { NOTE_LIMIT } from '../limits.js';
+import { designationDecision } from './acts.js';
+import { NAME_LIMIT, NOTE_LIMIT } from '../limits.js';
 import { DESIGNATIONS } from '../vocabulary.js';
 import * as field from '../fields.js';
 
-// The shape only: `designationDecision` checks the dates against the premises and today.
+const blankAsNull = (value) => (value?.trim?.() === '' ? null : value);
+const ifKnown = (schema) => z.preprocess(blankAsNull, schema.nullish()).optional();
+
+/** The shape only: the functions of acts.js check the dates against the premises and today. */
+export const enteredTerm = {
+  designatedFrom: ifKnown(field.day),
+  validUntil: ifKnown(field.day),
+  designationNo: ifKnown(field.freeText(NAME_LIMIT).transform((text) => text.trim())),
+};
+
 export const designationSchema = z.object({
   designation: field.choice(DESIGNATIONS),
+  act: field.choice(['designate', 'renew', 'keep']).optional(),
   reason: field.requiredText(NOTE_LIMIT),
-  designatedFrom: field.day.nullish(),
-  validUntil: field.day.nullish(),
+  ...enteredTerm,
+  revision: field.revision,
 });
 
-const requestOf = ({ choice, reason, designatedFrom, validUntil }) =>
-  choice === 'revoke'
-    ? { designation: 'revoked', reason }
-    : { designation: 'designated', reason, designatedFrom: designatedFrom || null, validUntil };
+function requestOf({ choice, reason, vouches, ...term }, premises) {
+  if (choice === 'revoke') return { designation: 'revoked', reason };
+  const request = { designation: 'designated', act: choice, reason };
+  const isAsStored = ['designatedFrom', 'validUntil'].every((day) => term[day] === premises[day]);
+  // Dates that were only left in their fields must not pass for an officer's word.
+  if (choice === 'keep' && isAsStored && !vouches) {
+    return { ...request, designationNo: term.designationNo };
+  }
+  return { ...request, ...term };
+}
 
 /** The officer's form, which names a `choice` among those offered and yields the request. */
 export function decisionFormSchema(premises, today, choices) {
   function checkDates(form, context) {
     if (form.choice === 'revoke') return;
-    const { act, problems } = designationDecision(premises, requestOf(form), today);
-    const tooEarly = form.choice === 'renew' && act !== 'renew';
+    const { problems } = designationDecision(premises, requestOf(form, premises), today);
+    const mayBeUnknown = form.choice === 'keep' && (premises.termAssumed || !premises.validUntil);
     const found = {
-      ...(tooEarly && { validUntil: 'notAfterCurrentEnd' }),
       ...problems,
-      ...(!form.validUntil && { validUntil: 'required' }),
+      ...(!form.validUntil && !mayBeUnknown && { validUntil: 'required' }),
     };
     for (const [name, message] of Object.entries(found)) {
       context.addIssue({ code: 'custom', path: [name], message });
     }
   }
-  const dayOrBlank = field.day.or(z.literal(''));
-  const dates = { designatedFrom: dayOrBlank, validUntil: dayOrBlank };
   return designationSchema
     .pick({ reason: true })
-    .extend({ choice: field.choice(choices), ...dates })
+    .extend({ choice: field.choice(choices), vouches: z.boolean(), ...enteredTerm })
     .superRefine(checkDates)
-    .transform(requestOf);
+    .transform((form) => requestOf(form, premises));
 }

@@ -8,10 +8,12 @@ export const userReply = object({
   ...each(nullable(text), 'premisesId', 'premisesName', 'passwordIssuedAt'),
 });
 
+export const accountReply = extend(userReply, { government: governmentReply });
+
 export const tokensReply = object({
   ...each(text, 'accessToken', 'refreshToken'),
   lastRestore: restoreReply,
-  user: extend(userReply, { government: governmentReply }),
+  user: accountReply,
 });
 
 /** An account as its lead officers see it. */

@@ -5,7 +5,7 @@ import * as field from '../../rules/fields.js';
 import { skipIfOutOfRoom } from '../db/engine.js';
 import { okReply } from '../http/replies.js';
 import { changePassword, signInWithPassword } from './credentials.js';
-import { tokensReply } from './replies.js';
+import { accountReply, tokensReply } from './replies.js';
 import { blameRestore } from './restored.js';
 import {
   endSignIn,
@@ -13,6 +13,7 @@ import {
   readToken,
   SIGN_IN_IDLE_SECONDS,
   signInReply,
+  withPremisesName,
 } from './signIns.js';
 
 const COOKIE = 'foodHygieneSignIn';
@@ -88,6 +89,10 @@ export default async function accountRoutes(app) {
     reply.clearCookie(COOKIE, cookieOptions(request));
     return { ok: true };
   });
+
+  app.get('/api/account', { schema: { reply: accountReply } }, ({ user }) =>
+    withPremisesName(app.db, user),
+  );
 
   app.post('/auth/password', passwordRoute, async (request, reply) => {
     const { body, user, signInId } = request;

@@ -116,13 +116,13 @@ export async function signedInUser(db, signInId) {
   return { ...presentUser(row), government: { id, name, level, timeZone, phone, address } };
 }
 
+export const withPremisesName = async (db, user) => ({
+  ...user,
+  premisesName: user.premisesId && (await findPremises(db, user, user.premisesId)).name,
+});
+
 /** What signing in, refreshing and changing a password all reply. */
 export async function signInReply({ db, jwt, lastRestore }, signInId) {
-  const user = await signedInUser(db, signInId);
-  const premisesName = user.premisesId && (await findPremises(db, user, user.premisesId)).name;
-  return {
-    ...issueTokens(jwt, signInId, lastRestore?.id),
-    lastRestore,
-    user: { ...user, premisesName },
-  };
+  const user = await withPremisesName(db, await signedInUser(db, signInId));
+  return { ...issueTokens(jwt, signInId, lastRestore?.id), lastRestore, user };
 }

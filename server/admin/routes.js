@@ -1,4 +1,5 @@
 import { newPremisesSchema, premisesProfileSchema } from '../../rules/admin/schemas.js';
+import * as field from '../../rules/fields.js';
 import { credentialsReply } from '../accounts/replies.js';
 import { extend } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
@@ -13,7 +14,7 @@ const premisesCreation = {
 };
 const profileChange = {
   params: idParams,
-  body: premisesProfileSchema.partial(),
+  body: premisesProfileSchema.partial().extend({ revision: field.revision }),
   reply: premisesReply,
 };
 

@@ -1,22 +1,21 @@
 import { canMove } from '../../rules/appointments/transitions.js';
+import { nextRevision } from '../db/revisions.js';
+import { badInput } from '../http/errors.js';
 
-/**
- * Marks an appointment done if it was confirmed; the caller holds the premises' lock.
- * `found` is false when this premises has no such appointment. Announce it when `completed`.
- */
-export async function completeAppointment(trx, { premisesId, appointmentId }) {
+/** Checks a consulting record's appointment, and marks it done if it was confirmed. The caller holds the premises' lock. */
+export async function fulfilAppointment(trx, user, { premisesId, programme, appointmentId }) {
   const appointment = await trx
     .selectFrom('appointments')
-    .select('status')
+    .select(['status', 'programme', 'revision'])
     .where('id', '=', appointmentId)
     .where('premisesId', '=', premisesId)
-    .executeTakeFirst();
-  if (!appointment) return { found: false, completed: false };
-  if (!canMove(appointment, 'done', 'officer')) return { found: true, completed: false };
+    .executeTakeFirstOrThrow(() => badInput({ appointmentId: 'notOfThisPremises' }));
+  if (appointment.programme !== programme) throw badInput({ appointmentId: 'ofAnotherProgramme' });
+  if (!canMove(appointment, 'done', 'officer')) return;
+  const revised = nextRevision(appointment, user);
   await trx
     .updateTable('appointments')
-    .set({ status: 'done', updatedAt: new Date().toISOString() })
+    .set({ status: 'done', ...revised, updatedAt: revised.revisedAt })
     .where('id', '=', appointmentId)
     .execute();
-  return { found: true, completed: true };
 }

@@ -1,12 +1,16 @@
 import { OPEN_STATUSES, upcomingSince } from '../../rules/appointments/transitions.js';
 import { inScope } from '../access.js';
+import { isRecorded } from './recorded.js';
 
-/** A select of the visits that are still to happen, with no columns chosen yet. */
-export const upcomingAppointments = (db) =>
-  db
-    .selectFrom('appointments')
-    .where('appointments.startsAt', '>=', upcomingSince(Date.now()))
-    .where('appointments.status', 'in', OPEN_STATUSES);
+/** For a query on `appointments`: the visit is still to happen. */
+export const isUpcoming = (eb) =>
+  eb.and([
+    eb('appointments.startsAt', '>=', upcomingSince(Date.now())),
+    eb('appointments.status', 'in', OPEN_STATUSES),
+    eb.not(isRecorded(eb)),
+  ]);
+
+const upcomingAppointments = (db) => db.selectFrom('appointments').where(isUpcoming);
 
 /** A select of the user's premises that await a visit, with no columns chosen yet. */
 export const scheduledPremises = (db, user) =>

@@ -2,19 +2,24 @@ import { addMonths, startOfDay } from '../../rules/calendar.js';
 import { inScope } from '../access.js';
 import { notFound } from '../http/errors.js';
 import { fetchPage } from '../http/paging.js';
-import { upcomingAppointments } from './next.js';
+import { isUpcoming } from './next.js';
+import { isRecorded } from './recorded.js';
 
-const visibleTo = (user, select) =>
-  select
+const visibleTo = (db, user) =>
+  db
+    .selectFrom('appointments')
     .innerJoin('premises', 'premises.id', 'appointments.premisesId')
     .selectAll('appointments')
-    .select('premises.name as premisesName')
+    .select((eb) => ['premises.name as premisesName', isRecorded(eb).as('recorded')])
     .where(inScope(user, 'appointments'));
 
+const present = (row) => ({ ...row, recorded: Boolean(row.recorded) });
+
 export const findAppointment = (db, user, id) =>
-  visibleTo(user, db.selectFrom('appointments'))
+  visibleTo(db, user)
     .where('appointments.id', '=', id)
-    .executeTakeFirstOrThrow(() => notFound('appointment'));
+    .executeTakeFirstOrThrow(() => notFound('appointment'))
+    .then(present);
 
 const inMonth = (month, timeZone) => (select) =>
   select
@@ -22,17 +27,18 @@ const inMonth = (month, timeZone) => (select) =>
     .where('startsAt', '<', startOfDay(addMonths(`${month}-01`, 1), timeZone));
 
 /** A month, or what is upcoming, reads in calendar order; a whole history, latest first. */
-export function listAppointments(db, user, { month, premisesId, upcoming, cursor, limit }) {
-  const select = visibleTo(
-    user,
-    upcoming ? upcomingAppointments(db) : db.selectFrom('appointments'),
-  )
+export async function listAppointments(db, user, filters) {
+  const { month, premisesId, upcoming, past, cursor, limit } = filters;
+  const select = visibleTo(db, user)
+    .$if(Boolean(upcoming), (all) => all.where(isUpcoming))
+    .$if(Boolean(past), (all) => all.where((eb) => eb.not(isUpcoming(eb))))
     .$if(Boolean(month), inMonth(month, user.government.timeZone))
     .$if(Boolean(premisesId), (all) => all.where('premisesId', '=', premisesId));
-  return fetchPage(select, {
+  const page = await fetchPage(select, {
     by: ['appointments.startsAt', 'appointments.id'],
     direction: month || upcoming ? 'asc' : 'desc',
     cursor,
     limit,
   });
+  return { ...page, items: page.items.map(present) };
 }

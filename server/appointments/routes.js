@@ -20,6 +20,7 @@ const listQuery = pageQuery.extend({
     .refine((month) => field.day.safeParse(`${month}-01`).success, 'invalidMonth')
     .optional(),
   upcoming: z.stringbool('invalidChoice').optional(),
+  past: z.stringbool('invalidChoice').optional(),
 });
 
 const list = { querystring: listQuery, reply: pageOf(reply) };

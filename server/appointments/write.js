@@ -1,15 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import {
-  changesAnything,
   isOpen,
   statusAfterEdit,
   transitionProblem,
 } from '../../rules/appointments/transitions.js';
+import { changesAnything } from '../../rules/revisions.js';
 import { lockPremises } from '../access.js';
+import { checkRevision, nextRevision } from '../db/revisions.js';
 import { conflict, forbidden } from '../http/errors.js';
 import { findAppointment } from './read.js';
 
 // Each write gives `{appointment, premisesIds}`, the latter being those whose schedule it touched.
+
+const answerOf = (note, startsAt) => ({
+  operatorNote: note || null,
+  operatorNoteAbout: note ? startsAt : null,
+});
 
 async function lockAppointment(trx, user, id, movingTo) {
   const { premisesId } = await findAppointment(trx, user, id);
@@ -23,29 +29,30 @@ async function lockAppointment(trx, user, id, movingTo) {
   return { current, premisesIds };
 }
 
-async function update(trx, user, id, changes) {
+async function update(trx, user, current, changes) {
+  const revised = nextRevision(current, user);
   await trx
     .updateTable('appointments')
-    .set({ ...changes, updatedAt: new Date().toISOString() })
-    .where('id', '=', id)
+    .set({ ...changes, ...revised, updatedAt: revised.revisedAt })
+    .where('id', '=', current.id)
     .execute();
-  return findAppointment(trx, user, id);
+  return findAppointment(trx, user, current.id);
 }
 
-export async function editAppointment(trx, user, id, changes) {
-  const { current, premisesIds } = await lockAppointment(trx, user, id, changes.premisesId);
-  if (!isOpen(current)) {
-    const message = `An appointment that is ${current.status} cannot be edited.`;
-    throw conflict('appointmentClosed', message, { current });
+export async function editAppointment(trx, user, id, { revision, ...details }) {
+  const { current, premisesIds } = await lockAppointment(trx, user, id, details.premisesId);
+  if (!isOpen(current) || current.recorded) {
+    const state = isOpen(current) ? 'recorded' : current.status;
+    throw conflict('appointmentClosed', `An appointment that is ${state} cannot be edited.`, {
+      current,
+    });
   }
-  const moved = premisesIds.length > 1;
-  const appointment = await update(trx, user, id, {
-    ...changes,
-    status: statusAfterEdit(current, changes),
-    // One operator's words must not reach another.
-    operatorNote: moved ? null : current.operatorNote,
-  });
-  return { appointment, premisesIds };
+  const changes = { ...details, status: statusAfterEdit(current, details) };
+  if (!changesAnything(current, changes)) return { appointment: current, premisesIds };
+  await checkRevision(current, revision, () => current);
+  // One operator's words must not reach another.
+  const note = premisesIds.length > 1 && answerOf(null);
+  return { appointment: await update(trx, user, current, { ...changes, ...note }), premisesIds };
 }
 
 export async function createAppointment(trx, user, { id = randomUUID(), ...details }) {
@@ -70,7 +77,8 @@ export async function createAppointment(trx, user, { id = randomUUID(), ...detai
   return { appointment, premisesIds: [details.premisesId] };
 }
 
-export async function moveAppointment(trx, user, id, { status, operatorNote, startsAt }) {
+export async function moveAppointment(trx, user, id, move) {
+  const { status, operatorNote, startsAt, revision } = move;
   const { current, premisesIds } = await lockAppointment(trx, user, id);
   const problem = transitionProblem(current.status, status, user.role);
   if (problem === 'officerOnly') throw forbidden(`Only an officer can mark it ${status}.`);
@@ -81,7 +89,8 @@ export async function moveAppointment(trx, user, id, { status, operatorNote, sta
   if (startsAt && startsAt !== current.startsAt) {
     throw conflict('timeChanged', `The time has changed to ${current.startsAt}.`, { current });
   }
+  await checkRevision(current, revision, () => current);
   // Each answer replaces the operator's earlier note; closing the appointment keeps it.
-  const note = isOpen({ status }) ? operatorNote || null : current.operatorNote;
-  return { appointment: await update(trx, user, id, { status, operatorNote: note }), premisesIds };
+  const note = isOpen({ status }) && answerOf(operatorNote, current.startsAt);
+  return { appointment: await update(trx, user, current, { status, ...note }), premisesIds };
 }

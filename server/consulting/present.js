@@ -15,6 +15,8 @@ export const contentColumns = (session) => ({
 export const toVersion = (row) => ({
   ...contentOf(row),
   revision: row.revision,
+  revisedBy: row.revisedBy,
+  revisedAt: row.updatedAt,
   updatedAt: row.updatedAt,
 });
 

@@ -1,12 +1,22 @@
 import { upcomingReply } from '../appointments/replies.js';
-import { boolean, each, extend, listOf, nullable, number, object, text } from '../http/replies.js';
+import {
+  boolean,
+  each,
+  extend,
+  listOf,
+  nullable,
+  number,
+  object,
+  revisionFields,
+  text,
+} from '../http/replies.js';
 
 const version = object({
   ...each(text, 'programme', 'date', 'step', 'findings', 'recommendations', 'updatedAt'),
   ...each(nullable(text), 'assessmentId', 'appointmentId'),
   final: boolean,
   photoIds: listOf(text),
-  revision: number,
+  ...revisionFields,
 });
 
 export const sessionReply = extend(version, {
@@ -17,6 +27,7 @@ export const sessionReply = extend(version, {
 });
 
 export const wholeSessionReply = extend(sessionReply, {
+  authorHasLeft: boolean,
   versions: listOf(version),
   report: nullable(object({ id: text, total: number, verdict: text })),
 });

@@ -1,12 +1,15 @@
 import { dayInZone, instantInZone } from '../../rules/calendar.js';
 import { consultingStatus, sameSession, SESSION_FIELDS } from '../../rules/consulting/progress.js';
+import { mayAmend } from '../../rules/consulting/amendments.js';
 import { lockPremises } from '../access.js';
-import { completeAppointment } from '../appointments/complete.js';
+import { logAction } from '../admin/auditLog.js';
+import { fulfilAppointment } from '../appointments/complete.js';
+import { checkRevision } from '../db/revisions.js';
 import { badInput, conflict, forbidden } from '../http/errors.js';
 import { linkPhotos } from '../photos/links.js';
 import { contentColumns, contentOf } from './present.js';
 import { progressOf } from './progress.js';
-import { earlierVersions, noSuchSession, wholeSession } from './sessions.js';
+import { authorHasLeft, earlierVersions, noSuchSession, wholeSession } from './sessions.js';
 
 // A visit written up on a later day takes its place in the timeline at the end of its own day.
 const occurredAt = (date, recordedAt, timeZone) =>
@@ -32,6 +35,7 @@ function publish(trx, { user, premises, id, input, now }) {
         officerName: user.displayName,
         ...version,
         revision: 1,
+        revisedBy: user.displayName,
         recordedAt: version.updatedAt,
         occurredAt: occurredAt(input.date, version.updatedAt, user.government.timeZone),
         createdAt: now,
@@ -43,7 +47,7 @@ function publish(trx, { user, premises, id, input, now }) {
   );
 }
 
-// A retry with no stamp, or one from a clock that runs ahead, looks new: its text gives it away.
+// For a sender that names no revision. A retry with no stamp, or one from a clock that runs ahead, looks new: its text gives it away.
 async function isStale(trx, stored, input) {
   if (input.updatedAt && input.updatedAt <= stored.updatedAt) return true;
   return (await earlierVersions(trx, stored)).some(
@@ -54,11 +58,16 @@ async function isStale(trx, stored, input) {
 }
 
 async function amend(trx, stored, { user, input, now }) {
-  if (await isStale(trx, stored, input)) {
-    const current = await wholeSession(trx, stored);
-    throw conflict('staleRecord', 'A later version of this record is stored.', { current });
+  const present = () => wholeSession(trx, stored);
+  await checkRevision(stored, input.revision, present, 'staleRecord');
+  if (!input.revision && (await isStale(trx, stored, input))) {
+    throw conflict('staleRecord', 'A later version of this record is stored.', {
+      current: await present(),
+    });
   }
-  const kept = [...SESSION_FIELDS, 'revision', 'updatedAt', 'sentStamp'];
+  if (stored.officerId !== user.id)
+    await logAction(trx, user, 'recordAmended', stored.premisesName);
+  const kept = [...SESSION_FIELDS, 'revision', 'revisedBy', 'updatedAt', 'sentStamp'];
   await trx
     .insertInto('consultingVersions')
     .values({ sessionId: stored.id, ...Object.fromEntries(kept.map((key) => [key, stored[key]])) })
@@ -68,6 +77,7 @@ async function amend(trx, stored, { user, input, now }) {
     .set({
       ...versionColumns(input, now),
       revision: stored.revision + 1,
+      revisedBy: user.displayName,
       occurredAt: occurredAt(input.date, stored.recordedAt, user.government.timeZone),
       readAt: null,
     })
@@ -85,12 +95,6 @@ async function checkAssessment(trx, { assessmentId, premisesId }) {
   if (!known) return;
   if (known.premisesId !== premisesId) throw badInput({ assessmentId: 'notOfThisPremises' });
   if (known.type !== 'consulting') throw badInput({ assessmentId: 'notAConsultingAssessment' });
-}
-
-async function fulfilAppointment(trx, input) {
-  const { found, completed } = await completeAppointment(trx, input);
-  if (!found) throw badInput({ appointmentId: 'notOfThisPremises' });
-  return completed;
 }
 
 async function deriveStatus(trx, premises, now) {
@@ -113,8 +117,11 @@ export async function saveSession(trx, user, id, input) {
     .where('id', '=', id)
     .where('premisesId', '=', premises.id)
     .executeTakeFirst();
-  if (stored && stored.officerId !== user.id) {
-    throw forbidden('Only its author can amend a consulting record.', 'notAuthor');
+  if (stored && !mayAmend(user, { ...stored, authorHasLeft: await authorHasLeft(trx, stored) })) {
+    throw forbidden(
+      'Only its author can amend a record, or a lead once they have left.',
+      'notAuthor',
+    );
   }
   if (stored && sameSession(contentOf(stored), input)) return { row: stored, changed: [] };
   if (input.date > dayInZone(now, user.government.timeZone)) {
@@ -123,10 +130,14 @@ export async function saveSession(trx, user, id, input) {
 
   const write = { user, premises, id, input, now };
   const row = await (stored ? amend(trx, stored, write) : publish(trx, write));
-  const isNewLink = (name) => input[name] !== null && input[name] !== stored?.[name];
-  if (isNewLink('assessmentId')) await checkAssessment(trx, input);
-  const fulfilled = isNewLink('appointmentId') && (await fulfilAppointment(trx, input));
+  if (input.assessmentId && input.assessmentId !== stored?.assessmentId) {
+    await checkAssessment(trx, input);
+  }
+  const isRelinked = input.appointmentId !== (stored?.appointmentId ?? null);
+  if (input.appointmentId && (isRelinked || input.programme !== stored.programme)) {
+    await fulfilAppointment(trx, user, input);
+  }
   await linkPhotos(trx, { user, premisesId: premises.id, photoIds: input.photoIds });
   await deriveStatus(trx, premises, now);
-  return { row, changed: ['consulting-sessions', ...(fulfilled ? ['appointments'] : [])] };
+  return { row, changed: ['consulting-sessions', ...(isRelinked ? ['appointments'] : [])] };
 }

@@ -40,13 +40,24 @@ const linkedReport = (db, { assessmentId, premisesId }) =>
     .where('type', '=', 'consulting')
     .executeTakeFirst();
 
+export async function authorHasLeft(db, { officerId }) {
+  const author = db.selectFrom('users').select('active').where('id', '=', officerId);
+  return !(await author.executeTakeFirstOrThrow()).active;
+}
+
 /** A record as it is read by id: with its earlier versions, newest first, and its report. */
 export async function wholeSession(db, row) {
-  const [versions, report] = await Promise.all([
+  const [versions, report, hasLeft] = await Promise.all([
     earlierVersions(db, row),
     row.assessmentId && linkedReport(db, row),
+    authorHasLeft(db, row),
   ]);
-  return { ...toSession(row), versions: versions.map(toVersion), report: report ?? null };
+  return {
+    ...toSession(row),
+    versions: versions.map(toVersion),
+    report: report ?? null,
+    authorHasLeft: hasLeft,
+  };
 }
 
 /** Only the version that the operator saw is marked. Returns whether that is news. */

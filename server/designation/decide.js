@@ -1,37 +1,40 @@
 import { dayInZone } from '../../rules/calendar.js';
-import { designationDecision, isDesignated } from '../../rules/designation/decisions.js';
+import { designationDecision, registeredDecision } from '../../rules/designation/acts.js';
+import { designationAfter } from '../../rules/designation/standing.js';
 import { lockPremises } from '../access.js';
+import { checkRevision, nextRevision } from '../db/revisions.js';
 import { badInput, conflict } from '../http/errors.js';
-import { decisionReply } from './replies.js';
+import { presentPremisesInDetail } from '../premises/present.js';
+import { designationHistory } from './history.js';
+
+const CONFLICTS = {
+  notDesignated: 'This premises is not designated.',
+  alreadyDesignated: 'This premises is already designated.',
+};
 
 const dayOf = (instant, user) => dayInZone(instant, user.government.timeZone);
 
-/** Newest first. */
-export const designationHistory = (db, premisesId) =>
-  db
-    .selectFrom('designationActs')
-    .select(Object.keys(decisionReply.properties))
-    .where('premisesId', '=', premisesId)
-    .orderBy('number', 'desc')
-    .execute();
+const withFlag = (term) => ({ ...term, termAssumed: Number(term.termAssumed) });
 
-async function storeDecision(trx, user, premises, decision) {
-  const { designation, designatedFrom = null, validUntil = null } = decision;
+async function storeDecision(trx, { user, premises, history, decision, reason }) {
+  if (decision.problems) throw badInput(decision.problems);
+  if (decision.conflict) throw conflict(decision.conflict, CONFLICTS[decision.conflict]);
   const decidedAt = new Date().toISOString();
-  const officer = { officerId: user.id, officerName: user.displayName };
-  await trx
-    .insertInto('designationActs')
-    .values({ ...decision, ...officer, premisesId: premises.id, decidedAt })
-    .execute();
-  const ends = isDesignated(premises) && !isDesignated(decision);
+  const row = {
+    ...withFlag(decision),
+    premisesId: premises.id,
+    number: history.length + 1,
+    reason,
+    officerId: user.id,
+    officerName: user.displayName,
+    decidedAt,
+  };
+  await trx.insertInto('designationActs').values(row).execute();
   return trx
     .updateTable('premises')
     .set({
-      designation,
-      designatedFrom,
-      validUntil,
-      designationDecidedAt: decidedAt,
-      designationEndedAt: ends ? decidedAt : premises.designationEndedAt,
+      ...withFlag(designationAfter([row, ...history].reverse())),
+      ...nextRevision(premises, user),
       changedAt: decidedAt,
     })
     .where('id', '=', premises.id)
@@ -39,13 +42,11 @@ async function storeDecision(trx, user, premises, decision) {
     .executeTakeFirstOrThrow();
 }
 
-/** The designation with which a premises is entered, for the default term. Returns the row. */
-export function registerDesignation(trx, user, premises, designation) {
-  const term =
-    isDesignated({ designation }) &&
-    designationDecision(premises, { designation }, dayOf(Date.now(), user));
-  const decision = { ...term, designation, act: 'register', number: 1, reason: '' };
-  return storeDecision(trx, user, premises, decision);
+/** Enters a designation from paper or a file, with only the dates given. Returns the row. */
+export async function registerDesignation(trx, user, premises, entry) {
+  const history = await designationHistory(trx, premises.id);
+  const decision = registeredDecision(entry, dayOf(Date.now(), user));
+  return storeDecision(trx, { user, premises, history, decision, reason: '' });
 }
 
 // A request sent again after a lost reply must not renew twice, or fail as a second revocation.
@@ -57,14 +58,14 @@ const repeats = (request, last, { user, premises }) =>
   Object.entries(request).every(([name, value]) => value == null || value === last[name]);
 
 /** Designates, renews, keeps or revokes, and returns the row. */
-export async function decideDesignation(trx, user, premisesId, request) {
+export async function decideDesignation(trx, user, premisesId, { revision, ...request }) {
   const premises = await lockPremises(trx, user, premisesId);
-  const [last] = await designationHistory(trx, premisesId);
-  if (repeats(request, last, { user, premises })) return premises;
-
+  const history = await designationHistory(trx, premisesId);
+  // A sender who saw the last decision is not repeating it.
+  if (revision !== premises.revision && repeats(request, history[0], { user, premises })) {
+    return premises;
+  }
+  await checkRevision(premises, revision, () => presentPremisesInDetail(trx, user, premises));
   const decision = designationDecision(premises, request, dayOf(Date.now(), user));
-  if (decision.problems) throw badInput(decision.problems);
-  if (decision.conflict) throw conflict(decision.conflict, 'This premises is not designated.');
-  const number = (last?.number ?? 0) + 1;
-  return storeDecision(trx, user, premises, { ...decision, number, reason: request.reason });
+  return storeDecision(trx, { user, premises, history, decision, reason: request.reason });
 }

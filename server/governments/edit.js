@@ -1,14 +1,18 @@
+import { changesAnything } from '../../rules/revisions.js';
 import { logAction } from '../admin/auditLog.js';
+import { checkRevision, nextRevision } from '../db/revisions.js';
 import { lockGovernment } from './lock.js';
 
-export async function editGovernment(trx, actor, changes) {
-  const government = { ...(await lockGovernment(trx, actor.localGovId)), ...changes };
-  const { id, name, timeZone, phone, address } = government;
-  await trx
+export async function editGovernment(trx, actor, { revision, ...changes }) {
+  const stored = await lockGovernment(trx, actor.localGovId);
+  if (!changesAnything(stored, changes)) return stored;
+  await checkRevision(stored, revision, () => stored);
+  const government = await trx
     .updateTable('governments')
-    .set({ name, timeZone, phone, address })
-    .where('id', '=', id)
-    .execute();
-  await logAction(trx, actor, 'governmentEdited', `${name} (${timeZone})`);
+    .set({ ...changes, ...nextRevision(stored, actor) })
+    .where('id', '=', stored.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await logAction(trx, actor, 'governmentEdited', `${government.name} (${government.timeZone})`);
   return government;
 }

@@ -1,8 +1,7 @@
+const selectGovernment = (db, id) => db.selectFrom('governments').selectAll().where('id', '=', id);
+
+export const findGovernment = (db, id) => selectGovernment(db, id).executeTakeFirstOrThrow();
+
 /** Makes changes that weigh the whole government, such as publishing, take turns. */
 export const lockGovernment = (trx, id) =>
-  trx
-    .selectFrom('governments')
-    .select(['id', 'name', 'level', 'timeZone', 'phone', 'address'])
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
+  selectGovernment(trx, id).forNoKeyUpdate().executeTakeFirstOrThrow();

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { searchKeyOf } from '../../rules/premises/searchKey.js';
+import { changesAnything } from '../../rules/revisions.js';
 import { lockPremises } from '../access.js';
 import { isUniqueViolation } from '../db/engine.js';
+import { checkRevision, nextRevision } from '../db/revisions.js';
 import { conflict } from '../http/errors.js';
 import { registerDesignation } from '../designation/decide.js';
+import { presentPremises } from './present.js';
 
 function profileColumns(profile) {
   const { name, bizRegNo, category, address = '', phone = '' } = profile;
@@ -42,15 +45,17 @@ export async function createPremises(trx, user, input) {
     .executeTakeFirstOrThrow()
     .catch(refuseDuplicate);
   const { designation = 'none' } = input;
-  return designation === 'none' ? premises : registerDesignation(trx, user, premises, designation);
+  return designation === 'none' ? premises : registerDesignation(trx, user, premises, input);
 }
 
 /** Changes any part of the profile, and returns the row. */
-export async function editPremises(trx, user, id, changes) {
+export async function editPremises(trx, user, id, { revision, ...changes }) {
   const premises = await lockPremises(trx, user, id);
+  if (!changesAnything(premises, changes)) return premises;
+  await checkRevision(premises, revision, () => presentPremises(trx, user, premises));
   return trx
     .updateTable('premises')
-    .set(profileColumns({ ...premises, ...changes }))
+    .set({ ...profileColumns({ ...premises, ...changes }), ...nextRevision(premises, user) })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow()

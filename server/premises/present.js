@@ -1,7 +1,7 @@
 import { dayInZone } from '../../rules/calendar.js';
 import { hasExpired } from '../../rules/designation/decisions.js';
 import { nextAppointments } from '../appointments/next.js';
-import { designationHistory } from '../designation/decide.js';
+import { designationHistory } from '../designation/history.js';
 
 const asBoolean = (flag) => (flag === null ? null : flag === 1);
 
@@ -19,6 +19,7 @@ export async function presentPremisesList(db, user, rows) {
     row.bizRegNoAsked = asBoolean(row.bizRegNoAsked);
     // A new owner sees nothing of the old one.
     if (user.role !== 'officer') row.predecessorId = null;
+    row.termAssumed = asBoolean(row.termAssumed);
     row.designationExpired = hasExpired(row, today);
     row.nextAppointment = appointments.get(row.id) ?? null;
   }

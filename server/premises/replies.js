@@ -1,7 +1,17 @@
 import { upcomingReply } from '../appointments/replies.js';
 import { answerReply } from '../assessments/replies.js';
-import { decisionReply } from '../designation/replies.js';
-import { boolean, each, extend, listOf, nullable, number, object, text } from '../http/replies.js';
+import { decisionReply, termFields } from '../designation/replies.js';
+import {
+  boolean,
+  each,
+  extend,
+  listOf,
+  nullable,
+  number,
+  object,
+  revisionFields,
+  text,
+} from '../http/replies.js';
 
 const result = (of) => ({
   ...each(nullable(text), `${of}ReportId`, `${of}Verdict`, `${of}Type`, `${of}SubmittedAt`),
@@ -15,7 +25,8 @@ export const premisesReply = object({
   ...each(nullable(text), 'closedOn', 'predecessorId', 'handedOverOn', 'claimedBizRegNo'),
   bizRegNoAsked: boolean,
   ...each(text, 'designation', 'consultingStatus', 'createdAt', 'changedAt'),
-  ...each(nullable(text), 'designatedFrom', 'validUntil'),
+  ...termFields,
+  ...revisionFields,
   ...each(nullable(text), 'designationDecidedAt', 'designationEndedAt'),
   designationExpired: boolean,
   ...each(number, 'reportCount', 'openCorrections', 'correctionsToVerify'),

@@ -47,6 +47,11 @@ testOnEachEngine('a database of the first format opens whole', async (t, engine)
     ['followUp', failed.officerSubmittedAt],
   );
 
+  // Its designations were entered with the premises, and so given a term that nobody had typed.
+  const terms = await db.selectFrom('designationActs').select(['act', 'termAssumed']).execute();
+  assert.ok(terms.some(({ act }) => act === 'register'));
+  assert.ok(terms.every(({ act, termAssumed }) => act !== 'register' || termAssumed === 1));
+
   const { madeAt, answers } = JSON.parse(fixture('format-1.json'));
   t.mock.timers.enable({ apis: ['Date'], now: madeAt });
   for (const { loginId, password, url, body } of answers) {

@@ -14,6 +14,12 @@ export default [
   // Only the socket's first message signs in: see live.test.js.
   { ...open('GET /api/live', () => ({ url: '/api/live' })), status: 426 },
   {
+    route: 'GET /api/account',
+    allow: ['operator', 'officer'],
+    scope: 'list',
+    prepare: () => ({ url: '/api/account' }),
+  },
+  {
     route: 'POST /auth/password',
     allow: ['operator', 'officer'],
     scope: 'list',
