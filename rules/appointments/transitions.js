@@ -8,7 +8,7 @@ export const APPOINTMENT_STATUSES = [
   'cancelled',
 ];
 
-/** The visit is still to happen, so it can be edited. */
+/** Neither done nor cancelled. */
 export const OPEN_STATUSES = ['proposed', 'confirmed', 'rescheduleRequested'];
 
 // Nothing leads to "proposed" but an officer's edit.
@@ -24,6 +24,9 @@ const VISIT_MS = 3 * 60 * 60 * 1000;
 
 export const isOpen = (appointment) => OPEN_STATUSES.includes(appointment.status);
 
+/** `recorded` says that a consulting record tells of the visit, whatever its status. */
+export const isEditable = (appointment) => isOpen(appointment) && !appointment.recorded;
+
 /** Open appointments that start at or after this instant are upcoming. */
 export const upcomingSince = (nowMs) => new Date(nowMs - VISIT_MS).toISOString();
 
@@ -37,7 +40,7 @@ export function transitionProblem(from, to, role) {
 export const canMove = (appointment, to, role) =>
   transitionProblem(appointment.status, to, role) === null;
 
-/** Its time has come, or a consulting record tells of it: there is nothing left to ask the operator. */
+/** Its time has come, or it has been recorded: there is nothing left to ask the operator. */
 export const isOver = ({ recorded, startsAt }, nowMs) => recorded || Date.parse(startsAt) <= nowMs;
 
 /** Whether an officer has proposed a time since the operator wrote their note. */

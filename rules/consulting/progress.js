@@ -48,9 +48,13 @@ export const consultingStatus = (progress) =>
 export const lastVisit = ({ visits }) => visits[visits.length - 1];
 
 // A visit after a final one begins the programme afresh.
-function currentRound(visits) {
-  const closed = visits.slice(0, -1).map((visit) => visit.final);
-  return visits.slice(closed.lastIndexOf(true) + 1);
+function roundsOf(visits) {
+  const rounds = [[]];
+  for (const visit of visits) {
+    if (rounds.at(-1).at(-1)?.final) rounds.push([]);
+    rounds.at(-1).push(visit);
+  }
+  return rounds;
 }
 
 function stepsAhead(round) {
@@ -58,20 +62,22 @@ function stepsAhead(round) {
   return STANDARD_STEPS.slice(STANDARD_STEPS.indexOf(standard[standard.length - 1]?.step) + 1);
 }
 
-/** A programme as steps: the visits of its current round, then the standard steps still ahead. */
-export function programmeSteps({ status, visits }) {
-  const round = currentRound(visits);
-  const ahead = status === 'completed' ? [] : stepsAhead(round);
-  return [
-    ...round.map((visit) => ({ step: visit.step, visit })),
-    ...ahead.map((step) => ({ step, visit: null })),
-  ];
-}
+/** A programme's rounds, oldest first, as steps: their visits, then the standard steps ahead. */
+export const programmeRounds = ({ visits }) =>
+  roundsOf(visits).map((round) => {
+    const isFinished = Boolean(round.at(-1)?.final);
+    const ahead = isFinished ? [] : stepsAhead(round);
+    const steps = [
+      ...round.map((visit) => ({ step: visit.step, visit })),
+      ...ahead.map((step) => ({ step, visit: null })),
+    ];
+    return { isFinished, steps };
+  });
 
 /** A recheck that did not close the programme calls for another. */
 export function suggestedStep({ status, visits }) {
   if (status !== 'inProgress') return 'diagnosis';
-  return stepsAhead(currentRound(visits))[0] ?? 'recheck';
+  return stepsAhead(roundsOf(visits).at(-1))[0] ?? 'recheck';
 }
 
 /** The programme under way that was visited last, or else the first not yet completed. */

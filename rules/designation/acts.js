@@ -60,6 +60,13 @@ function keptTerm(premises, request) {
 
 const TERMS = { designate: newTerm, renew: renewedTerm, keep: keptTerm };
 
+/** What the officer's form offers for an act. The last day of a new term follows its first. */
+export function suggestedTerm(premises, act, designatedFrom, today) {
+  // A year that is still being typed reads as 0002, then 0020.
+  const request = act !== 'keep' && designatedFrom > '1970' ? { designatedFrom } : {};
+  return { ...TERMS[act]?.(premises, request, today), designationNo: premises.designationNo };
+}
+
 // For a request that names no act: a later last day renews.
 function impliedAct(premises, { validUntil }, today) {
   if (!isDesignated(premises)) return 'designate';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  isEditable,
   isOpen,
   statusAfterEdit,
   transitionProblem,
@@ -41,7 +42,7 @@ async function update(trx, user, current, changes) {
 
 export async function editAppointment(trx, user, id, { revision, ...details }) {
   const { current, premisesIds } = await lockAppointment(trx, user, id, details.premisesId);
-  if (!isOpen(current) || current.recorded) {
+  if (!isEditable(current)) {
     const state = isOpen(current) ? 'recorded' : current.status;
     throw conflict('appointmentClosed', `An appointment that is ${state} cannot be edited.`, {
       current,

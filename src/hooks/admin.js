@@ -39,8 +39,4 @@ export const useSetAccountActive = () =>
 export const useResetPassword = () => useAdminChange((id) => api.post(admin.passwordPath(id), {}));
 
 export const useEditGovernment = () =>
-  useAdminChange(async (changes) => {
-    await api.patch(admin.government.path, changes);
-    // The signed-in user carries the government's name and zone.
-    await api.accessToken({ renew: true });
-  }, 'reports');
+  useAdminChange((changes) => api.patch(admin.government.path, changes), 'government');

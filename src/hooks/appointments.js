@@ -1,14 +1,18 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { isOver } from '../../rules/appointments/transitions.js';
 import { appointmentById, appointmentList, statusPath } from '../api/appointments';
-import { api } from '../api/client';
+import { api, serverNow } from '../api/client';
 import { usePagedQuery, usePolledQuery } from './queries';
 import { refreshAfter } from './refreshAfter';
+import useClock from './useClock';
 
-/** Filters: `month` ('YYYY-MM'), `premisesId`, `upcoming`, `limit`. */
+/** Filters: `month` ('YYYY-MM'), `premisesId`, `upcoming`, `past`, `limit`. */
 export const useAppointments = (filters) =>
   usePagedQuery({ ...appointmentList, params: filters, poll: true });
 
 export const useAppointment = (id) => usePolledQuery(appointmentById(id));
+
+export const useIsOver = (appointment) => useClock(() => isOver(appointment, serverNow()));
 
 function useAppointmentChange(mutationFn) {
   const queryClient = useQueryClient();
@@ -26,15 +30,16 @@ export const useCreateAppointment = () =>
 export const useEditAppointment = (id) =>
   useAppointmentChange((changes) => api.patch(appointmentById(id).path, changes));
 
-export const useMoveAppointment = ({ id, startsAt }) =>
-  useAppointmentChange(async ({ status, operatorNote }) => {
+export const useMoveAppointment = (id) =>
+  useAppointmentChange(async ({ status, operatorNote, revision }) => {
     try {
-      return await api.post(statusPath(id), { status, operatorNote, startsAt });
+      return await api.post(statusPath(id), { status, operatorNote, revision });
     } catch (error) {
       // An earlier try arrived, and only its reply was lost.
       const current = error.body?.current;
       const sameNote = !operatorNote || current?.operatorNote === operatorNote;
-      if (current?.status === status && current.startsAt === startsAt && sameNote) return current;
+      if (current?.status === status && current.revision === revision + 1 && sameNote)
+        return current;
       throw error;
     }
   });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { carryOver } from '../../rules/consulting/amendments.js';
 import { sessionContent, STANDARD_STEPS } from '../../rules/consulting/progress.js';
 import { PROGRAMMES } from '../../rules/vocabulary.js';
 import { api } from '../api/client';
@@ -21,7 +22,8 @@ export function useConsultingRecord(id) {
   const query = usePolledQuery({ ...sessionById(id), enabled: !waiting });
   const unsent = waiting ?? (submission?.state === 'refused' ? submission : null);
   if (!unsent) return query;
-  const author = { officerId: user.id, officerName: user.displayName };
+  const officerName = unsent.content.local?.authorName ?? user.displayName;
+  const author = { officerId: user.id, officerName, revisedBy: user.displayName };
   const data = {
     ...unsent.content,
     ...author,
@@ -91,6 +93,31 @@ export function useStartConsulting() {
   };
 }
 
+// `seen` is the stored text, then this device's saves of it that may not have arrived yet.
+const amendmentOf = ({ revision, officerName, local, ...session }) => ({
+  amending: true,
+  authorName: officerName,
+  revision: revision ?? local?.revision ?? 1,
+  seen: [...(local?.seen ?? []), sessionContent(session)],
+});
+
+/** Returns `resume(id)`, which opens a refused amendment again, on top of the stored record. */
+export function useResumeAmendment() {
+  const navigation = useNavigation();
+  const drafts = useDraftActions();
+  return function resume(id) {
+    const { content: mine, refusal } = drafts.read(id);
+    const stored = refusal.current;
+    const seen = mine.local?.seen?.[0] ?? stored;
+    drafts.reopen(id);
+    drafts.edit(id, {
+      ...carryOver({ seen, mine, stored }),
+      local: { ...amendmentOf(stored), touched: true },
+    });
+    navigation.navigate('ConsultingEdit', { id });
+  };
+}
+
 /** Returns `amend(session)`, which opens its text as a draft, unless one is open already. */
 export function useAmendConsulting() {
   const navigation = useNavigation();
@@ -99,7 +126,7 @@ export function useAmendConsulting() {
     const { id, premisesId, premisesName } = session;
     if (drafts.read(id)?.state !== 'draft') {
       drafts.begin('consulting', { ...sessionContent(session), premisesId, premisesName }, id);
-      drafts.edit(id, { local: { amending: true } });
+      drafts.edit(id, { local: amendmentOf(session) });
     }
     navigation.navigate('ConsultingEdit', { id });
   };

@@ -4,16 +4,15 @@ import { usePagedQuery } from './queries';
 import { refreshAfter } from './refreshAfter';
 
 /** A premises' corrections as `items`. `state` is 'current' (open or fixed) or 'closed'. */
-export const useCorrections = (premisesId, state) =>
-  usePagedQuery({ ...correctionsAt(premisesId), params: { state }, poll: true });
+export const useCorrections = (premisesId, state, enabled = true) =>
+  usePagedQuery({ ...correctionsAt(premisesId), params: { state }, poll: true, enabled });
 
-/** Resolves once the lists show how the correction stands, after a conflict too. */
+/** Resolves to the correction, once the lists show how it stands. */
 export async function moveCorrection(id, move) {
-  try {
-    await api.post(statusPath(id), move);
-  } catch (error) {
-    if (error.status === 409) await refreshAfter('corrections');
+  const moved = await api.post(statusPath(id), move).catch((error) => {
+    if (error.status === 409) refreshAfter('corrections');
     throw error;
-  }
+  });
   await refreshAfter('corrections');
+  return moved;
 }

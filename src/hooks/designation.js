@@ -4,8 +4,15 @@ import { premisesById } from '../api/premises';
 import { queryClient } from './queryClient';
 import { refreshAfter } from './refreshAfter';
 
+/** Resolves to the premises. A conflict's refusal, too, brings the screen up to date. */
 export async function decideDesignation(premisesId, decision) {
-  const premises = await api.put(designationPath(premisesId), decision);
-  queryClient.setQueryData(premisesById(premisesId).queryKey, premises);
-  refreshAfter('premises');
+  function show(premises) {
+    queryClient.setQueryData(premisesById(premisesId).queryKey, premises);
+    refreshAfter('premises');
+    return premises;
+  }
+  return api.put(designationPath(premisesId), decision).then(show, (error) => {
+    if (error.body?.current) show(error.body.current);
+    throw error;
+  });
 }

@@ -3,7 +3,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { startTransition, useEffect, useState } from 'react';
 import { api } from '../api/client';
 
-const POLL_MS = 15_000;
+export const POLL_MS = 15_000;
 
 // `useIsFocused` would draw the screen being left once more before the new one could show.
 function useSettledFocus() {

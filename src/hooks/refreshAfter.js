@@ -5,8 +5,11 @@ const FOLLOWS = {
   reports: ['premises', 'corrections', 'history', 'dashboard', 'consulting-sessions', 'drafts'],
   'consulting-sessions': ['premises', 'history', 'dashboard', 'appointments'],
   appointments: ['premises'],
-  corrections: ['premises', 'reports'],
-  premises: ['dashboard', 'admin'],
+  corrections: ['premises', 'reports', 'dashboard'],
+  premises: ['dashboard', 'admin', 'accounts', 'appointments'],
+  // Its time zone decides what is due, and which day or month a record falls in.
+  government: ['accounts', 'admin', 'premises', 'dashboard', 'reports', 'appointments'],
+  accounts: ['admin'],
   photos: [],
   templates: ['admin'],
 };

@@ -1,8 +1,10 @@
+import { useAccountUpdates } from '../hooks/accounts';
 import useBackgroundSync from '../hooks/useBackgroundSync';
 import { useOfflineCopyRefresh } from '../hooks/offlineCopy';
 
 /** What runs for as long as someone is signed in, whichever screen is open. */
 export default function BackgroundSync() {
+  useAccountUpdates();
   useBackgroundSync();
   useOfflineCopyRefresh();
   return null;

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import {
   consultingStatus,
   programmeProgress,
-  programmeSteps,
+  programmeRounds,
   STANDARD_STEPS,
   suggestedProgramme,
   suggestedStep,
@@ -25,11 +25,29 @@ const visit = (day, step, more) => ({
 const cleaning = (...visits) =>
   programmeProgress(visits).find(({ programme }) => programme === 'cleaning');
 
-const drawn = (entry) => programmeSteps(entry).map(({ step, visit }) => [step, Boolean(visit)]);
+const drawn = (entry) =>
+  programmeRounds(entry)
+    .at(-1)
+    .steps.map(({ step, visit }) => [step, Boolean(visit)]);
 
 test('the latest visit by date decides, even when an older one was written down later', () => {
   const backdated = visit(1, 'diagnosis', { recordedAt: '2026-04-01T00:00:00.000Z' });
   assert.equal(cleaning(visit(2, 'recheck', { final: true }), backdated).status, 'completed');
+});
+
+test('a programme that is begun again keeps its finished round', () => {
+  const again = cleaning(
+    visit(1, 'diagnosis'),
+    visit(2, 'recheck', { final: true }),
+    visit(3, 'diagnosis'),
+  );
+  assert.deepEqual(
+    programmeRounds(again).map(({ isFinished, steps }) => [isFinished, steps.length]),
+    [
+      [true, 2],
+      [false, 3],
+    ],
+  );
 });
 
 test('of two visits on one day, the one saved later decides', () => {

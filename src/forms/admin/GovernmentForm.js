@@ -1,5 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { governmentSchema } from '../../../rules/admin/schemas.js';
 import Card from '../../components/Card';
@@ -7,13 +5,17 @@ import Column from '../../components/Column';
 import Fact from '../../components/Fact';
 import FormField from '../../components/FormField';
 import FormPage from '../FormPage';
+import useRecordForm, { labelledValues } from '../useRecordForm';
 
-export default function GovernmentForm({ government: { name, timeZone, level }, ...page }) {
+const valuesOf = ({ name, timeZone }) => ({ name, timeZone });
+
+export default function GovernmentForm({ government, ...page }) {
   const { t } = useTranslation('admin');
-  const form = useForm({
-    resolver: zodResolver(governmentSchema),
-    values: { name, timeZone },
-    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  const form = useRecordForm({
+    schema: governmentSchema,
+    record: government,
+    valuesOf,
+    factsOf: labelledValues(valuesOf, (name) => t(`government.${name}`)),
   });
   const shared = { control: form.control, ns: 'admin' };
 
@@ -30,7 +32,10 @@ export default function GovernmentForm({ government: { name, timeZone, level }, 
             autoCapitalize="none"
             autoCorrect={false}
           />
-          <Fact label={t('government.level')} value={t(`common:governmentLevel.${level}`)} />
+          <Fact
+            label={t('government.level')}
+            value={t(`common:governmentLevel.${government.level}`)}
+          />
         </Column>
       </Card>
     </FormPage>

@@ -1,16 +1,18 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { newPremisesSchema, premisesProfileSchema } from '../../../rules/admin/schemas.js';
+import { isDesignated } from '../../../rules/designation/decisions.js';
 import { formatBizRegNo } from '../../../rules/text.js';
 import Card from '../../components/Card';
 import ChoiceGroup from '../../components/ChoiceGroup';
 import Column from '../../components/Column';
 import FormField from '../../components/FormField';
 import FormPage from '../FormPage';
+import TermFields, { BLANK_TERM } from '../designation/TermFields';
+import useRecordForm, { labelledValues } from '../useRecordForm';
 
 const BLANK = { name: '', bizRegNo: '', category: '', address: '', phone: '' };
-const BLANK_WITH_ACCOUNT = { ...BLANK, designation: 'none', loginId: '' };
+const BLANK_WITH_ACCOUNT = { ...BLANK, designation: 'none', ...BLANK_TERM, loginId: '' };
 
 const profileOf = ({ name, bizRegNo, category, address, phone }) => ({
   ...{ name, category, address, phone },
@@ -20,11 +22,13 @@ const profileOf = ({ name, bizRegNo, category, address, phone }) => ({
 /** Creates a premises with its account, or with `premises` edits that profile. */
 export default function PremisesForm({ premises, ...page }) {
   const { t } = useTranslation('admin');
-  const form = useForm({
-    resolver: zodResolver(premises ? premisesProfileSchema : newPremisesSchema),
-    values: premises ? profileOf(premises) : BLANK_WITH_ACCOUNT,
-    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  const form = useRecordForm({
+    schema: premises ? premisesProfileSchema : newPremisesSchema,
+    record: premises,
+    valuesOf: (stored) => (stored ? profileOf(stored) : BLANK_WITH_ACCOUNT),
+    factsOf: labelledValues(profileOf, (name) => t(`premises.${name}`)),
   });
+  const designation = useWatch({ control: form.control, name: 'designation' });
   const field = (name) => ({
     control: form.control,
     ns: 'admin',
@@ -56,6 +60,13 @@ export default function PremisesForm({ premises, ...page }) {
                   label: t(`common:designation.${value}`),
                 }))}
               />
+              {isDesignated({ designation }) && (
+                <TermFields
+                  control={form.control}
+                  hint={t('designation:decision.ifKnown')}
+                  optional
+                />
+              )}
               <FormField
                 {...field('loginId')}
                 hint={t('premises.loginIdHint')}

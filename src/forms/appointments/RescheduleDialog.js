@@ -5,12 +5,13 @@ import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import Notice from '../../components/Notice';
 import TextField from '../../components/TextField';
+import ConflictNotice from '../ConflictNotice';
 
 /**
  * Stays mounted while hidden, so that closing it loses nothing that was typed. It is part of Home,
  * which loads no form library: the server checks the note's length.
  */
-export default function RescheduleDialog({ visible, busy, problem, onSend, onClose }) {
+export default function RescheduleDialog({ visible, busy, problem, conflict, onSend, onClose }) {
   const { t } = useTranslation('appointments');
   const [note, setNote] = useState('');
   const [tried, setTried] = useState(false);
@@ -29,7 +30,12 @@ export default function RescheduleDialog({ visible, busy, problem, onSend, onClo
       actions={
         <>
           <Button label={t('common:actions.close')} variant="secondary" onPress={onClose} />
-          <Button label={t('reschedule.send')} busy={busy} onPress={send} />
+          <Button
+            label={t('reschedule.send')}
+            busy={busy}
+            disabled={Boolean(conflict)}
+            onPress={send}
+          />
         </>
       }
     >
@@ -42,6 +48,7 @@ export default function RescheduleDialog({ visible, busy, problem, onSend, onClo
         value={note}
         onChange={setNote}
       />
+      <ConflictNotice conflict={conflict} />
       {problem ? <Notice tone="fail">{problem}</Notice> : null}
     </Dialog>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { reportItems } from '../../../rules/reports/report.js';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import { describeScores } from '../../utils/i18n/reports/result';
@@ -28,7 +29,7 @@ export default function ResultPreview({ progress, blocking }) {
     <SideBySide>
       <VerdictSummary
         result={progress}
-        items={items}
+        items={reportItems(items, [...progress.byCode.values()])}
         title={t('review.preview')}
         style={styles.card}
       />

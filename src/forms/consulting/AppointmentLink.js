@@ -5,7 +5,7 @@ import FormField from '../../components/FormField';
 import useFormat from '../../hooks/useFormat';
 
 /** Which of the open appointments this visit fulfils. One that has since closed stays a choice. */
-export default function AppointmentLink({ form, appointments }) {
+export default function AppointmentLink({ form, appointments, onChange }) {
   const { t } = useTranslation('consulting');
   const format = useFormat();
   const linkedId = useWatch({ control: form.control, name: 'appointmentId' });
@@ -25,6 +25,7 @@ export default function AppointmentLink({ form, appointments }) {
       label={t('form.appointment')}
       hint={t('form.appointmentHint')}
       options={[...options, { value: null, label: t('form.noAppointment') }]}
+      onChange={onChange}
       stacked
     />
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isOpen } from '../../../rules/appointments/transitions.js';
+import { isEditable } from '../../../rules/appointments/transitions.js';
 import { programmeProgress } from '../../../rules/consulting/progress.js';
 import { LONG_TEXT_LIMIT, PHOTOS_PER_SESSION } from '../../../rules/limits.js';
 import Card from '../../components/Card';
@@ -9,7 +9,6 @@ import { useAppointments } from '../../hooks/appointments';
 import { useProgrammes } from '../../hooks/consulting';
 import { spacing } from '../../theme';
 import useWideScreen from '../../hooks/useWideScreen';
-import AppointmentLink from './AppointmentLink';
 import AssessmentLink from './AssessmentLink';
 import LastAdvice from './LastAdvice';
 import Shortfalls from './Shortfalls';
@@ -32,7 +31,7 @@ export default function ConsultingForm({ form, premises, amending }) {
   const known = useProgrammes(premises.id).data;
   const progress = known ?? UNKNOWN_PROGRESS;
   const { items } = useAppointments({ premisesId: premises.id });
-  const appointments = items.filter(isOpen).sort(soonestFirst);
+  const appointments = items.filter(isEditable).sort(soonestFirst);
   useSuggestions(form, { progress, appointments });
 
   const passage = (name) => (
@@ -53,7 +52,6 @@ export default function ConsultingForm({ form, premises, amending }) {
           suggests={!amending}
           isKnown={Boolean(known)}
         />
-        <AppointmentLink form={form} appointments={appointments} />
       </Card>
       <Card style={[styles.part, wide && styles.main]}>
         {!amending && <LastAdvice form={form} progress={progress} />}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { findingsOf, violationText } from '../../../rules/reports/findings.js';
+import { findingsOf } from '../../../rules/reports/findings.js';
 import { itemInLanguage } from '../../../rules/checklists/itemTexts.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -14,12 +14,13 @@ import useFormat from '../../hooks/useFormat';
 import { useLastFindings } from '../../hooks/premises';
 import { useTemplate } from '../../hooks/checklists';
 import { colors, layout, spacing } from '../../theme';
+import { findingText } from '../../utils/i18n/reports/items';
 
 const withLine = (text, line) =>
   text.includes(line) ? text : `${text}${/(^|\n)$/.test(text) ? '' : '\n'}${line}`;
 
 function useLatestShortfalls(premisesId) {
-  const { i18n } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { officer, self } = useLastFindings(premisesId).data ?? {};
   const report = !officer || self?.submittedAt > officer.submittedAt ? self : officer;
   const items = useTemplate(report?.templateVersion).data?.items;
@@ -28,7 +29,7 @@ function useLatestShortfalls(premisesId) {
   const found = findingsOf({ items: translated, answers: report.answers }).values();
   const shortfalls = [...found].map(({ item, answer }) => ({
     item,
-    violation: violationText(item, answer),
+    violation: findingText(item, answer, t),
     heading: `• ${item.title}: `,
   }));
   return { report, shortfalls };

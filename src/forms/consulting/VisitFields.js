@@ -10,10 +10,11 @@ import FormField from '../../components/FormField';
 import wholeDates from '../../components/wholeDates';
 import useFormat from '../../hooks/useFormat';
 import { lastStepText, stepText } from '../../utils/i18n/consulting';
+import AppointmentLink from './AppointmentLink';
 import StepField from './StepField';
-import { appointmentOn } from './useSuggestions';
+import { appointmentsOn } from './useSuggestions';
 
-/** Which programme was visited, when, and at which step. */
+/** Which programme was visited, when, at which step, and by which appointment. */
 export default function VisitFields({ form, progress, appointments, suggests, isKnown }) {
   const { t } = useTranslation('consulting');
   const format = useFormat();
@@ -33,16 +34,27 @@ export default function VisitFields({ form, progress, appointments, suggests, is
   });
 
   // A step or an appointment that stands as suggested goes on following the suggestion.
+  const likelyId = (day, code) =>
+    appointmentsOn(day, appointments, format).find((one) => one.programme === code)?.id ?? null;
+  const linkFollows = () =>
+    suggests && form.getValues('appointmentId') === likelyId(date, programme);
+
+  function setProgramme(code, appointmentId) {
+    const stepFollows = suggests && form.getValues('step') === nextStep(programme);
+    form.set({ programme: code, appointmentId, ...(stepFollows && { step: nextStep(code) }) });
+  }
+
+  // A record and its appointment are of one programme, whichever of the two is chosen.
   function chooseProgramme(code) {
-    const step = form.getValues('step');
-    const follows = suggests && step === nextStep(programme);
-    form.set({ programme: code, ...(follows && { step: nextStep(code) }) });
+    if (code !== programme) setProgramme(code, linkFollows() ? likelyId(date, code) : null);
+  }
+
+  function chooseAppointment(id) {
+    setProgramme(appointments.find((one) => one.id === id)?.programme ?? programme, id);
   }
 
   function chooseDate(day) {
-    const likelyOn = (on) => appointmentOn(on, appointments, format)?.id ?? null;
-    const follows = suggests && form.getValues('appointmentId') === likelyOn(date);
-    form.set({ date: day, ...(follows && { appointmentId: likelyOn(day) }) });
+    form.set({ date: day, ...(linkFollows() && { appointmentId: likelyId(day, programme) }) });
   }
 
   return (
@@ -74,6 +86,7 @@ export default function VisitFields({ form, progress, appointments, suggests, is
         limit={NAME_LIMIT}
       />
       <FormField {...form.field('final')} as={Checkbox} label={t('form.final')} />
+      <AppointmentLink {...{ form, appointments }} onChange={chooseAppointment} />
     </>
   );
 }

@@ -5,14 +5,17 @@ import { sessionUpTo } from '../../../rules/consulting/schemas.js';
 import { useDraftActions } from '../../hooks/outbox';
 import useFormat from '../../hooks/useFormat';
 
+const isBlank = ({ findings, recommendations, photoIds, assessmentId }) =>
+  !findings.trim() && !recommendations.trim() && photoIds.length === 0 && !assessmentId;
+
 /**
  * The form of a consulting draft, each change of which is kept on the device. `field(name)` gives a
  * FormField's props; `set(changes)` is for buttons, and `suggest(changes)` for the app's guesses,
- * which stop once the officer has touched anything.
+ * which stop once the officer has touched anything, unless they left it blank on an earlier day.
  */
 export default function useSessionForm(id) {
   const drafts = useDraftActions();
-  const { today } = useFormat();
+  const { dayOf, today } = useFormat();
   const form = useForm({
     defaultValues: sessionContent(drafts.read(id).content),
     resolver: zodResolver(sessionUpTo(today).omit({ premisesId: true })),
@@ -41,10 +44,12 @@ export default function useSessionForm(id) {
       keep(changes);
     },
     suggest(changes) {
-      const { local } = drafts.read(id).content;
-      if (local?.touched || local?.amending) return;
+      const { content, updatedAt } = drafts.read(id);
+      const { local } = content;
+      const wasLeftBlank = isBlank(content) && dayOf(updatedAt) < today();
+      if (local?.amending || (local?.touched && !wasLeftBlank)) return;
       show(changes);
-      drafts.edit(id, changes);
+      drafts.edit(id, { ...changes, local: { ...local, touched: false } });
     },
   };
 }

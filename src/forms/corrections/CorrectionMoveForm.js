@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { NOTE_LIMIT, PHOTOS_PER_CORRECTION } from '../../../rules/limits.js';
+import { correctionMoves } from '../../../rules/corrections/moves.js';
 import { correctionMoveSchema } from '../../../rules/corrections/schemas.js';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
@@ -15,21 +16,27 @@ import useFormat from '../../hooks/useFormat';
 import useLeaveGuard, { confirmLeaving } from '../../hooks/useLeaveGuard';
 import { usePreparingPhotos } from '../../hooks/photos';
 import { errorText } from '../../utils/i18n/errorText';
+import { useUser } from '../../stores/session';
 import { showToast } from '../../stores/toast';
+import ConflictNotice from '../ConflictNotice';
 import PhotoField from '../photos/PhotoField';
 
-/** Asks for the note that goes with marking a correction as fixed, verifying or reopening it. */
-export default function CorrectionMoveForm({ correction, status, onClose }) {
+/**
+ * Asks for the note that goes with marking a correction as fixed, verifying or reopening it. `edit`
+ * is the correction's, from `useRevision`.
+ */
+export default function CorrectionMoveForm({ edit, status, onClose }) {
   const { t } = useTranslation('corrections');
   const today = useFormat().today();
-  // The one that the user began with: a change while they type must be pointed out first.
-  const [revision, setRevision] = useState(correction.revision);
+  const { role } = useUser();
+  const { current: correction, conflict } = edit;
   const [failure, setFailure] = useState(null);
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(correctionMoveSchema),
     defaultValues: { status, note: '', photoIds: [], correctBy: null },
   });
   const { isDirty, isSubmitting } = formState;
+  const isOvertaken = !isSubmitting && !correctionMoves(role, correction.status).includes(status);
   const isPreparing = usePreparingPhotos();
   useLeaveGuard(isDirty);
 
@@ -43,14 +50,13 @@ export default function CorrectionMoveForm({ correction, status, onClose }) {
       setError('correctBy', { message: 'dateInPast' });
       return;
     }
-    try {
-      await moveCorrection(correction.id, { ...move, revision });
-      showToast(t(`move.${status}.done`));
-      onClose();
-    } catch (error) {
-      setFailure(errorText(error, 'corrections'));
-      if (error.body?.current) setRevision(error.body.current.revision);
-    }
+    setFailure(null);
+    const moved = await edit
+      .save((revision) => moveCorrection(correction.id, { ...move, revision }))
+      .catch((error) => setFailure(errorText(error, 'corrections')));
+    if (!moved) return;
+    showToast(t(`move.${status}.done`));
+    onClose();
   }
 
   return (
@@ -94,10 +100,13 @@ export default function CorrectionMoveForm({ correction, status, onClose }) {
         <Button variant="secondary" label={t('common:actions.cancel')} onPress={cancel} />
         <Button
           label={t(`move.${status}.send`)}
+          disabled={Boolean(conflict) || isOvertaken}
           busy={isSubmitting || isPreparing}
           onPress={() => handleSubmit(send)()}
         />
       </ButtonRow>
+      <ConflictNotice conflict={conflict} />
+      {isOvertaken && !conflict && <Notice>{t('move.overtaken')}</Notice>}
     </Column>
   );
 }

@@ -1,14 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isOpen } from '../../../rules/appointments/transitions.js';
+import { isEditable } from '../../../rules/appointments/transitions.js';
 import AppText from '../../components/AppText';
 import StaleDataNotice from '../../components/StaleDataNotice';
 import Page from '../../components/Page';
 import Section from '../../components/Section';
-import AppointmentForm from '../../forms/appointments/AppointmentForm';
+import FormPage from '../../forms/FormPage';
+import AppointmentFields from '../../forms/appointments/AppointmentFields';
+import useAppointmentForm from '../../forms/appointments/useAppointmentForm';
 import AppointmentCard from '../../forms/components/appointments/AppointmentCard';
-import { useAppointment, useCreateAppointment, useEditAppointment } from '../../hooks/appointments';
+import {
+  useAppointment,
+  useCreateAppointment,
+  useEditAppointment,
+  useMoveAppointment,
+} from '../../hooks/appointments';
 import useFormat from '../../hooks/useFormat';
 import { usePremises } from '../../hooks/premises';
 import { useUser } from '../../stores/session';
@@ -33,7 +40,17 @@ function NewAppointment({ premises }) {
   // One id for the life of the form, so that pressing again after a lost reply makes no second.
   const [id] = useState(newId);
   const save = (details) => create.mutateAsync({ ...details, id });
-  return <AppointmentForm title={t('form.new')} {...{ premises, save, onSaved }} />;
+  const form = useAppointmentForm({ premises });
+  return (
+    <FormPage
+      title={t('form.new')}
+      ns="appointments"
+      saveLabel={t('form.propose')}
+      {...{ form, save, onSaved }}
+    >
+      <AppointmentFields control={form.control} premises={premises} />
+    </FormPage>
+  );
 }
 
 function NewAppointmentAt({ premisesId }) {
@@ -45,45 +62,62 @@ function NewAppointmentAt({ premisesId }) {
   );
 }
 
-function SavedAppointment({ id }) {
+function LoadedAppointment({ title, query }) {
   const { t } = useTranslation('appointments');
   const { role } = useUser();
-  const query = useAppointment(id);
-  const edit = useEditAppointment(id);
+  const form = useAppointmentForm({ appointment: query.data });
+  const appointment = form.edit.current;
+  const save = useEditAppointment(appointment.id).mutateAsync;
+  const move = useMoveAppointment(appointment.id).mutateAsync;
   const onSaved = useShowSaved();
-  const title = t('common:routes.Appointment');
 
-  function draw(appointment) {
-    const summary = (
-      <>
-        <StaleDataNotice query={query} />
-        <AppointmentCard appointment={appointment} named>
-          <AppointmentActions appointment={appointment} />
-        </AppointmentCard>
-      </>
-    );
-    if (role !== 'officer' || !isOpen(appointment)) {
-      return (
-        <Page title={title} narrow>
-          {summary}
-          {!isOpen(appointment) && <AppText variant="secondary">{t('form.closed')}</AppText>}
-        </Page>
-      );
-    }
-    const premises = { id: appointment.premisesId, name: appointment.premisesName };
-    return (
-      <AppointmentForm {...{ title, premises, appointment, onSaved }} save={edit.mutateAsync}>
-        {summary}
-        <Section title={t('form.edit')}>
-          <AppText variant="secondary">{t('form.editHint')}</AppText>
-        </Section>
-      </AppointmentForm>
-    );
+  async function saveConfirmed(changes) {
+    const saved = await save(changes);
+    if (saved.status === 'confirmed') return saved;
+    return move({ status: 'confirmed', revision: saved.revision });
   }
 
+  const summary = (onSaveConfirmed) => (
+    <>
+      <StaleDataNotice query={query} />
+      <AppointmentCard appointment={appointment} named>
+        <AppointmentActions {...{ appointment, onSaveConfirmed }} />
+      </AppointmentCard>
+    </>
+  );
+
+  // What was typed stays in view when a colleague closes the appointment meanwhile.
+  if (role !== 'officer' || !(isEditable(appointment) || form.isEdited)) {
+    return (
+      <Page title={title} narrow>
+        {summary()}
+        {!isEditable(appointment) && <AppText variant="secondary">{t('form.closed')}</AppText>}
+      </Page>
+    );
+  }
+  const premises = { id: appointment.premisesId, name: appointment.premisesName };
+  return (
+    <FormPage ns="appointments" saveLabel={t('form.save')} {...{ title, form, save, onSaved }}>
+      {(submitWith) => (
+        <>
+          {summary(form.isEdited && (() => submitWith(saveConfirmed)))}
+          <Section title={t('form.edit')}>
+            <AppText variant="secondary">{t('form.editHint')}</AppText>
+          </Section>
+          <AppointmentFields control={form.control} premises={premises} />
+        </>
+      )}
+    </FormPage>
+  );
+}
+
+function SavedAppointment({ id }) {
+  const { t } = useTranslation();
+  const query = useAppointment(id);
+  const title = t('routes.Appointment');
   return (
     <WhenLoaded title={title} query={query}>
-      {draw}
+      {() => <LoadedAppointment title={title} query={query} />}
     </WhenLoaded>
   );
 }

@@ -50,7 +50,8 @@ export default function ScheduleScreen({ navigation, route }) {
   const { t } = useTranslation('appointments');
   const format = useFormat();
   const { role } = useUser();
-  const month = MONTH.test(route.params?.month) ? route.params.month : format.today().slice(0, 7);
+  const thisMonth = format.today().slice(0, 7);
+  const month = MONTH.test(route.params?.month) ? route.params.month : thisMonth;
 
   const turn = (count) =>
     navigation.setParams({ month: addMonths(`${month}-01`, count).slice(0, 7) });
@@ -71,6 +72,14 @@ export default function ScheduleScreen({ navigation, route }) {
           <AppText variant="cardTitle" align="center" aria-live="polite" style={styles.month}>
             {format.month(month)}
           </AppText>
+          {month !== thisMonth && (
+            <Button
+              compact
+              variant="quiet"
+              label={t('thisMonth')}
+              onPress={() => navigation.setParams({ month: thisMonth })}
+            />
+          )}
           {turnButton(1, 'nextMonth', 'chevron-right')}
         </Row>
       }

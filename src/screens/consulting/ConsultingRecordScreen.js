@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { mayAmend } from '../../../rules/consulting/amendments.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
@@ -54,10 +55,10 @@ export default function ConsultingRecordScreen({ route, navigation }) {
   const query = useConsultingRecord(id);
   const session = hasData(query) ? query.data : undefined;
   const words = session && describeSession(session, t, format);
-  const mayAmend = session?.officerId === user.id && session.unsent !== 'refused';
+  const isAmendable = session && mayAmend(user, session) && session.unsent !== 'refused';
   useMarkSessionRead(session);
 
-  const controls = (words?.edited || session?.report || mayAmend) && (
+  const controls = (words?.edited || session?.report || isAmendable) && (
     <Row justify="space-between">
       {words.edited && <Chip label={words.edited} icon="edit-2" outlined style={styles.edited} />}
       {session.report && (
@@ -69,7 +70,7 @@ export default function ConsultingRecordScreen({ route, navigation }) {
           onPress={() => navigation.navigate('Report', { id: session.report.id })}
         />
       )}
-      {mayAmend && <AmendButton session={session} />}
+      {isAmendable && <AmendButton session={session} />}
     </Row>
   );
 
@@ -93,7 +94,7 @@ export default function ConsultingRecordScreen({ route, navigation }) {
                 photoIds={later.photoIds}
               />
             )}
-            <EarlierVersions versions={versions} />
+            <EarlierVersions versions={versions} authorName={session.officerName} />
           </>
         )}
       </QueryState>

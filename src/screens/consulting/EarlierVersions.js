@@ -6,7 +6,7 @@ import useFormat from '../../hooks/useFormat';
 import { describeSession } from '../../utils/i18n/consulting';
 
 /** What a consulting record said before each amendment, newest first. */
-export default function EarlierVersions({ versions }) {
+export default function EarlierVersions({ versions, authorName }) {
   const { t } = useTranslation('consulting');
   const format = useFormat();
   const [open, setOpen] = useState(false);
@@ -28,7 +28,7 @@ export default function EarlierVersions({ versions }) {
               revision: version.revision,
               time: format.dateTime(version.updatedAt),
             })}
-            words={describeSession(version, t, format)}
+            words={describeSession(version, t, format, authorName)}
             photoIds={version.photoIds}
           />
         ))}

@@ -8,10 +8,10 @@ import Page from '../../components/Page';
 import PillTabs from '../../components/PillTabs';
 import QueryState from '../../components/QueryState';
 import CorrectionCard from '../../forms/components/corrections/CorrectionCard';
-import CorrectionMoveForm from '../../forms/corrections/CorrectionMoveForm';
 import { useCorrections } from '../../hooks/corrections';
 import { usePremises } from '../../hooks/premises';
 import { useUser } from '../../stores/session';
+import CorrectionBeingMoved from './CorrectionBeingMoved';
 
 const STATES = ['current', 'closed'];
 
@@ -26,12 +26,19 @@ export default function CorrectionsScreen({ route }) {
   // The one being written about stays, with what was typed, even if it leaves the list meanwhile.
   const isUnlisted = move && !listed.some(({ id }) => id === move.correction.id);
   const corrections = isUnlisted ? [move.correction, ...listed] : listed;
-  const formFor = (correction) =>
-    move?.correction.id === correction.id && (
-      <CorrectionMoveForm
-        correction={correction}
+  const cardOf = (correction) =>
+    move?.correction.id === correction.id ? (
+      <CorrectionBeingMoved
+        key={correction.id}
+        {...{ correction, isUnlisted }}
         status={move.status}
         onClose={() => setMove(null)}
+      />
+    ) : (
+      <CorrectionCard
+        key={correction.id}
+        correction={correction}
+        onMove={move ? null : (status) => setMove({ correction, status })}
       />
     );
 
@@ -64,14 +71,7 @@ export default function CorrectionsScreen({ route }) {
       <QueryState query={query} isEmpty={() => corrections.length === 0} empty={empty}>
         {() => (
           <>
-            {corrections.map((correction) => (
-              <CorrectionCard
-                key={correction.id}
-                correction={correction}
-                onMove={move ? null : (status) => setMove({ correction, status })}
-                form={formFor(correction)}
-              />
-            ))}
+            {corrections.map(cardOf)}
             <MoreButton query={query} />
             <AppText variant="secondary">{t('unchanged')}</AppText>
           </>

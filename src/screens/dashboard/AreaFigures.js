@@ -15,6 +15,9 @@ import { layout, spacing } from '../../theme';
 const VIEW_TONES = { due: 'attention', ineligible: 'fail', toVerify: 'info' };
 const STATUS_TONES = { notStarted: 'action', inProgress: 'info', completed: 'good' };
 
+// `toFixed` alone rounds the binary fraction, by which 94.05 is a little under its half.
+const toTenths = (value) => (Math.round(value * 10) / 10).toFixed(1);
+
 export function KeyFigures({ figures }) {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
@@ -31,7 +34,7 @@ export function KeyFigures({ figures }) {
         />
       ))}
       <FigureTile
-        figure={averageTotal === null ? '–' : averageTotal.toFixed(1)}
+        figure={averageTotal === null ? '–' : toTenths(averageTotal)}
         label={t('average.title', { days: averageDays })}
         detail={reportCount ? t('average.reports', { count: reportCount }) : t('average.none')}
         tone="action"

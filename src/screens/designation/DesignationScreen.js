@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { lapseBefore } from '../../../rules/designation/acts.js';
 import AppText from '../../components/AppText';
 import Busy from '../../components/Busy';
 import Card from '../../components/Card';
@@ -12,22 +13,28 @@ import DesignationForm from '../../forms/designation/DesignationForm';
 import useFormat from '../../hooks/useFormat';
 import { usePremises } from '../../hooks/premises';
 import { useUser } from '../../stores/session';
-import { termText } from '../../utils/i18n/designation';
+import { actText, numberText, termText } from '../../utils/i18n/designation';
 import { errorText } from '../../utils/i18n/errorText';
 import DesignationPrompt from './DesignationPrompt';
 import DesignationSummary from './DesignationSummary';
 
-function Act({ entry }) {
+function Act({ entry, previous }) {
   const { t } = useTranslation('designation');
   const format = useFormat();
   const term = termText(entry, t, format);
-  const designation = t(`common:designation.${entry.designation}`);
+  const lapse = lapseBefore(entry, previous);
   return (
     <Card tone={DESIGNATION_TONES[entry.designation]}>
       <AppText bold level={3}>
-        {t(`act.${entry.act}`, { designation })}
+        {actText(entry, t)}
       </AppText>
       {Boolean(term) && <AppText>{wholeDates(term)}</AppText>}
+      {lapse && (
+        <AppText tone="attention">
+          {wholeDates(t('lapse', { from: format.day(lapse.from), until: format.day(lapse.until) }))}
+        </AppText>
+      )}
+      {Boolean(entry.designationNo) && <AppText selectable>{numberText(entry, t)}</AppText>}
       {Boolean(entry.reason) && <AppText selectable>{entry.reason}</AppText>}
       <AppText variant="secondary">
         {wholeDates(`${entry.officerName} · ${format.dateTime(entry.decidedAt)}`)}
@@ -43,7 +50,9 @@ function History({ entries, error }) {
   if (entries.length === 0) {
     return <AppText variant="secondary">{t('noHistory')}</AppText>;
   }
-  return entries.map((entry) => <Act key={entry.number} entry={entry} />);
+  return entries.map((entry, index) => (
+    <Act key={entry.number} entry={entry} previous={entries[index + 1]} />
+  ));
 }
 
 export default function DesignationScreen({ route }) {

@@ -12,7 +12,7 @@ import DesignationChip, {
 import { useDueLines } from '../../hooks/premises';
 import useFormat from '../../hooks/useFormat';
 import { useUser } from '../../stores/session';
-import { termText } from '../../utils/i18n/designation';
+import { numberText, termText } from '../../utils/i18n/designation';
 
 /** The designation with its term. With `plain`, it has no link to the Designation screen. */
 export default function DesignationSummary({ premises, title, plain }) {
@@ -35,6 +35,10 @@ export default function DesignationSummary({ premises, title, plain }) {
         <DesignationChip premises={premises} />
       </Row>
       {Boolean(term) && <AppText>{wholeDates(term)}</AppText>}
+      {premises.termAssumed && role === 'officer' && (
+        <AppText variant="secondary">{t('officer.assumed')}</AppText>
+      )}
+      {Boolean(premises.designationNo) && <AppText selectable>{numberText(premises, t)}</AppText>}
       {Boolean(reason) && <AppText>{t('because', { reason })}</AppText>}
       {warning && <AppText tone="attention">{t(`${role}.${warning}`)}</AppText>}
       {!plain && (

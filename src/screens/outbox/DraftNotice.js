@@ -1,5 +1,6 @@
 import Column from '../../components/Column';
 import { useDraft, useIsUnstored, useSecondDraft } from '../../hooks/outbox';
+import AmendmentConflict from '../consulting/AmendmentConflict';
 import EndedNotice from './EndedNotice';
 import LostEditNotice from './LostEditNotice';
 import NotStoredNotice from './NotStoredNotice';
@@ -21,16 +22,17 @@ const outline = (entry) =>
   };
 
 function noticesFor({ state, refusal, copy, isAmending, secondId }, { isForm }) {
+  const isStale = refusal?.error === 'staleRecord';
   if (state === 'draft') {
     return [
       isForm && copy && LostEditNotice,
-      refusal && RefusalNotice,
+      refusal && !isStale && RefusalNotice,
       isForm && secondId && SecondDraftNotice,
       !isForm && isAmending && WaitingNotice,
     ];
   }
   if (state === 'queued') return [WaitingNotice];
-  if (state === 'refused') return [RefusalNotice];
+  if (state === 'refused') return [isStale ? AmendmentConflict : RefusalNotice];
   return [(state === 'closed' || isForm) && EndedNotice];
 }
 

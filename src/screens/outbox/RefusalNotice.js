@@ -37,7 +37,6 @@ function remedies({ id, state, refusal }, { drafts, openForm }) {
   }
   if (state === 'draft') return {};
   if (refusal.error === 'staleDraft') return { review: mend, sendMine: sendAgain };
-  if (refusal.error === 'staleRecord') return { mend, sendMine: sendAgain };
   return openForm ? { mend, sendAgain } : { sendAgain };
 }
 

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { photoIdsOf } from '../../../rules/assessments/answers.js';
-import { findingsOf, violationText } from '../../../rules/reports/findings.js';
+import { findingsOf } from '../../../rules/reports/findings.js';
 import { itemInLanguage } from '../../../rules/checklists/itemTexts.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -17,7 +17,7 @@ import { useLastFindings } from '../../hooks/premises';
 import { cacheThumbnails } from '../../hooks/photos';
 import { useTemplate } from '../../hooks/checklists';
 import { colors, spacing } from '../../theme';
-import { describeAnswer } from '../../utils/i18n/reports/items';
+import { describeAnswer, findingText } from '../../utils/i18n/reports/items';
 
 const SHOWN_AT_FIRST = 4;
 
@@ -30,7 +30,7 @@ function Finding({ item, answer }) {
         <AppText bold>{worded.title}</AppText>
         <Chip {...describeAnswer({ ...item, answer }, t)} />
       </Row>
-      <AppText variant="secondary">{violationText(worded, answer)}</AppText>
+      <AppText variant="secondary">{findingText(worded, answer, t)}</AppText>
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 // The words of consulting records, for the screen, the shared text and the printed page alike.
 // What an officer typed is joined in as it is, and never passes through the translator.
-import { isStandardStep, lastVisit } from '../../../rules/consulting/progress.js';
+import { isStandardStep, lastVisit, sessionContent } from '../../../rules/consulting/progress.js';
 
 export const stepText = (step, t) => (isStandardStep(step) ? t(`consulting:steps.${step}`) : step);
 
@@ -24,12 +24,16 @@ const labelled = (values, t) =>
     .filter(([, value]) => value)
     .map(([name, value]) => ({ label: t(`consulting:fields.${name}`), value }));
 
-/** A record or one of its earlier versions, as short `fields` and long `passages`. */
-export function describeSession(session, t, format) {
+/**
+ * A record or one of its earlier versions, as short `fields` and long `passages`. A version
+ * does not name the record's author, so is given `authorName`.
+ */
+export function describeSession(session, t, format, authorName) {
   const finalMark = session.final ? ` (${t('consulting:marks.final')})` : '';
   const fields = {
     premises: session.premisesName,
     officer: session.officerName,
+    amendedBy: session.revisedBy !== (session.officerName ?? authorName) && session.revisedBy,
     programme: t(`common:programme.${session.programme}`),
     step: stepText(session.step, t) + finalMark,
     date: format.day(session.date),
@@ -48,5 +52,14 @@ export function describeSession(session, t, format) {
       t('consulting:record.editedOn', { time: format.dateTime(session.updatedAt) }),
     fields: labelled(fields, t),
     passages: labelled(passages, t),
+  };
+}
+
+/** What an amendment would replace, for a conflict's notice. */
+export function sessionFacts(session, t, format) {
+  const { fields, passages } = describeSession(sessionContent(session), t, format);
+  return {
+    ...Object.fromEntries([...fields, ...passages].map(({ label, value }) => [label, value])),
+    [t('consulting:fields.photos')]: String(session.photoIds.length),
   };
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { programmeSteps } from '../../../../rules/consulting/progress.js';
+import { programmeRounds } from '../../../../rules/consulting/progress.js';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
@@ -42,9 +42,7 @@ function Step({ step, visit, number, isLast, onOpen }) {
   );
 }
 
-/** A programme's visits, each of which opens its record, and then the steps to come. */
-export default function ProgrammeSteps({ progress, onOpen }) {
-  const steps = programmeSteps(progress);
+function Steps({ steps, onOpen }) {
   return (
     <View role="list">
       {steps.map((step, index) => (
@@ -58,6 +56,22 @@ export default function ProgrammeSteps({ progress, onOpen }) {
       ))}
     </View>
   );
+}
+
+/** A programme's visits, each of which opens its record, and then the steps to come. */
+export default function ProgrammeSteps({ progress, onOpen }) {
+  const { t } = useTranslation('consulting');
+  const rounds = programmeRounds(progress);
+  return rounds.map(({ isFinished, steps }, index) => (
+    <View key={index}>
+      {rounds.length > 1 && (
+        <AppText variant="label">
+          {t(isFinished ? 'progress.finishedRound' : 'progress.round', { number: index + 1 })}
+        </AppText>
+      )}
+      <Steps steps={steps} onOpen={onOpen} />
+    </View>
+  ));
 }
 
 const styles = StyleSheet.create({

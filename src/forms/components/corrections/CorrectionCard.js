@@ -20,6 +20,7 @@ import wholeDates from '../../../components/wholeDates';
 import useFormat from '../../../hooks/useFormat';
 import { useUser } from '../../../stores/session';
 import { colors, radius, spacing } from '../../../theme';
+import { findingText } from '../../../utils/i18n/reports/items';
 import CorrectionChips, { correctionTone } from './CorrectionChips';
 import CorrectionHistory from './CorrectionHistory';
 import PhotoStrip from '../photos/PhotoStrip';
@@ -62,7 +63,7 @@ function BeforeAndAfter({ correction, item }) {
       <Side
         title={t(fix ? 'before' : 'finding')}
         about={`${judged}\n${source} · ${format.date(foundAt)}`}
-        note={answer.note.trim() ? answer.note : t('unmet', { standard: item.standard })}
+        note={findingText(item, answer, t)}
         photoIds={answer.photoIds}
         itemTitle={item.title}
       />

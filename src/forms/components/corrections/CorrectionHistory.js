@@ -5,13 +5,14 @@ import Column from '../../../components/Column';
 import wholeDates from '../../../components/wholeDates';
 import useFormat from '../../../hooks/useFormat';
 import { colors, spacing } from '../../../theme';
+import { eventTitle } from '../../../utils/i18n/corrections';
 import PhotoStrip from '../photos/PhotoStrip';
 
-function Entry({ entry: { kind, reportType, at, actorName, note, photoIds, correctBy } }) {
+function Entry({ entry }) {
+  const { kind, at, actorName, note, photoIds, correctBy } = entry;
   const { t } = useTranslation('corrections');
   const format = useFormat();
-  const source = reportType && t(`common:assessmentType.${reportType}`);
-  const title = t(`event.${kind}`, { source });
+  const title = eventTitle(entry, t);
   const day = kind !== 'met' && correctBy && t('correctBy', { day: format.day(correctBy) });
   return (
     <Column gap="xs" style={styles.entry}>

@@ -10,7 +10,9 @@ export default function DesignationChip({ premises }) {
   const { t } = useTranslation('designation');
   const format = useFormat();
   if (hasExpired(premises, format.today())) {
-    const label = t('expiredOn', { day: format.day(premises.validUntil) });
+    const label = t(premises.termAssumed ? 'assumedEnd' : 'expiredOn', {
+      day: format.day(premises.validUntil),
+    });
     return <Chip label={wholeDates(label)} tone="attention" />;
   }
   const label = t(`common:designation.${premises.designation}`);

@@ -10,7 +10,7 @@ import { describeVerdict } from '../../../utils/i18n/reports/result';
 
 /**
  * The verdict with every reason. `result` is a report, or what `scoreAssessment` gives for complete
- * answers; `items` are its template's. Children go below the reasons.
+ * answers; `items` are as `reportItems` gives. Children go below the reasons.
  */
 export default function VerdictSummary({ result, items, title, children, style }) {
   const { t, i18n } = useTranslation('reports');

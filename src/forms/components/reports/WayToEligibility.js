@@ -13,6 +13,7 @@ import ShortList from './ShortList';
 
 function Step({ item, gain }) {
   const { t } = useTranslation('reports');
+  const isToDo = !item.answer.correctedOnSite;
   const action = actionRemark(item, t);
   return (
     <Column gap="xs" style={styles.step}>
@@ -20,8 +21,8 @@ function Step({ item, gain }) {
         <AppText bold>{itemName(item)}</AppText>
         {gain && <Chip label={gain} tone="action" icon={null} outlined />}
       </Row>
-      <AppText>{item.improvementText}</AppText>
-      {action && <Remark {...action} />}
+      {isToDo && <AppText>{item.improvementText}</AppText>}
+      {isToDo && action && <Remark {...action} />}
     </Column>
   );
 }

@@ -11,6 +11,7 @@ import {
 
 const CHANGE_TONES = {
   resolved: 'good',
+  claimed: 'info',
   stillOpen: 'fail',
   new: 'attention',
   noLongerChecked: 'neutral',
@@ -41,7 +42,7 @@ function describeComparison({ type, items, comparison }, wording) {
     title: t(type === 'self' ? 'comparison.sinceReport' : 'comparison.sinceEvaluation'),
     since: headingOf(comparison.since, wording),
     groups: Object.entries(CHANGE_TONES)
-      .filter(([key]) => comparison[key].length > 0)
+      .filter(([key]) => comparison[key]?.length > 0)
       .map(([key, tone]) => ({
         tone,
         label: `${t(`comparison.${key}`)} ${comparison[key].length}`,

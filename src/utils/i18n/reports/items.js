@@ -1,7 +1,10 @@
 import { fallsShort } from '../../../../rules/assessments/answers.js';
-import { violationText } from '../../../../rules/reports/findings.js';
 import { AREAS } from '../../../../rules/vocabulary.js';
 import { BASIC_TONES } from './verdictTones';
+
+/** What was wrong with an item that falls short. A bare standard would read as praise. */
+export const findingText = (item, answer, t) =>
+  answer.note?.trim() ? answer.note : `${t('common:unmetStandard')}: ${item.standard}`;
 
 export function describeAnswer({ area, maxScore, answer }, t) {
   if (area === 'basic') {
@@ -23,6 +26,7 @@ export function describeAnswer({ area, maxScore, answer }, t) {
 export function actionRemark({ answer, actionGuidance }, t) {
   const tone = BASIC_TONES[answer?.verdict];
   if (!actionGuidance || !tone || tone === 'good') return null;
+  if (tone === 'attention' && answer.correctedOnSite) return null;
   const label = t(tone === 'fail' ? 'items.action' : 'items.actionWarning');
   return { label, text: actionGuidance, tone };
 }
@@ -33,7 +37,9 @@ function remarksOn(item, t) {
   if (fallsShort(item, answer)) {
     const noteLabel = area === 'basic' ? 'items.violation' : 'items.shortfall';
     return [
-      { label: t(note ? noteLabel : 'items.unmet'), text: violationText(item, answer) },
+      note
+        ? { label: t(noteLabel), text: note }
+        : { label: t('common:unmetStandard'), text: item.standard },
       { label: t('items.improvement'), text: improvementText },
       actionRemark(item, t),
     ];

@@ -15,25 +15,37 @@ const finder = (items) => {
 
 export const itemName = (item) => `${item.code} ${item.title}`;
 
+const CORRECTED_REASONS = { correction: 'correctedOnSite', noncompliant: 'noncompliantCorrected' };
+
+/** `items` carry their answers. Correcting on site changes the words, and never the verdict. */
 export function describeVerdict({ verdict, reasonDetails }, items, t) {
   const itemOf = finder(items);
+  const isCorrected = ({ itemCode }) => itemOf(itemCode)?.answer?.correctedOnSite;
+  const isSettled = verdict === 'eligibleAfterCorrection' && reasonDetails.every(isCorrected);
   return {
     tone: VERDICT_TONES[verdict],
     label: t(`common:verdict.${verdict}`),
-    lead: t(`verdict.${verdict}`, { passMark: PASS_MARK }),
-    reasons: reasonDetails.map(({ kind, itemCode, total, passMark }) => {
+    lead: t(`verdict.${isSettled ? 'correctedOnSite' : verdict}`, { passMark: PASS_MARK }),
+    reasons: reasonDetails.map((reason) => {
+      const { itemCode, total, passMark } = reason;
+      const kind = isCorrected(reason) ? CORRECTED_REASONS[reason.kind] : reason.kind;
       const words = t(`reasons.${kind}`, { total, passMark });
       const text = itemCode ? `${words}: ${itemName(itemOf(itemCode))}` : words;
-      return { text, tone: BASIC_TONES[kind] ?? 'fail' };
+      return {
+        text,
+        tone: kind === 'correctedOnSite' ? 'good' : (BASIC_TONES[reason.kind] ?? 'fail'),
+      };
     }),
   };
 }
 
 export function describeCorrections({ corrections }, t) {
   if (!corrections?.total) return null;
-  const done = corrections.verified === corrections.total;
-  const label = done ? t('corrections.verified') : t('corrections.progress', corrections);
-  return { done, label };
+  const { total, verified, resolved = 0 } = corrections;
+  const closed = verified + resolved;
+  const done = closed === total;
+  if (resolved > 0) return { done, label: t('corrections.closed', { closed, total, resolved }) };
+  return { done, label: done ? t('corrections.verified') : t('corrections.progress', corrections) };
 }
 
 function marginText(total, t) {
@@ -80,17 +92,25 @@ export function describeScores(report, t) {
 export function describeWay({ items, answers }, t) {
   const itemOf = finder(items);
   const { blockers, fixes, corrections } = wayToEligibility(items, answers);
+  const isCorrected = (code) => itemOf(code).answer.correctedOnSite;
   const stepsFor = (codes) => codes.map((code) => ({ item: itemOf(code) }));
+  const stillToDo = (codes) => stepsFor(codes.filter((code) => !isCorrected(code)));
+  const gainOf = ({ itemCode, points }) =>
+    [t('way.gain', { count: points }), isCorrected(itemCode) && t('items.correctedOnSite')]
+      .filter(Boolean)
+      .join(' · ');
   return [
-    { tone: 'fail', title: t('way.blockers'), steps: stepsFor(blockers) },
+    { tone: 'fail', title: t('way.blockers'), steps: stillToDo(blockers) },
     {
       tone: 'action',
       title: t('way.fixes', { count: fixes.length, passMark: PASS_MARK }),
-      steps: fixes.map(({ itemCode, points }) => ({
-        item: itemOf(itemCode),
-        gain: t('way.gain', { count: points }),
-      })),
+      steps: fixes.map((fix) => ({ item: itemOf(fix.itemCode), gain: gainOf(fix) })),
     },
-    { tone: 'attention', title: t('way.corrections'), steps: stepsFor(corrections) },
+    { tone: 'attention', title: t('way.corrections'), steps: stillToDo(corrections) },
+    {
+      tone: 'good',
+      title: t('way.correctedOnSite'),
+      steps: stepsFor([...blockers, ...corrections].filter(isCorrected)),
+    },
   ].filter(({ steps }) => steps.length > 0);
 }

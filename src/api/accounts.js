@@ -1,0 +1,1 @@
+export const ownAccount = { queryKey: ['accounts', 'own'], path: '/api/account' };

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { appointmentFormSchema } from '../../../rules/appointments/schemas.js';
+import { instantInZone, wallClock } from '../../../rules/calendar.js';
+import useFormat from '../../hooks/useFormat';
+import { appointmentFacts } from '../../utils/i18n/appointments';
+import useRecordForm from '../useRecordForm';
+
+const BLANK = { programme: null, note: '', day: '', time: '' };
+
+/** Changes `appointment`, or proposes a visit, at `premises` if one is given. */
+export default function useAppointmentForm({ appointment, premises }) {
+  const { t } = useTranslation('appointments');
+  const format = useFormat();
+  const { timeZone } = format;
+  const valuesOf = ({ premisesId, programme, note, startsAt }) => ({
+    ...{ premisesId, programme, note },
+    ...wallClock(startsAt, timeZone),
+  });
+  return useRecordForm({
+    schema: appointmentFormSchema.transform(({ day, time, ...details }) => ({
+      ...details,
+      startsAt: instantInZone(day, time, timeZone),
+    })),
+    record: appointment,
+    valuesOf: (stored) =>
+      stored ? valuesOf(stored) : { ...BLANK, premisesId: premises?.id ?? '' },
+    factsOf: appointmentFacts(t, format),
+  });
+}
