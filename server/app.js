@@ -33,6 +33,7 @@ import { addLiveSignals } from './live/signals.js';
 import photos from './photos/routes.js';
 import premises from './premises/routes.js';
 import reports from './reports/routes.js';
+import voids from './voids/routes.js';
 
 const SUBJECTS = [
   health,
@@ -51,6 +52,7 @@ const SUBJECTS = [
   corrections,
   consulting,
   history,
+  voids,
   appointments,
   photos,
   live,

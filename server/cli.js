@@ -4,6 +4,7 @@ import { Option, program } from 'commander';
 import { GOVERNMENT_LEVELS } from '../rules/vocabulary.js';
 import { addGovernment, listLeadOfficers, resetAccountPassword } from './commands/accounts.js';
 import { afterRestore, backup, restore } from './commands/backup.js';
+import { rebuild } from './commands/rebuild.js';
 import { readSettings } from './settings.js';
 
 const { description, version } = createRequire(import.meta.url)('../package.json');
@@ -73,6 +74,12 @@ program
   .command('after-restore')
   .description('after a restore by other means, such as pg_restore: end sign-ins and tell devices')
   .action(withSettings(afterRestore));
+
+program
+  .command('rebuild')
+  .description("recompute every premises' standing from its records; the server may keep running")
+  .option('--json', 'print {premises, changed}')
+  .action(withSettings(rebuild));
 
 try {
   await program.parseAsync();

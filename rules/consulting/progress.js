@@ -1,3 +1,4 @@
+import { inOrderOfEvents } from '../history/order.js';
 import { PROGRAMMES } from '../vocabulary.js';
 
 /** Stored as these codes and worded for each reader. Any other step is the officer's own words. */
@@ -34,10 +35,14 @@ function statusAfter(visit) {
   return visit.final ? 'completed' : 'inProgress';
 }
 
-/** All four programmes, each with its visits, oldest first. The latest visit decides the status. */
+/**
+ * All four programmes, each with its visits, oldest first. The latest visit decides the status.
+ * `sessions` come in the order in which the server received them.
+ */
 export const programmeProgress = (sessions) =>
   PROGRAMMES.map((programme) => {
-    const visits = sessions.filter((session) => session.programme === programme).sort(oldestFirst);
+    const own = sessions.filter((session) => session.programme === programme);
+    const visits = inOrderOfEvents(own, visitOrder).map(({ record }) => record);
     return { programme, status: statusAfter(visits[visits.length - 1]), visits };
   });
 

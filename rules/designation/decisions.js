@@ -29,10 +29,7 @@ export const allowsFollowUp = (premises, startedAt) =>
   (Boolean(premises.designationEndedAt) && startedAt < premises.designationEndedAt);
 
 /** A failed follow-up asks for a decision, until one is recorded or a later follow-up passes. */
-export const awaitsDecision = (premises) =>
-  isDesignated(premises) &&
-  Boolean(premises.failedFollowUpAt) &&
-  premises.failedFollowUpAt >= (premises.designationDecidedAt ?? '');
+export const awaitsDecision = (premises) => Boolean(premises.decisionAwaited);
 
 export const lastDayOfTerm = (firstDay) => addDays(addMonths(firstDay, DESIGNATION_MONTHS), -1);
 

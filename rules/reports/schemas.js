@@ -1,5 +1,6 @@
 import { ASSESSMENT_TYPES, REPORT_VERDICTS } from '../vocabulary.js';
 import * as field from '../fields.js';
+import { onlyIfTrue } from '../voids/schemas.js';
 
 export const REPORT_FILTERS = {
   premisesId: field.recordId.optional(),
@@ -7,6 +8,7 @@ export const REPORT_FILTERS = {
   verdict: field.choice(REPORT_VERDICTS).optional(),
   from: field.day.optional(),
   to: field.day.optional(),
+  voided: onlyIfTrue,
 };
 
 /** The filters that are set and make sense, which a half-typed date does not. */

@@ -10,17 +10,7 @@ import { SERVER_PRESENCE } from '../db/postgres.js';
 import { databaseBytes, freeBytes } from '../db/room.js';
 import { hasData, placeOf, withDatabase, withExistingDatabase } from './database.js';
 import { markMoved } from './moved.js';
-
-const PROGRESS_EVERY_MS = 1000;
-
-function progressPrinter() {
-  let printedAt = Date.now();
-  return ({ table, done, total }) => {
-    if (done < total && Date.now() - printedAt < PROGRESS_EVERY_MS) return;
-    printedAt = Date.now();
-    console.log(`  ${table}: ${done} of ${total}`);
-  };
-}
+import { progressPrinter } from './progress.js';
 
 const inMegabytes = (bytes) => `${Math.round(bytes / 2 ** 20)} MB`;
 

@@ -1,4 +1,5 @@
 import { sessionContent } from '../../rules/consulting/progress.js';
+import { isWithheld, voidOf, withheld } from '../voids/visibility.js';
 
 export const contentOf = (row) => ({
   ...sessionContent(row),
@@ -31,4 +32,8 @@ export const toSession = (row) => ({
   recordedAt: row.recordedAt,
   createdAt: row.createdAt,
   readAt: row.readAt,
+  voided: voidOf(row),
 });
+
+export const sessionFor = (user, row) =>
+  isWithheld(user, row) ? withheld(row, { date: row.date }) : toSession(row);

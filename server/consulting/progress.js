@@ -1,6 +1,7 @@
 import { lastVisit, programmeProgress } from '../../rules/consulting/progress.js';
+import { notVoided } from '../voids/visibility.js';
 
-const VISIT_COLUMNS = ['id', 'programme', 'date', 'step', 'final', 'recordedAt'];
+const VISIT_COLUMNS = ['id', 'programme', 'date', 'step', 'final', 'recordedAt', 'createdAt'];
 
 /** Rows that have a `premisesId`, without it, as a Map from each of the ids to its rows. */
 export function byPremises(premisesIds, rows) {
@@ -9,17 +10,25 @@ export function byPremises(premisesIds, rows) {
   return groups;
 }
 
-/** The progress of the four programmes, as a Map by premises id. */
-export async function progressOf(db, premisesIds) {
+/** These premises' consulting records, as far as progress needs them, in their order of arrival. */
+export async function visitsAt(db, premisesIds, { withVoided = false } = {}) {
   const rows = await db
     .selectFrom('consultingSessions')
     .select(['premisesId', ...VISIT_COLUMNS])
     .where('premisesId', 'in', premisesIds)
+    .$call((all) =>
+      withVoided ? all.select('voidedAt') : all.where(notVoided('consultingSessions')),
+    )
+    .orderBy('arrival')
+    .orderBy('createdAt')
     .execute();
-  const visits = rows.map((row) => ({ ...row, final: row.final === 1 }));
-  return new Map(
-    [...byPremises(premisesIds, visits)].map(([id, own]) => [id, programmeProgress(own)]),
-  );
+  return rows.map((row) => ({ ...row, final: row.final === 1 }));
+}
+
+/** The progress of the four programmes, as a Map by premises id. */
+export async function progressOf(db, premisesIds) {
+  const visits = byPremises(premisesIds, await visitsAt(db, premisesIds));
+  return new Map([...visits].map(([id, own]) => [id, programmeProgress(own)]));
 }
 
 /** One premises' progress, with what each programme's last visit recommended. */

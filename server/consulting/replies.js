@@ -10,6 +10,7 @@ import {
   revisionFields,
   text,
 } from '../http/replies.js';
+import { voidFields } from '../voids/visibility.js';
 
 const version = object({
   ...each(text, 'programme', 'date', 'step', 'findings', 'recommendations', 'updatedAt'),
@@ -24,6 +25,7 @@ export const sessionReply = extend(version, {
   ...each(text, 'recordedAt', 'createdAt'),
   edited: boolean,
   readAt: nullable(text),
+  ...voidFields,
 });
 
 export const wholeSessionReply = extend(sessionReply, {
@@ -33,7 +35,7 @@ export const wholeSessionReply = extend(sessionReply, {
 });
 
 const visit = object({
-  ...each(text, 'id', 'programme', 'date', 'step', 'recordedAt'),
+  ...each(text, 'id', 'programme', 'date', 'step', 'recordedAt', 'createdAt'),
   final: boolean,
 });
 const progress = object({ programme: text, status: text, visits: listOf(visit) });

@@ -2,18 +2,28 @@ import { z } from 'zod';
 import { consultingStatus } from '../../rules/consulting/progress.js';
 import { sessionSchema } from '../../rules/consulting/schemas.js';
 import * as field from '../../rules/fields.js';
+import { onlyIfTrue } from '../../rules/voids/schemas.js';
 import { findPremises } from '../access.js';
 import { pageQuery } from '../http/paging.js';
 import { okReply, pageOf } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
 import { overviewPage } from './overview.js';
-import { toSession } from './present.js';
+import { sessionFor } from './present.js';
 import { progressWithAdvice } from './progress.js';
 import { overviewReply, programmesReply, sessionReply, wholeSessionReply } from './replies.js';
 import { saveSession } from './save.js';
-import { findSession, markSessionRead, sessionPage, wholeSession } from './sessions.js';
+import {
+  findSession,
+  markSessionRead,
+  readSession,
+  sessionPage,
+  wholeSession,
+} from './sessions.js';
 
-const sessionsQuery = pageQuery.extend({ premisesId: field.recordId.optional() });
+const sessionsQuery = pageQuery.extend({
+  premisesId: field.recordId.optional(),
+  voided: onlyIfTrue,
+});
 const overviewQuery = pageQuery.extend({
   status: field.choice(['inProgress', 'completed']).optional(),
 });
@@ -45,14 +55,14 @@ export default async function consultingRoutes(app) {
     async ({ user, query }) => {
       if (query.premisesId) await findPremises(db, user, query.premisesId);
       const page = await sessionPage(db, user, query);
-      return { ...page, items: page.items.map(toSession) };
+      return { ...page, items: page.items.map((row) => sessionFor(user, row)) };
     },
   );
 
   app.get(
     '/api/consulting-sessions/:id',
     { schema: { params: idParams, reply: wholeSessionReply } },
-    async ({ user, params }) => wholeSession(db, await findSession(db, user, params.id)),
+    ({ user, params }) => readSession(db, user, params.id),
   );
 
   app.post(

@@ -1,14 +1,15 @@
 import { dayInZone, instantInZone } from '../../rules/calendar.js';
-import { consultingStatus, sameSession, SESSION_FIELDS } from '../../rules/consulting/progress.js';
+import { sameSession, SESSION_FIELDS } from '../../rules/consulting/progress.js';
 import { mayAmend } from '../../rules/consulting/amendments.js';
 import { lockPremises } from '../access.js';
 import { logAction } from '../admin/auditLog.js';
 import { fulfilAppointment } from '../appointments/complete.js';
+import { nextNumber } from '../db/nextNumber.js';
 import { checkRevision } from '../db/revisions.js';
 import { badInput, conflict, forbidden } from '../http/errors.js';
 import { linkPhotos } from '../photos/links.js';
+import { storeStanding } from '../standing/store.js';
 import { contentColumns, contentOf } from './present.js';
-import { progressOf } from './progress.js';
 import { authorHasLeft, earlierVersions, noSuchSession, wholeSession } from './sessions.js';
 
 // A visit written up on a later day takes its place in the timeline at the end of its own day.
@@ -39,6 +40,7 @@ function publish(trx, { user, premises, id, input, now }) {
         recordedAt: version.updatedAt,
         occurredAt: occurredAt(input.date, version.updatedAt, user.government.timeZone),
         createdAt: now,
+        arrival: nextNumber(trx, 'consultingSessions', premises.id),
       })
       // The id is that of another premises' record.
       .onConflict((taken) => taken.column('id').doNothing())
@@ -97,16 +99,6 @@ async function checkAssessment(trx, { assessmentId, premisesId }) {
   if (known.type !== 'consulting') throw badInput({ assessmentId: 'notAConsultingAssessment' });
 }
 
-async function deriveStatus(trx, premises, now) {
-  const status = consultingStatus((await progressOf(trx, [premises.id])).get(premises.id));
-  if (status === premises.consultingStatus) return;
-  await trx
-    .updateTable('premises')
-    .set({ consultingStatus: status, changedAt: now })
-    .where('id', '=', premises.id)
-    .execute();
-}
-
 /** Publishes or amends. Returns the stored row, and the subjects to announce after commit. */
 export async function saveSession(trx, user, id, input) {
   const premises = await lockPremises(trx, user, input.premisesId);
@@ -124,6 +116,7 @@ export async function saveSession(trx, user, id, input) {
     );
   }
   if (stored && sameSession(contentOf(stored), input)) return { row: stored, changed: [] };
+  if (stored?.voidedAt) throw conflict('voided', 'This record has been voided.');
   if (input.date > dayInZone(now, user.government.timeZone)) {
     throw badInput({ date: 'dateInFuture' });
   }
@@ -138,6 +131,6 @@ export async function saveSession(trx, user, id, input) {
     await fulfilAppointment(trx, user, input);
   }
   await linkPhotos(trx, { user, premisesId: premises.id, photoIds: input.photoIds });
-  await deriveStatus(trx, premises, now);
+  await storeStanding(trx, premises.id);
   return { row, changed: ['consulting-sessions', ...(isRelinked ? ['appointments'] : [])] };
 }

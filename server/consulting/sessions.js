@@ -1,7 +1,8 @@
 import { inScope } from '../access.js';
 import { notFound } from '../http/errors.js';
 import { fetchPage } from '../http/paging.js';
-import { toSession, toVersion } from './present.js';
+import { isWithheld, notVoided } from '../voids/visibility.js';
+import { sessionFor, toSession, toVersion } from './present.js';
 
 export const noSuchSession = () => notFound('consulting record');
 
@@ -11,11 +12,11 @@ const visibleSessions = (db, user) =>
 export const findSession = (db, user, id) =>
   visibleSessions(db, user).where('id', '=', id).executeTakeFirstOrThrow(noSuchSession);
 
-export const sessionPage = (db, user, { premisesId, cursor, limit }) =>
+export const sessionPage = (db, user, { premisesId, voided, cursor, limit }) =>
   fetchPage(
-    visibleSessions(db, user).$if(Boolean(premisesId), (all) =>
-      all.where('premisesId', '=', premisesId),
-    ),
+    visibleSessions(db, user)
+      .$if(Boolean(premisesId), (all) => all.where('premisesId', '=', premisesId))
+      .$if(!voided, (all) => all.where(notVoided('consultingSessions'))),
     { by: ['occurredAt', 'id'], direction: 'desc', cursor, limit },
   );
 
@@ -38,6 +39,7 @@ const linkedReport = (db, { assessmentId, premisesId }) =>
     .where('id', '=', assessmentId)
     .where('premisesId', '=', premisesId)
     .where('type', '=', 'consulting')
+    .where(notVoided('reports'))
     .executeTakeFirst();
 
 export async function authorHasLeft(db, { officerId }) {
@@ -58,6 +60,11 @@ export async function wholeSession(db, row) {
     report: report ?? null,
     authorHasLeft: hasLeft,
   };
+}
+
+export async function readSession(db, user, id) {
+  const row = await findSession(db, user, id);
+  return isWithheld(user, row) ? sessionFor(user, row) : wholeSession(db, row);
 }
 
 /** Only the version that the operator saw is marked. Returns whether that is news. */

@@ -1,59 +1,77 @@
-import { afterMove } from '../../rules/corrections/effects.js';
+import { ENTRY_KINDS, findingReportIds } from '../../rules/corrections/history.js';
 import { correctionMoves, isClosed, mayEverMoveTo } from '../../rules/corrections/moves.js';
+import { later, runsBackwards } from '../../rules/history/order.js';
 import { inScope, lockPremises } from '../access.js';
+import { nextNumber } from '../db/nextNumber.js';
 import { conflict, forbidden, notFound } from '../http/errors.js';
 import { linkPhotos } from '../photos/links.js';
+import { storeStanding } from '../standing/store.js';
 import { presentCorrections } from './present.js';
-import { currentCorrections, fromRow, storeChanges } from './store.js';
+import { unclosedCorrections } from './rows.js';
 
-const EVENT_KINDS = { fixed: 'fixed', verified: 'verified', open: 'reopened' };
-
-async function findCorrection(trx, user, id) {
-  const row = await trx
+const findRow = (trx, user, id) =>
+  trx
     .selectFrom('corrections')
     .selectAll()
     .where('id', '=', id)
     .where(inScope(user, 'corrections'))
     .executeTakeFirstOrThrow(() => notFound('correction'));
-  return fromRow(row);
-}
+
+const findCorrection = async (trx, user, id) =>
+  (await presentCorrections(trx, [await findRow(trx, user, id)]))[0];
 
 /** A move sent again after a lost reply succeeds. Any other that does not fit is a conflict. */
-async function repeatedOrRefused(trx, correction, move) {
-  const [current] = await presentCorrections(trx, [correction]);
-  const last = current.history.find(({ revision }) => revision === current.revision);
+function repeatedOrRefused(current, move) {
+  const last = current.history.at(-1);
   const sameWords = last.note === move.note && last.photoIds.join() === move.photoIds.join();
-  if (last.kind === EVENT_KINDS[move.status] && sameWords) return correction;
+  if (last.kind === ENTRY_KINDS[move.status] && sameWords) return current;
   const message = `This correction has changed, and is now ${current.status}.`;
   throw conflict('correctionChanged', message, { current });
 }
 
-/** Marks a correction as fixed, verifies it or reopens it, and returns it. */
+async function storeMove(trx, { user, premises, correction, move }) {
+  const { lastReceivedAt } = premises;
+  const now = new Date().toISOString();
+  await trx
+    .insertInto('correctionMoves')
+    .values({
+      premisesId: premises.id,
+      number: nextNumber(trx, 'correctionMoves', premises.id),
+      itemCode: correction.itemCode,
+      status: move.status,
+      correctBy: move.correctBy ?? null,
+      actorName: user.displayName,
+      createdAt: now,
+      // Another process, whose clock is a little ahead, may have received what this answers.
+      countsAt: runsBackwards(lastReceivedAt, now) ? now : later(lastReceivedAt, now),
+      reportsSeen: premises.reportsReceived,
+      reportIds: JSON.stringify(findingReportIds(correction)),
+      note: move.note,
+      photoIds: JSON.stringify(move.photoIds),
+    })
+    .execute();
+}
+
+/** Marks a correction as fixed, verifies it or reopens it, and returns it as it is then shown. */
 export async function moveCorrection(trx, user, id, move) {
-  const { premisesId } = await findCorrection(trx, user, id);
+  const { premisesId } = await findRow(trx, user, id);
   if (!mayEverMoveTo(user.role, move.status)) {
     throw forbidden('An operator marks a correction as fixed; an officer verifies or reopens it.');
   }
   const premises = await lockPremises(trx, user, premisesId);
   // Read again: it may have changed while this transaction waited for the lock.
-  const before = await findCorrection(trx, user, id);
-  const { status, note, photoIds, revision = before.revision } = move;
-  if (revision !== before.revision || !correctionMoves(user.role, before.status).includes(status)) {
-    return repeatedOrRefused(trx, before, move);
-  }
+  const correction = await findCorrection(trx, user, id);
+  const { status, photoIds, revision = correction.revision } = move;
+  const isAllowed = correctionMoves(user.role, correction.status).includes(status);
+  if (revision !== correction.revision || !isAllowed) return repeatedOrRefused(correction, move);
 
-  const at = new Date().toISOString();
-  const current = await currentCorrections(trx, premisesId, at);
-  const isRival = (other) => other.itemCode === before.itemCode && !isClosed(other.status);
-  if (isClosed(before.status) && current.some(isRival)) {
+  const isRival = ({ itemCode }) => itemCode === correction.itemCode;
+  if (isClosed(correction.status) && (await unclosedCorrections(trx, premises)).some(isRival)) {
     throw conflict('anotherIsOpen', 'A newer correction of this item is already open.');
   }
 
-  const correction = { ...afterMove(before, move, at), revision: revision + 1 };
-  const correctBy = status === 'open' ? correction.correctBy : null;
-  const actorName = user.displayName;
-  const event = { kind: EVENT_KINDS[status], at, actorName, note, photoIds, correctBy };
-  await storeChanges(trx, { premises, current, changes: [{ correction, event }] });
+  await storeMove(trx, { user, premises, correction, move });
   await linkPhotos(trx, { user, premisesId, photoIds });
-  return correction;
+  await storeStanding(trx, premisesId);
+  return findCorrection(trx, user, id);
 }

@@ -1,30 +1,16 @@
 import { loadTemplate } from '../checklists/templates.js';
+import { fromRow, historyById } from './rows.js';
 
-async function historyById(db, ids) {
-  const history = new Map(ids.map((id) => [id, []]));
-  if (ids.length === 0) return history;
-  const events = await db
-    .selectFrom('correctionEvents')
-    .selectAll()
-    .where('correctionId', 'in', ids)
-    .orderBy('at')
-    .orderBy('revision')
-    .execute();
-  for (const { correctionId, photoIds, ...event } of events) {
-    history.get(correctionId).push({ ...event, photoIds: JSON.parse(photoIds) });
-  }
-  return history;
-}
-
-/** Corrections, each with its checklist item and its history, oldest entry first. */
-export async function presentCorrections(db, corrections) {
-  const ids = corrections.map(({ id }) => id);
-  const history = await historyById(db, ids);
+/** Corrections from their rows, each with its checklist item and its history, oldest entry first. */
+export async function presentCorrections(db, rows) {
+  const histories = await historyById(db, rows);
   const presented = [];
-  for (const correction of corrections) {
-    const { items } = await loadTemplate(db, correction.localGovId, correction.templateVersion);
-    const item = items.find(({ code }) => code === correction.itemCode);
-    presented.push({ ...correction, item, history: history.get(correction.id) });
+  for (const row of rows) {
+    const { items } = await loadTemplate(db, row.localGovId, row.templateVersion);
+    const item = items.find(({ code }) => code === row.itemCode);
+    const history = histories.get(row.id);
+    const { actorName: revisedBy, at: revisedAt } = history.at(-1);
+    presented.push({ ...fromRow(row), item, history, revisedBy, revisedAt });
   }
   return presented;
 }

@@ -11,7 +11,7 @@ const event = object({
 
 export const correctionReply = object({
   ...each(text, 'id', 'localGovId', 'premisesId', 'itemCode', 'status', 'reportId', 'reportType'),
-  ...each(text, 'openedAt', 'foundAt', 'failedAt'),
+  ...each(text, 'openedAt', 'foundAt', 'failedAt', 'revisedBy', 'revisedAt'),
   ...each(nullable(text), 'correctBy', 'fixedAt', 'closedAt'),
   ...each(number, 'revision', 'templateVersion'),
   byOfficer: boolean,

@@ -7,7 +7,6 @@ import { idParams } from '../http/validation.js';
 import { moveCorrection } from './move.js';
 import { presentCorrections } from './present.js';
 import { correctionReply } from './replies.js';
-import { fromRow } from './store.js';
 
 const listQuery = pageQuery.extend({ state: field.choice(['current', 'closed']).optional() });
 
@@ -26,7 +25,7 @@ export default async function correctionsRoutes(app) {
           ? { by: ['corrections.itemCode', 'corrections.id'] }
           : { by: ['corrections.openedAt', 'corrections.id'], direction: 'desc' };
       const page = await fetchPage(select, { ...order, cursor, limit });
-      return { ...page, items: await presentCorrections(db, page.items.map(fromRow)) };
+      return { ...page, items: await presentCorrections(db, page.items) };
     },
   );
 
@@ -39,7 +38,7 @@ export default async function correctionsRoutes(app) {
         .execute((trx) => moveCorrection(trx, user, params.id, body));
       const { localGovId, premisesId } = correction;
       app.announce('corrections', { localGovId, premisesId });
-      return (await presentCorrections(db, [correction]))[0];
+      return correction;
     },
   );
 }

@@ -2,6 +2,7 @@ import { addDays, dayInZone, startOfDay } from '../../rules/calendar.js';
 import { inScope } from '../access.js';
 import { presentPremisesList } from '../premises/present.js';
 import { countPremises, premisesPage } from '../premises/search.js';
+import { notVoided } from '../voids/visibility.js';
 
 const AVERAGE_DAYS = 90;
 const INELIGIBLE_LIMIT = 100;
@@ -31,6 +32,7 @@ async function recentAverage(db, user) {
     .selectFrom('reports')
     .select(({ fn }) => [fn.avg('total').as('average'), fn.countAll().as('count')])
     .where(inScope(user, 'reports'))
+    .where(notVoided('reports'))
     .where('submittedAt', '>=', startOfDay(averageFrom, timeZone))
     .executeTakeFirstOrThrow();
   return { averageTotal: average, reportCount: count, averageDays: AVERAGE_DAYS, averageFrom };

@@ -1,5 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { sql } from 'kysely';
+import { upgradeStandings } from '../standing/store.js';
 import { columnTypes, isPostgres, lockKey } from './engine.js';
 
 const FOLDER = new URL('migrations/', import.meta.url);
@@ -22,11 +23,15 @@ async function applyMissing(db) {
       .ifNotExists()
       .addColumn('name', type.text, (column) => column.primaryKey())
       .execute();
+    let needsReplay = false;
     for (const name of await pendingMigrations(trx)) {
-      const { up } = await import(new URL(`${name}.js`, FOLDER));
+      const { up, changesStanding } = await import(new URL(`${name}.js`, FOLDER));
       await up(trx, type);
       await trx.insertInto('migrations').values({ name }).execute();
+      needsReplay ||= changesStanding;
     }
+    // Only now, since the writer knows no tables but the latest.
+    if (needsReplay) await upgradeStandings(trx);
   });
 }
 

@@ -1,10 +1,10 @@
 import { dayInZone } from '../../rules/calendar.js';
 import { designationDecision, registeredDecision } from '../../rules/designation/acts.js';
-import { designationAfter } from '../../rules/designation/standing.js';
 import { lockPremises } from '../access.js';
 import { checkRevision, nextRevision } from '../db/revisions.js';
 import { badInput, conflict } from '../http/errors.js';
 import { presentPremisesInDetail } from '../premises/present.js';
+import { storeStanding } from '../standing/store.js';
 import { designationHistory } from './history.js';
 
 const CONFLICTS = {
@@ -28,18 +28,13 @@ async function storeDecision(trx, { user, premises, history, decision, reason })
     officerId: user.id,
     officerName: user.displayName,
     decidedAt,
+    // Entering a designation from paper answers no report.
+    reportsSeen: decision.act === 'register' ? 0 : premises.reportsReceived,
   };
   await trx.insertInto('designationActs').values(row).execute();
-  return trx
-    .updateTable('premises')
-    .set({
-      ...withFlag(designationAfter([row, ...history].reverse())),
-      ...nextRevision(premises, user),
-      changedAt: decidedAt,
-    })
-    .where('id', '=', premises.id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const revised = { ...nextRevision(premises, user), changedAt: decidedAt };
+  await trx.updateTable('premises').set(revised).where('id', '=', premises.id).execute();
+  return storeStanding(trx, premises.id);
 }
 
 /** Enters a designation from paper or a file, with only the dates given. Returns the row. */
@@ -54,6 +49,7 @@ export async function registerDesignation(trx, user, premises, entry) {
 const repeats = (request, last, { user, premises }) =>
   last !== undefined &&
   dayOf(last.decidedAt, user) === dayOf(Date.now(), user) &&
+  !premises.decisionAwaited &&
   premises.designationDecidedAt > (premises.officerSubmittedAt ?? '') &&
   Object.entries(request).every(([name, value]) => value == null || value === last[name]);
 

@@ -1,8 +1,9 @@
 import { dayInZone } from '../../rules/calendar.js';
-import { toSession } from '../consulting/present.js';
+import { sessionFor } from '../consulting/present.js';
 import { sessionPage } from '../consulting/sessions.js';
 import { encodeCursor, fetchPage } from '../http/paging.js';
-import { SUMMARY_COLUMNS, toSummary } from '../reports/summary.js';
+import { SUMMARY_COLUMNS, summaryFor } from '../reports/summary.js';
+import { notVoided } from '../voids/visibility.js';
 
 const reportsWithReads = (db, premisesId) =>
   db
@@ -11,22 +12,22 @@ const reportsWithReads = (db, premisesId) =>
     .where('premisesId', '=', premisesId);
 
 // A self-assessment is the operator's own work, and so never news to them.
-const reportEntry = (row, timeZone) => ({
+const reportEntry = (row, user) => ({
   kind: 'report',
   id: row.id,
   at: row.submittedAt,
-  day: dayInZone(row.submittedAt, timeZone),
-  unread: row.type !== 'self' && row.readAt === null,
-  record: toSummary(row),
+  day: dayInZone(row.submittedAt, user.government.timeZone),
+  unread: row.type !== 'self' && row.readAt === null && !row.voidedAt,
+  record: summaryFor(user, row),
 });
 
-const sessionEntry = (row) => ({
+const sessionEntry = (row, user) => ({
   kind: 'consulting',
   id: row.id,
   at: row.occurredAt,
   day: row.date,
-  unread: row.readAt === null,
-  record: toSession(row),
+  unread: row.readAt === null && !row.voidedAt,
+  record: sessionFor(user, row),
 });
 
 const newestFirst = (one, other) => (one.at + one.id < other.at + other.id ? 1 : -1);
@@ -40,11 +41,11 @@ export async function timelinePage(db, user, { premisesId, cursor, limit }) {
       cursor,
       limit,
     }),
-    sessionPage(db, user, { premisesId, cursor, limit }),
+    sessionPage(db, user, { premisesId, voided: true, cursor, limit }),
   ]);
   const merged = [
-    ...reports.items.map((row) => reportEntry(row, user.government.timeZone)),
-    ...sessions.items.map(sessionEntry),
+    ...reports.items.map((row) => reportEntry(row, user)),
+    ...sessions.items.map((row) => sessionEntry(row, user)),
   ].sort(newestFirst);
   const items = merged.slice(0, limit);
   const hasMore = merged.length > limit || reports.nextCursor || sessions.nextCursor;
@@ -56,7 +57,12 @@ export async function unreadCount(db, premisesId) {
     select.where('readAt', 'is', null).select((eb) => eb.fn.countAll().as('count'));
   const [reports, sessions] = await unread(reportsWithReads(db, premisesId))
     .where('type', '!=', 'self')
-    .unionAll(unread(db.selectFrom('consultingSessions').where('premisesId', '=', premisesId)))
+    .where(notVoided('reports'))
+    .unionAll(
+      unread(db.selectFrom('consultingSessions').where('premisesId', '=', premisesId)).where(
+        notVoided('consultingSessions'),
+      ),
+    )
     .execute();
   return reports.count + sessions.count;
 }

@@ -10,7 +10,7 @@ export async function linkPhotos(trx, { user, premisesId, photoIds }) {
     .onConflict((conflict) =>
       conflict
         .column('id')
-        .doUpdateSet({ used: 1 })
+        .doUpdateSet({ used: 1, voided: 0 })
         .where('photos.authorId', '=', user.id)
         .where('photos.premisesId', '=', premisesId),
     )

@@ -60,10 +60,11 @@ export async function storePhoto(trx, { id, user, premisesId, removed, upload, i
 
 /** The bytes in `column`, for the uploader or, once a record uses it, for the record's readers. */
 export async function readPhoto(db, user, id, column) {
+  const isOpen = { used: 1, ...(user.role === 'operator' && { voided: 0 }) };
   const { bytes, spareSince, createdAt } = await selectPhoto(db, id)
     .select([`${column} as bytes`, 'spareSince', 'createdAt'])
     .where(inScope(user, 'photos'))
-    .where((eb) => eb('used', '=', 1).or('authorId', '=', user.id))
+    .where((eb) => eb.and(isOpen).or('authorId', '=', user.id))
     .executeTakeFirstOrThrow(() => notFound('photo'));
   if (bytes) return bytes;
   // The device that held it may be lost. Should it arrive after all, it is taken.

@@ -1,16 +1,5 @@
 import { maySee } from '../access.js';
 
-const latestSelfReportId = (eb) =>
-  eb
-    .selectFrom('reports')
-    .select('reports.id')
-    .whereRef('reports.premisesId', '=', 'premises.id')
-    .where('reports.type', '=', 'self')
-    .orderBy('reports.submittedAt', 'desc')
-    .orderBy('reports.arrival', 'desc')
-    .limit(1)
-    .as('selfReportId');
-
 async function reportsById(db, ids) {
   if (ids.length === 0) return new Map();
   const rows = await db
@@ -26,7 +15,7 @@ export async function lastFindings(db, user, premisesIds) {
   // Scoped afterwards: in the query, it makes SQLite walk the government instead of the ids.
   const named = await db
     .selectFrom('premises')
-    .select((eb) => ['id as premisesId', 'localGovId', 'officerReportId', latestSelfReportId(eb)])
+    .select(['id as premisesId', 'localGovId', 'officerReportId', 'selfReportId'])
     .where('id', 'in', premisesIds)
     .execute();
   const premises = named.filter((row) => maySee(user, row));

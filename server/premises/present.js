@@ -20,6 +20,7 @@ export async function presentPremisesList(db, user, rows) {
     // A new owner sees nothing of the old one.
     if (user.role !== 'officer') row.predecessorId = null;
     row.termAssumed = asBoolean(row.termAssumed);
+    row.decisionAwaited = row.decisionAwaited === 1;
     row.designationExpired = hasExpired(row, today);
     row.nextAppointment = appointments.get(row.id) ?? null;
   }

@@ -33,6 +33,8 @@ export const premisesReply = object({
   ...each(nullable(text), 'earliestCorrectionDue', 'lastFollowUpAt', 'failedFollowUpAt'),
   ...result('last'),
   ...result('officer'),
+  selfReportId: nullable(text),
+  decisionAwaited: boolean,
   nextAppointment: nullable(upcomingReply),
 });
 

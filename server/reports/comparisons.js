@@ -1,19 +1,32 @@
+import { inOrderOfEvents } from '../../rules/history/order.js';
 import { changeSince, compareFindings, selfDifferences } from '../../rules/reports/findings.js';
 import { TREND_LENGTH } from '../../rules/reports/report.js';
 import { loadTemplate } from '../checklists/templates.js';
+import { notVoided } from '../voids/visibility.js';
 import { SUMMARY_COLUMNS } from './summary.js';
 
 // A report is compared only with those finished before it that the server already held, so an
-// older one that arrives late changes nothing in it.
-const reportsBefore = (db, row) =>
-  db
+// older one that arrives late changes nothing in it. The latest comes first.
+async function reportsBefore(db, row) {
+  const held = await db
     .selectFrom('reports')
-    .select(SUMMARY_COLUMNS)
+    .select(['id', 'type', 'submittedAt', 'createdAt'])
     .where('premisesId', '=', row.premisesId)
-    .where('submittedAt', '<=', row.submittedAt)
     .where('arrival', '<', row.arrival)
-    .orderBy('submittedAt', 'desc')
-    .orderBy('arrival', 'desc');
+    .where(notVoided('reports'))
+    .orderBy('arrival')
+    .execute();
+  const placed = inOrderOfEvents([...held, row], ({ submittedAt }) => submittedAt);
+  const inOrder = placed.map(({ record }) => record);
+  return inOrder.slice(0, inOrder.indexOf(row)).reverse();
+}
+
+async function rowsById(db, reports) {
+  if (reports.length === 0) return new Map();
+  const ids = reports.map(({ id }) => id);
+  const select = db.selectFrom('reports').select([...SUMMARY_COLUMNS, 'answers']);
+  return new Map((await select.where('id', 'in', ids).execute()).map((row) => [row.id, row]));
+}
 
 const heading = ({ id, type, submittedAt, total, verdict }) => ({
   id,
@@ -23,8 +36,7 @@ const heading = ({ id, type, submittedAt, total, verdict }) => ({
   verdict,
 });
 
-async function latestAssessment(db, localGovId, select) {
-  const row = await select.select('answers').limit(1).executeTakeFirst();
+async function withAnswers(db, localGovId, row) {
   if (!row) return null;
   const { items } = await loadTemplate(db, localGovId, row.templateVersion);
   return { row, items, answers: JSON.parse(row.answers) };
@@ -43,14 +55,17 @@ function findingsSince(current, earlier) {
  * officer evaluation, and an operator's with the previous report of any type.
  */
 export async function compareWithEarlier(db, row, current) {
-  const before = reportsBefore(db, row);
-  const latest = (select) => latestAssessment(db, row.localGovId, select);
-  const byOfficer = row.type !== 'self';
-  const [recent, baseline, self] = await Promise.all([
-    before.limit(TREND_LENGTH - 1).execute(),
-    latest(byOfficer ? before.where('type', '!=', 'self') : before),
-    byOfficer ? latest(before.where('type', '=', 'self')) : null,
-  ]);
+  const before = await reportsBefore(db, row);
+  const trend = before.slice(0, TREND_LENGTH - 1);
+  const compared =
+    row.type === 'self'
+      ? [before[0], undefined]
+      : [before.find(({ type }) => type !== 'self'), before.find(({ type }) => type === 'self')];
+  const rows = await rowsById(db, [...trend, ...compared].filter(Boolean));
+  const recent = trend.map(({ id }) => rows.get(id));
+  const [baseline, self] = await Promise.all(
+    compared.map((report) => withAnswers(db, row.localGovId, rows.get(report?.id))),
+  );
   const [previous] = recent;
   return {
     previous: previous ? { ...heading(previous), change: changeSince(row, previous) } : null,

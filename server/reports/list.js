@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
 import { addDays, startOfDay } from '../../rules/calendar.js';
 import { findPremises, inScope } from '../access.js';
+import { forbidden } from '../http/errors.js';
 import { fetchPage } from '../http/paging.js';
-import { SUMMARY_COLUMNS, toSummary } from './summary.js';
+import { notVoided } from '../voids/visibility.js';
+import { SUMMARY_COLUMNS, summaryFor } from './summary.js';
 
 const NEWEST_FIRST = { by: ['submittedAt', 'id'], direction: 'desc' };
 
@@ -11,10 +13,15 @@ const unindexed = (column) => sql`${sql.ref(column)} || ''`;
 
 /** `from` and `to` are days in the government's zone, both included. */
 export async function listReports(db, user, query) {
-  const { premisesId, type, verdict, from, to, cursor, limit } = query;
+  const { premisesId, type, verdict, from, to, voided, voidRequested, cursor, limit } = query;
+  if (voidRequested && user.role === 'operator') throw forbidden('Only officers see these.');
   const { timeZone } = user.government;
   let select = db.selectFrom('reports').select(SUMMARY_COLUMNS).where(inScope(user, 'reports'));
   if (premisesId) select = select.where('premisesId', '=', premisesId);
+  // Filtering by verdict would tell an operator that of a withheld report.
+  const withVoided = voided && !(verdict && user.role === 'operator');
+  if (!withVoided) select = select.where(notVoided('reports'));
+  if (voidRequested) select = select.where('voidRequestedAt', 'is not', null);
   const columnOf = premisesId || user.premisesId ? unindexed : sql.ref;
   if (type) select = select.where(columnOf('type'), '=', type);
   if (verdict) select = select.where(columnOf('verdict'), '=', verdict);
@@ -24,5 +31,5 @@ export async function listReports(db, user, query) {
   const { items, nextCursor } = await fetchPage(select, { ...NEWEST_FIRST, cursor, limit });
   // Someone else's premises is a 404, not an empty list.
   if (items.length === 0 && premisesId) await findPremises(db, user, premisesId);
-  return { items: items.map(toSummary), nextCursor };
+  return { items: items.map((row) => summaryFor(user, row)), nextCursor };
 }

@@ -3,10 +3,11 @@ import { inScope } from '../access.js';
 import { loadTemplate } from '../checklists/templates.js';
 import { correctionsSummary } from '../corrections/summary.js';
 import { notFound } from '../http/errors.js';
+import { isWithheld } from '../voids/visibility.js';
 import { compareWithEarlier } from './comparisons.js';
-import { toSummary } from './summary.js';
+import { summaryFor, toSummary } from './summary.js';
 
-const findReport = (db, user, id) =>
+export const findReport = (db, user, id) =>
   db
     .selectFrom('reports')
     .selectAll()
@@ -24,9 +25,15 @@ export async function markReportRead(db, user, id) {
   return { ok: true };
 }
 
-/** The whole report. Of all it holds, only `corrections` ever changes. */
+const voidRequestOf = (row, user) =>
+  row.voidRequestedAt && user.role === 'officer'
+    ? { at: row.voidRequestedAt, reason: row.voidRequestReason }
+    : null;
+
+/** The whole report. Its answers and its result never change. */
 export async function readReport(db, user, id) {
   const row = await findReport(db, user, id);
+  if (isWithheld(user, row)) return summaryFor(user, row);
   const { items } = await loadTemplate(db, row.localGovId, row.templateVersion);
   const answers = JSON.parse(row.answers);
   const [comparisons, corrections] = await Promise.all([
@@ -42,5 +49,6 @@ export async function readReport(db, user, id) {
     items: reportItems(items, answers),
     ...comparisons,
     corrections,
+    voidRequest: voidRequestOf(row, user),
   };
 }

@@ -1,6 +1,7 @@
 import { answerReply } from '../assessments/replies.js';
 import { itemReply } from '../checklists/replies.js';
 import { boolean, each, extend, listOf, nullable, number, object, text } from '../http/replies.js';
+import { voidFields } from '../voids/visibility.js';
 
 const heading = object({ ...each(text, 'id', 'type', 'submittedAt', 'verdict'), total: number });
 
@@ -14,6 +15,7 @@ export const reportSummaryReply = extend(heading, {
   reasons: listOf(text),
   reasonDetails: listOf(object({ kind: text, itemCode: text, total: number, passMark: number })),
   createdAt: text,
+  ...voidFields,
 });
 
 const comparison = object({
@@ -34,4 +36,5 @@ export const reportReply = extend(reportSummaryReply, {
   comparison: nullable(comparison),
   selfComparison: nullable(object({ since: heading, differences })),
   corrections: object({ total: number, verified: number }),
+  voidRequest: nullable(object(each(text, 'at', 'reason'))),
 });

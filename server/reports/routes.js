@@ -1,5 +1,6 @@
 import { submissionSchema } from '../../rules/assessments/schemas.js';
 import { REPORT_FILTERS } from '../../rules/reports/schemas.js';
+import { onlyIfTrue } from '../../rules/voids/schemas.js';
 import { ASSESSMENT_BODY_LIMIT } from '../assessments/accept.js';
 import { assessmentReply } from '../assessments/replies.js';
 import { pageQuery } from '../http/paging.js';
@@ -16,7 +17,8 @@ const submitting = {
   reply: reportSummaryReply,
   current: assessmentReply,
 };
-const list = { querystring: pageQuery.extend(REPORT_FILTERS), reply: pageOf(reportSummaryReply) };
+const listQuery = pageQuery.extend({ ...REPORT_FILTERS, voidRequested: onlyIfTrue });
+const list = { querystring: listQuery, reply: pageOf(reportSummaryReply) };
 const detail = { params: idParams, reply: reportReply };
 
 export default async function reportsRoutes(app) {

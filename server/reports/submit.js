@@ -5,9 +5,9 @@ import { acceptAssessment } from '../assessments/accept.js';
 import { endSubmittedDraft } from '../assessments/drafts.js';
 import { isStaleSubmission } from '../assessments/edits.js';
 import { alreadySubmitted, staleDraft } from '../assessments/stored.js';
-import { recordCorrections } from '../corrections/record.js';
 import { notFound } from '../http/errors.js';
 import { linkPhotos } from '../photos/links.js';
+import { storeStandingAfterReport } from '../standing/store.js';
 import { SUMMARY_COLUMNS, toSummary } from './summary.js';
 
 function reportRow({ id, user, premises, template, assessment, now }) {
@@ -17,7 +17,7 @@ function reportRow({ id, user, premises, template, assessment, now }) {
     ...{ id, type, templateVersion, attendees, startedAt, submittedAt, ...result },
     localGovId: premises.localGovId,
     premisesId: premises.id,
-    arrival: premises.reportCount + 1,
+    arrival: premises.reportsReceived + 1,
     // Names are copied, so that a later change of name leaves the report as it was.
     premisesName: premises.name,
     bizRegNo: premises.bizRegNo ?? '',
@@ -31,48 +31,20 @@ function reportRow({ id, user, premises, template, assessment, now }) {
   };
 }
 
-/** A premises shows the assessment finished last, which need not be the one that arrived last. */
-function premisesChanges(premises, row) {
-  const isLatest = (heldSince) => row.submittedAt >= (heldSince ?? '');
-  const result = (prefix) =>
-    isLatest(premises[`${prefix}SubmittedAt`]) && {
-      [`${prefix}ReportId`]: row.id,
-      [`${prefix}Total`]: row.total,
-      [`${prefix}Eligible`]: row.eligible,
-      [`${prefix}Verdict`]: row.verdict,
-      [`${prefix}Type`]: row.type,
-      [`${prefix}SubmittedAt`]: row.submittedAt,
-    };
-  const isLastFollowUp = row.type === 'followUp' && isLatest(premises.lastFollowUpAt);
-  // A decision taken while a failed follow-up waited on a device did not know of it.
-  const outdatesDecision =
-    isLastFollowUp && !row.eligible && premises.designationDecidedAt > row.submittedAt;
-  return {
-    reportCount: row.arrival,
-    changedAt: row.createdAt,
-    ...result('last'),
-    ...(row.type !== 'self' && result('officer')),
-    ...(isLastFollowUp && {
-      lastFollowUpAt: row.submittedAt,
-      failedFollowUpAt: row.eligible ? null : row.submittedAt,
-    }),
-    ...(outdatesDecision && { designationDecidedAt: null }),
-  };
-}
-
-async function storeReport(trx, premises, row) {
-  // The premises' lock does not cover the same id sent for another premises at the same moment.
-  await trx
+// The premises' lock does not cover the same id sent for another premises at the same moment.
+const storeReport = (trx, row) =>
+  trx
     .insertInto('reports')
     .values(row)
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(() => notFound('assessment'));
-  await trx
-    .updateTable('premises')
-    .set(premisesChanges(premises, row))
-    .where('id', '=', premises.id)
-    .execute();
+
+// A copy of a voided report keeps the original's time.
+async function withTimeOfOriginal(trx, id, assessment) {
+  const draft = trx.selectFrom('drafts').select('finishedAt').where('id', '=', id);
+  const { finishedAt } = await draft.executeTakeFirstOrThrow();
+  return { ...assessment, submittedAt: finishedAt ?? assessment.submittedAt };
 }
 
 async function sameReportAgain(trx, stored, assessment) {
@@ -88,14 +60,15 @@ export async function submitAssessment(trx, { user, id, input }) {
   if (stored?.status === 'submitted') return sameReportAgain(trx, stored, assessment);
   if (stored && isStaleSubmission(stored, assessment)) throw staleDraft(stored);
 
-  const row = reportRow({ id, user, ...accepted });
-  await storeReport(trx, premises, row);
+  const dated = stored ? await withTimeOfOriginal(trx, id, assessment) : assessment;
+  const row = reportRow({ id, user, ...accepted, assessment: dated });
+  await storeReport(trx, row);
   if (stored) await endSubmittedDraft(trx, { user, stored, assessment });
 
   const report = toSummary(row);
   const { answers } = assessment;
   await linkPhotos(trx, { user, premisesId: premises.id, photoIds: photoIdsOf(answers) });
-  const { items } = template;
-  const correctionsChanged = await recordCorrections(trx, { report, items, answers, premises });
+  const fact = { ...report, arrival: row.arrival, items: template.items, answers };
+  const correctionsChanged = await storeStandingAfterReport(trx, premises, fact);
   return { report, changed: correctionsChanged ? ['reports', 'corrections'] : ['reports'] };
 }

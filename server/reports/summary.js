@@ -1,7 +1,7 @@
 import { RESULT_FIELDS } from '../../rules/reports/report.js';
+import { isWithheld, VOID_COLUMNS, voidOf, withheld } from '../voids/visibility.js';
 
-/** What a list shows of a report: all but its answers. */
-export const SUMMARY_COLUMNS = [
+const SHOWN_COLUMNS = [
   'id',
   'premisesId',
   'premisesName',
@@ -15,11 +15,19 @@ export const SUMMARY_COLUMNS = [
   'createdAt',
 ];
 
+/** What a list shows of a report: all but its answers. */
+export const SUMMARY_COLUMNS = [...SHOWN_COLUMNS, ...VOID_COLUMNS];
+
 export function toSummary(row) {
-  const summary = { assessmentId: row.id };
-  for (const column of SUMMARY_COLUMNS) summary[column] = row[column];
+  const summary = { assessmentId: row.id, voided: voidOf(row) };
+  for (const column of SHOWN_COLUMNS) summary[column] = row[column];
   summary.eligible = row.eligible === 1;
   summary.reasonDetails = JSON.parse(row.reasonDetails);
   summary.reasons = JSON.parse(row.reasons);
   return summary;
 }
+
+export const summaryFor = (user, row) =>
+  isWithheld(user, row)
+    ? withheld(row, { type: row.type, submittedAt: row.submittedAt })
+    : toSummary(row);

@@ -17,4 +17,4 @@ export const findingsAt = (id) => ({
 export const OFFLINE_PREMISES_PATH = '/api/offline-day/premises';
 export const OFFLINE_FINDINGS_PATH = '/api/offline-day/findings';
 export const OFFLINE_COPY_KEY = ['offlineCopy'];
-export const offlineFindingsKey = (id, reportCount) => ['offlineFindings', id, reportCount];
+export const offlineFindingsKey = (id, reportIds) => ['offlineFindings', id, reportIds];

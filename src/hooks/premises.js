@@ -81,11 +81,11 @@ export function useLastFindings(premisesId) {
     enabled: Boolean(premisesId) && user.role === 'officer',
   });
   const copy = useOfflineCopy();
-  const { reportCount, savedAt } = copy?.findings[premisesId] ?? {};
+  const { reportIds, savedAt } = copy?.findings[premisesId] ?? {};
   const { data: stored } = useQuery({
-    queryKey: offlineFindingsKey(premisesId, reportCount),
+    queryKey: offlineFindingsKey(premisesId, reportIds),
     queryFn: () => offlineCopyOf(user.id).readFindings(premisesId),
-    enabled: Boolean(reportCount),
+    enabled: Boolean(reportIds),
     gcTime: 0,
     meta: { persist: false },
   });

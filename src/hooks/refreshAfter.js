@@ -11,6 +11,7 @@ const FOLLOWS = {
   government: ['accounts', 'admin', 'premises', 'dashboard', 'reports', 'appointments'],
   accounts: ['admin'],
   photos: [],
+  voids: [],
   templates: ['admin'],
 };
 

@@ -1,23 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { reportItems, reportResult } from '../../rules/reports/report.js';
 import { reportById, reportList } from '../api/reports';
 import { useUser } from '../stores/session';
 import { useTemplate } from './checklists';
 import { useDraftsReady, useSubmission } from './outbox';
-import { queryOf, usePagedQuery, usePolling } from './queries';
-
-// Once a report is here, only its corrections can still change.
-const isSettled = (report) => report && report.corrections.verified === report.corrections.total;
-
-function useStoredReport(id, enabled) {
-  const { subscribed, refetchInterval } = usePolling();
-  return useQuery({
-    ...queryOf(reportById(id)),
-    refetchInterval: ({ state }) => !isSettled(state.data) && refetchInterval,
-    subscribed,
-    enabled,
-  });
-}
+import { usePagedQuery, usePolledQuery } from './queries';
 
 function useProvisionalReport({ id, content, sentAt } = {}) {
   const authorName = useUser().displayName;
@@ -40,11 +26,11 @@ export function useReport(id) {
   const submission = useSubmission(id);
   // A refused submission is not waited for: another device may have made the report of this id.
   const isWaiting = submission?.state === 'queued';
-  const stored = useStoredReport(id, useDraftsReady() && !isWaiting);
+  const stored = usePolledQuery({ ...reportById(id), enabled: useDraftsReady() && !isWaiting });
   const provisional = useProvisionalReport(submission);
   return submission && !stored.data ? provisional : stored;
 }
 
-/** Reports, newest first, as `items`. Takes premisesId, type, verdict, from, to and limit. */
+/** Reports, newest first, as `items`. Takes the API's filters and `limit`. */
 export const useReports = (filters = {}, options = {}) =>
   usePagedQuery({ ...reportList, params: filters, poll: true, ...options });

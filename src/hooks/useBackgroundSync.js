@@ -10,6 +10,7 @@ import { queryClient } from './queryClient';
 import { refreshAfter } from './refreshAfter';
 import { useDraftActions } from './outbox';
 import useLiveUpdates from './useLiveUpdates';
+import { useDropVoided } from './voids';
 
 const REACTIONS = {
   delivered({ entry, reply }, { kinds }) {
@@ -42,6 +43,7 @@ const REACTIONS = {
 export default function useBackgroundSync() {
   const outbox = useDraftActions();
   useLiveUpdates();
+  useDropVoided();
 
   useEffect(() => {
     // Leaving the app saves the last edits; coming back looks for another device's.

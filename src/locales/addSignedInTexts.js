@@ -16,6 +16,7 @@ const NAMESPACES = {
   photos: { en: require('./en/photos.json'), ko: require('./ko/photos.json') },
   premises: { en: require('./en/premises.json'), ko: require('./ko/premises.json') },
   reports: { en: require('./en/reports.json'), ko: require('./ko/reports.json') },
+  voids: { en: require('./en/voids.json'), ko: require('./ko/voids.json') },
 };
 
 for (const [namespace, languages] of Object.entries(NAMESPACES)) {

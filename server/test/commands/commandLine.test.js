@@ -78,3 +78,16 @@ test('wrong settings, a taken port or a newer database stop it with one line', a
   await db.insertInto('migrations').values({ name: '999-future' }).execute();
   await assertStops(serve(), /newer release/);
 });
+
+test('rebuild says how many premises it put right, and refuses without a database', async (t) => {
+  const site = await createSite(t, 'SQLite');
+  await assertStops(site.run(['rebuild']), /There is no database/);
+  const server = await site.open();
+  const g = await server.government();
+  await g.addPremises();
+  const own = server.db.updateTable('premises').where('id', '=', g.premises.id);
+  await own.set({ designation: 'revoked' }).execute();
+  const { stdout } = await site.run(['rebuild', '--json']);
+  assert.deepEqual(JSON.parse(stdout), { premises: 2, changed: 1 });
+  assert.match((await site.run(['rebuild'])).stdout, /2 premises .* 0 changed/);
+});

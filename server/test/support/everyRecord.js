@@ -3,6 +3,7 @@ import { accessRows, allowedMembers, sendAs } from './accessRows.js';
 import { sessionBody, sessionUrl } from './consulting.js';
 import { plainPicture } from './pictures.js';
 import { makeReport } from './reports.js';
+import { voidRecord } from './voids.js';
 
 // These would sign the sample's own accounts out, or take away what was just made.
 const UNDOING = /^DELETE|\/auth\/|\/admin\/users\//;
@@ -23,6 +24,7 @@ export async function fillWithEveryRecord(g) {
     if (row.route.startsWith('GET')) reads.push({ member, url: call.url });
   }
   await g.lead.post('/auth/login', { loginId: g.lead.loginId, password: g.lead.password });
+  await voidRecord(g.lead, await makeReport(g, { basic: { B04: 'correction' } }));
   const amended = sessionUrl(randomUUID());
   for (const findings of ['Greasy hood', 'Greasy hood and filter']) {
     await g.officer.put(amended, sessionBody(g.premises, { findings }));

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { mayAmend } from '../../../rules/consulting/amendments.js';
+import { mayVoidSession } from '../../../rules/voids/rights.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
@@ -16,9 +17,14 @@ import useFormat from '../../hooks/useFormat';
 import { useMarkSessionRead } from '../../hooks/useMarkRead';
 import { useUser } from '../../stores/session';
 import { describeSession, sessionTitle } from '../../utils/i18n/consulting';
+import VoidButton from '../voids/VoidButton';
+import VoidedNotice from '../voids/VoidedNotice';
+import WithheldRecord from '../voids/WithheldRecord';
 import ConsultingActions from './ConsultingActions';
 import DraftNotice from '../outbox/DraftNotice';
 import EarlierVersions from './EarlierVersions';
+
+const SUBJECT = 'consulting-sessions';
 
 function Receipt({ readAt }) {
   const { t } = useTranslation('consulting');
@@ -53,9 +59,11 @@ export default function ConsultingRecordScreen({ route, navigation }) {
   const format = useFormat();
   const user = useUser();
   const query = useConsultingRecord(id);
-  const session = hasData(query) ? query.data : undefined;
+  const session = hasData(query) && !query.data.withheld ? query.data : undefined;
   const words = session && describeSession(session, t, format);
-  const isAmendable = session && mayAmend(user, session) && session.unsent !== 'refused';
+  const stands = session && !session.voided;
+  const mayVoid = session && !session.unsent && mayVoidSession(user, session);
+  const isAmendable = stands && mayAmend(user, session) && session.unsent !== 'refused';
   useMarkSessionRead(session);
 
   const controls = (words?.edited || session?.report || isAmendable) && (
@@ -79,13 +87,18 @@ export default function ConsultingRecordScreen({ route, navigation }) {
       title={t('common:routes.ConsultingRecord')}
       desk
       narrow
-      footer={session && <ConsultingActions session={session} words={words} />}
+      footer={stands && <ConsultingActions session={session} words={words} />}
     >
       <DraftNotice id={id} />
-      <QueryState query={query}>
+      <QueryState
+        query={query}
+        isEmpty={({ withheld }) => withheld}
+        empty={<WithheldRecord subject={SUBJECT} />}
+      >
         {({ unsent, readAt, photoIds, versions, later }) => (
           <>
-            {user.role === 'officer' && !unsent && <Receipt readAt={readAt} />}
+            {!stands && <VoidedNotice subject={SUBJECT} record={session} mayUndo={mayVoid} />}
+            {user.role === 'officer' && stands && !unsent && <Receipt readAt={readAt} />}
             <ConsultingSheet title={sessionTitle(session, t)} {...{ words, photoIds, controls }} />
             {later && (
               <ConsultingSheet
@@ -95,6 +108,11 @@ export default function ConsultingRecordScreen({ route, navigation }) {
               />
             )}
             <EarlierVersions versions={versions} authorName={session.officerName} />
+            {stands && mayVoid && (
+              <Row>
+                <VoidButton subject={SUBJECT} record={session} />
+              </Row>
+            )}
           </>
         )}
       </QueryState>

@@ -12,6 +12,7 @@ import Row from '../../components/Row';
 import Section from '../../components/Section';
 import { useDashboard } from '../../hooks/dashboard';
 import { useUser } from '../../stores/session';
+import VoidRequests from '../voids/VoidRequests';
 import { ConsultingFigures, KeyFigures } from './AreaFigures';
 import IneligiblePremises from './IneligiblePremises';
 import OpenDrafts from '../outbox/OpenDrafts';
@@ -58,6 +59,7 @@ export default function OfficerDashboardScreen({ navigation }) {
     <Page title={t('common:routes.OfficerDashboard')} header={header} onRefresh={query.refetch}>
       <OutboxBanner />
       <OpenDrafts />
+      {isAdmin && <VoidRequests />}
       <QueryState
         query={query}
         isEmpty={(figures) => figures.premisesCount === 0}

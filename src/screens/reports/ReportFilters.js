@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { usableFilters } from '../../../rules/reports/schemas.js';
 import { ASSESSMENT_TYPES, REPORT_VERDICTS } from '../../../rules/vocabulary.js';
+import Checkbox from '../../components/Checkbox';
 import Column from '../../components/Column';
 import DateField from '../../components/DateField';
 import PremisesPicker from '../../forms/premises/PremisesPicker';
@@ -11,7 +12,7 @@ import FilterChoice from '../../forms/FilterChoice';
 export default function ReportFilters({ filters, onChange }) {
   const { t } = useTranslation('reports');
   const usable = usableFilters(filters);
-  const { premisesId, type, verdict, from, to } = usable;
+  const { premisesId, type, verdict, from, to, voided } = usable;
   const premises = usePremises(premisesId);
   const setter = (name) => (value) => onChange({ [name]: value || undefined });
   const dayField = (name) => ({
@@ -46,6 +47,12 @@ export default function ReportFilters({ filters, onChange }) {
       />
       <DateField {...dayField('from')} />
       <DateField {...dayField('to')} {...(to < from && { error: t('list.endBeforeStart') })} />
+      <Checkbox
+        asSwitch
+        label={t('voids:include')}
+        value={voided === 'true'}
+        onChange={(on) => setter('voided')(on && 'true')}
+      />
     </Column>
   );
 }

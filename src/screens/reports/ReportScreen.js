@@ -17,6 +17,8 @@ import { layout } from '../../theme';
 import describeReport from '../../utils/i18n/reports/document';
 import DesignationPrompt from '../designation/DesignationPrompt';
 import DraftNotice from '../outbox/DraftNotice';
+import { ReportVoidAction, ReportVoidNotice } from '../voids/ReportVoiding';
+import WithheldRecord from '../voids/WithheldRecord';
 import ReportActions from './ReportActions';
 
 function useReportWords(report) {
@@ -46,14 +48,14 @@ function Subject({ words, onPress }) {
 }
 
 const isFailedFollowUp = (report) =>
-  report.type === 'followUp' && !report.eligible && !report.provisional;
+  report.type === 'followUp' && !report.eligible && !report.provisional && !report.voided;
 
 export default function ReportScreen({ route, navigation }) {
   const { t } = useTranslation('reports');
   const isOfficer = useUser().role === 'officer';
   const { id } = route.params;
   const query = useReport(id);
-  const report = hasData(query) ? query.data : undefined;
+  const report = hasData(query) && !query.data.withheld ? query.data : undefined;
   const words = useReportWords(report);
   useMarkReportRead(report);
   const goTo = (screen) => () => navigation.navigate(screen, { id: report.premisesId });
@@ -62,12 +64,17 @@ export default function ReportScreen({ route, navigation }) {
     <Page
       desk
       title={t('common:routes.Report')}
-      footer={report && <ReportActions report={report} words={words} />}
+      footer={report && !report.voided && <ReportActions report={report} words={words} />}
     >
       <DraftNotice id={id} />
-      <QueryState query={query}>
+      <QueryState
+        query={query}
+        isEmpty={({ withheld }) => withheld}
+        empty={<WithheldRecord subject="reports" />}
+      >
         {() => (
           <>
+            <ReportVoidNotice report={report} />
             <Subject words={words} onPress={isOfficer && goTo('PremisesDetail')} />
             <ReportResult
               {...{ report, words }}
@@ -77,6 +84,7 @@ export default function ReportScreen({ route, navigation }) {
                 isFailedFollowUp(report) && <DesignationPrompt premisesId={report.premisesId} />
               }
             />
+            <ReportVoidAction report={report} />
             <ReportDocument key={id} words={words} />
           </>
         )}

@@ -13,10 +13,14 @@ import downloadPremises from './downloadPremises.js';
 // Raise this when what is stored changes its shape: an older copy is then downloaded afresh.
 const FORMAT = 1;
 
+// A premises' findings are those of these two reports, which a new one or a void replaces.
+const reportIdsOf = ({ officerReportId, selfReportId }) =>
+  [officerReportId, selfReportId].filter(Boolean).join();
+
 /**
  * One officer's copy of the premises and of their last findings. The store's `copy` is null, or
  * `{premises, total, savedAt, findings}`, where `findings` maps the id of each premises whose
- * findings are stored to `{reportCount, versions, savedAt}`.
+ * findings are stored to `{reportIds, versions, savedAt}`.
  */
 export default function createOfflineCopy({ api, storage, userId }) {
   const store = createStore(() => ({ copy: null }));
@@ -62,16 +66,16 @@ export default function createOfflineCopy({ api, storage, userId }) {
 
   async function saveFindings(copy, needed) {
     const findings = { ...copy.findings };
-    const stale = needed.filter((one) => one.reportCount !== (findings[one.id]?.reportCount ?? 0));
+    const stale = needed.filter((one) => reportIdsOf(one) !== (findings[one.id]?.reportIds ?? ''));
     for (let first = 0; first < stale.length; first += FINDINGS_PER_REQUEST) {
       const batch = stale.slice(first, first + FINDINGS_PER_REQUEST);
-      const counts = new Map(batch.map(({ id, reportCount }) => [id, reportCount]));
-      const body = { premisesIds: [...counts.keys()] };
+      const reportIds = new Map(batch.map((one) => [one.id, reportIdsOf(one)]));
+      const body = { premisesIds: [...reportIds.keys()] };
       for (const item of (await api.post(OFFLINE_FINDINGS_PATH, body)).items) {
         await write(item.premisesId, JSON.stringify(item));
         const versions = [item.officer, item.self].filter(Boolean).map((it) => it.templateVersion);
         findings[item.premisesId] = {
-          reportCount: counts.get(item.premisesId),
+          reportIds: reportIds.get(item.premisesId),
           versions,
           savedAt: copy.savedAt,
         };

@@ -105,7 +105,7 @@ const stepsOf = (actions) =>
 
 async function startDay(server, g) {
   for (const table of [...TABLES].reverse()) await server.db.deleteFrom(table).execute();
-  await server.db.updateTable('premises').set({ reportCount: 0 }).execute();
+  await server.db.updateTable('premises').set({ reportCount: 0, reportsReceived: 0 }).execute();
   const [phone, computer] = [0, 1].map(() => createDevice(server.app, g.officer));
   const day = {
     g,

@@ -12,6 +12,7 @@ import useFormat from '../../../hooks/useFormat';
 import { spacing } from '../../../theme';
 import { sessionTitle } from '../../../utils/i18n/consulting';
 import PhotoStrip from '../photos/PhotoStrip';
+import VoidedCard from '../voids/VoidedCard';
 import ReadMark from './ReadMark';
 
 const PREVIEW_LINES = 3;
@@ -20,6 +21,10 @@ const PREVIEW_LINES = 3;
 export default function ConsultingCard({ session, underDayHeading, onPress }) {
   const { t } = useTranslation('consulting');
   const format = useFormat();
+  if (session.voided) {
+    const title = session.withheld ? t('common:routes.ConsultingRecord') : sessionTitle(session, t);
+    return <VoidedCard record={session} details={session.officerName} {...{ title, onPress }} />;
+  }
   const passages = ['findings', 'recommendations'].filter((name) => session[name].trim());
   return (
     <Card tone={session.final ? 'good' : 'info'}>

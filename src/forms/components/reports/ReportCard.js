@@ -7,6 +7,7 @@ import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import Row from '../../../components/Row';
+import VoidedCard from '../voids/VoidedCard';
 import VerdictChip from './VerdictChip';
 import wholeDates from '../../../components/wholeDates';
 
@@ -20,15 +21,19 @@ export default function ReportCard({ report, showPremises, underDayHeading, chil
     showPremises && type,
     report.type !== 'self' && report.authorName,
     format[underDayHeading ? 'time' : 'dateTime'](report.submittedAt),
-  ];
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const title = showPremises ? report.premisesName : type;
   const open = () => navigation.navigate('Report', { id: report.id });
+  if (report.voided) return <VoidedCard record={report} {...{ title, details }} onPress={open} />;
 
   return (
     <Card tone={VERDICT_TONES[report.verdict]} onPress={open}>
       <Row wrap={false} gap="md">
         <Column gap="xs" style={styles.about}>
-          <AppText variant="cardTitle">{showPremises ? report.premisesName : type}</AppText>
-          <AppText variant="secondary">{wholeDates(details.filter(Boolean).join(' · '))}</AppText>
+          <AppText variant="cardTitle">{title}</AppText>
+          <AppText variant="secondary">{wholeDates(details)}</AppText>
         </Column>
         <Column gap="xs">
           <AppText variant="caption" align="right">
