@@ -18,8 +18,8 @@ const APP_LAYERS = {
 
 // Components know no subject and no server, which these files do not either.
 const FOR_COMPONENTS = {
-  hooks: ['useClock.js', 'useWideScreen.js'],
-  stores: ['toast.js', 'confirm.js'],
+  hooks: ['useAnnouncement.js', 'useClock.js', 'useWideScreen.js'],
+  stores: ['toast.js', 'confirm.js', 'dialogs.js'],
 };
 
 const appZones = Object.entries(APP_LAYERS).flatMap(([layer, allowed]) =>

@@ -10,3 +10,5 @@ export const DESIGNATIONS = ['none', 'designated', 'revoked'];
 export const PROGRAMMES = ['designation', 'cleaning', 'organising', 'foodPoisoning'];
 export const CONSULTING_STATUSES = ['notStarted', 'inProgress', 'completed'];
 export const SECURITY_EVENTS = ['signIn', 'failure', 'download'];
+
+export const FIRST_GOVERNMENT_NAME = 'My district';

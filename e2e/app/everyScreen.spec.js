@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { seedDemo } from '../../scripts/demo/seedDemo.js';
-import { expectFitsLargeText } from '../support/largeText.js';
+import { expectFitsLargeText, expectWholeWordsOnTablet } from '../support/largeText.js';
 import { expect, expectAccessible, signIn, SMALL_PHONE, test } from '../support/test.js';
 import { TOURS, visit } from '../support/tour.js';
 
@@ -34,6 +34,7 @@ for (const [role, tour] of Object.entries(TOURS)) {
       await test.step(screen.name, async () => {
         await visit(page, screen);
         await expectAccessible(page, [SMALL_PHONE]);
+        await expectWholeWordsOnTablet(page);
         await expectFitsLargeText(page);
       });
     }

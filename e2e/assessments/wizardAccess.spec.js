@@ -119,6 +119,8 @@ test('Home and the wizard can be used at 320 px with text at 200%', async ({
   await check('basic');
   await answerItem(page, starter[10], { score: 2.5 });
   await check('general');
+  await openStep(page, 'Common');
+  await expect(itemCard(page, 'C01').getByRole('heading')).toBeInViewport({ ratio: 1 });
   await openStep(page, 'Review');
   await check('review');
   await submitWizard(page);

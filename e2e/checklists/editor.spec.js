@@ -80,6 +80,46 @@ test("edits begun before a colleague's version say so, and can be discarded", as
   await expect(page.getByText('was published after you began')).toBeHidden();
 });
 
+test('a new item joins its section, no Basic item is queried, and a lost reply is followed up', async ({
+  page,
+  server,
+  government,
+}) => {
+  const items = government.template.items.filter(
+    ({ area, code }) => area !== 'basic' || code === 'B01',
+  );
+  await government.lead.post('/api/admin/templates', { items });
+  await signIn(page, government.lead, '/admin/checklist');
+  await button(page, 'Remove: B01').click();
+  await button(dialog(page), 'Remove').click();
+  // The focused button has gone with its item.
+  await expect(page.getByRole('main').locator(':focus')).toHaveCount(1);
+
+  await page.getByRole('tab', { name: /General/ }).click();
+  await button(page, 'Remove: G30').click();
+  await button(dialog(page), 'Remove').click();
+  await button(page, 'Add an item').click();
+  await textbox(page, 'Points').fill('2');
+  await textbox(page, 'Section (Korean)').fill('');
+  await textbox(page, 'Section (English)').fill('dining area');
+  for (const text of ['Title', 'Criterion', 'Standard']) {
+    await textbox(page, `${text} (English)`).fill('Hand gel');
+  }
+
+  server.fault('lostReply', { method: 'POST', path: '/api/admin/templates', times: 1 });
+  await button(page, 'Publish').click();
+  await expect(dialog(page)).toContainText('Publish with no Basic item?');
+  await button(dialog(page), 'Publish').click();
+  await expect(dialog(page)).toContainText('Publish version 3?');
+  await button(dialog(page), 'Publish').click();
+  await expect(page.getByText('Version 3 is published.')).toBeVisible();
+  await expect(button(page, 'Publish')).toBeDisabled();
+
+  const [first, ...rest] = (await currentOf(government)).items;
+  expect(rest[7]).toMatchObject({ code: 'G31', section: first.section });
+  expect(itemInLanguage(rest[7], 'ko').section).toBe(itemInLanguage(first, 'ko').section);
+});
+
 test('two tabs keep each other’s typing, also past a publishing that did not see it', async ({
   page,
   context,

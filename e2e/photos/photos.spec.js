@@ -121,6 +121,26 @@ test('what is no photo, or too large, is refused with its cause and the answer i
   await expect(card.getByRole('radio', { name: /^Needs correction/ })).toBeChecked();
 });
 
+test('a picture picked together with a PDF is added, and Back closes its viewer', async ({
+  page,
+  government,
+}) => {
+  await storeDraft(government, [{ itemCode: 'B01', verdict: 'correction' }]);
+  await signIn(page, government.operator);
+  await page.getByRole('button', { name: /^Continue/ }).click();
+  const card = itemCard(page, 'B01');
+  await choose(page, card, file(Buffer.from('%PDF-1.7'), 'application/pdf'), await small('jpeg'));
+  await expect(thumbnails(card)).toHaveCount(1);
+  await expect(card.getByRole('alert')).toBeVisible();
+
+  await thumbnails(card).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.evaluate(() => history.back());
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page).toHaveURL(/assessments/);
+  await expect(thumbnails(card)).toBeFocused();
+});
+
 test('three photos of any format fit; removed and discarded ones stop counting', async ({
   page,
   server,

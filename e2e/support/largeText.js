@@ -21,6 +21,27 @@ const clipped = (texts) =>
     )
     .map((text) => text.textContent);
 
+function brokenWords(texts) {
+  const linesOf = (node, { index, 0: word }) => {
+    const range = document.createRange();
+    range.setStart(node, index);
+    range.setEnd(node, index + word.length);
+    return new Set([...range.getClientRects()].map(({ top }) => Math.round(top))).size;
+  };
+  return texts
+    .flatMap((text) => [...text.childNodes].filter((node) => node.nodeType === Node.TEXT_NODE))
+    .flatMap((node) => [...node.data.matchAll(/\p{L}+/gu)].filter((at) => linesOf(node, at) > 1))
+    .map(([word]) => word);
+}
+
+/** At the narrowest common width that has tables and side panels. */
+export async function expectWholeWordsOnTablet(page) {
+  await page.setViewportSize({ width: 768, height: 1024 });
+  await expect
+    .poll(() => page.getByRole('main').locator(TEXTS).evaluateAll(brokenWords))
+    .toEqual([]);
+}
+
 /** Doubles the text at 320 px, until the next load, and expects none of it to be cut off. */
 export async function expectFitsLargeText(page) {
   await page.setViewportSize(SMALL_PHONE);

@@ -22,7 +22,7 @@ function dayProblem(text, firstDay) {
 
 export const attendeesFormSchema = z.object({ attendees: note });
 
-/** `firstDay` is the day of the assessment, before which nothing can be due. */
+/** `firstDay` is the earliest day on which a correction can be due. */
 export const answerFormSchema = (maxScore, firstDay) =>
   z.object({
     score: checkedBy((text) => readScore(text, maxScore).problem),
@@ -46,7 +46,7 @@ function scoreField({ maxScore }, { score = null, scoreText = '' }) {
   return readScore(scoreText, maxScore).score === score ? scoreText : String(score ?? '');
 }
 
-const takesDate = (item, answer) => fallsShort(item, answer) && !answer.correctedOnSite;
+export const takesDate = (item, answer) => fallsShort(item, answer) && !answer.correctedOnSite;
 
 /** What the item's typed fields hold. */
 export const answerFormValues = (item, answer = {}) => ({
@@ -65,6 +65,14 @@ export function withoutStaleMarks(item, answer) {
   if (!staleDate && !staleMark) return answer;
   return { ...answer, correctBy: null, ...(staleMark && { correctedOnSite: null }) };
 }
+
+/** A problem code, by its path, for each date that would make a correction due before `firstDay`. */
+export const dueDateProblems = (answers, firstDay) =>
+  Object.fromEntries(
+    answers
+      .filter(({ correctBy }) => correctBy && correctBy < firstDay)
+      .map(({ itemCode }) => [`answers.${itemCode}.correctBy`, 'correctByInPast']),
+  );
 
 /** Half of an odd maximum is a half point, which is a step. */
 export const quickScores = (maxScore) => ({ full: maxScore, half: maxScore / 2, none: 0 });

@@ -1,6 +1,8 @@
 // What saving a draft and submitting have in common.
+import { dueDateProblems } from '../../rules/assessments/answerForm.js';
 import { answerProblems } from '../../rules/assessments/answers.js';
 import { redated } from '../../rules/assessments/merge.js';
+import { dayInZone } from '../../rules/calendar.js';
 import { allowsFollowUp } from '../../rules/designation/decisions.js';
 import { lockPremises } from '../access.js';
 import { loadTemplate } from '../checklists/templates.js';
@@ -35,6 +37,12 @@ function checkStart(premises, { type, startedAt }) {
   }
 }
 
+function checkDueDates({ answers, startedAt }, { timeZone }) {
+  if (!answers.some(({ correctBy }) => correctBy)) return;
+  const problems = dueDateProblems(answers, dayInZone(startedAt, timeZone));
+  if (Object.keys(problems).length > 0) throw badInput(problems);
+}
+
 function checkSequel(stored, input) {
   if (stored.status === 'discarded') throw discarded(stored);
   const changed = FIXED_FIELDS.find((field) => stored[field] !== input[field]);
@@ -62,6 +70,7 @@ export async function acceptAssessment(trx, { user, id, input, complete = false 
   const assessment = clampTimes(input, now);
   if (found) checkSequel(found, input);
   else checkStart(premises, assessment);
+  if (complete && found?.status !== 'submitted') checkDueDates(assessment, user.government);
 
   const stored = found && { ...found, premisesName: premises.name };
   return { premises, template, assessment, stored, now };

@@ -2,6 +2,7 @@ import { TEMPORARY_PASSWORD_DAYS } from '../../rules/accounts/temporaryPasswords
 import { DEFAULT_TIME_ZONE } from '../../rules/calendar.js';
 import { newGovernmentSchema } from '../../rules/admin/schemas.js';
 import { foldKey } from '../../rules/text.js';
+import { FIRST_GOVERNMENT_NAME } from '../../rules/vocabulary.js';
 import { newTemporaryPassword, readableCode } from '../accounts/passwords.js';
 import { resetPassword } from '../admin/accounts.js';
 import { lockKey } from '../db/engine.js';
@@ -39,7 +40,11 @@ export async function addFirstGovernment(db) {
   const signIn = await db.transaction().execute(async (trx) => {
     await lockKey(trx, 'first government');
     if (await hasData(trx)) return null;
-    const government = { name: 'My district', level: 'district', timeZone: DEFAULT_TIME_ZONE };
+    const government = {
+      name: FIRST_GOVERNMENT_NAME,
+      level: 'district',
+      timeZone: DEFAULT_TIME_ZONE,
+    };
     return createWithLead(trx, {
       ...government,
       login: `lead-${readableCode(4)}`,

@@ -5,6 +5,7 @@ const RETRY_STATUSES = [408, 429];
  * - `offline` or `timeout`: no answer came
  * - `badReply`: something other than our server answered, such as a Wi-Fi portal
  * - `refused`: our server said no; see `status`, `code` and `fields`
+ * - `unconfirmed`: a change got no answer, and asking after it failed too
  * - `signedOut`: the call's user is no longer signed in here
  */
 export default class ApiError extends Error {

@@ -1,6 +1,7 @@
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radius, spacing, tones, type } from '../theme';
+import useAnnouncement from '../hooks/useAnnouncement';
 import { fontStyle } from '../platform/fonts';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -10,6 +11,7 @@ import Row from './Row';
 export default function FieldFrame({ label, hideLabel, hint, error, aside, style, children }) {
   const noteId = useId();
   const note = error || hint;
+  useAnnouncement(error && `${label}. ${error}`);
   return (
     <View style={[styles.frame, style]}>
       {!hideLabel && <AppText variant="label">{label}</AppText>}
@@ -26,6 +28,7 @@ export default function FieldFrame({ label, hideLabel, hint, error, aside, style
               key={error ? 'error' : 'hint'}
               id={noteId}
               role={error ? 'alert' : undefined}
+              aria-live={error ? 'assertive' : undefined}
               variant="secondary"
               tone={error ? 'fail' : undefined}
               style={styles.note}

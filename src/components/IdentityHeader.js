@@ -1,20 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { gradients, radius, spacing } from '../theme';
 import AppText from './AppText';
 import Card from './Card';
-import PageSurround from './PageSurround';
 import PageWidth from './PageWidth';
 import Row from './Row';
 
 export default function IdentityHeader({ title, subtitle, aside, children }) {
-  const { topInset } = useContext(PageSurround);
   return (
-    <LinearGradient
-      colors={gradients.header}
-      style={[styles.band, { paddingTop: topInset + spacing.lg }]}
-    >
+    <LinearGradient colors={gradients.header} style={styles.band}>
       <PageWidth>
         <Card style={styles.card}>
           <Row gap="md" align="flex-start" justify="space-between">
@@ -35,10 +29,12 @@ export default function IdentityHeader({ title, subtitle, aside, children }) {
 
 const styles = StyleSheet.create({
   band: {
+    paddingTop: spacing.lg,
     paddingBottom: spacing.xl,
     borderBottomLeftRadius: radius.header,
     borderBottomRightRadius: radius.header,
   },
   card: { gap: spacing.md, borderRadius: radius.card + spacing.xs },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  // What stands aside moves down before the name would wrap.
+  names: { flexGrow: 1, flexShrink: 1 },
 });

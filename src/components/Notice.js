@@ -1,13 +1,26 @@
 import { isValidElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useAnnouncement from '../hooks/useAnnouncement';
 import { radius, spacing, tones } from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Row from './Row';
 
-export default function Notice({ tone = 'info', title, icon, actions, aside, style, children }) {
+/** VoiceOver reads out a failure as it appears, and any other notice if it is `announced`. */
+export default function Notice({
+  tone = 'info',
+  title,
+  icon,
+  actions,
+  aside,
+  announced,
+  style,
+  children,
+}) {
   const { wash, fill, icon: toneIcon } = tones[tone];
   const isPlainText = Boolean(children) && ![children].flat().some(isValidElement);
+  const words = [title, isPlainText && [children].flat().join('')].filter(Boolean).join('. ');
+  useAnnouncement((announced || tone === 'fail') && words);
   return (
     <View
       role={tone === 'fail' ? 'alert' : 'status'}

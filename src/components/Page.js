@@ -1,14 +1,16 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../theme';
-import { catchLostFocus, setPageTitle } from '../platform/browserPage';
-import { keepToastsBelow } from '../stores/toast';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { colors, gradients, spacing } from '../theme';
+import { keepFocusIn, setPageTitle } from '../platform/browserPage';
+import FormScroll from './FormScroll';
 import KeyboardRoom from './KeyboardRoom';
 import PageSurround from './PageSurround';
 import PageWidth, { NarrowPage } from './PageWidth';
+import SubmitOnEnter from './SubmitOnEnter';
 import TitleBar from './TitleBar';
+import ToastHost from './ToastHost';
 
 function usePullToRefresh(onRefresh) {
   const [refreshing, setRefreshing] = useState(false);
@@ -20,23 +22,16 @@ function usePullToRefresh(onRefresh) {
   return onRefresh && <RefreshControl refreshing={refreshing} onRefresh={refresh} />;
 }
 
-function useToolbarLayout() {
-  const navigation = useNavigation();
-  const height = useRef(0);
-  useFocusEffect(useCallback(() => keepToastsBelow(height.current), []));
-  return function onLayout({ nativeEvent }) {
-    if (!navigation.isFocused()) return;
-    height.current = nativeEvent.layout.height;
-    keepToastsBelow(height.current);
-  };
-}
+// Covered screens stay mounted.
+const ToastIfInView = () => useIsFocused() && <ToastHost />;
 
 /**
  * The frame of every screen. A `header` replaces the title bar and scrolls with the page. With
- * `scroll` off, the children fill the page and scroll by themselves.
+ * `scroll` off, the children fill the page and scroll by themselves. Enter in a field calls `onSubmit`.
  */
 export default function Page({
   title,
+  shortTitleBar,
   header,
   actions,
   toolbar,
@@ -45,39 +40,40 @@ export default function Page({
   narrow = false,
   desk,
   onRefresh,
+  onSubmit,
   children,
 }) {
   const { t } = useTranslation();
-  const { bottomInset } = useContext(PageSurround);
+  const { topInset, bottomInset } = useContext(PageSurround);
   const refreshControl = usePullToRefresh(onRefresh);
   useFocusEffect(useCallback(() => setPageTitle(`${title} · ${t('appName')}`), [title, t]));
-  const onToolbarLayout = useToolbarLayout();
   const main = useRef(null);
-  useFocusEffect(useCallback(() => catchLostFocus(main.current), []));
+  useFocusEffect(useCallback(() => keepFocusIn(main.current), []));
 
   return (
     <NarrowPage value={narrow}>
       <KeyboardRoom style={desk ? styles.desk : styles.page}>
         <View ref={main} role="main" style={styles.fill}>
-          {!header && <TitleBar title={title} actions={actions} />}
-          {!scroll && header}
-          {toolbar && (
-            <View onLayout={onToolbarLayout}>
-              <PageWidth style={styles.toolbar}>{toolbar}</PageWidth>
-            </View>
-          )}
-          {scroll ? (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              refreshControl={refreshControl}
-            >
-              {header}
-              <PageWidth style={styles.content}>{children}</PageWidth>
-            </ScrollView>
+          {header ? (
+            <View style={[styles.overHeader, { height: topInset }]} />
           ) : (
-            <PageWidth style={styles.fill}>{children}</PageWidth>
+            <TitleBar title={title} actions={actions} short={shortTitleBar} />
           )}
+          {!scroll && header}
+          {toolbar && <PageWidth style={styles.toolbar}>{toolbar}</PageWidth>}
+          <View style={styles.fill}>
+            <SubmitOnEnter value={onSubmit}>
+              {scroll ? (
+                <FormScroll tabIndex={0} refreshControl={refreshControl}>
+                  {header}
+                  <PageWidth style={styles.content}>{children}</PageWidth>
+                </FormScroll>
+              ) : (
+                <PageWidth style={styles.fill}>{children}</PageWidth>
+              )}
+            </SubmitOnEnter>
+            <ToastIfInView />
+          </View>
           {footer}
           <View style={[{ height: bottomInset }, footer && styles.underFooter]} />
         </View>
@@ -92,5 +88,6 @@ const styles = StyleSheet.create({
   desk: { backgroundColor: colors.desk },
   toolbar: { gap: spacing.sm, paddingVertical: spacing.sm },
   content: { gap: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xxl },
+  overHeader: { backgroundColor: gradients.header[0] },
   underFooter: { backgroundColor: colors.surface },
 });

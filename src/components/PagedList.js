@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import Busy from './Busy';
@@ -24,6 +24,11 @@ export default function PagedList({
   const data = rows ?? query.items;
   const [pulled, setPulled] = useState(false);
   const Gap = () => <View style={{ height: spacing[gap] ?? 0 }} />;
+  const list = useRef(null);
+  // Another search or filter is another list, which starts at its top.
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [query.listKey]);
   const ready = hasData(query);
 
   async function refresh() {
@@ -36,6 +41,7 @@ export default function PagedList({
     <View style={[styles.frame, style]}>
       {ready && <StaleDataNotice query={query} style={styles.status} />}
       <FlashList
+        ref={list}
         data={ready ? data : NO_ROWS}
         keyExtractor={byId}
         ItemSeparatorComponent={Gap}

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, gradients, layout, radius, shadow, spacing } from '../theme';
 import { setPageTitle } from '../platform/browserPage';
@@ -9,6 +9,7 @@ import { addFonts } from '../platform/fonts';
 import AppText from './AppText';
 import Card from './Card';
 import Column from './Column';
+import FormScroll from './FormScroll';
 import Icon from './Icon';
 import KeyboardRoom from './KeyboardRoom';
 
@@ -20,7 +21,7 @@ export default function SignInCard({ title, heading = title, message, icon, chil
   return (
     <LinearGradient role="main" colors={gradients.signIn} style={styles.fill}>
       <KeyboardRoom>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
+        <FormScroll contentContainerStyle={styles.grow}>
           <SafeAreaView style={styles.centre}>
             <Card style={styles.card}>
               <Column gap="sm" style={styles.head}>
@@ -37,7 +38,7 @@ export default function SignInCard({ title, heading = title, message, icon, chil
               {children}
             </Card>
           </SafeAreaView>
-        </ScrollView>
+        </FormScroll>
       </KeyboardRoom>
     </LinearGradient>
   );

@@ -50,6 +50,8 @@ export default function TextField({
             secureTextEntry={secret && !revealed}
             placeholderTextColor={colors.muted}
             value={text}
+            // An iPhone's number pads have no key that ends the typing.
+            inputAccessoryViewButtonLabel={Platform.OS === 'ios' ? t('actions.done') : undefined}
             onChangeText={onChange}
             {...props}
             style={[

@@ -1,7 +1,5 @@
+import { HAS_TOUCH } from '../platform/pointer';
 import BareInput from './BareInput.web';
-
-// Safari ends a composition before the Enter that ended it, and marks that key with this code.
-const COMPOSING_KEY = 229;
 
 // WebKit would put the caret where the click fell, and what is typed would join the old text.
 function focusWithoutCaret(event) {
@@ -16,10 +14,10 @@ export default function TextInput({
   secureTextEntry,
   autoCorrect = true,
   selectTextOnFocus,
-  blurOnSubmit = true,
+  blurOnSubmit,
+  inputAccessoryViewButtonLabel: _iosOnly,
   placeholderTextColor,
   onChangeText,
-  onSubmitEditing,
   onFocus,
   ...props
 }) {
@@ -28,23 +26,18 @@ export default function TextInput({
     onFocus?.(event);
   }
 
-  function submitOnEnter(event) {
-    const isComposing = event.nativeEvent.isComposing || event.keyCode === COMPOSING_KEY;
-    if (event.key !== 'Enter' || isComposing) return;
-    event.preventDefault();
-    onSubmitEditing?.(event);
-    if (blurOnSubmit) event.target.blur();
-  }
-
   const plainType = ['search', 'tel'].includes(props.inputMode) ? props.inputMode : 'text';
-  const line = { type: secureTextEntry ? 'password' : plainType, onKeyDown: submitOnEnter };
+  const line = {
+    type: secureTextEntry ? 'password' : plainType,
+    blurOnSubmit: blurOnSubmit ?? HAS_TOUCH,
+  };
   return (
     <BareInput
       {...props}
       {...(multiline ? { as: 'textarea' } : line)}
       autoCorrect={autoCorrect ? 'on' : 'off'}
       spellCheck={autoCorrect}
-      onChange={onChangeText}
+      onChange={(text) => onChangeText(text)}
       onFocus={handleFocus}
       onMouseDown={selectTextOnFocus ? focusWithoutCaret : undefined}
     />

@@ -13,7 +13,7 @@ const LARGEST_SCALE = 1.3;
 // Characters that fill a line of a phone.
 const LONG_TITLE = 20;
 
-export default function TitleBar({ title, actions }) {
+export default function TitleBar({ title, actions, short }) {
   const { t } = useTranslation();
   const { goBack, goHome, topInset } = useContext(PageSurround);
   const wide = useWideScreen();
@@ -24,9 +24,9 @@ export default function TitleBar({ title, actions }) {
       <PageWidth style={[styles.line, goBack && styles.withBack, goHome && styles.withHome]}>
         {iconButton('arrow-left', t('actions.back'), goBack)}
         <AppText
-          variant={!wide && title.length > LONG_TITLE ? 'cardTitle' : 'title'}
+          variant={short || (!wide && title.length > LONG_TITLE) ? 'cardTitle' : 'title'}
           level={1}
-          numberOfLines={2}
+          numberOfLines={short ? 1 : 2}
           maxFontSizeMultiplier={LARGEST_SCALE}
           adjustsFontSizeToFit
           style={styles.title}

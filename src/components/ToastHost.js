@@ -1,24 +1,15 @@
-import { useEffect, useLayoutEffect } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, shadow, spacing } from '../theme';
 import { hideToast, useToast } from '../stores/toast';
-import useWideScreen from '../hooks/useWideScreen';
 import Button from './Button';
 import Notice from './Notice';
 
 const SHOWN_MS = { fail: 8000, other: 4000 };
-const BAR_HEIGHT = layout.target + spacing.lg;
 
-// It appears in its place: sliding in over the title bar, it would swallow a tap on Back.
 function Toast({ toast }) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  // On a wide screen the main navigation lies above the title.
-  const bars = useWideScreen() ? 2 : 1;
-  const top = insets.top + bars * BAR_HEIGHT + toast.toolbarHeight + spacing.sm;
-
   useEffect(() => {
     const timer = setTimeout(hideToast, SHOWN_MS[toast.tone] ?? SHOWN_MS.other);
     return () => clearTimeout(timer);
@@ -35,17 +26,15 @@ function Toast({ toast }) {
     />
   );
   return (
-    <Notice tone={toast.tone} aside={dismiss} style={[styles.toast, { top }]}>
+    <Notice announced tone={toast.tone} aside={dismiss} style={styles.toast}>
       {toast.text}
     </Notice>
   );
 }
 
-/** Shows what `showToast` says, under the page's bars and clear of the keyboard. Mounted once. */
+/** Shows what `showToast` says at the foot of its parent, clear of titles, bars and the keyboard. */
 export default function ToastHost() {
   const { toast } = useToast();
-  // It mounts at each sign-in, and what was said to the last user is not for this one.
-  useLayoutEffect(hideToast, []);
   return toast && <Toast toast={toast} />;
 }
 
@@ -53,6 +42,7 @@ const styles = StyleSheet.create({
   toast: {
     ...shadow.raised,
     position: 'absolute',
+    bottom: spacing.sm,
     alignSelf: 'center',
     width: '92%',
     maxWidth: layout.dialogWidth,

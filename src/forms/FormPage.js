@@ -49,6 +49,7 @@ export default function FormPage({ title, form, ns, saveLabel, save, onSaved, ch
     <Page
       title={title}
       narrow
+      onSubmit={() => isSubmitting || conflict || submitWith(save)}
       footer={
         <ActionBar status={conflict && <PinnedConflict conflict={conflict} />}>
           <Button

@@ -1,16 +1,17 @@
-import { useEffect, useState } from 'react';
-import { useDebounce } from 'use-debounce';
+import { useState } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
 import TextField from '../components/TextField';
 
 const TYPING_PAUSE_MS = 150;
 
 /** Keeps its own text, so that a key redraws only the field. `onSearch` follows each pause. */
-export default function SearchField({ onSearch, ...props }) {
-  const [text, setText] = useState('');
-  const [settled] = useDebounce(text, TYPING_PAUSE_MS);
-  useEffect(() => {
-    onSearch(settled);
-  }, [onSearch, settled]);
+export default function SearchField({ initialText = '', onSearch, ...props }) {
+  const [text, setText] = useState(initialText);
+  const search = useDebouncedCallback(onSearch, TYPING_PAUSE_MS);
+  function type(typed) {
+    setText(typed);
+    search(typed);
+  }
 
   return (
     <TextField
@@ -21,7 +22,8 @@ export default function SearchField({ onSearch, ...props }) {
       autoCapitalize="none"
       autoCorrect={false}
       value={text}
-      onChange={setText}
+      onChange={type}
+      onSubmitEditing={search.flush}
       {...props}
     />
   );

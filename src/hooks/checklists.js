@@ -2,8 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { sameItems } from '../../rules/checklists/templates.js';
 import { helpOffer, PUBLISH_PATH, templateByVersion } from '../api/checklists';
 import { api } from '../api/client';
+import sendOrFindOut from '../api/sendOrFindOut';
 import onStorageChange from '../platform/onStorageChange';
 import storedRecord from '../platform/storedRecord';
 import createChecklistEdits from '../stores/createChecklistEdits';
@@ -48,8 +50,18 @@ export const useTemplate = (version) => useQuery(templateQuery(version));
 export const useHelpOffer = () =>
   useQuery({ ...queryOf(helpOffer), meta: { persist: false } }).data?.items ?? [];
 
-export const usePublishChecklist = () =>
-  useAdminChange((checklist) => api.post(PUBLISH_PATH, checklist), 'templates');
+async function findPublished({ items, basedOnVersion }) {
+  const current = await fetchTemplate('current');
+  return current.version > basedOnVersion && sameItems(current.items, items) ? current : null;
+}
+
+const publish = (checklist) =>
+  sendOrFindOut(
+    () => api.post(PUBLISH_PATH, checklist),
+    () => findPublished(checklist),
+  );
+
+export const usePublishChecklist = () => useAdminChange(publish, 'templates');
 
 /**
  * A lead officer's unpublished edits, kept on this device for them alone. `edits` is undefined

@@ -107,10 +107,13 @@ export function usePhotoActions({ premisesId, photoIds, onChange, limit, unattac
     setProblem(null);
     const fail = (error) => setProblem(error.code ?? 'notKept');
     const pictures = (await pick(room).catch(fail)) ?? [];
-    if (pictures.length > room) setProblem('tooMany');
     setBusy(true);
     let ids = photoIds;
-    for (const picture of pictures.slice(0, room)) {
+    for (const picture of pictures) {
+      if (ids.length >= limit) {
+        setProblem('tooMany');
+        break;
+      }
       const id = await store(picture).catch(fail);
       if (id) onChange((ids = [...ids, id]));
     }

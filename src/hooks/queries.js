@@ -32,7 +32,7 @@ export const queryOf = ({ path, params, ...options }) => ({
 
 export const usePolledQuery = (resource) => useQuery({ ...usePolling(), ...queryOf(resource) });
 
-/** A list of the API, page by page. `items` holds every page so far. */
+/** A list of the API, page by page. `items` holds every page so far, of the list `listKey`. */
 export function usePagedQuery({ queryKey, path, params = {}, poll = false, ...options }) {
   const query = useInfiniteQuery({
     queryKey: [...queryKey, params],
@@ -44,5 +44,5 @@ export function usePagedQuery({ queryKey, path, params = {}, poll = false, ...op
     ...options,
   });
   const items = query.data?.pages.flatMap((page) => page.items) ?? [];
-  return { ...query, items };
+  return { ...query, items, listKey: JSON.stringify(params) };
 }

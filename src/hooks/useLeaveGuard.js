@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { warnBeforeClosing } from '../platform/browserPage';
 import { confirm } from '../stores/confirm';
+import { dialogUnderBack } from '../stores/dialogs';
 import i18n from '../utils/i18n/index';
 
 /** True when the user agrees to lose what they have typed. */
@@ -20,6 +21,7 @@ export default function useLeaveGuard(dirty) {
   const allowed = useRef(false);
 
   usePreventRemove(dirty, async ({ data }) => {
+    if (dialogUnderBack()) return;
     if (allowed.current || (await confirmLeaving())) navigation.dispatch(data.action);
   });
 

@@ -11,6 +11,7 @@ import { destinationsFor } from './destinations';
 import MainNavigation from './MainNavigation';
 import ReleaseNotice from './ReleaseNotice';
 import { homeOf } from './routes';
+import useDialogsInStep from './useDialogsInStep';
 
 // Main screens lie directly on Home, so the stack does not grow as the user moves between them.
 function openMainScreen(navigation, home, name) {
@@ -28,6 +29,7 @@ export default function ScreenFrame({ route, navigation, children }) {
   const [depth] = useState(() =>
     navigation.getState().routes.findIndex(({ key }) => key === route.key),
   );
+  useDialogsInStep(navigation);
   const home = homeOf(user);
   // Home stays under Settings, and words that no hook gave it would stay in the old language.
   const { i18n } = useTranslation();

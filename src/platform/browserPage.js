@@ -6,4 +6,5 @@ export async function askToKeepStorage() {}
 export function pagePath() {}
 export function setPagePath() {}
 export function focusRegion() {}
-export function catchLostFocus() {}
+export function keepFocusIn() {}
+export const isBrowserStep = () => false;

@@ -27,14 +27,50 @@ export function focusRegion(region) {
   region.focus({ preventScroll: true });
 }
 
+/** Whether the code that asks is running because of the browser's Back or Forward. */
+export const isBrowserStep = () => window.event?.type === 'popstate';
+
+const SCROLL_KEY = /^(Arrow(Up|Down)|Page(Up|Down)|Home|End| )$/;
+
+const canScroll = (element) =>
+  element.scrollHeight > element.clientHeight && getComputedStyle(element).overflowY === 'auto';
+
+// Its own Tab stop, if it has one, is kept.
+const focusOn = (element) =>
+  element.hasAttribute('tabindex') ? element.focus({ preventScroll: true }) : focusRegion(element);
+
 /**
- * The control that opened a screen is hidden with the screen before it. The focus then goes to
- * `main`, unless something on the new screen has taken it.
+ * Looks after the keyboard's place on a screen, until the result is called. The focus comes to
+ * `main` from the screen before, and stays nearby when the control that held it goes away.
  */
-export function catchLostFocus(main) {
+export function keepFocusIn(main) {
   const frame = requestAnimationFrame(() => {
     const focused = document.activeElement;
     if (focused === document.body || focused.closest('[aria-hidden="true"]')) focusRegion(main);
   });
-  return () => cancelAnimationFrame(frame);
+
+  let trail = [];
+  const isUsable = (element) => element.isConnected && !element.disabled;
+  const changes = new MutationObserver(() => {
+    const isLost = [document.body, trail[0]].includes(document.activeElement);
+    if (isLost && trail[0] && !isUsable(trail[0])) focusOn(trail.find(isUsable));
+  });
+  changes.observe(main, { childList: true, subtree: true, attributeFilter: ['disabled'] });
+
+  // The keys scroll what holds the focus, and the part that scrolls lies inside `main`.
+  function passScrollKey({ target, key }) {
+    const scroller =
+      target === main && SCROLL_KEY.test(key) && [...main.querySelectorAll('div')].find(canScroll);
+    if (scroller) focusOn(scroller);
+  }
+
+  const listening = new AbortController();
+  const { signal } = listening;
+  main.addEventListener('focusin', (event) => (trail = event.composedPath()), { signal });
+  main.addEventListener('keydown', passScrollKey, { signal });
+  return () => {
+    cancelAnimationFrame(frame);
+    changes.disconnect();
+    listening.abort();
+  };
 }

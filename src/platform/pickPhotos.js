@@ -4,6 +4,7 @@ import {
   PHOTO_MEGABYTE_LIMIT,
   PHOTO_MEGAPIXEL_LIMIT,
 } from '../../rules/limits.js';
+import pickFromLibrary from './pickFromLibrary';
 import shrinkPhoto from './shrinkPhoto';
 
 const SHRUNK = { longestSide: PHOTO_LONGEST_SIDE, quality: 0.8 };
@@ -32,10 +33,9 @@ export async function takePicture() {
 }
 
 /** A browser ignores `room`, so there may be more pictures than that. */
-export async function choosePictures(room) {
+export function choosePictures(room) {
   const options = { ...PICKER_OPTIONS, allowsMultipleSelection: true, selectionLimit: room };
-  const picked = await ImagePicker.launchImageLibraryAsync(options).catch(failingAs('notAnImage'));
-  return picked.assets ?? [];
+  return pickFromLibrary(options).catch(failingAs('notAnImage'));
 }
 
 /** The bytes to keep of a picked picture. */

@@ -9,6 +9,29 @@ const listed = async (actor) => (await actor.get('/api/reports')).body.items;
 const premisesOf = async (g) => (await g.officer.get(`/api/premises/${g.premises.id}`)).body;
 
 onEachEngine('submitting an assessment', (server) => {
+  test('nothing can be due before the day it was begun, in the government’s zone', async () => {
+    const g = await server.government();
+    const dueOn = (correctBy) => ({
+      type: 'consulting',
+      // Already 2 March in Seoul.
+      at: '2024-03-01T16:00:00.000Z',
+      basic: { B01: 'correction' },
+      extras: { B01: { correctBy } },
+    });
+    for (const day of ['2001-01-01', '2024-03-01']) {
+      const { status, body } = await g.officer.post(submitPath(), submission(g, dueOn(day)));
+      assert.deepEqual(
+        [status, body.fields],
+        [400, { 'answers.B01.correctBy': 'correctByInPast' }],
+      );
+    }
+    const report = await makeReport(g, dueOn('2024-03-02'));
+    assert.deepEqual(
+      (await listed(g.officer)).map(({ id }) => id),
+      [report.id],
+    );
+  });
+
   test('the server scores it, and believes no total from the client', async () => {
     const g = await server.government();
     const claims = { total: 100, generalScore: 100, verdict: 'ineligible', authorId: 'other' };

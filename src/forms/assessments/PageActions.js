@@ -21,7 +21,7 @@ function SubmitButton() {
 }
 
 /** One main button that always leads on: to what is unanswered, the next page, then Submit. */
-export default function PageActions({ page }) {
+export default function PageActions({ page, cramped }) {
   const { t } = useTranslation('assessments');
   const { pages, moves } = useWizard();
   const index = pages.indexOf(page);
@@ -29,9 +29,12 @@ export default function PageActions({ page }) {
   const isUnfinished = useProgress(({ doneOf }) =>
     pages.map((one) => doneOf(one.items) < one.items.length),
   );
-  const onward = pages.find((_, at) => at >= index && isUnfinished[at]) ?? REVIEW;
+  // Bonus items may be left unanswered, so their page does not hold the button.
+  const from = page.step === 'common' ? index + 1 : index;
+  const onward = pages.find((_, at) => at >= from && isUnfinished[at]) ?? REVIEW;
   const labelTo = (to) =>
     t('move.next', { page: to.step === page.step ? pageTitle(to, t) : t(`steps.${to.step}`) });
+  const label = onward === page ? t('move.unanswered') : labelTo(onward);
 
   return (
     <Row wrap={false} align="stretch">
@@ -48,7 +51,8 @@ export default function PageActions({ page }) {
         <SubmitButton />
       ) : (
         <Button
-          label={onward === page ? t('move.unanswered') : labelTo(onward)}
+          label={cramped ? t('move.on') : label}
+          accessibilityLabel={label}
           onPress={() => moves.toNextOpenOn(onward)}
           style={styles.main}
         />

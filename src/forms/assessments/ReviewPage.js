@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { fallsShort, needsAnswer } from '../../../rules/assessments/answers.js';
 import { NOTE_LIMIT } from '../../../rules/limits.js';
-import { attendeesFormSchema } from '../../../rules/assessments/answerForm.js';
+import { attendeesFormSchema, takesDate } from '../../../rules/assessments/answerForm.js';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
 import FormField from '../../components/FormField';
 import Notice from '../../components/Notice';
 import { useDraft, useDraftActions } from '../../hooks/outbox';
+import useFormat from '../../hooks/useFormat';
 import { describeAnswer } from '../../utils/i18n/reports/items';
 import { problemText } from '../../utils/i18n/problems';
 import { REVIEW } from './pages';
@@ -42,6 +43,7 @@ export default function ReviewPage({ onDiscard }) {
   const { t } = useTranslation('assessments');
   const { t: reportText } = useTranslation('reports');
   const { items, byOfficer, moves } = useWizard();
+  const format = useFormat();
   const progress = useProgress((all) => all);
   const { ready, submit } = useSubmit();
   const { byCode, problems, open } = progress;
@@ -59,9 +61,15 @@ export default function ReviewPage({ onDiscard }) {
       detail: problemText(problems.get(code), values),
     };
   };
+  function dueText(item, answer) {
+    if (!takesDate(item, answer)) return t('finding.onSite');
+    const { correctBy } = answer;
+    return correctBy ? t('review.correctBy', { day: format.day(correctBy) }) : t('review.noDate');
+  }
   const describeFinding = (item) => {
     const answer = byCode.get(item.code);
-    return { ...describeAnswer({ ...item, answer }, reportText), detail: answer.note };
+    const detail = [byOfficer && dueText(item, answer), answer.note].filter(Boolean).join(' · ');
+    return { ...describeAnswer({ ...item, answer }, reportText), detail };
   };
   const commands = {
     enter: ready ? submit : () => moves.toNextOpen(),

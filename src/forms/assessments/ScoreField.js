@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { typedScore } from '../../../rules/assessments/answerForm.js';
 import { SCORE_STEP } from '../../../rules/assessments/scoreInput.js';
 import Button from '../../components/Button';
@@ -24,7 +24,8 @@ function ScoreInput({ maxScore, control, onChange, onDone, ref }) {
       inputMode="decimal"
       autoComplete="off"
       selectTextOnFocus
-      blurOnSubmit={false}
+      // On a phone, Done puts the keyboard away even when the score is wrong.
+      blurOnSubmit={Platform.OS !== 'web'}
       onChange={(text) => onChange(typedScore(text, maxScore))}
       onSubmitEditing={onDone}
       style={styles.field}

@@ -1,8 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { itemInLanguage } from '../../../rules/checklists/itemTexts.js';
 import ActionBar from '../../components/ActionBar';
+import FormScroll from '../../components/FormScroll';
 import Page from '../../components/Page';
 import { useDraftActions } from '../../hooks/outbox';
 import useFormat from '../../hooks/useFormat';
@@ -25,7 +26,8 @@ import { WizardContext } from './WizardContext';
 
 function checklistOf({ id, template, drafts, format, language }) {
   const { premisesId, type, startedAt } = drafts.read(id).content;
-  const firstDay = format.dayOf(startedAt);
+  // Nothing can be due before the assessment's first day, nor be overdue as it is submitted.
+  const firstDay = [format.dayOf(startedAt), format.today()].sort().at(-1);
   const pages = pagesOf(template.items.map((item) => itemInLanguage(item, language)));
   const items = pages.flatMap((page) => page.items);
   const reader = createProgressReader(items, firstDay);
@@ -50,10 +52,11 @@ export default function Wizard(props) {
   const wide = useWideScreen();
   const showsKeys = wide && HAS_KEYBOARD;
   const { fontScale } = useWindowDimensions();
-  const { pinsSteps, pinsStatus, measureSteps } = usePinning();
+  const { pinsSteps, pinsStatus, hasLargeText, measureSteps } = usePinning();
+  const cramped = hasLargeText && !wide;
   const scrollRef = useRef(null);
   const checklist = useChecklist(id, template);
-  const { page, moves } = useMoves(checklist, pageKey, scrollRef);
+  const { page, moves } = useMoves(checklist, { pageKey, scrollRef, cramped });
   useConflictInView(id, scrollRef);
   const wizard = { ...checklist, moves, scrollRef, onSubmitted, wide, showsKeys, fontScale };
   useEffect(() => onPageChange(page.key), [page.key, onPageChange]);
@@ -76,21 +79,18 @@ export default function Wizard(props) {
     <WizardContext value={wizard}>
       <Page
         title={title}
+        shortTitleBar={cramped}
         actions={wide && saveStatus}
         toolbar={pinsSteps && steps}
         scroll={false}
         footer={
           <ActionBar status={pinsStatus && barStatus}>
-            <PageActions page={page} />
+            <PageActions page={page} cramped={cramped} />
           </ActionBar>
         }
       >
         <View style={styles.columns}>
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
+          <FormScroll ref={scrollRef} contentContainerStyle={styles.content}>
             {!pinsSteps && steps}
             {!pinsStatus && status}
             {notice}
@@ -100,7 +100,7 @@ export default function Wizard(props) {
             ) : (
               <ItemsPage key={page.key} page={page} />
             )}
-          </ScrollView>
+          </FormScroll>
           {wide && <SidePanel page={page} />}
         </View>
       </Page>

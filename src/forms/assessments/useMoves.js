@@ -55,8 +55,11 @@ function openingPlace({ items, pages, readProgress }, pageKey) {
   return turnedTo(page, holds(page, name) ? name : undefined);
 }
 
-/** Which page is open, and the ways to move about. `moves` stays the same object. */
-export default function useMoves(checklist, pageKey, scrollRef) {
+/**
+ * Which page is open, and the ways to move about. `moves` stays the same object. On a
+ * `cramped` screen a page opens at its first question, which its headings would push out of view.
+ */
+export default function useMoves(checklist, { pageKey, scrollRef, cramped }) {
   const [place, setPlace] = useState(() => openingPlace(checklist, pageKey));
   const [moves] = useState(() => createMoves(checklist, setPlace));
 
@@ -64,8 +67,8 @@ export default function useMoves(checklist, pageKey, scrollRef) {
   useLayoutEffect(() => {
     if (place.atTop) scrollRef.current?.scrollTo({ y: 0, animated: false });
     else moves.touch(place.name);
-    moves.reveal(place.name, { scroll: !place.atTop });
-  }, [place, moves, scrollRef]);
+    moves.reveal(place.name, { scroll: !place.atTop || cramped });
+  }, [place, moves, scrollRef, cramped]);
 
   return { page: place.page, moves };
 }

@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 const USUAL_STEPS_HEIGHT = 48;
 const ROOM_TO_PIN_STEPS = 640;
 const ROOM_TO_PIN_STATUS = 480;
+const LARGE_TEXT = 1.4;
 
 /**
  * On a short screen, or with large text, the steps and then the status scroll away to leave room
@@ -16,6 +17,7 @@ export default function usePinning() {
   return {
     pinsSteps: room >= ROOM_TO_PIN_STEPS,
     pinsStatus: room >= ROOM_TO_PIN_STATUS,
+    hasLargeText: textScale >= LARGE_TEXT,
     measureSteps: ({ nativeEvent: { layout } }) =>
       setTextScale(Math.max(layout.height / USUAL_STEPS_HEIGHT, 1)),
   };

@@ -28,6 +28,9 @@ export default function PublishBar({
   async function tryToPublish() {
     onTry();
     if (sumIsWrong || problems.size > 0) return setRefused(true);
+    const hasBasic = items.some(({ area }) => area === 'basic');
+    const noBasic = { title: t('noBasicTitle'), message: t('noBasicMessage'), danger: true };
+    if (!hasBasic && !(await confirm({ ...noBasic, confirmLabel: t('publish') }))) return;
     const overtaken = edits.basedOnVersion !== current.version;
     const agreed = await confirm({
       title: t('publishTitle', { version: current.version + 1 }),

@@ -1,6 +1,7 @@
 import { ITEM_TEXT_FIELDS } from '../../../rules/checklists/itemTexts.js';
 import { templateItemSchema } from '../../../rules/checklists/schemas.js';
 import { generalMaximum, templateProblems } from '../../../rules/checklists/templates.js';
+import { foldKey } from '../../../rules/text.js';
 import { AREAS } from '../../../rules/vocabulary.js';
 import { itemOf, staleLanguage } from './entries';
 
@@ -21,12 +22,31 @@ function check(entry) {
   return checked.get(entry);
 }
 
+const namesOf = (entry) => Object.values(entry.texts.section).map(foldKey).filter(Boolean);
+
+/** Puts each entry with the first that names its section in either language. A new one takes its words. */
+function bySection(entries) {
+  const sections = [];
+  for (const entry of entries) {
+    const names = namesOf(entry);
+    const section = sections.find((one) => one.names.some((name) => names.includes(name)));
+    if (section) section.members.push(worded(entry, section.members[0].texts.section));
+    else sections.push({ names, members: [entry] });
+  }
+  return sections.flatMap(({ members }) => members);
+}
+
+const worded = (entry, section) =>
+  entry.isNew ? { ...entry, texts: { ...entry.texts, section } } : entry;
+
 /**
  * What would be published after the `current` template, and what stops it: `problems` maps the key
  * of each faulty entry to its problem codes by field.
  */
 export default function review(entries, current) {
-  const ordered = AREAS.flatMap((area) => entries.filter((entry) => entry.area === area));
+  const ordered = AREAS.flatMap((area) =>
+    bySection(entries.filter((entry) => entry.area === area)),
+  );
   const items = ordered.map((entry) => check(entry).item);
   const ofWhole = templateProblems(items, current.retiredCodes);
   const published = new Set(current.items.map(({ code }) => code.toLowerCase()));

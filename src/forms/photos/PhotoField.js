@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 import { PHOTO_MEGABYTE_LIMIT, PHOTO_MEGAPIXEL_LIMIT } from '../../../rules/limits.js';
 import AppText from '../../components/AppText';
 import Busy from '../../components/Busy';
@@ -8,14 +8,11 @@ import Column from '../../components/Column';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import { usePhotoActions } from '../../hooks/photos';
+import { HAS_TOUCH } from '../../platform/pointer';
 import { confirm } from '../../stores/confirm';
 import PhotoStrip from '../components/photos/PhotoStrip';
 
 const LIMITS = { megabytes: PHOTO_MEGABYTE_LIMIT, megapixels: PHOTO_MEGAPIXEL_LIMIT };
-
-// In a computer's browser both buttons would open the same file dialog.
-const HAS_CAMERA_BUTTON =
-  Platform.OS !== 'web' || window.matchMedia('(any-pointer: coarse)').matches;
 
 /** `label` names what the photos are of, for screen readers. */
 export default function PhotoField({
@@ -52,7 +49,8 @@ export default function PhotoField({
       <PhotoStrip photoIds={photoIds} label={label} onRemove={photos.busy ? null : askToRemove} />
       {photos.room > 0 && (
         <Row>
-          {HAS_CAMERA_BUTTON && addButton('take', 'camera')}
+          {/* In a computer's browser both buttons would open the same file dialog. */}
+          {HAS_TOUCH && addButton('take', 'camera')}
           {addButton('choose', 'image')}
         </Row>
       )}

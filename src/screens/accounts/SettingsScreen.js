@@ -12,10 +12,12 @@ import { signOut, useUser } from '../../stores/session';
 import { changeSettings, useSettings } from '../../stores/settings';
 import { confirm } from '../../stores/confirm';
 import UnlockSetting from './UnlockSetting';
+import useGovernmentName from '../../hooks/useGovernmentName';
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation('accounts');
   const user = useUser();
+  const governmentName = useGovernmentName();
   const language = useSettings((settings) => settings.language);
   const languages = [
     { value: null, label: t('settings.deviceLanguage') },
@@ -43,7 +45,7 @@ export default function SettingsScreen({ navigation }) {
             label={t('settings.role')}
             value={t(`common:role.${user.isAdmin ? 'admin' : user.role}`)}
           />
-          <Fact label={t('settings.government')} value={user.government.name} />
+          <Fact label={t('settings.government')} value={governmentName} />
         </Row>
       </Card>
       <Card>

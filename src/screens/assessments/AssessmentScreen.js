@@ -9,6 +9,7 @@ import Wizard from '../../forms/assessments/Wizard';
 import { useDiscardAssessment } from '../../hooks/assessments';
 import { useDraft, useDraftActions, useDraftLookup } from '../../hooks/outbox';
 import { useTemplate } from '../../hooks/checklists';
+import useFormat from '../../hooks/useFormat';
 import DraftNotice from '../outbox/DraftNotice';
 import SaveStatus from '../outbox/SaveStatus';
 
@@ -45,6 +46,7 @@ function NoDraft({ lookup, navigation }) {
 export default function AssessmentScreen({ navigation, route }) {
   const { id, step } = route.params;
   const { t, i18n } = useTranslation('assessments');
+  const today = useFormat().today();
   const lookup = useDraftLookup(id);
   const draft = useDraft(id, outline);
   const template = useTemplate(draft.templateVersion);
@@ -66,7 +68,7 @@ export default function AssessmentScreen({ navigation, route }) {
   if (draft.state === 'draft' && template.data) {
     const wizard = (
       <Wizard
-        key={`${id} ${i18n.language}`}
+        key={`${id} ${i18n.language} ${today}`}
         id={id}
         template={template.data}
         title={title}

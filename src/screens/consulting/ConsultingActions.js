@@ -1,19 +1,19 @@
 import ActionBar from '../../components/ActionBar';
 import { PrintButton, ShareButton } from '../../components/DocumentButtons';
 import { photosForPrint } from '../../hooks/photos';
-import { useUser } from '../../stores/session';
+import useGovernmentName from '../../hooks/useGovernmentName';
 import { sessionText } from '../../exporters/consulting/consultingText';
 import { sessionHtml } from '../../exporters/consulting/sessionHtml';
 
 export default function ConsultingActions({ session, words }) {
   const { premisesName, date, photoIds } = session;
   const title = `${words.title} ${premisesName} ${date}`;
-  const { government } = useUser();
+  const issuer = useGovernmentName();
   return (
     <ActionBar>
       <PrintButton
         title={title}
-        issuer={government.name}
+        issuer={issuer}
         photos={photosForPrint(photoIds)}
         body={(photos) => sessionHtml(words, photoIds, photos)}
         printsScreen

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -15,16 +14,17 @@ import ShareProgress from './ShareProgress';
 import UnsentConsulting from './UnsentConsulting';
 
 const ALL = 'all';
+const TABS = [ALL, 'inProgress', 'completed'];
 
-export default function ConsultingListScreen({ navigation }) {
+export default function ConsultingListScreen({ navigation, route }) {
   const { t } = useTranslation('consulting');
   const wide = useWideScreen();
-  const [status, setStatus] = useState(ALL);
+  const status = TABS.find((tab) => tab === route.params?.status) ?? ALL;
   const overview = useConsultingOverview(status === ALL ? undefined : status);
   const columns = overviewColumns(t);
   const open = ({ id }) => navigation.navigate('PremisesDetail', { id });
 
-  const tabs = [ALL, 'inProgress', 'completed'].map((value) => ({
+  const tabs = TABS.map((value) => ({
     value,
     label: t(value === ALL ? 'common:all' : `common:consultingStatus.${value}`),
   }));
@@ -42,7 +42,7 @@ export default function ConsultingListScreen({ navigation }) {
           label={t('list.columns.status')}
           {...{ tabs }}
           value={status}
-          onChange={setStatus}
+          onChange={(chosen) => navigation.setParams({ status: chosen })}
         />
       }
     >

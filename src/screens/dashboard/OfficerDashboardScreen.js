@@ -11,6 +11,7 @@ import QueryState from '../../components/QueryState';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
 import { useDashboard } from '../../hooks/dashboard';
+import useGovernmentName from '../../hooks/useGovernmentName';
 import { useUser } from '../../stores/session';
 import VoidRequests from '../voids/VoidRequests';
 import { ConsultingFigures, KeyFigures } from './AreaFigures';
@@ -40,12 +41,13 @@ function NoPremises({ isAdmin, navigation }) {
 
 export default function OfficerDashboardScreen({ navigation }) {
   const { t } = useTranslation('dashboard');
-  const { government, displayName, isAdmin } = useUser();
+  const { displayName, isAdmin } = useUser();
+  const governmentName = useGovernmentName();
   const query = useDashboard();
   const places = { ...PLACES, ...(isAdmin && { Admin: 'sliders' }) };
 
   const header = (
-    <IdentityHeader title={government.name} subtitle={displayName}>
+    <IdentityHeader title={governmentName} subtitle={displayName}>
       <Row>
         <Chip outlined tone="action" label={t(`common:role.${isAdmin ? 'admin' : 'officer'}`)} />
         {query.data && (

@@ -12,6 +12,7 @@ import { usePremises } from '../../hooks/premises';
 import { useReports } from '../../hooks/reports';
 import { useUser } from '../../stores/session';
 import useWideScreen from '../../hooks/useWideScreen';
+import useGovernmentName from '../../hooks/useGovernmentName';
 import DesignationSummary from '../designation/DesignationSummary';
 import NextStep from './NextStep';
 import PremisesHeader from './PremisesHeader';
@@ -42,7 +43,8 @@ function RecentReports({ query, onSeeAll }) {
 
 export default function OperatorHomeScreen({ navigation }) {
   const { t } = useTranslation('home');
-  const { premisesId, premisesName, government } = useUser();
+  const { premisesId, premisesName } = useUser();
+  const governmentName = useGovernmentName();
   const wide = useWideScreen();
   const premises = usePremises(premisesId);
   const reports = useReports({ limit: RECENT_REPORTS });
@@ -54,7 +56,7 @@ export default function OperatorHomeScreen({ navigation }) {
   return (
     <Page
       title={t('common:routes.OperatorHome')}
-      header={<PremisesHeader name={name} government={government.name} premises={premises.data} />}
+      header={<PremisesHeader name={name} government={governmentName} premises={premises.data} />}
       onRefresh={refresh}
     >
       <OutboxBanner />

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RENEWAL_NOTICE_DAYS } from '../../../rules/designation/decisions.js';
@@ -74,22 +73,18 @@ function Count({ query: { data, total, items } }) {
 export default function PremisesListScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation('premises');
   const wide = useWideScreen();
-  const list = useRef(null);
-  const [search, setSearch] = useState('');
+  const search = params.q ?? '';
+  const setSearch = (text) => navigation.setParams({ q: text || undefined });
   const view = VIEWS.find((name) => name === params.view);
   const filters = filtersIn(params);
   const query = usePremisesList({ search, view, ...filters });
-
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query.term, view, filters.designation, filters.consultingStatus]);
 
   const open = ({ id }) => navigation.navigate('PremisesDetail', { id });
   const renderItem = ({ item }) => <PremisesRow premises={item} wide={wide} onOpen={open} />;
 
   const toolbar = (
     <>
-      <PremisesSearchField onSearch={setSearch} />
+      <PremisesSearchField initialText={search} onSearch={setSearch} />
       <PillTabs
         label={t('list.views')}
         tabs={['all', ...VIEWS].map((value) => ({ value, label: t(`list.view.${value}`) }))}
@@ -117,7 +112,6 @@ export default function PremisesListScreen({ navigation, route: { params = {} } 
   return (
     <Page title={t('common:routes.PremisesList')} toolbar={toolbar} scroll={false}>
       <PagedList
-        ref={list}
         query={query.isOffline ? { ...query, ...UNREMARKED } : query}
         header={header}
         renderItem={renderItem}

@@ -4,19 +4,19 @@ import ActionBar from '../../components/ActionBar';
 import { PrintButton, ShareButton } from '../../components/DocumentButtons';
 import useFormat from '../../hooks/useFormat';
 import { photosForPrint } from '../../hooks/photos';
-import { useUser } from '../../stores/session';
+import useGovernmentName from '../../hooks/useGovernmentName';
 import reportHtml from '../../exporters/reports/reportHtml';
 import reportText from '../../exporters/reports/reportText';
 
 export default function ReportActions({ report, words }) {
   const { t } = useTranslation('reports');
   const title = `${words.title} ${report.premisesName} ${useFormat().dayOf(report.submittedAt)}`;
-  const { government } = useUser();
+  const issuer = useGovernmentName();
   return (
     <ActionBar>
       <PrintButton
         title={title}
-        issuer={government.name}
+        issuer={issuer}
         photos={photosForPrint(photoIdsOf(report.answers))}
         body={(photos) => reportHtml(words, t, photos)}
         printsScreen

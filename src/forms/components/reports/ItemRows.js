@@ -73,7 +73,7 @@ const COLUMNS = [
   },
   {
     key: 'answer',
-    flex: 3.5,
+    width: 160,
     render: (row) => (
       <Marks marks={row.marks}>
         <Chip {...row.answer} />

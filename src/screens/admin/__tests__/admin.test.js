@@ -31,6 +31,7 @@ async function pickTime(time) {
     act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, face));
     return;
   }
+  await screen.findByText('Done');
   fireEvent(screen.UNSAFE_getByType('TimeWheel'), 'valueChange', {}, face);
   await press('Done');
 }
