@@ -3,7 +3,7 @@ import { recordSession } from '../../server/test/support/consulting.js';
 import { uploadPhoto } from '../../server/test/support/pictures.js';
 import { makeReport } from '../../server/test/support/reports.js';
 import { button, main } from '../support/locators.js';
-import { printedPage, sharedText, watchOutput } from '../support/output.js';
+import { printedPage, savedFile, sharedText, watchOutput } from '../support/output.js';
 import { DESKTOP, expect, expectAccessible, signIn, SMALL_PHONE, test } from '../support/test.js';
 
 const SHARE = 'Share progress and schedule';
@@ -91,7 +91,7 @@ test('an operator sees the four programmes with their steps, and shares only the
   ]);
 });
 
-test('an officer lists the premises under consulting, and shares them all, past the first page', async ({
+test('an officer lists the premises under consulting, and shares a long list as a summary and a file', async ({
   page,
   government: g,
 }) => {
@@ -105,7 +105,13 @@ test('an officer lists the premises under consulting, and shares them all, past 
   await signIn(page, g.officer, '/consulting');
   const row = page.getByRole('button', { name: g.premises.name });
   await expect(row).toContainText(/Kitchen cleaningDiagnosis.*2 May 2040 10:30/);
-  expect((await sharedText(page, SHARE)).match(/^- Kitchen cleaning/gm)).toHaveLength(count);
+  await page.getByRole('button', { name: SHARE }).click();
+  expect(await sharedText(page, 'Share summary')).toMatch(
+    /In progress: 504 premises\nCompleted: 1 premises\n\nNext appointments\n- .*2 May 2040 10:30/,
+  );
+  const { bytes } = await savedFile(page, 'Save whole list');
+  expect(String(bytes).match(/^- Kitchen cleaning/gm)).toHaveLength(count);
+  await page.keyboard.press('Escape');
 
   await page.getByRole('tab', { name: 'Completed' }).click();
   await expect(page.getByRole('button', { name: /^Stall/ })).toHaveCount(0);

@@ -7,5 +7,6 @@ export const userPath = (id) => path`/api/admin/users/${id}`;
 export const passwordPath = (id) => `${userPath(id)}/password`;
 
 export const accountList = { queryKey: ['admin', 'accounts'], path: '/api/admin/users' };
+export const serverStatus = { queryKey: ['admin', 'server'], path: '/api/admin/server' };
 export const auditLog = { queryKey: ['admin', 'log'], path: '/api/admin/log' };
 export const government = { queryKey: ['admin', 'government'], path: '/api/admin/government' };

@@ -26,11 +26,12 @@ function useTask(task, failure) {
   return { busy, onPress };
 }
 
-/** Shares what `text()` gives or resolves to. Other props go to the button. */
+/** Shares what `text()` gives or resolves to, if anything. Other props go to the button. */
 export function ShareButton({ title, text, ...button }) {
   const { t } = useTranslation('documents');
   const task = useTask(async () => {
-    const outcome = await shareText({ title, text: await text() });
+    const words = await text();
+    const outcome = words && (await shareText({ title, text: words }));
     if (QUIET_OUTCOMES.includes(outcome)) showToast(t(outcome));
   }, t('shareFailed'));
   return <Button label={t('common:actions.share')} icon="share-2" {...button} {...task} />;

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import * as admin from '../api/admin';
 import { api } from '../api/client';
-import { queryOf, usePagedQuery } from './queries';
+import { queryOf, usePagedQuery, usePolledQuery } from './queries';
 import { refreshAfter } from './refreshAfter';
 
 export const useAccounts = ({ q, role }) =>
@@ -11,6 +11,10 @@ export const useAccounts = ({ q, role }) =>
     meta: { persist: false },
     placeholderData: (earlier) => earlier,
   });
+
+/** Not kept for offline use, where an old warning would pass for a current one. */
+export const useServerStatus = () =>
+  usePolledQuery({ ...admin.serverStatus, refetchInterval: 60_000, meta: { persist: false } });
 
 export const useAdminLog = () => usePagedQuery(admin.auditLog);
 

@@ -2,14 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { carryOver } from '../../rules/consulting/amendments.js';
 import { sessionContent, STANDARD_STEPS } from '../../rules/consulting/progress.js';
 import { PROGRAMMES } from '../../rules/vocabulary.js';
+import { appointmentList } from '../api/appointments';
 import { api } from '../api/client';
 import { latestSessionAt, overview, programmesAt, sessionById } from '../api/consulting';
+import { dashboard } from '../api/dashboard';
 import { useUser } from '../stores/session';
 import { useDraftActions, useSubmission } from './outbox';
 import { queryOf, usePagedQuery, usePolledQuery } from './queries';
 import useFormat from './useFormat';
 
 const LARGEST_PAGE = 500;
+const APPOINTMENTS_IN_SUMMARY = 10;
 
 export const useLatestSession = (premisesId) =>
   usePolledQuery({ ...latestSessionAt(premisesId), select: ({ items }) => items[0] ?? null });
@@ -38,6 +41,17 @@ export function useConsultingRecord(id) {
 /** The premises under consulting. */
 export const useConsultingOverview = (status) =>
   usePagedQuery({ ...overview, params: { status }, poll: true });
+
+export const loadOverviewStart = () => api.get(overview.path);
+
+/** How many premises have each consulting status, and the next few appointments. */
+export async function loadOverviewFigures() {
+  const [{ consultingStatus }, { items }] = await Promise.all([
+    api.get(dashboard.path),
+    api.get(appointmentList.path, { params: { upcoming: true, limit: APPOINTMENTS_IN_SUMMARY } }),
+  ]);
+  return { counts: consultingStatus, appointments: items };
+}
 
 /** Every premises under consulting that the user may see, as the server has them now. */
 export async function loadWholeOverview() {

@@ -12,15 +12,20 @@ export const sessionText = ({ title, edited, fields, passages }) =>
     ...passages.map(({ label, value }) => lines(`[${label}]`, value)),
   ].join('\n\n');
 
+function appointmentText({ startsAt, programme, status }, t, format) {
+  const about = `${t(`common:programme.${programme}`)} (${t(`common:appointmentStatus.${status}`)})`;
+  return `${format.dateTime(startsAt)} · ${about}`;
+}
+
 function premisesText({ name, programmes, appointments }, t, format) {
   const progress = programmes.map((entry) => {
     const status = t(`common:consultingStatus.${entry.status}`);
     return `- ${t(`common:programme.${entry.programme}`)}: ${status} (${lastStepText(entry, t, format)})`;
   });
-  const schedule = appointments.map(({ startsAt, programme, status }) => {
-    const about = `${t(`common:programme.${programme}`)} (${t(`common:appointmentStatus.${status}`)})`;
-    return `- ${t('consulting:share.appointment')}: ${format.dateTime(startsAt)} · ${about}`;
-  });
+  const schedule = appointments.map(
+    (appointment) =>
+      `- ${t('consulting:share.appointment')}: ${appointmentText(appointment, t, format)}`,
+  );
   return lines(
     name,
     progress,
@@ -28,13 +33,36 @@ function premisesText({ name, programmes, appointments }, t, format) {
   );
 }
 
+const heading = ({ owner, t, format }) =>
+  lines(
+    t('consulting:share.title'),
+    `${owner} · ${t('consulting:share.asOf', { time: format.day(format.today()) })}`,
+  );
+
 /** The progress and schedule of these premises, as text to share. */
 export const overviewText = (rows, { owner, t, format }) =>
   [
-    lines(
-      t('consulting:share.title'),
-      `${owner} · ${t('consulting:share.asOf', { time: format.day(format.today()) })}`,
-    ),
+    heading({ owner, t, format }),
     ...rows.map((row) => premisesText(row, t, format)),
     ...(rows.length === 0 ? [t('consulting:progress.none')] : []),
   ].join('\n\n');
+
+/** The same in a few lines, for a list that is too long for a message. */
+export function overviewSummary({ counts, appointments }, { owner, t, format }) {
+  const figures = ['inProgress', 'completed'].map((status) =>
+    t('consulting:share.figure', {
+      status: t(`common:consultingStatus.${status}`),
+      number: counts[status],
+    }),
+  );
+  const schedule = appointments.map(
+    (one) => `- ${one.premisesName}: ${appointmentText(one, t, format)}`,
+  );
+  return [
+    heading({ owner, t, format }),
+    lines(figures),
+    schedule.length
+      ? lines(t('consulting:share.next'), schedule)
+      : t('consulting:list.noAppointment'),
+  ].join('\n\n');
+}

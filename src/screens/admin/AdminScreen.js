@@ -7,6 +7,8 @@ import Icon from '../../components/Icon';
 import Page from '../../components/Page';
 import Row from '../../components/Row';
 import { useHelpOffer } from '../../hooks/checklists';
+import ServerFacts from './ServerFacts';
+import ServerNotices from './ServerNotices';
 
 const TASKS = [
   { route: 'AdminPremises', params: { id: 'new' }, icon: 'plus-square', title: 'premises.new' },
@@ -22,6 +24,7 @@ export default function AdminScreen({ navigation }) {
   const hasOffer = useHelpOffer().length > 0;
   return (
     <Page title={t('common:routes.Admin')} narrow>
+      <ServerNotices />
       {TASKS.map(({ route, params, icon, title = `common:routes.${route}` }) => (
         <Card key={route} onPress={() => navigation.navigate(route, params)}>
           <Row wrap={false} gap="lg">
@@ -39,6 +42,7 @@ export default function AdminScreen({ navigation }) {
           </Row>
         </Card>
       ))}
+      <ServerFacts />
     </Page>
   );
 }

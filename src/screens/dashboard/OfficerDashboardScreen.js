@@ -16,6 +16,7 @@ import { useUser } from '../../stores/session';
 import VoidRequests from '../voids/VoidRequests';
 import { ConsultingFigures, KeyFigures } from './AreaFigures';
 import IneligiblePremises from './IneligiblePremises';
+import ServerNotices from '../admin/ServerNotices';
 import OpenDrafts from '../outbox/OpenDrafts';
 import OutboxBanner from '../outbox/OutboxBanner';
 
@@ -60,6 +61,7 @@ export default function OfficerDashboardScreen({ navigation }) {
   return (
     <Page title={t('common:routes.OfficerDashboard')} header={header} onRefresh={query.refetch}>
       <OutboxBanner />
+      {isAdmin && <ServerNotices />}
       <OpenDrafts />
       {isAdmin && <VoidRequests />}
       <QueryState
