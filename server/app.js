@@ -4,7 +4,6 @@ import { authenticate } from './accounts/authenticate.js';
 import accounts from './accounts/routes.js';
 import { loadTokenSecret } from './accounts/signIns.js';
 import adminAccounts from './admin/accountRoutes.js';
-import admin from './admin/routes.js';
 import appointments from './appointments/routes.js';
 import assessments from './assessments/routes.js';
 import { lastRestoreOf } from './backup/restores.js';
@@ -28,9 +27,12 @@ import { acceptJson, validatorCompiler } from './http/validation.js';
 import webApp, { WEB_BUILD } from './http/webApp.js';
 import { limitWrites } from './http/writeLimits.js';
 import letters from './letters/routes.js';
+import imports from './imports/routes.js';
 import live from './live/routes.js';
 import { addLiveSignals } from './live/signals.js';
 import photos from './photos/routes.js';
+import premisesAdmin from './premises/adminRoutes.js';
+import register from './premises/registerRoutes.js';
 import premises from './premises/routes.js';
 import reports from './reports/routes.js';
 import voids from './voids/routes.js';
@@ -38,13 +40,15 @@ import voids from './voids/routes.js';
 const SUBJECTS = [
   health,
   accounts,
-  admin,
   backup,
   adminAccounts,
   letters,
   governments,
   checklists,
   premises,
+  premisesAdmin,
+  register,
+  imports,
   designation,
   assessments,
   reports,

@@ -22,6 +22,7 @@ function sharedScreens({ id, reportIds, sessionIds, appointmentIds }) {
     screen('reports', 'Reports', '/reports'),
     screen('report', 'Report', `/reports/${reportIds.at(-1)}`),
     screen('premises', 'PremisesDetail', `/premises/${id}`),
+    screen('registration-number', 'RegistrationNumber', `/premises/${id}/registration-number`),
     screen('designation', 'Designation', `/premises/${id}/designation`),
     screen('corrections', 'Corrections', `/premises/${id}/corrections`),
     screen('consulting-record', 'ConsultingRecord', `/consulting/${sessionIds.at(-1)}`),
@@ -60,8 +61,11 @@ const officerScreens = ({ noodles, grill }) => [
   screen('evaluation', 'Assessment', `/premises/${noodles.id}`, 'premises:detail.startFollowUp'),
 ];
 
-const LEAD_SCREENS = [
+const leadScreens = ({ noodles }) => [
   screen('admin', 'Admin', '/admin'),
+  screen('import', 'AdminImport', '/admin/import'),
+  screen('neighbourhoods', 'AdminNeighbourhoods', '/admin/neighbourhoods'),
+  screen('handover', 'AdminHandover', `/admin/premises/${noodles.id}/handover`),
   screen('new-premises', 'AdminPremises', '/admin/premises/new'),
   screen('accounts', 'AdminAccounts', '/admin/accounts'),
   screen('new-officer', 'AdminOfficer', '/admin/new-officer'),
@@ -82,7 +86,7 @@ export const TOURS = {
     screens: operatorScreens(premises),
   }),
   officer: ({ officer, premises }) => ({ loginId: officer, screens: officerScreens(premises) }),
-  lead: ({ lead }) => ({ loginId: lead, screens: LEAD_SCREENS }),
+  lead: ({ lead, premises }) => ({ loginId: lead, screens: leadScreens(premises) }),
 };
 
 /** Opens a screen, and waits until its data and its font have come. */

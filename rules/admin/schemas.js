@@ -1,21 +1,9 @@
 import { z } from 'zod';
 import { DEFAULT_TIME_ZONE } from '../calendar.js';
-import { NAME_LIMIT } from '../limits.js';
-import { foldUnhyphenated } from '../text.js';
-import { DESIGNATIONS, GOVERNMENT_LEVELS } from '../vocabulary.js';
+import { GOVERNMENT_LEVELS } from '../vocabulary.js';
 import { newLoginId } from '../accounts/schemas.js';
-import { enteredTerm } from '../designation/schemas.js';
 import * as field from '../fields.js';
-
-const ADDRESS_LIMIT = 300;
-const PHONE_LIMIT = 40;
-
-const name = field.requiredText(NAME_LIMIT).transform((text) => text.trim());
-
-const bizRegNo = field
-  .requiredText(NAME_LIMIT)
-  .transform(foldUnhyphenated)
-  .refine((digits) => /^\d{10}$/.test(digits), 'invalidBizRegNo');
+import { address, phone, shortText as name } from '../premises/schemas.js';
 
 // The zone's own spelling, as phones take no other; nor do they take a bare offset.
 function zoneName(typed) {
@@ -31,24 +19,9 @@ function zoneName(typed) {
 const timeZone = name.transform(zoneName).refine(Boolean, 'invalidTimeZone');
 
 const contact = {
-  address: field.freeText(ADDRESS_LIMIT).optional(),
-  phone: field.freeText(PHONE_LIMIT).optional(),
+  address: address.optional(),
+  phone: phone.optional(),
 };
-
-export const premisesProfileSchema = z.object({
-  name,
-  bizRegNo,
-  category: name,
-  ...contact,
-});
-
-const blankAsAbsent = (value) => (value === null || value?.trim?.() === '' ? undefined : value);
-
-export const newPremisesSchema = premisesProfileSchema.extend({
-  designation: field.choice(DESIGNATIONS).default('none'),
-  ...enteredTerm,
-  loginId: z.preprocess(blankAsAbsent, newLoginId.optional()).optional(),
-});
 
 export const newOfficerSchema = z.object({
   loginId: newLoginId,

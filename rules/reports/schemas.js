@@ -9,6 +9,7 @@ export const REPORT_FILTERS = {
   from: field.day.optional(),
   to: field.day.optional(),
   voided: onlyIfTrue,
+  openOnly: onlyIfTrue,
 };
 
 /** The filters that are set and make sense, which a half-typed date does not. */

@@ -9,6 +9,7 @@ import { changesAnything } from '../../rules/revisions.js';
 import { lockPremises } from '../access.js';
 import { checkRevision, nextRevision } from '../db/revisions.js';
 import { conflict, forbidden } from '../http/errors.js';
+import { refuseClosed } from '../premises/open.js';
 import { findAppointment } from './read.js';
 
 // Each write gives `{appointment, premisesIds}`, the latter being those whose schedule it touched.
@@ -22,7 +23,10 @@ async function lockAppointment(trx, user, id, movingTo) {
   const { premisesId } = await findAppointment(trx, user, id);
   // Always in one order, so that two moves in opposite directions cannot wait on each other.
   const premisesIds = [...new Set([premisesId, movingTo ?? premisesId])].sort();
-  for (const each of premisesIds) await lockPremises(trx, user, each);
+  for (const each of premisesIds) {
+    const premises = await lockPremises(trx, user, each);
+    if (each !== premisesId) refuseClosed(premises);
+  }
   const current = await findAppointment(trx, user, id);
   if (!premisesIds.includes(current.premisesId)) {
     throw conflict('appointmentChanged', 'The appointment has just been moved.', { current });
@@ -57,7 +61,9 @@ export async function editAppointment(trx, user, id, { revision, ...details }) {
 }
 
 export async function createAppointment(trx, user, { id = randomUUID(), ...details }) {
-  const { localGovId } = await lockPremises(trx, user, details.premisesId);
+  const premises = await lockPremises(trx, user, details.premisesId);
+  refuseClosed(premises);
+  const { localGovId } = premises;
   const now = new Date().toISOString();
   await trx
     .insertInto('appointments')

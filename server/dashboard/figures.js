@@ -1,5 +1,6 @@
 import { addDays, dayInZone, startOfDay } from '../../rules/calendar.js';
 import { inScope } from '../access.js';
+import { atOpenPremises } from '../premises/open.js';
 import { presentPremisesList } from '../premises/present.js';
 import { countPremises, premisesPage } from '../premises/search.js';
 import { notVoided } from '../voids/visibility.js';
@@ -13,6 +14,7 @@ const COUNTS = {
   completed: { consultingStatus: 'completed' },
   dueCount: { view: 'due' },
   toVerifyCount: { view: 'toVerify' },
+  numberClaimCount: { numberClaimed: true },
   ineligibleCount: { view: 'ineligible' },
 };
 
@@ -33,6 +35,7 @@ async function recentAverage(db, user) {
     .select(({ fn }) => [fn.avg('total').as('average'), fn.countAll().as('count')])
     .where(inScope(user, 'reports'))
     .where(notVoided('reports'))
+    .where(atOpenPremises(user, 'reports'))
     .where('submittedAt', '>=', startOfDay(averageFrom, timeZone))
     .executeTakeFirstOrThrow();
   return { averageTotal: average, reportCount: count, averageDays: AVERAGE_DAYS, averageFrom };

@@ -1,4 +1,5 @@
 // A record that can be edited counts its edits, so that a stale screen cannot undo a colleague.
+import { sql } from 'kysely';
 import { conflict } from '../http/errors.js';
 
 /**
@@ -16,4 +17,10 @@ export const nextRevision = (stored, user) => ({
   revision: stored.revision + 1,
   revisedBy: user.displayName,
   revisedAt: new Date().toISOString(),
+});
+
+/** The same, for an update of rows that are not in hand. */
+export const nextRevisions = (user) => ({
+  ...nextRevision({ revision: 0 }, user),
+  revision: sql`revision + 1`,
 });

@@ -2,6 +2,7 @@ import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteDialect, SqliteDriver, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { isOutOfRoom } from './engine.js';
+import { withSideReads } from './sideReads.js';
 
 const BUSY_TIMEOUT_MS = 10_000;
 const SHARE_AGAIN_MS = 5000;
@@ -67,9 +68,21 @@ export function sqliteDialect(file) {
     }
     return open.statements.memo(text);
   }
-  const config = { database: { prepare, close: () => open.database.close() } };
+  let side;
+  function sideRead({ sql, parameters }) {
+    const { database, shareAgainAt } = open;
+    if (!database.inTransaction || database.memory || shareAgainAt) return null;
+    side ??= connect(file, 'normal');
+    return side.statements.memo(sql).all(parameters);
+  }
+  function close() {
+    side?.database.close();
+    open.database.close();
+  }
+  const config = { database: { prepare, close } };
   return Object.assign(new SqliteDialect(config), {
-    createDriver: () => new WriteLockingDriver(config, () => open.database.inTransaction),
+    createDriver: () =>
+      withSideReads(new WriteLockingDriver(config, () => open.database.inTransaction), sideRead),
     createQueryCompiler: () => new LocklessCompiler(),
   });
 }

@@ -22,3 +22,14 @@ export const atOpenPremises = (user, table) => (eb) =>
 export function refuseClosed(premises) {
   if (premises.closedOn) throw conflict('premisesClosed', 'This premises has closed.');
 }
+
+/** The open premises, other than this one, that has that `bizRegNo` or `licenceNo`. */
+export const holderOf = (db, premises, field, value) =>
+  db
+    .selectFrom('premises')
+    .select(['id', 'name'])
+    .where('localGovId', '=', premises.localGovId)
+    .where(field, '=', value)
+    .where(isOpen)
+    .where('id', '!=', premises.id)
+    .executeTakeFirst();

@@ -2,6 +2,8 @@ import { dayInZone } from '../../rules/calendar.js';
 import { hasExpired } from '../../rules/designation/decisions.js';
 import { nextAppointments } from '../appointments/next.js';
 import { designationHistory } from '../designation/history.js';
+import { predecessorOf, successorsOf } from './lineage.js';
+import { holderOf } from './open.js';
 
 const asBoolean = (flag) => (flag === null ? null : flag === 1);
 
@@ -30,7 +32,24 @@ export async function presentPremisesList(db, user, rows) {
 export const presentPremises = async (db, user, row) =>
   (await presentPremisesList(db, user, [{ ...row }]))[0];
 
+const linkTo = (other) =>
+  other ? { id: other.id, name: other.name, closedOn: other.closedOn ?? null } : null;
+
+/** For officers only: an owner sees nothing of another owner. */
+async function connectionsOf(db, row) {
+  const { officerId, claimedBizRegNo } = row;
+  const officers = db.selectFrom('users').select('displayName');
+  const officer = officerId && (await officers.where('id', '=', officerId).executeTakeFirst());
+  return {
+    officerName: officer?.displayName ?? null,
+    predecessor: linkTo(await predecessorOf(db, row)),
+    successor: linkTo(row.closedOn && (await successorsOf(db, row))[0]),
+    numberHolder: linkTo(claimedBizRegNo && (await holderOf(db, row, 'bizRegNo', claimedBizRegNo))),
+  };
+}
+
 export const presentPremisesInDetail = async (db, user, row) => ({
   ...(await presentPremises(db, user, row)),
+  ...(user.role === 'officer' && (await connectionsOf(db, row))),
   designationHistory: await designationHistory(db, row.id),
 });

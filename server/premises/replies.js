@@ -38,7 +38,11 @@ export const premisesReply = object({
   nextAppointment: nullable(upcomingReply),
 });
 
+const link = object({ ...each(text, 'id', 'name'), closedOn: nullable(text) });
+
 export const premisesDetailReply = extend(premisesReply, {
+  officerName: nullable(text),
+  ...each(nullable(link), 'predecessor', 'successor', 'numberHolder'),
   designationHistory: listOf(decisionReply),
   // For an offline copy that is too small to hold every premises.
   searchKey: text,

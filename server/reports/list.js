@@ -3,8 +3,9 @@ import { addDays, startOfDay } from '../../rules/calendar.js';
 import { findPremises, inScope } from '../access.js';
 import { forbidden } from '../http/errors.js';
 import { fetchPage } from '../http/paging.js';
+import { atOpenPremises } from '../premises/open.js';
 import { notVoided } from '../voids/visibility.js';
-import { SUMMARY_COLUMNS, summaryFor } from './summary.js';
+import { nameNow, SUMMARY_COLUMNS, summaryFor } from './summary.js';
 
 const NEWEST_FIRST = { by: ['submittedAt', 'id'], direction: 'desc' };
 
@@ -16,11 +17,15 @@ export async function listReports(db, user, query) {
   const { premisesId, type, verdict, from, to, voided, voidRequested, cursor, limit } = query;
   if (voidRequested && user.role === 'operator') throw forbidden('Only officers see these.');
   const { timeZone } = user.government;
-  let select = db.selectFrom('reports').select(SUMMARY_COLUMNS).where(inScope(user, 'reports'));
+  let select = db
+    .selectFrom('reports')
+    .select([...SUMMARY_COLUMNS, nameNow])
+    .where(inScope(user, 'reports'));
   if (premisesId) select = select.where('premisesId', '=', premisesId);
   // Filtering by verdict would tell an operator that of a withheld report.
   const withVoided = voided && !(verdict && user.role === 'operator');
   if (!withVoided) select = select.where(notVoided('reports'));
+  if (query.openOnly) select = select.where(atOpenPremises(user, 'reports'));
   if (voidRequested) select = select.where('voidRequestedAt', 'is not', null);
   const columnOf = premisesId || user.premisesId ? unindexed : sql.ref;
   if (type) select = select.where(columnOf('type'), '=', type);

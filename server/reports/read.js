@@ -5,12 +5,13 @@ import { correctionsSummary } from '../corrections/summary.js';
 import { notFound } from '../http/errors.js';
 import { isWithheld } from '../voids/visibility.js';
 import { compareWithEarlier } from './comparisons.js';
-import { summaryFor, toSummary } from './summary.js';
+import { nameNow, summaryFor, toSummary } from './summary.js';
 
 export const findReport = (db, user, id) =>
   db
     .selectFrom('reports')
     .selectAll()
+    .select(nameNow)
     .where('id', '=', id)
     .where(inScope(user, 'reports'))
     .executeTakeFirstOrThrow(() => notFound('report'));

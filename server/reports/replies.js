@@ -9,6 +9,7 @@ const figures = each(number, 'generalScore', 'bonusScore', 'basicFailures', 'bas
 
 export const reportSummaryReply = extend(heading, {
   ...each(text, 'assessmentId', 'premisesId', 'premisesName', 'authorId', 'authorName'),
+  premisesNameNow: { ...text, description: 'Only if the premises has been renamed since' },
   ...figures,
   ...each(number, 'templateVersion', 'basicCompliant', 'bonusEarned', 'totalEarned'),
   eligible: boolean,

@@ -18,9 +18,18 @@ const SHOWN_COLUMNS = [
 /** What a list shows of a report: all but its answers. */
 export const SUMMARY_COLUMNS = [...SHOWN_COLUMNS, ...VOID_COLUMNS];
 
+/** Selected beside them, it gives a renamed premises' reports its present name too. */
+export const nameNow = (eb) =>
+  eb
+    .selectFrom('premises')
+    .select('premises.name')
+    .whereRef('premises.id', '=', 'reports.premisesId')
+    .as('nameNow');
+
 export function toSummary(row) {
   const summary = { assessmentId: row.id, voided: voidOf(row) };
   for (const column of SHOWN_COLUMNS) summary[column] = row[column];
+  if (row.nameNow && row.nameNow !== row.premisesName) summary.premisesNameNow = row.nameNow;
   summary.eligible = row.eligible === 1;
   summary.reasonDetails = JSON.parse(row.reasonDetails);
   summary.reasons = JSON.parse(row.reasons);

@@ -3,6 +3,7 @@ import path from './path.js';
 export const PREMISES_PATH = '/api/admin/premises';
 export const OFFICERS_PATH = '/api/admin/officers';
 export const profilePath = (id) => path`/api/admin/premises/${id}`;
+export const handoverPath = (id) => `${profilePath(id)}/handover`;
 export const userPath = (id) => path`/api/admin/users/${id}`;
 export const passwordPath = (id) => `${userPath(id)}/password`;
 

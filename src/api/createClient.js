@@ -130,10 +130,10 @@ export default function createClient({ baseUrl, fetch, vault = memoryVault(), no
     post,
     put: withBody('PUT'),
     patch: withBody('PATCH'),
-    upload: (path, bytes, options) =>
-      call('PUT', path, { timeout: PHOTO_TIMEOUT_MS, ...options, bytes }),
+    upload: (path, bytes, { method = 'PUT', ...options } = {}) =>
+      call(method, path, { timeout: PHOTO_TIMEOUT_MS, ...options, bytes }),
     download: (path, options) =>
-      call('GET', path, { timeout: PHOTO_TIMEOUT_MS, ...options, wantsImage: true }),
+      call('GET', path, { timeout: PHOTO_TIMEOUT_MS, wants: 'image/', ...options }),
     socketUrl: (path) => `${baseUrl || globalThis.location.origin}${path}`.replace(/^http/, 'ws'),
 
     // A clock that is set back offline must not date new work before the server's last reply.

@@ -9,16 +9,17 @@ function queryString(params = {}) {
   return pairs.length > 0 ? `?${new URLSearchParams(pairs)}` : '';
 }
 
-async function readReply(response, wantsImage) {
+/** A call that `wants` a file names the start of its content type. */
+async function readReply(response, wants) {
   const { ok, status, headers } = response;
   const contentType = headers.get('content-type') ?? '';
-  if (ok && wantsImage && contentType.startsWith('image/')) {
+  if (ok && wants && contentType.startsWith(wants)) {
     return { bytes: await response.arrayBuffer(), contentType };
   }
   if (status === 204 && headers.has('x-server-time')) return null;
   if (!contentType.startsWith('application/json')) throw new ApiError('badReply', { status });
   const body = await response.json();
-  if (ok && !wantsImage) return body;
+  if (ok && !wants) return body;
   const ours = typeof body?.error === 'string' && headers.has('x-server-time');
   throw new ApiError(ours ? 'refused' : 'badReply', { status, body });
 }
@@ -26,7 +27,7 @@ async function readReply(response, wantsImage) {
 /** One HTTP exchange, which gives our server's reply or throws an ApiError. */
 export default function createTransport({ baseUrl, fetch, now, onServerTime }) {
   return async function exchange(method, path, options = {}) {
-    const { params, json, bytes, contentType, token, signal, wantsImage } = options;
+    const { params, json, bytes, contentType, token, signal, wants } = options;
     const controller = new AbortController();
     const abort = () => controller.abort();
     const timer = setTimeout(abort, options.timeout ?? TIMEOUT_MS);
@@ -45,8 +46,8 @@ export default function createTransport({ baseUrl, fetch, now, onServerTime }) {
       });
       const serverTime = Number(response.headers.get('x-server-time'));
       // An image may come from the browser's cache, with the time of its first visit.
-      if (serverTime > 0 && !wantsImage) onServerTime(serverTime, sentAt);
-      return await readReply(response, wantsImage);
+      if (serverTime > 0 && !wants) onServerTime(serverTime, sentAt);
+      return await readReply(response, wants);
     } catch (cause) {
       if (cause instanceof ApiError) throw cause;
       if (cause?.name === 'SyntaxError') throw new ApiError('badReply', { cause });

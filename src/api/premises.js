@@ -14,6 +14,16 @@ export const findingsAt = (id) => ({
   path: path`/api/premises/${id}/findings`,
 });
 
+export const registrationNumberPath = (id) => path`/api/premises/${id}/registration-number`;
+export const leaveNumberPath = (id) => `${registrationNumberPath(id)}/leave`;
+
+export const officerList = { queryKey: ['admin', 'officers'], path: '/api/officers' };
+export const neighbourhoodList = {
+  queryKey: ['premises', 'neighbourhoods'],
+  path: '/api/neighbourhoods',
+};
+export const NEIGHBOURHOOD_OFFICER_PATH = '/api/admin/neighbourhood-officer';
+
 export const OFFLINE_PREMISES_PATH = '/api/offline-day/premises';
 export const OFFLINE_FINDINGS_PATH = '/api/offline-day/findings';
 export const OFFLINE_COPY_KEY = ['offlineCopy'];

@@ -32,7 +32,14 @@ export const useCreatePremises = () =>
   useAdminChange((premises) => api.post(admin.PREMISES_PATH, premises), 'premises');
 
 export const useEditPremises = (id) =>
-  useAdminChange((profile) => api.patch(admin.profilePath(id), profile), 'premises');
+  useAdminChange(
+    (profile) => api.patch(admin.profilePath(id), profile),
+    'premises',
+    'appointments',
+  );
+
+export const useHandOver = (id) =>
+  useAdminChange((owner) => api.post(admin.handoverPath(id), owner), 'premises', 'appointments');
 
 export const useCreateOfficer = () =>
   useAdminChange((officer) => api.post(admin.OFFICERS_PATH, officer));

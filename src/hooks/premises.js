@@ -25,8 +25,7 @@ function useLastError({ error, isPending, isPlaceholderData }) {
  * The paged query for premises that match, with their `total` where it is known. Until the server
  * answers, and when it cannot, the same search runs on the device's copy (then `isOffline`).
  */
-export function usePremisesList({ search = '', view, designation, consultingStatus }) {
-  const filters = { view, designation, consultingStatus };
+export function usePremisesList({ search = '', ...filters }) {
   const term = search.trim();
   const query = usePagedQuery({
     ...premisesList,
@@ -39,7 +38,8 @@ export function usePremisesList({ search = '', view, designation, consultingStat
   const lines = useDueLines();
   const copy = useOfflineCopy();
   const answered = query.isSuccess && !query.isPlaceholderData;
-  const source = answered ? null : copy?.premises;
+  // The copy holds no closed premises.
+  const source = answered || filters.closed ? null : copy?.premises;
 
   const items =
     source &&

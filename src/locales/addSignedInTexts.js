@@ -12,6 +12,7 @@ const NAMESPACES = {
   designation: { en: require('./en/designation.json'), ko: require('./ko/designation.json') },
   documents: { en: require('./en/documents.json'), ko: require('./ko/documents.json') },
   home: { en: require('./en/home.json'), ko: require('./ko/home.json') },
+  imports: { en: require('./en/imports.json'), ko: require('./ko/imports.json') },
   outbox: { en: require('./en/outbox.json'), ko: require('./ko/outbox.json') },
   photos: { en: require('./en/photos.json'), ko: require('./ko/photos.json') },
   premises: { en: require('./en/premises.json'), ko: require('./ko/premises.json') },

@@ -19,6 +19,13 @@ const OFFICER_ROUTES = {
 
 const ADMIN_ROUTES = {
   Admin: route('admin', () => require('../screens/admin/AdminScreen')),
+  AdminImport: route('admin/import', () => require('../screens/imports/AdminImportScreen')),
+  AdminNeighbourhoods: route('admin/neighbourhoods', () =>
+    require('../screens/admin/AdminNeighbourhoodsScreen'),
+  ),
+  AdminHandover: route('admin/premises/:id/handover', () =>
+    require('../screens/admin/AdminHandoverScreen'),
+  ),
   AdminPremises: route('admin/premises/:id', () => require('../screens/admin/AdminPremisesScreen')),
   AdminAccounts: route('admin/accounts', () => require('../screens/admin/AdminAccountsScreen')),
   AdminOfficer: route('admin/new-officer', () => require('../screens/admin/AdminOfficerScreen')),
@@ -36,6 +43,9 @@ const SHARED_ROUTES = {
   Reports: route('reports', () => require('../screens/reports/ReportsScreen')),
   Report: route('reports/:id', () => require('../screens/reports/ReportScreen')),
   PremisesDetail: route('premises/:id', () => require('../screens/premises/PremisesDetailScreen')),
+  RegistrationNumber: route('premises/:id/registration-number', () =>
+    require('../screens/premises/RegistrationNumberScreen'),
+  ),
   Designation: route('premises/:id/designation', () =>
     require('../screens/designation/DesignationScreen'),
   ),

@@ -4,7 +4,7 @@ import { DEFAULT_TIME_ZONE } from '../../../rules/calendar.js';
 import { beginSignIn, signInReply } from '../../accounts/signIns.js';
 import { insertUser } from '../../accounts/users.js';
 import { createGovernment } from '../../governments/create.js';
-import { createPremises } from '../../premises/create.js';
+import { createPremises } from '../../premises/profile.js';
 import { asActor } from './actor.cjs';
 
 export const PASSWORD = 'steamed barley on tuesday';

@@ -1,5 +1,5 @@
 import { insertOperators } from '../../accounts/users.js';
-import { createPremises } from '../../premises/create.js';
+import { createPremises } from '../../premises/profile.js';
 import { newBizRegNo } from './government.js';
 
 /** Premises whose accounts have no password yet, as an import leaves them. */

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { newPremisesSchema, premisesProfileSchema } from '../../../rules/admin/schemas.js';
 import { isDesignated } from '../../../rules/designation/decisions.js';
+import { newPremisesSchema, profileFormSchema } from '../../../rules/premises/schemas.js';
 import { formatBizRegNo } from '../../../rules/text.js';
 import Card from '../../components/Card';
 import ChoiceGroup from '../../components/ChoiceGroup';
@@ -9,24 +9,28 @@ import Column from '../../components/Column';
 import FormField from '../../components/FormField';
 import FormPage from '../FormPage';
 import TermFields, { BLANK_TERM } from '../designation/TermFields';
+import OfficerField from '../premises/OfficerField';
 import useRecordForm, { labelledValues } from '../useRecordForm';
 
-const BLANK = { name: '', bizRegNo: '', category: '', address: '', phone: '' };
-const BLANK_WITH_ACCOUNT = { ...BLANK, designation: 'none', ...BLANK_TERM, loginId: '' };
+const TYPED = ['name', 'category', 'address', 'phone', 'licenceNo', 'neighbourhood'];
 
-const profileOf = ({ name, bizRegNo, category, address, phone }) => ({
-  ...{ name, category, address, phone },
-  bizRegNo: formatBizRegNo(bizRegNo),
+const typedOf = (premises) => ({
+  ...Object.fromEntries(TYPED.map((name) => [name, premises[name] ?? ''])),
+  bizRegNo: formatBizRegNo(premises.bizRegNo),
 });
+const profileOf = (premises) => ({ ...typedOf(premises), officerId: premises.officerId ?? '' });
+const inWords = (premises) => ({ ...typedOf(premises), officerId: premises.officerName ?? '' });
+
+const BLANK_WITH_ACCOUNT = { ...profileOf({}), designation: 'none', ...BLANK_TERM, loginId: '' };
 
 /** Creates a premises with its account, or with `premises` edits that profile. */
 export default function PremisesForm({ premises, ...page }) {
   const { t } = useTranslation('admin');
   const form = useRecordForm({
-    schema: premises ? premisesProfileSchema : newPremisesSchema,
+    schema: premises ? profileFormSchema(premises) : newPremisesSchema,
     record: premises,
     valuesOf: (stored) => (stored ? profileOf(stored) : BLANK_WITH_ACCOUNT),
-    factsOf: labelledValues(profileOf, (name) => t(`premises.${name}`)),
+    factsOf: labelledValues(inWords, (name) => t(`premises.${name}`)),
   });
   const designation = useWatch({ control: form.control, name: 'designation' });
   const field = (name) => ({
@@ -50,6 +54,13 @@ export default function PremisesForm({ premises, ...page }) {
           <FormField {...field('category')} hint={t('premises.categoryHint')} />
           <FormField {...field('address')} />
           <FormField {...field('phone')} inputMode="tel" />
+          <FormField {...field('licenceNo')} autoCapitalize="none" autoCorrect={false} />
+          <FormField {...field('neighbourhood')} hint={t('premises.neighbourhoodHint')} />
+          <FormField
+            {...field('officerId')}
+            as={OfficerField}
+            none={premises ? undefined : t('premises.neighbourhoodsOfficer')}
+          />
           {!premises && (
             <>
               <FormField

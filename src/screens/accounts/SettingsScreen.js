@@ -11,6 +11,7 @@ import Section from '../../components/Section';
 import { signOut, useUser } from '../../stores/session';
 import { changeSettings, useSettings } from '../../stores/settings';
 import { confirm } from '../../stores/confirm';
+import { NumberSetting } from '../premises/NumberRequest';
 import UnlockSetting from './UnlockSetting';
 import useGovernmentName from '../../hooks/useGovernmentName';
 
@@ -47,6 +48,7 @@ export default function SettingsScreen({ navigation }) {
           />
           <Fact label={t('settings.government')} value={governmentName} />
         </Row>
+        {user.premisesId && <NumberSetting premisesId={user.premisesId} />}
       </Card>
       <Card>
         <Section title={t('settings.language')}>

@@ -11,8 +11,10 @@ import ServerFacts from './ServerFacts';
 import ServerNotices from './ServerNotices';
 
 const TASKS = [
+  { route: 'AdminImport', icon: 'upload' },
   { route: 'AdminPremises', params: { id: 'new' }, icon: 'plus-square', title: 'premises.new' },
   { route: 'AdminOfficer', icon: 'user-plus' },
+  { route: 'AdminNeighbourhoods', icon: 'map' },
   { route: 'AdminAccounts', icon: 'users' },
   { route: 'AdminChecklist', icon: 'check-square' },
   { route: 'AdminGovernment', icon: 'flag' },

@@ -7,7 +7,7 @@ import Card from '../../components/Card';
 import Page from '../../components/Page';
 import IssuedAccount from '../../forms/components/admin/IssuedAccount';
 
-export default function IssuedAccountPage({ issued, onAnother }) {
+export default function IssuedAccountPage({ issued, onAnother, onDone }) {
   const { t } = useTranslation('admin');
   const navigation = useNavigation();
   return (
@@ -16,8 +16,13 @@ export default function IssuedAccountPage({ issued, onAnother }) {
       narrow
       footer={
         <ActionBar>
-          <Button label={t('issued.another')} variant="secondary" onPress={onAnother} />
-          <Button label={t('common:actions.done')} onPress={() => navigation.popTo('Admin')} />
+          {onAnother && (
+            <Button label={t('issued.another')} variant="secondary" onPress={onAnother} />
+          )}
+          <Button
+            label={t('common:actions.done')}
+            onPress={onDone ?? (() => navigation.popTo('Admin'))}
+          />
         </ActionBar>
       }
     >

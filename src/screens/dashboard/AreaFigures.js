@@ -38,7 +38,7 @@ export function KeyFigures({ figures }) {
         label={t('average.title', { days: averageDays })}
         detail={reportCount ? t('average.reports', { count: reportCount }) : t('average.none')}
         tone="action"
-        onPress={() => navigation.navigate('Reports', { from: averageFrom })}
+        onPress={() => navigation.navigate('Reports', { from: averageFrom, openOnly: 'true' })}
       />
     </Row>
   );

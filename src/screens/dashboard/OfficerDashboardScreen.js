@@ -6,6 +6,7 @@ import Chip from '../../components/Chip';
 import Column from '../../components/Column';
 import EmptyState from '../../components/EmptyState';
 import IdentityHeader from '../../components/IdentityHeader';
+import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import QueryState from '../../components/QueryState';
 import Row from '../../components/Row';
@@ -29,14 +30,34 @@ const PLACES = {
 
 function NoPremises({ isAdmin, navigation }) {
   const { t } = useTranslation('dashboard');
+  const load = () => navigation.navigate('AdminImport');
   const add = () => navigation.navigate('AdminPremises', { id: 'new' });
   return (
     <EmptyState
       icon="map-pin"
       title={t('firstPremises.title')}
       message={t(isAdmin ? 'firstPremises.forAdmin' : 'firstPremises.forOfficer')}
-      action={isAdmin && <Button icon="plus" label={t('firstPremises.add')} onPress={add} />}
+      action={
+        isAdmin && (
+          <>
+            <Button icon="upload" label={t('premises:list.import')} onPress={load} />
+            <Button variant="quiet" icon="plus" label={t('firstPremises.add')} onPress={add} />
+          </>
+        )
+      }
     />
+  );
+}
+
+function NumberClaims({ count, navigation }) {
+  const { t } = useTranslation('dashboard');
+  if (!count) return null;
+  const open = () => navigation.navigate('PremisesList', { numberClaimed: 'true' });
+  const settle = <Button compact variant="secondary" label={t('settle')} onPress={open} />;
+  return (
+    <Notice tone="attention" actions={settle}>
+      {t('numberClaims', { count })}
+    </Notice>
   );
 }
 
@@ -71,6 +92,7 @@ export default function OfficerDashboardScreen({ navigation }) {
       >
         {(figures) => (
           <>
+            <NumberClaims count={figures.numberClaimCount} navigation={navigation} />
             <KeyFigures figures={figures} />
             <Row gap="lg" align="flex-start">
               <Column style={styles.half}>

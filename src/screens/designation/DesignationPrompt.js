@@ -16,7 +16,8 @@ export default function DesignationPrompt({ premisesId, plain }) {
   const navigation = useNavigation();
   const { role } = useUser();
   const { data: premises } = usePremises(premisesId);
-  if (role !== 'officer' || !premises || !awaitsDecision(premises)) return null;
+  if (role !== 'officer' || !premises || premises.closedOn || !awaitsDecision(premises))
+    return null;
 
   const decide = (
     <Button

@@ -20,6 +20,7 @@ import Shortcuts from './Shortcuts';
 import LatestConsulting from '../consulting/LatestConsulting';
 import NextAppointment from '../appointments/NextAppointment';
 import OpenCorrections from '../corrections/OpenCorrections';
+import NumberRequest from '../premises/NumberRequest';
 import OutboxBanner from '../outbox/OutboxBanner';
 
 const RECENT_REPORTS = 3;
@@ -76,6 +77,7 @@ export default function OperatorHomeScreen({ navigation }) {
           <LatestConsulting />
           {!wide && recent}
           {hasDesignation && <DesignationSummary premises={premises.data} />}
+          <NumberRequest premises={premises.data} />
           <Shortcuts />
         </Column>
       </Column>

@@ -26,6 +26,14 @@ export default function PremisesChips({ premises }) {
   const unsent = useOutbox({ kind: 'assessment', premisesId: id });
   const values = { months: FOLLOW_UP_MONTHS, day: validUntil && format.day(validUntil) };
 
+  if (premises.closedOn) {
+    const label = t('closing.closedOn', { day: format.day(premises.closedOn) });
+    return (
+      <Row gap="xs">
+        <Chip label={wholeDates(label)} icon="x-circle" />
+      </Row>
+    );
+  }
   return (
     <Row gap="xs">
       <DesignationChip premises={premises} />

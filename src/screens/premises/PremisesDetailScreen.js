@@ -13,6 +13,7 @@ import DesignationSummary from '../designation/DesignationSummary';
 import OpenCorrections from '../corrections/OpenCorrections';
 import OpenDrafts from '../outbox/OpenDrafts';
 import LastFindings from './LastFindings';
+import OwnerNotices from './OwnerNotices';
 import PremisesProfile from './PremisesProfile';
 import PremisesResults from './PremisesResults';
 import VisitActions, { EvaluationBar } from './VisitActions';
@@ -27,8 +28,9 @@ function Sections({ premises, isOfficer }) {
   return (
     <>
       <PremisesProfile premises={premises} />
+      {isOfficer && <OwnerNotices premises={premises} />}
       <DesignationPrompt premisesId={premisesId} />
-      {isOfficer && <VisitActions premises={premises} />}
+      {isOfficer && !premises.closedOn && <VisitActions premises={premises} />}
       <OpenDrafts premisesId={premisesId} />
       <Row gap="xl" align="flex-start">
         <Column gap="xl" style={columnStyle}>
@@ -57,7 +59,11 @@ export default function PremisesDetailScreen({ route }) {
     <Page
       title={t('routes.PremisesDetail')}
       onRefresh={() => refreshAfter('reports', 'appointments')}
-      footer={isOfficer && hasData(query) && <EvaluationBar premises={query.data} />}
+      footer={
+        isOfficer &&
+        hasData(query) &&
+        !query.data.closedOn && <EvaluationBar premises={query.data} />
+      }
     >
       <QueryState query={query}>
         {(premises) => <Sections premises={premises} isOfficer={isOfficer} />}

@@ -22,7 +22,7 @@ import PremisesFilters, { filtersIn } from './PremisesFilters';
 import PremisesRow, { PremisesTableHeader } from './PremisesRow';
 
 const VIEWS = ['due', 'toVerify', 'ineligible'];
-const NO_FILTERS = { view: undefined, designation: undefined, consultingStatus: undefined };
+const NO_FILTERS = { view: undefined, ...filtersIn({}) };
 // A day offline is normal here: one line says so, in place of the list's own large notice.
 const UNREMARKED = { error: null, isFetching: false };
 const DUE_FIGURES = { months: FOLLOW_UP_MONTHS, days: RENEWAL_NOTICE_DAYS };
@@ -46,13 +46,13 @@ function NoPremises({ searched, filtered }) {
       />
     );
   }
-  const add = () => navigation.navigate('AdminPremises', { id: 'new' });
+  const add = () => navigation.navigate('AdminImport');
   return (
     <EmptyState
       icon="home"
       title={t('list.none')}
       message={t('list.noneHelp')}
-      action={isAdmin && <Button label={t('list.add')} onPress={add} />}
+      action={isAdmin && <Button label={t('list.import')} onPress={add} />}
     />
   );
 }
@@ -98,6 +98,7 @@ export default function PremisesListScreen({ navigation, route: { params = {} } 
       <OutboxBanner />
       <Column gap="xs">
         {view && <AppText variant="secondary">{t(`list.about.${view}`, DUE_FIGURES)}</AppText>}
+        {filters.closed && <AppText variant="secondary">{t('list.showingClosed')}</AppText>}
         <Row justify="space-between">
           <Count query={query} />
           {wide && <OfflineCopyStatus list={query} style={styles.status} />}

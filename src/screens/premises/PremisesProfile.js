@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 import { foldUnhyphenated, formatBizRegNo } from '../../../rules/text.js';
@@ -9,6 +8,8 @@ import Fact from '../../components/Fact';
 import Row from '../../components/Row';
 import { useUser } from '../../stores/session';
 import { showToast } from '../../stores/toast';
+import LeadActions from './LeadActions';
+import { EnterNumberButton } from './NumberRequest';
 import PremisesChips from './PremisesChips';
 
 // The first number only: an entry may list two, or end in a remark.
@@ -16,15 +17,16 @@ const diallable = (phone) => /\+?\d{3,}/.exec(foldUnhyphenated(phone).replace(/[
 
 export default function PremisesProfile({ premises }) {
   const { t } = useTranslation('premises');
-  const navigation = useNavigation();
   const { role, isAdmin } = useUser();
-  const { id, name, bizRegNo, category, address, phone } = premises;
-  const facts = { bizRegNo: formatBizRegNo(bizRegNo), category, address, phone };
+  const { id, name, bizRegNo, licenceNo, category, address, neighbourhood, phone, officerName } =
+    premises;
+  const facts = {
+    bizRegNo: formatBizRegNo(bizRegNo),
+    ...{ licenceNo, category, address, neighbourhood, phone, officerName },
+  };
   const number = role === 'officer' && diallable(phone);
   const call = () =>
     Linking.openURL(`tel:${number}`).catch(() => showToast(t('detail.cannotCall'), 'fail'));
-
-  const edit = () => navigation.navigate('AdminPremises', { id });
 
   return (
     <Card>
@@ -44,11 +46,12 @@ export default function PremisesProfile({ premises }) {
             <Fact key={key} label={t(`detail.${key}`)} value={value} style={styles.fact} />
           ))}
       </Row>
-      {isAdmin && (
+      {role === 'officer' && !isAdmin && !premises.claimedBizRegNo && (
         <Row>
-          <Button compact variant="quiet" icon="edit-2" label={t('detail.edit')} onPress={edit} />
+          <EnterNumberButton premisesId={id} variant="quiet" isChange={Boolean(bizRegNo)} />
         </Row>
       )}
+      {isAdmin && <LeadActions premises={premises} />}
     </Card>
   );
 }

@@ -12,7 +12,7 @@ import FilterChoice from '../../forms/FilterChoice';
 export default function ReportFilters({ filters, onChange }) {
   const { t } = useTranslation('reports');
   const usable = usableFilters(filters);
-  const { premisesId, type, verdict, from, to, voided } = usable;
+  const { premisesId, type, verdict, from, to, voided, openOnly } = usable;
   const premises = usePremises(premisesId);
   const setter = (name) => (value) => onChange({ [name]: value || undefined });
   const dayField = (name) => ({
@@ -52,6 +52,12 @@ export default function ReportFilters({ filters, onChange }) {
         label={t('voids:include')}
         value={voided === 'true'}
         onChange={(on) => setter('voided')(on && 'true')}
+      />
+      <Checkbox
+        asSwitch
+        label={t('list.openOnly')}
+        value={openOnly === 'true'}
+        onChange={(on) => setter('openOnly')(on && 'true')}
       />
     </Column>
   );

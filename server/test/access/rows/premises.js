@@ -1,3 +1,4 @@
+import { newBizRegNo } from '../../support/government.js';
 import { makeReport } from '../../support/reports.js';
 
 const BOTH = ['operator', 'officer'];
@@ -29,6 +30,46 @@ export default [
         designatedFrom: '2020-01-01',
         validUntil: '2099-01-01',
       },
+    }),
+  },
+  {
+    route: 'PUT /api/premises/:id/registration-number',
+    allow: BOTH,
+    scope: 'premises',
+    async prepare(g) {
+      const url = `/api/premises/${g.premises.id}`;
+      const { bizRegNo } = (await g.officer.get(url)).body;
+      return { url: `${url}/registration-number`, body: { bizRegNo } };
+    },
+  },
+  {
+    route: 'POST /api/premises/:id/registration-number/leave',
+    allow: BOTH,
+    scope: 'premises',
+    prepare: (g) => ({ url: `/api/premises/${g.premises.id}/registration-number/leave` }),
+  },
+  ...['/api/officers', '/api/neighbourhoods'].map((url) => ({
+    route: `GET ${url}`,
+    allow: ['officer'],
+    scope: 'list',
+    prepare: () => ({ url }),
+  })),
+  {
+    route: 'POST /api/admin/premises/:id/handover',
+    allow: ['admin'],
+    scope: 'premises',
+    prepare: async (g) => ({
+      url: `/api/admin/premises/${(await g.addPremises()).premises.id}/handover`,
+      body: { bizRegNo: newBizRegNo(), name: 'Under New Owners', handedOverOn: '2026-01-05' },
+    }),
+  },
+  {
+    route: 'PUT /api/admin/neighbourhood-officer',
+    allow: ['admin'],
+    scope: 'list',
+    prepare: (g) => ({
+      url: '/api/admin/neighbourhood-officer',
+      body: { neighbourhood: 'Quayside', officerId: g.officer.user.id },
     }),
   },
   {

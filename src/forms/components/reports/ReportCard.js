@@ -10,6 +10,7 @@ import Row from '../../../components/Row';
 import VoidedCard from '../voids/VoidedCard';
 import VerdictChip from './VerdictChip';
 import wholeDates from '../../../components/wholeDates';
+import { premisesNameOf } from '../../../utils/i18n/reports/premisesName';
 
 /** A listed report. Children join its chips. */
 export default function ReportCard({ report, showPremises, underDayHeading, children }) {
@@ -24,7 +25,7 @@ export default function ReportCard({ report, showPremises, underDayHeading, chil
   ]
     .filter(Boolean)
     .join(' · ');
-  const title = showPremises ? report.premisesName : type;
+  const title = showPremises ? premisesNameOf(report, t) : type;
   const open = () => navigation.navigate('Report', { id: report.id });
   if (report.voided) return <VoidedCard record={report} {...{ title, details }} onPress={open} />;
 

@@ -8,6 +8,7 @@ import {
   describeWay,
   itemName,
 } from './result';
+import { premisesNameOf } from './premisesName';
 
 const CHANGE_TONES = {
   resolved: 'good',
@@ -22,7 +23,7 @@ const headingOf = ({ type, submittedAt }, { t, format }) =>
 
 function describeFields(report, { t, format }) {
   return Object.entries({
-    premises: report.premisesName,
+    premises: premisesNameOf(report, t),
     bizRegNo: report.bizRegNo && formatBizRegNo(report.bizRegNo),
     type: t(`common:assessmentType.${report.type}`),
     author: report.authorName,
@@ -71,7 +72,7 @@ export default function describeReport(stored, wording) {
   return {
     title: t(report.provisional ? 'provisional' : 'title'),
     caveat: report.provisional ? t('provisionalDetail') : null,
-    premisesName: report.premisesName,
+    premisesName: premisesNameOf(report, t),
     heading: headingOf(report, wording),
     fields: describeFields(report, wording),
     verdict: describeVerdict(report, report.items, t),

@@ -1,0 +1,87 @@
+// Finds the premises that a row is about, among those stored and those that earlier rows add.
+import { foldKey, foldUnhyphenated } from '../text.js';
+
+export const licenceKey = (licenceNo) => (licenceNo ? foldUnhyphenated(licenceNo) : null);
+
+export const hasOtherNumber = (premises, { bizRegNo }) =>
+  Boolean(bizRegNo && premises.bizRegNo) && bizRegNo !== premises.bizRegNo;
+
+const placeKey = (name, address) => `${foldKey(name)} ${foldKey(address ?? '').replace(/,/g, '')}`;
+
+// At one place, premises are filed apart by what else they are known by, so that finding those
+// that a row could be takes no search through the others.
+const shelfKey = (place, { closedOn, licenceNo, bizRegNo }) =>
+  `${Number(!closedOn)}${Number(!licenceNo)}${Number(!bizRegNo)} ${place}`;
+
+const outranks = (one, other) =>
+  Boolean(one.closedOn) === Boolean(other.closedOn)
+    ? one.createdAt > other.createdAt
+    : !one.closedOn;
+
+/** The open one, or else the newest. */
+const current = (candidates) =>
+  candidates.reduce((best, each) => (outranks(each, best) ? each : best), candidates[0]);
+
+/** An index of premises. After changing one, `file` it again. */
+export function createMatcher(premisesList) {
+  const shelves = new Map();
+  const filedUnder = new Map();
+  const on = (key) => shelves.get(key) ?? new Set();
+
+  function file(premises) {
+    for (const key of filedUnder.get(premises) ?? []) shelves.get(key).delete(premises);
+    const keys = [shelfKey(placeKey(premises.name, premises.address), premises)];
+    if (premises.licenceNo) keys.push(`licence ${licenceKey(premises.licenceNo)}`);
+    if (premises.bizRegNo) keys.push(`number ${premises.bizRegNo}`);
+    for (const key of keys) shelves.set(key, on(key).add(premises));
+    filedUnder.set(premises, keys);
+  }
+  premisesList.forEach(file);
+
+  const withLicence = (licenceNo) => (licenceNo ? [...on(`licence ${licenceKey(licenceNo)}`)] : []);
+  const withNumber = (bizRegNo) => [...on(`number ${bizRegNo}`)];
+
+  /** Two licences are two premises, whatever else they share. */
+  const byKey = ({ licenceNo, bizRegNo }) =>
+    current(withLicence(licenceNo)) ??
+    current(withNumber(bizRegNo).filter((premises) => !licenceNo || !premises.licenceNo));
+
+  function shelvesAt({ name, address, lotAddress }, kinds) {
+    if (!name) return [];
+    const addresses = new Set([address ?? lotAddress, lotAddress ?? address]);
+    const places = [...addresses].map((each) => placeKey(name, each));
+    return kinds.flatMap((kind) => places.map((place) => on(shelfKey(place, kind))));
+  }
+
+  /** The sets of premises of the row's name and address whose numbers do not contradict it. */
+  function byPlace(values) {
+    const licences = values.licenceNo ? [false] : [false, true];
+    const numbers = values.bizRegNo ? [false] : [false, true];
+    const kinds = licences.flatMap((licenceNo) =>
+      numbers.map((bizRegNo) => ({ licenceNo, bizRegNo })),
+    );
+    const closed = kinds.map((kind) => ({ ...kind, closedOn: true }));
+    // A row without numbers is first of all the premises without them.
+    for (const tier of [kinds.slice(0, 1), kinds.slice(1), closed]) {
+      const found = shelvesAt(values, tier).filter((shelf) => shelf.size > 0);
+      if (found.length > 0) return found;
+    }
+    return [];
+  }
+
+  /** The only open premises at the row's name and address, if it has another registration number. */
+  function otherOwnerAt(values) {
+    if (!values.bizRegNo) return undefined;
+    const licences = values.licenceNo ? [false] : [false, true];
+    const kinds = licences.map((licenceNo) => ({ licenceNo, bizRegNo: true }));
+    return onlyOne(shelvesAt(values, kinds));
+  }
+
+  return { file, withLicence, withNumber, byKey, byPlace, otherOwnerAt };
+}
+
+/** The premises in these sets, if there is exactly one. */
+export function onlyOne(sets) {
+  const found = sets.filter((set) => set.size > 0);
+  return found.length === 1 && found[0].size === 1 ? [...found[0]][0] : undefined;
+}

@@ -1,0 +1,17 @@
+import { parentPort, workerData } from 'node:worker_threads';
+import { Unreadable } from './Unreadable.js';
+
+const JOBS = {
+  readFile: () => import('./readFile.js'),
+  problemWorkbook: () => import('./writeFile.js'),
+};
+
+const { job, bytes, options } = workerData;
+try {
+  const run = (await JOBS[job]())[job];
+  const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  parentPort.postMessage({ result: await run(buffer, options) });
+} catch (error) {
+  if (!(error instanceof Unreadable)) throw error;
+  parentPort.postMessage({ refusal: { code: error.code, details: error.details } });
+}

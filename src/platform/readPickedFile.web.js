@@ -1,0 +1,3 @@
+export default function readPickedFile({ file }) {
+  return file.arrayBuffer();
+}
