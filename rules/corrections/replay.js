@@ -90,8 +90,8 @@ const entryOfMove = ({ status, createdAt, actorName, note, photoIds }, correctBy
 });
 
 /**
- * The corrections after `events`, each `{report}` or `{move}`, in the order in which they were
- * opened. Each has its `history`; those that are new have no id yet. `unclosedBefore` are those
+ * The corrections after `events`, each `{observations}` or `{move}`, in the order in which they
+ * were opened. Each has its `history`; those that are new have no id yet. `unclosedBefore` are those
  * that earlier events left, and they come back with only the entries that these events add.
  */
 export function replayCorrections(events, unclosedBefore = []) {
@@ -134,9 +134,9 @@ export function replayCorrections(events, unclosedBefore = []) {
     correction.history.push(entryOfMove(move, correction.correctBy));
   }
 
-  for (const { report, move } of events) {
+  for (const { observations, move } of events) {
     if (move) apply(move);
-    else observationsOf(report).forEach(observe);
+    else observations.forEach(observe);
   }
   return corrections;
 }

@@ -5,7 +5,7 @@
 const CLOCK_TOLERANCE_MS = 5 * 60_000;
 
 export const runsBackwards = (receipt, nextReceipt) =>
-  Date.parse(receipt) - Date.parse(nextReceipt) > CLOCK_TOLERANCE_MS;
+  receipt > nextReceipt && Date.parse(receipt) - Date.parse(nextReceipt) > CLOCK_TOLERANCE_MS;
 
 export const later = (one, other) => (one > other ? one : other);
 

@@ -38,18 +38,24 @@ const LATEST = [
 ];
 
 // Within one instant, the worse report counts as the later, and moves come after reports.
-function placeOf({ report, move }) {
+function placeOf({ report, observations, move }) {
   if (move) return `${move.countsAt} move`;
   const { submittedAt, verdict, total, type } = report;
   const marksLost = (100 - total).toFixed(1).padStart(5, '0');
-  const findings = observationsOf(report).filter(({ raises }) => raises);
+  const findings = observations.filter(({ raises }) => raises);
   const codes = findings.map(({ answer }) => answer.itemCode);
   return [submittedAt, REPORT_VERDICTS.indexOf(verdict), marksLost, type, ...codes].join(' ');
 }
 
+const eventOf = (report) => ({ report, observations: observationsOf(report) });
+
 function inOrderOfArrival(reports, moves) {
   const arrivals = [
-    ...reports.map((report) => ({ report, createdAt: report.createdAt, after: report.arrival })),
+    ...reports.map((report) => ({
+      ...eventOf(report),
+      createdAt: report.createdAt,
+      after: report.arrival,
+    })),
     ...moves.map((move) => ({ move, createdAt: move.createdAt, after: move.reportsSeen })),
   ];
   const numberOf = ({ move }) => move?.number ?? 0;
@@ -87,7 +93,7 @@ export function standingOf({ reports, moves, decisions, sessions }) {
 
 /** Whether a report that has just arrived comes after everything else, as nearly all do. */
 export const followsOn = (standing, report) =>
-  placeOf({ report }) >= standing.replayedTo &&
+  placeOf(eventOf(report)) >= standing.replayedTo &&
   !runsBackwards(standing.lastReceivedAt, report.createdAt);
 
 /**
@@ -95,16 +101,17 @@ export const followsOn = (standing, report) =>
  * It needs only the corrections that are not closed.
  */
 export function standingAfterReport(standing, unclosed, report) {
+  const event = eventOf(report);
   const results = LATEST.filter(([isOfKind]) => isOfKind(report)).map(([, resultOf]) =>
     resultOf(report, standing, []),
   );
-  const corrections = replayCorrections([{ report }], unclosed);
+  const corrections = replayCorrections([event], unclosed);
   return {
     ...Object.assign({}, ...results),
     reportCount: standing.reportCount + 1,
     ...correctionCounts(corrections),
     corrections,
-    replayedTo: placeOf({ report }),
+    replayedTo: placeOf(event),
     lastReceivedAt: later(standing.lastReceivedAt, report.createdAt),
   };
 }

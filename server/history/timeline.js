@@ -1,4 +1,5 @@
 import { dayInZone } from '../../rules/calendar.js';
+import { inScope } from '../access.js';
 import { sessionFor } from '../consulting/present.js';
 import { sessionPage } from '../consulting/sessions.js';
 import { encodeCursor, fetchPage } from '../http/paging.js';
@@ -35,12 +36,17 @@ const newestFirst = (one, other) => (one.at + one.id < other.at + other.id ? 1 :
 /** Reports and consulting records as one list. Both are paged by time and id, so one cursor serves. */
 export async function timelinePage(db, user, { premisesId, cursor, limit }) {
   const [reports, sessions] = await Promise.all([
-    fetchPage(reportsWithReads(db, premisesId).select([...SUMMARY_COLUMNS, 'readAt']), {
-      by: ['submittedAt', 'id'],
-      direction: 'desc',
-      cursor,
-      limit,
-    }),
+    fetchPage(
+      reportsWithReads(db, premisesId)
+        .where(inScope(user, 'reports'))
+        .select([...SUMMARY_COLUMNS, 'readAt']),
+      {
+        by: ['submittedAt', 'id'],
+        direction: 'desc',
+        cursor,
+        limit,
+      },
+    ),
     sessionPage(db, user, { premisesId, voided: true, cursor, limit }),
   ]);
   const merged = [

@@ -81,9 +81,10 @@ async function indexVoids(db) {
     reportsByTime: ['localGovId', 'submittedAt', 'id', 'total'],
     reportsByType: ['localGovId', 'type', 'submittedAt', 'id'],
     reportsByVerdict: ['localGovId', 'verdict', 'submittedAt', 'id'],
+    // Without the government second, SQLite walks the government's reports to find one premises'.
     reportsByPremises: [
-      ...['premisesId', 'submittedAt', 'id'],
-      ...['localGovId', 'type', 'verdict', 'arrival', 'createdAt'],
+      ...['premisesId', 'localGovId', 'submittedAt', 'id'],
+      ...['type', 'verdict', 'arrival', 'createdAt'],
     ],
   };
   for (const [name, columns] of Object.entries(covering)) {

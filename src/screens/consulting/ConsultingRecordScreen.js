@@ -84,6 +84,8 @@ export default function ConsultingRecordScreen({ route, navigation }) {
 
   return (
     <Page
+      // A new page starts at the top, where the notice of a void is.
+      key={session?.voided?.at}
       title={t('common:routes.ConsultingRecord')}
       desk
       narrow

@@ -62,6 +62,8 @@ export default function ReportScreen({ route, navigation }) {
 
   return (
     <Page
+      // A new page starts at the top, where the notice of a void or a request is.
+      key={(report?.voided ?? report?.voidRequest)?.at}
       desk
       title={t('common:routes.Report')}
       footer={report && !report.voided && <ReportActions report={report} words={words} />}
