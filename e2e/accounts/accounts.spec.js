@@ -1,4 +1,5 @@
 import {
+  choosePassword,
   DESKTOP,
   expect,
   expectAccessible,
@@ -18,11 +19,9 @@ const signInButton = (page) => page.getByRole('button', { name: 'Sign in' });
 const disable = ({ lead, operator }) =>
   lead.patch(`/api/admin/users/${operator.user.id}`, { active: false });
 
-async function fillPasswords(page, currentLabel, current, wanted, repeated = wanted) {
-  await page.getByLabel(currentLabel).fill(current);
-  await page.getByLabel('New password', { exact: true }).fill(wanted);
-  await page.getByLabel('Repeat new password').fill(repeated);
-  await page.getByRole('button', { name: 'Change password' }).click();
+async function changePassword(page, current, wanted) {
+  await page.getByLabel('Current password').fill(current);
+  await choosePassword(page, wanted);
 }
 
 test('Sign-in names what is wrong, and keeps what was typed', async ({
@@ -78,8 +77,7 @@ test('a temporary password opens nothing until it is changed', async ({ page, go
   await expect(heading(page, 'Choose your password')).toBeVisible();
   await screenshot(page, 'first-password');
 
-  const change = (...typed) =>
-    fillPasswords(page, 'Temporary password', body.temporaryPassword, ...typed);
+  const change = (...typed) => choosePassword(page, ...typed);
   await change('short');
   await expect(page.getByText('Use 10 characters or more.')).toBeVisible();
   await expectAccessible(page);
@@ -103,10 +101,10 @@ test('Settings changes the password and the language, and both last', async ({
   await expectAccessible(page, [page.viewportSize(), DESKTOP]);
   await screenshot(page, 'settings');
   await page.getByRole('button', { name: 'Change password' }).click();
-  await fillPasswords(page, 'Current password', 'not the password', NEW_PASSWORD);
+  await changePassword(page, 'not the password', NEW_PASSWORD);
   await expect(page.getByText('Wrong password.')).toBeVisible();
   await screenshot(page, 'change-password');
-  await fillPasswords(page, 'Current password', operator.password, NEW_PASSWORD);
+  await changePassword(page, operator.password, NEW_PASSWORD);
 
   await page.getByRole('radio', { name: '한국어' }).click();
   await expect(heading(page, '설정')).toBeVisible();
@@ -162,7 +160,7 @@ test('signing out in one tab signs out the other', async ({ page, context, gover
 
 test('a toast is not shown to whoever signs in next', async ({ page, government }) => {
   await signIn(page, government.operator, '/change-password');
-  await fillPasswords(page, 'Current password', government.operator.password, NEW_PASSWORD);
+  await changePassword(page, government.operator.password, NEW_PASSWORD);
   await expect(page.getByText('Password changed')).toBeVisible();
   await signOut(page);
   await signInByForm(page, government.officer);

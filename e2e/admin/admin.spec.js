@@ -35,7 +35,7 @@ test('acceptance 10: a premises account that the lead officer disables is signed
   await signIn(page, government.lead);
   await openMainScreen(page, 'Admin');
   await openTask(page, 'Accounts');
-  await page.getByLabel('Search by name or ID').fill('sample KITCHEN');
+  await page.getByLabel('Search by name, number or ID').fill('sample KITCHEN');
   await expect(main(page).getByText('Field Officer')).toBeHidden();
   await button(page, 'Disable: Sample Kitchen').click();
   await agree(page, 'Disable');
@@ -86,7 +86,7 @@ test('a new premises gets a temporary password that is shown once and kept nowhe
   await expect(page.getByText('The ID and password are copied.')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(issued.password);
 
-  await expect(await printedPage(page)).toContainText(issued.password);
+  await expect(await printedPage(page, 'Print letter')).toContainText(issued.password);
   // With no touch or key, as when the sign-in ends in another tab.
   await button(page, 'Done').dispatchEvent('click');
   await expect(page.locator('#printed-page')).toHaveCount(0);
@@ -133,6 +133,12 @@ test('the lead officer issues accounts and passwords, and edits a profile and th
   await agree(page, 'Done');
   expect([await signsIn(first), await signsIn(second)]).toEqual([false, true]);
 
+  await button(page, 'Edit profile: Second Lead').click();
+  await textbox(page, 'Name').fill('Kim Hana');
+  await page.getByRole('checkbox', { name: /Lead officer/ }).click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Disable: Kim Hana')).toBeVisible();
+
   await button(page, 'Edit profile: Sample Kitchen').click();
   await textbox(page, 'Premises name').fill('Renamed Kitchen');
   await button(page, 'Back').click();
@@ -151,6 +157,7 @@ test('the lead officer issues accounts and passwords, and edits a profile and th
   await button(page, 'Save').click();
   await openTask(page, 'Admin log');
   await expect(page.getByText('Local government edited: Hillside District')).toBeVisible();
+  await expect(page.getByText('No longer a lead officer: Kim Hana (second)')).toBeVisible();
   await expect(
     main(page)
       .getByText(/^Lead Officer · .*\(Europe\/London\)$/)

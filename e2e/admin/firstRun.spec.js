@@ -1,7 +1,18 @@
 import { completeAnswers } from '../../rules/test/support/completeAnswers.js';
 import starter from '../../server/checklists/starter.js';
 import { createSite } from '../../server/test/support/processes.js';
-import { DESKTOP, expect, openMainScreen, signInByForm, test as base } from '../support/test.js';
+import { chooseFile, select } from '../support/imports.js';
+import { keysIn, scanQrCode } from '../support/letters.js';
+import { button, shown } from '../support/locators.js';
+import { printedPage, watchOutput } from '../support/output.js';
+import {
+  choosePassword,
+  DESKTOP,
+  expect,
+  openMainScreen,
+  signInByForm,
+  test as base,
+} from '../support/test.js';
 import { answerItem, submitWizard } from '../support/wizard.js';
 
 // The real command on an empty folder, in place of the stand-in.
@@ -14,28 +25,13 @@ const test = base.extend({
   },
 });
 
-async function signInFirstTime(page, account, password) {
-  await signInByForm(page, account);
-  await page.getByLabel('Temporary password').fill(account.password);
-  await page.getByLabel('New password', { exact: true }).fill(password);
-  await page.getByLabel('Repeat new password').fill(password);
-  await page.getByRole('button', { name: 'Change password' }).click();
+async function importFile(page, name, stored) {
+  await chooseFile(page, name);
+  await button(page, 'Import').click();
+  await expect(shown(page, stored)).toBeVisible();
 }
 
-async function createPremises(page, name) {
-  await openMainScreen(page, 'Admin');
-  await page.getByRole('button', { name: /^New premises/ }).click();
-  await page.getByRole('textbox', { name: 'Premises name' }).fill(name);
-  await page.getByRole('textbox', { name: 'Business registration number' }).fill('123-45-67890');
-  await page.getByRole('textbox', { name: 'Type of business' }).fill('Noodles');
-  await page.getByRole('button', { name: 'Create premises and account' }).click();
-  return {
-    loginId: await page.getByTestId('issued-login-id').textContent(),
-    password: await page.getByTestId('issued-password').textContent(),
-  };
-}
-
-test('from an empty install, the first self-assessment reaches the lead officer', async ({
+test('from an empty install: a register, its letters, and a first self-assessment', async ({
   page: phone,
   server,
   openDevice,
@@ -43,13 +39,37 @@ test('from an empty install, the first self-assessment reaches the lead officer'
   test.slow();
   const [, loginId, password] = /ID: (\S+)\s+Temporary password: (\S+)/.exec(server.output());
   const office = await openDevice(null, { viewport: DESKTOP });
-  await signInFirstTime(office, { loginId, password }, 'ladle orbit pumpkin 41');
-  const issued = await createPremises(office, 'Harbour Noodles');
+  await watchOutput(office);
+  await office.reload();
+  await signInByForm(office, { loginId, password });
+  await choosePassword(office, 'ladle orbit pumpkin 41');
+  await openMainScreen(office, 'Admin');
+  await office.getByRole('button', { name: /^Import/ }).click();
+  await importFile(office, 'register.csv', '8 created');
+  await button(office, 'Import another file').click();
+  await office.getByRole('checkbox', { name: /^These premises are designated/ }).click();
+  await importFile(office, 'designations.csv', '2 updated');
+
+  await office.goto('/admin/letters');
+  await button(office, "Add the office's phone").click();
+  await office.getByRole('textbox', { name: /phone/ }).fill('02-000-0100');
+  await button(office, 'Save').click();
+  await expect(button(office, 'Make 8 letters')).toBeVisible();
+  await select(office, 'Neighbourhood', '나루동2가');
+  await button(office, 'Make 2 letters').click();
+  const printed = await printedPage(office, 'Print 2 letters');
+  const letter = printed.locator('.sheet', { hasText: '똠얌 한그릇' });
+  await expect(letter).toContainText('02-000-0100');
+  const [keys, address] = [await keysIn(letter), await scanQrCode(letter)];
+  await button(office, 'Done').click();
   await office.goto('/reports');
   await expect(office.getByRole('main').getByText('No reports')).toBeVisible();
 
-  await phone.goto('/');
-  await signInFirstTime(phone, issued, 'kettle meadow violin 73');
+  await phone.goto(address);
+  await expect(phone.getByLabel('ID', { exact: true })).toHaveValue(keys.loginId);
+  await phone.getByLabel('Password', { exact: true }).fill(keys.password);
+  await button(phone, 'Sign in').click();
+  await choosePassword(phone, 'kettle meadow violin 73');
   await phone.getByRole('button', { name: 'New assessment' }).click();
   const nextAfter = { B10: 'General', G08: 'Kitchen', G25: 'Staff', G30: 'Common', C07: 'Review' };
   const answers = completeAnswers(starter, { general: 76, bonus: 6 });
@@ -61,7 +81,7 @@ test('from an empty install, the first self-assessment reaches the lead officer'
   await submitWizard(phone);
 
   await expect(phone.getByRole('heading', { name: 'Eligible', exact: true })).toBeVisible();
-  await expect(office.getByRole('main')).toContainText(/Harbour Noodles.*82/);
+  await expect(office.getByRole('main')).toContainText(/똠얌 한그릇.*82/);
   await phone.getByRole('button', { name: 'Back' }).click();
   await expect(phone.getByRole('button', { name: /^82 Latest score Eligible/ })).toBeVisible();
 });

@@ -1,23 +1,10 @@
-import { fileURLToPath } from 'node:url';
 import { readSheet } from 'read-excel-file/node';
-import { samplePath } from '../../server/test/support/imports.js';
+import { chooseFile, select } from '../support/imports.js';
 import { button, main, shown } from '../support/locators.js';
 import { savedFile } from '../support/output.js';
 import { DESKTOP, expect, expectAccessible, screenshot, signIn, test } from '../support/test.js';
 
 test.use({ viewport: DESKTOP });
-
-async function chooseFile(page, file) {
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Choose a file').click();
-  await (await choosing).setFiles(file.buffer ? file : fileURLToPath(samplePath(file)));
-}
-
-async function select(page, field, option) {
-  await page.getByRole('button', { name: new RegExp(`^${field}: `) }).click();
-  await page.getByRole('radio', { name: option }).click();
-  await button(page, 'Done').click();
-}
 
 test('a register, its designations and next month’s register are previewed, then stored', async ({
   page,

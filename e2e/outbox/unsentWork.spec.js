@@ -118,7 +118,6 @@ test('unsent work outlasts a disabled account and a new temporary password', asy
   await g.lead.patch(account, { active: true });
   const { temporaryPassword } = (await g.lead.post(`${account}/password`)).body;
   await signInByForm(page, { loginId: g.operator.loginId, password: temporaryPassword });
-  await page.getByLabel('Temporary password', { exact: true }).fill(temporaryPassword);
   await page.getByLabel('New password', { exact: true }).fill('pickled radish at noon');
   await page.getByLabel('Repeat new password', { exact: true }).fill('pickled radish at noon');
   expect(await totals(g)).toEqual([]);

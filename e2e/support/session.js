@@ -17,6 +17,12 @@ export async function signInByForm(page, { loginId, password }) {
   await page.getByRole('button', { name: 'Sign in' }).click();
 }
 
+export async function choosePassword(page, password, repeated = password) {
+  await page.getByLabel('New password', { exact: true }).fill(password);
+  await page.getByLabel('Repeat new password').fill(repeated);
+  await page.getByRole('button', { name: 'Change password' }).click();
+}
+
 /** Follows the main navigation, from a screen that shows it. */
 export async function openMainScreen(page, name) {
   const navigation = page.getByRole('navigation', { name: 'Main' });

@@ -61,7 +61,7 @@ const officerScreens = ({ noodles, grill }) => [
   screen('evaluation', 'Assessment', `/premises/${noodles.id}`, 'premises:detail.startFollowUp'),
 ];
 
-const leadScreens = ({ noodles }) => [
+const leadScreens = ({ premises: { noodles }, officerId }) => [
   screen('admin', 'Admin', '/admin'),
   screen('import', 'AdminImport', '/admin/import'),
   screen('neighbourhoods', 'AdminNeighbourhoods', '/admin/neighbourhoods'),
@@ -69,6 +69,8 @@ const leadScreens = ({ noodles }) => [
   screen('new-premises', 'AdminPremises', '/admin/premises/new'),
   screen('accounts', 'AdminAccounts', '/admin/accounts'),
   screen('new-officer', 'AdminOfficer', '/admin/new-officer'),
+  screen('edit-officer', 'AdminEditOfficer', `/admin/officers/${officerId}`),
+  screen('letters', 'AdminLetters', '/admin/letters'),
   screen('checklist', 'AdminChecklist', '/admin/checklist'),
   screen('government', 'AdminGovernment', '/admin/government'),
   screen('log', 'AdminLog', '/admin/log'),
@@ -86,7 +88,7 @@ export const TOURS = {
     screens: operatorScreens(premises),
   }),
   officer: ({ officer, premises }) => ({ loginId: officer, screens: officerScreens(premises) }),
-  lead: ({ lead, premises }) => ({ loginId: lead, screens: leadScreens(premises) }),
+  lead: (government) => ({ loginId: government.lead, screens: leadScreens(government) }),
 };
 
 /** Opens a screen, and waits until its data and its font have come. */

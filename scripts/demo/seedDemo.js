@@ -72,14 +72,16 @@ async function seedGovernment(app, language, password) {
     name: government.name,
     lead: lead.user.loginId,
     officer: officer.user.loginId,
+    officerId: officer.user.id,
     premises,
   };
 }
 
 /**
  * Fills a server with one government for each language, both living the same story. Gives
- * `{password, governments: {en, ko}}`, a government being `{name, lead, officer, premises}`: two
- * login IDs, and the story's premises by key, each with its login ID and the ids of its records.
+ * `{password, governments: {en, ko}}`, a government being `{name, lead, officer, officerId,
+ * premises}`: two login IDs, a user's id, and the story's premises by key, each with its login
+ * ID and the ids of its records.
  */
 export async function seedDemo(app, { languages = LANGUAGES } = {}) {
   const { temporaryPassword: password } = await newTemporaryPassword();

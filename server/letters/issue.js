@@ -6,7 +6,7 @@ import { isUnused, temporaryPasswordColumns } from '../accounts/users.js';
 import { logAction } from '../admin/auditLog.js';
 import { lockGovernment } from '../governments/lock.js';
 import { notFound } from '../http/errors.js';
-import { recipientsOf } from './recipients.js';
+import { lacksLetter, recipientsOf } from './recipients.js';
 
 // Node hashes on four threads. Letters take two of them, and leave the others to sign-ins.
 const whileThreadsAreSpare = pLimit(2);
@@ -19,19 +19,23 @@ async function findAll(db, actor, ids) {
 }
 
 // Someone may have signed in while the passwords were being hashed, and then keeps theirs.
-async function storeIfUnused(trx, { userId, passwordHash }) {
+async function storeIfUnused(trx, actor, { userId, passwordHash, replace }) {
   const stored = await trx
     .updateTable('users')
     .set(temporaryPasswordColumns(passwordHash))
     .where('id', '=', userId)
     .where(isUnused)
+    .$if(!replace, (update) => update.where(lacksLetter(actor)))
     .returning('passwordIssuedAt')
     .executeTakeFirst();
   return stored?.passwordIssuedAt;
 }
 
-/** New temporary passwords for these premises, in their order, without those in use or closed. */
-export async function issueLetters(db, actor, premisesIds) {
+/**
+ * New temporary passwords for these premises, in their order, without those in use or closed.
+ * Without `replace`, those whose letter still works are left out too.
+ */
+export async function issueLetters(db, actor, { premisesIds, replace }) {
   const ids = [...new Set(premisesIds)];
   const premises = await findAll(db, actor, ids);
   const accounts = await recipientsOf(db, actor)
@@ -48,7 +52,7 @@ export async function issueLetters(db, actor, premisesIds) {
     await lockGovernment(trx, actor.localGovId);
     const letters = [];
     for (const { premisesId, loginId, temporaryPassword, ...draft } of drafts) {
-      const issuedAt = await storeIfUnused(trx, draft);
+      const issuedAt = await storeIfUnused(trx, actor, { ...draft, replace });
       if (!issuedAt) continue;
       const expiresOn = lastDayOf(issuedAt, actor.government.timeZone);
       letters.push({ premises: premises.get(premisesId), loginId, temporaryPassword, expiresOn });

@@ -28,6 +28,7 @@ const letterReply = object({
 const letters = {
   body: z.object({
     premisesIds: z.array(field.recordId).min(1).max(LETTERS_PER_REQUEST, 'tooManyLetters'),
+    replace: z.boolean().default(true),
   }),
   reply: object({ items: listOf(letterReply) }),
 };
@@ -38,7 +39,7 @@ export default async function letterRoutes(app) {
   );
 
   app.post('/api/admin/letters', { config, schema: letters }, async ({ user, body }) => {
-    const items = await issueLetters(app.db, user, body.premisesIds);
+    const items = await issueLetters(app.db, user, body);
     const rows = items.map(({ premises }) => premises);
     const premises = await presentPremisesList(app.db, user, rows);
     return { items: items.map((letter, index) => ({ ...letter, premises: premises[index] })) };

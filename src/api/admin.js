@@ -10,4 +10,6 @@ export const passwordPath = (id) => `${userPath(id)}/password`;
 export const accountList = { queryKey: ['admin', 'accounts'], path: '/api/admin/users' };
 export const serverStatus = { queryKey: ['admin', 'server'], path: '/api/admin/server' };
 export const auditLog = { queryKey: ['admin', 'log'], path: '/api/admin/log' };
+export const securityLog = { queryKey: ['admin', 'securityLog'], path: '/api/admin/security-log' };
+export const accountById = (id) => ({ queryKey: ['admin', 'account', id], path: userPath(id) });
 export const government = { queryKey: ['admin', 'government'], path: '/api/admin/government' };

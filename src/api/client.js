@@ -1,3 +1,4 @@
+import deviceId from '../platform/deviceId';
 import serverAddress from '../platform/serverAddress';
 import sessionVault from '../platform/sessionVault';
 import createClient from './createClient';
@@ -6,6 +7,7 @@ export const api = createClient({
   baseUrl: serverAddress,
   fetch: (...request) => globalThis.fetch(...request),
   vault: sessionVault,
+  deviceId,
 });
 
 export const { serverNow } = api;

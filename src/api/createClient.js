@@ -1,8 +1,10 @@
 import ApiError from './ApiError.js';
 import createTransport from './createTransport.js';
+import { resendIfLost } from './sendOrFindOut.js';
 
 const PHOTO_TIMEOUT_MS = 120_000;
 const CLOCK_TOLERANCE_MS = 2000;
+const NAMED_ENDINGS = ['disabled', 'passwordExpired'];
 
 function memoryVault() {
   let stored = null;
@@ -18,7 +20,8 @@ function memoryVault() {
  * One device's connection to the server. The vault keeps `{user, refreshToken, clockOffset,
  * heardAt}` between launches; after signing out it keeps `{unrevoked}` until the server is told.
  */
-export default function createClient({ baseUrl, fetch, vault = memoryVault(), now = Date.now }) {
+export default function createClient(options) {
+  const { baseUrl, fetch, vault = memoryVault(), now = Date.now, deviceId } = options;
   const { useCookie } = vault;
   const listeners = new Set();
   let session = null;
@@ -28,6 +31,7 @@ export default function createClient({ baseUrl, fetch, vault = memoryVault(), no
   let passwordChange = null;
   let revocation = Promise.resolve();
 
+  const origin = () => baseUrl || globalThis.location.origin;
   const remember = () => vault.write({ ...session, clockOffset, heardAt });
   const announce = (reason) => listeners.forEach((tell) => tell(session?.user ?? null, reason));
 
@@ -70,13 +74,13 @@ export default function createClient({ baseUrl, fetch, vault = memoryVault(), no
   async function renew() {
     const started = session;
     const reply = await exchange('POST', '/auth/refresh', {
-      json: { refreshToken: started.refreshToken },
+      json: { refreshToken: started.refreshToken, deviceId: await deviceId?.() },
     }).catch(async (error) => {
       if (error.kind !== 'refused' || error.status !== 401) throw error;
       // Our own change of password ends this sign-in, and brings the next.
       await Promise.allSettled([passwordChange]);
       if (session !== started) return;
-      forget(error.code === 'disabled' ? 'disabled' : 'ended');
+      forget(NAMED_ENDINGS.includes(error.code) ? error.code : 'ended');
       await vault.write(null);
     });
     if (session !== started) return;
@@ -134,7 +138,8 @@ export default function createClient({ baseUrl, fetch, vault = memoryVault(), no
       call(method, path, { timeout: PHOTO_TIMEOUT_MS, ...options, bytes }),
     download: (path, options) =>
       call('GET', path, { timeout: PHOTO_TIMEOUT_MS, wants: 'image/', ...options }),
-    socketUrl: (path) => `${baseUrl || globalThis.location.origin}${path}`.replace(/^http/, 'ws'),
+    origin,
+    socketUrl: (path) => `${origin()}${path}`.replace(/^http/, 'ws'),
 
     // A clock that is set back offline must not date new work before the server's last reply.
     serverNow: () => Math.max(now() + clockOffset, heardAt),
@@ -167,15 +172,15 @@ export default function createClient({ baseUrl, fetch, vault = memoryVault(), no
     async signIn(loginId, password) {
       // A sign-out that arrived later would end the new sign-in.
       await revocation;
-      return begin(
-        await exchange('POST', '/auth/login', { json: { loginId, password, useCookie } }),
-      );
+      const json = { loginId, password, useCookie, deviceId: await deviceId?.() };
+      return begin(await exchange('POST', '/auth/login', { json }));
     },
 
     async changePassword(currentPassword, newPassword) {
       const token = await tokenFor(session?.user.id, session?.accessToken);
-      const json = { currentPassword, newPassword, useCookie };
-      passwordChange = exchange('POST', '/auth/password', { json, token }).then(begin);
+      const json = { currentPassword, newPassword, useCookie, deviceId: await deviceId?.() };
+      const send = () => exchange('POST', '/auth/password', { json, token });
+      passwordChange = resendIfLost(send).then(begin);
       return passwordChange;
     },
 

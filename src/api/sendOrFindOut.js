@@ -8,7 +8,7 @@ export default async function sendOrFindOut(send, findOut) {
   try {
     return await send();
   } catch (error) {
-    if (!error.transient || error.kind === 'signedOut') throw error;
+    if (!error.transient || error.kind === 'signedOut' || error.status === 429) throw error;
     const saved = await findOut().catch((cause) => {
       throw new ApiError('unconfirmed', { cause });
     });
@@ -16,3 +16,6 @@ export default async function sendOrFindOut(send, findOut) {
     return saved;
   }
 }
+
+/** For a change that is safe to repeat: sending it again finds out. */
+export const resendIfLost = (send) => sendOrFindOut(send, send);

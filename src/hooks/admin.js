@@ -1,13 +1,16 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import * as admin from '../api/admin';
 import { api } from '../api/client';
 import { queryOf, usePagedQuery, usePolledQuery } from './queries';
+import { resendIfLost } from '../api/sendOrFindOut';
+import newId from '../platform/newId';
 import { refreshAfter } from './refreshAfter';
 
-export const useAccounts = ({ q, role }) =>
+export const useAccounts = (params) =>
   usePagedQuery({
     ...admin.accountList,
-    params: { q, role },
+    params,
     meta: { persist: false },
     placeholderData: (earlier) => earlier,
   });
@@ -16,7 +19,13 @@ export const useAccounts = ({ q, role }) =>
 export const useServerStatus = () =>
   usePolledQuery({ ...admin.serverStatus, refetchInterval: 60_000, meta: { persist: false } });
 
-export const useAdminLog = () => usePagedQuery(admin.auditLog);
+export const useAccount = (id) => useQuery(queryOf(admin.accountById(id)));
+
+/** The log of changes or, given a `kind` of SECURITY_EVENTS, of those. */
+export const useAdminLog = (kind) =>
+  usePagedQuery(
+    kind ? { ...admin.securityLog, params: { kind }, meta: { persist: false } } : admin.auditLog,
+  );
 
 export const useGovernment = () => useQuery(queryOf(admin.government));
 
@@ -28,8 +37,20 @@ export const useAdminChange = (mutationFn, ...alsoChanged) =>
     onSettled: () => void refreshAfter('admin', ...alsoChanged),
   });
 
-export const useCreatePremises = () =>
-  useAdminChange((premises) => api.post(admin.PREMISES_PATH, premises), 'premises');
+/** Posts a form that makes an account. However often it is sent, it makes only one. */
+export function useIssueAccount(path, ...alsoChanged) {
+  const [accountId, setAccountId] = useState(newId);
+  return useAdminChange(
+    async (form) => {
+      const issued = await resendIfLost(() => api.post(path, { ...form, accountId }));
+      setAccountId(newId());
+      return issued;
+    },
+    ...alsoChanged,
+  );
+}
+
+export const useCreatePremises = () => useIssueAccount(admin.PREMISES_PATH, 'premises');
 
 export const useEditPremises = (id) =>
   useAdminChange(
@@ -39,15 +60,15 @@ export const useEditPremises = (id) =>
   );
 
 export const useHandOver = (id) =>
-  useAdminChange((owner) => api.post(admin.handoverPath(id), owner), 'premises', 'appointments');
+  useIssueAccount(admin.handoverPath(id), 'premises', 'appointments');
 
-export const useCreateOfficer = () =>
-  useAdminChange((officer) => api.post(admin.OFFICERS_PATH, officer));
+export const useCreateOfficer = () => useIssueAccount(admin.OFFICERS_PATH);
 
-export const useSetAccountActive = () =>
-  useAdminChange(({ id, active }) => api.patch(admin.userPath(id), { active }));
+export const useEditAccount = () =>
+  useAdminChange(({ id, ...changes }) => api.patch(admin.userPath(id), changes), 'accounts');
 
-export const useResetPassword = () => useAdminChange((id) => api.post(admin.passwordPath(id), {}));
+export const useResetPassword = () =>
+  useAdminChange((id) => resendIfLost(() => api.post(admin.passwordPath(id), {})));
 
 export const useEditGovernment = () =>
   useAdminChange((changes) => api.patch(admin.government.path, changes), 'government');

@@ -15,14 +15,18 @@ export const confirmLeaving = () =>
     danger: true,
   });
 
-/** Asks before unsaved typing is left behind. Call the result before leaving after a save. */
-export default function useLeaveGuard(dirty) {
+/**
+ * Asks before unsaved typing is left behind, or asks `question`, which `confirm` takes. Call the
+ * result before leaving after a save.
+ */
+export default function useLeaveGuard(dirty, question) {
   const navigation = useNavigation();
   const allowed = useRef(false);
 
   usePreventRemove(dirty, async ({ data }) => {
     if (dialogUnderBack()) return;
-    if (allowed.current || (await confirmLeaving())) navigation.dispatch(data.action);
+    const ask = () => (question ? confirm(question) : confirmLeaving());
+    if (allowed.current || (await ask())) navigation.dispatch(data.action);
   });
 
   useEffect(() => {

@@ -13,6 +13,7 @@ const NAMESPACES = {
   documents: { en: require('./en/documents.json'), ko: require('./ko/documents.json') },
   home: { en: require('./en/home.json'), ko: require('./ko/home.json') },
   imports: { en: require('./en/imports.json'), ko: require('./ko/imports.json') },
+  letters: { en: require('./en/letters.json'), ko: require('./ko/letters.json') },
   outbox: { en: require('./en/outbox.json'), ko: require('./ko/outbox.json') },
   photos: { en: require('./en/photos.json'), ko: require('./ko/photos.json') },
   premises: { en: require('./en/premises.json'), ko: require('./ko/premises.json') },

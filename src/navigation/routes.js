@@ -29,6 +29,10 @@ const ADMIN_ROUTES = {
   AdminPremises: route('admin/premises/:id', () => require('../screens/admin/AdminPremisesScreen')),
   AdminAccounts: route('admin/accounts', () => require('../screens/admin/AdminAccountsScreen')),
   AdminOfficer: route('admin/new-officer', () => require('../screens/admin/AdminOfficerScreen')),
+  AdminEditOfficer: route('admin/officers/:id', () =>
+    require('../screens/admin/AdminEditOfficerScreen'),
+  ),
+  AdminLetters: route('admin/letters', () => require('../screens/letters/AdminLettersScreen')),
   AdminChecklist: route('admin/checklist', () =>
     require('../screens/checklists/AdminChecklistScreen'),
   ),

@@ -1,10 +1,13 @@
 // Sign-in and the first change of password stand outside the navigator, so their URLs are set here.
+import { invitationPath, SIGN_IN_PATH } from '../../rules/accounts/invitations.js';
+import { useInvitation } from '../stores/invitation';
 import { useSession } from '../stores/session';
 import { pagePath, setPagePath } from '../platform/browserPage';
 
 function signInPath({ status, user }) {
   if (status === 'starting') return null;
-  if (status !== 'signedIn') return '/sign-in';
+  const { loginId } = useInvitation.getState();
+  if (status !== 'signedIn') return loginId ? invitationPath(loginId) : SIGN_IN_PATH;
   return user.mustChangePassword ? '/change-password' : null;
 }
 

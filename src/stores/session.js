@@ -7,8 +7,8 @@ import sessionVault from '../platform/sessionVault';
 import { useSettings } from './settings';
 
 /**
- * `status` is `starting`, `signedOut`, `locked` or `signedIn`. `endedBecause` is `disabled` or
- * `ended` when it was the server that signed the user out.
+ * `status` is `starting`, `signedOut`, `locked` or `signedIn`. `endedBecause` is `disabled`,
+ * `passwordExpired` or `ended` when it was the server that signed the user out.
  */
 export const useSession = create(() => ({ status: 'starting', user: null, endedBecause: null }));
 

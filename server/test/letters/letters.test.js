@@ -70,6 +70,13 @@ onEachEngine('sign-in letters', (server) => {
     }
   });
 
+  test("a run that was not to replace any leaves a colleague's new letters working", async () => {
+    const { g, premises, letter } = await oneLetter();
+    const run = { premisesIds: idsOf(premises), replace: false };
+    assert.deepEqual((await g.lead.post('/api/admin/letters', run)).body.items, []);
+    assert.equal((await login(letter)).status, 200);
+  });
+
   test("one of another government's premises stops the whole run", async () => {
     const { g, premises, letter } = await oneLetter();
     const premisesIds = idsOf([...premises, (await server.government()).premises]);

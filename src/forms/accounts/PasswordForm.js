@@ -12,17 +12,23 @@ import { changePassword } from '../../stores/session';
 import { putErrorsOnForm } from '../putErrorsOnForm';
 import { showToast } from '../../stores/toast';
 
-const schema = passwordChangeSchema
-  .safeExtend({ repeated: z.string() })
-  .refine(({ newPassword, repeated }) => foldPassword(newPassword) === foldPassword(repeated), {
-    path: ['repeated'],
-    error: 'passwordsDiffer',
-  });
+const typedTwice = (schema) =>
+  schema
+    .safeExtend({ repeated: z.string() })
+    .refine(({ newPassword, repeated }) => foldPassword(newPassword) === foldPassword(repeated), {
+      path: ['repeated'],
+      error: 'passwordsDiffer',
+    });
+
+const changeSchema = typedTwice(passwordChangeSchema);
+const firstSchema = typedTwice(passwordChangeSchema.omit({ currentPassword: true }));
 
 const BLANK = { currentPassword: '', newPassword: '', repeated: '' };
 
+/** A `temporary` password was typed a moment ago, to sign in, and is not asked for again. */
 export default function PasswordForm({ temporary, onChanged }) {
   const { t } = useTranslation('accounts');
+  const schema = temporary ? firstSchema : changeSchema;
   const form = useForm({ resolver: zodResolver(schema), defaultValues: BLANK });
   const { isSubmitting } = form.formState;
 
@@ -41,13 +47,15 @@ export default function PasswordForm({ temporary, onChanged }) {
   const leadsTo = (name) => ({ enterKeyHint: 'next', onSubmitEditing: () => form.setFocus(name) });
   return (
     <Column gap="lg">
-      <FormField
-        {...shared}
-        {...leadsTo('newPassword')}
-        name="currentPassword"
-        label={t(temporary ? 'password.temporary' : 'password.current')}
-        autoComplete="current-password"
-      />
+      {!temporary && (
+        <FormField
+          {...shared}
+          {...leadsTo('newPassword')}
+          name="currentPassword"
+          label={t('password.current')}
+          autoComplete="current-password"
+        />
+      )}
       <FormField
         {...shared}
         {...leadsTo('repeated')}

@@ -7,7 +7,7 @@ import FormField from '../../components/FormField';
 import FormPage from '../FormPage';
 import useRecordForm, { labelledValues } from '../useRecordForm';
 
-const valuesOf = ({ name, timeZone }) => ({ name, timeZone });
+const valuesOf = ({ name, phone, address, timeZone }) => ({ name, phone, address, timeZone });
 
 export default function GovernmentForm({ government, ...page }) {
   const { t } = useTranslation('admin');
@@ -24,6 +24,14 @@ export default function GovernmentForm({ government, ...page }) {
       <Card>
         <Column gap="lg">
           <FormField {...shared} name="name" label={t('government.name')} />
+          <FormField
+            {...shared}
+            name="phone"
+            label={t('government.phone')}
+            hint={t('government.phoneHint')}
+            inputMode="tel"
+          />
+          <FormField {...shared} name="address" label={t('government.address')} />
           <FormField
             {...shared}
             name="timeZone"

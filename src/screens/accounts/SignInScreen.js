@@ -4,11 +4,13 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import SignInCard from '../../components/SignInCard';
 import SignInForm from '../../forms/accounts/SignInForm';
+import { useInvitation } from '../../stores/invitation';
 import { changeSettings } from '../../stores/settings';
 
 export default function SignInScreen() {
   const { t, i18n } = useTranslation('accounts');
   const otherLanguage = LANGUAGES.find((other) => other !== i18n.language);
+  const invitedId = useInvitation((invitation) => invitation.loginId);
   return (
     <SignInCard
       icon="shield"
@@ -16,7 +18,7 @@ export default function SignInScreen() {
       heading={t('common:appName')}
       message={t('signIn.purpose')}
     >
-      <SignInForm />
+      <SignInForm knownLoginId={invitedId} />
       <AppText variant="secondary" align="center">
         {t('signIn.help')}
       </AppText>

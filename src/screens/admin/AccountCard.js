@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { lastDayOf } from '../../../rules/accounts/temporaryPasswords.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
 import Row from '../../components/Row';
-import { useResetPassword, useSetAccountActive } from '../../hooks/admin';
+import { useEditAccount, useResetPassword } from '../../hooks/admin';
+import useFormat from '../../hooks/useFormat';
 import { useUser } from '../../stores/session';
 import { confirm } from '../../stores/confirm';
 import { errorText } from '../../utils/i18n/errorText';
@@ -14,27 +16,50 @@ import { showToast } from '../../stores/toast';
 
 const showFailure = (error) => showToast(errorText(error, 'admin'), 'fail');
 
-function standingOf({ active, mustChangePassword }) {
-  if (!active) return { standing: 'disabled', tone: 'fail' };
-  return mustChangePassword
-    ? { standing: 'temporary', tone: 'attention' }
-    : { standing: 'active', tone: 'good' };
+const TONES = {
+  closed: 'neutral',
+  disabled: 'fail',
+  active: 'good',
+  unissued: 'neutral',
+  expired: 'fail',
+  temporary: 'attention',
+};
+
+function standingOf({ active, closedOn, mustChangePassword }, lastDay, today) {
+  if (!active) return closedOn ? 'closed' : 'disabled';
+  if (!mustChangePassword) return 'active';
+  if (!lastDay) return 'unissued';
+  return lastDay < today ? 'expired' : 'temporary';
+}
+
+function LastSignIn({ account: { hasSignedIn, lastSignInAt } }) {
+  const { t } = useTranslation('admin');
+  const format = useFormat();
+  const undated = t(hasSignedIn ? 'accounts.signedInBefore' : 'accounts.neverSignedIn');
+  return (
+    <AppText variant="secondary">
+      {lastSignInAt ? t('accounts.lastSignedIn', { day: format.date(lastSignInAt) }) : undated}
+    </AppText>
+  );
 }
 
 export default function AccountCard({ account, onIssued }) {
   const { t } = useTranslation('admin');
   const navigation = useNavigation();
   const isOwn = useUser().id === account.id;
-  const setActive = useSetAccountActive();
+  const setActive = useEditAccount();
   const reset = useResetPassword();
-  const { id, loginId, active, premisesId } = account;
+  const { id, loginId, active, premisesId, address, closedOn, passwordIssuedAt } = account;
   const name = account.premisesName ?? account.displayName;
-  const { standing, tone } = standingOf(account);
+  const format = useFormat();
+  const lastDay = passwordIssuedAt && lastDayOf(passwordIssuedAt, format.timeZone);
+  const standing = standingOf(account, lastDay, format.today());
+  const tone = TONES[standing];
 
   const agreesTo = (act) =>
     confirm({
       title: t(`accounts.${act}Title`, { name }),
-      message: t(`accounts.${act}Message`),
+      message: [address, t(`accounts.${act}Message`)].filter(Boolean).join('\n'),
       confirmLabel: t(`accounts.${act}`),
       danger: true,
     });
@@ -62,9 +87,14 @@ export default function AccountCard({ account, onIssued }) {
   return (
     <Card tone={tone}>
       <AppText variant="cardTitle">{name}</AppText>
+      {address ? <AppText>{address}</AppText> : null}
       <AppText variant="secondary" selectable>{`${t('loginId')}: ${loginId}`}</AppText>
+      <LastSignIn account={account} />
       <Row>
-        <Chip label={t(`accounts.standing.${standing}`)} tone={tone} />
+        <Chip
+          label={t(`accounts.standing.${standing}`, { day: lastDay && format.day(lastDay) })}
+          tone={tone}
+        />
         <Chip
           label={t(`common:role.${account.isAdmin ? 'admin' : account.role}`)}
           tone="action"
@@ -72,22 +102,23 @@ export default function AccountCard({ account, onIssued }) {
           outlined
         />
       </Row>
-      {isOwn ? (
-        <AppText variant="secondary">{t('accounts.own')}</AppText>
-      ) : (
-        <ButtonRow>
-          {premisesId &&
-            action('editProfile', {
-              onPress: () => navigation.navigate('AdminPremises', { id: premisesId }),
-            })}
-          {active && action('reset', { busy: reset.isPending, onPress: issuePassword })}
-          {action(active ? 'disable' : 'enable', {
+      {isOwn && <AppText variant="secondary">{t('accounts.own')}</AppText>}
+      <ButtonRow>
+        {action('editProfile', {
+          onPress: () =>
+            navigation.navigate(premisesId ? 'AdminPremises' : 'AdminEditOfficer', {
+              id: premisesId ?? id,
+            }),
+        })}
+        {!isOwn && active && action('reset', { busy: reset.isPending, onPress: issuePassword })}
+        {!isOwn &&
+          !closedOn &&
+          action(active ? 'disable' : 'enable', {
             variant: active ? 'danger' : 'secondary',
             busy: setActive.isPending,
             onPress: toggle,
           })}
-        </ButtonRow>
-      )}
+      </ButtonRow>
     </Card>
   );
 }

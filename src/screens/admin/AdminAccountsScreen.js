@@ -6,24 +6,33 @@ import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import PagedList from '../../components/PagedList';
 import PillTabs from '../../components/PillTabs';
-import IssuedAccount from '../../forms/components/admin/IssuedAccount';
 import SearchField from '../../forms/SearchField';
 import { useAccounts } from '../../hooks/admin';
+import { useLeaveQuestion, usePasswordGuard } from '../../hooks/letters';
+import { confirm } from '../../stores/confirm';
 import AccountCard from './AccountCard';
+import IssuedAccount from './IssuedAccount';
+
+const FILTERS = {
+  all: {},
+  operators: { role: 'operator' },
+  officers: { role: 'officer' },
+  unused: { unused: true },
+};
 
 export default function AdminAccountsScreen() {
   const { t } = useTranslation('admin');
   const [search, setSearch] = useState('');
-  const [role, setRole] = useState('');
+  const [kind, setKind] = useState('all');
   const [issued, setIssued] = useState(null);
-  const query = useAccounts({ q: search, role });
+  const query = useAccounts({ q: search, ...FILTERS[kind] });
   const forget = () => setIssued(null);
-
-  const tabs = [
-    { value: '', label: t('common:all') },
-    { value: 'operator', label: t('accounts.operators') },
-    { value: 'officer', label: t('accounts.officers') },
-  ];
+  const question = useLeaveQuestion('password');
+  usePasswordGuard(Boolean(issued), 'password');
+  const tabs = Object.keys(FILTERS).map((value) => ({
+    value,
+    label: t(`accounts.kinds.${value}`),
+  }));
 
   return (
     <Page
@@ -37,7 +46,7 @@ export default function AdminAccountsScreen() {
             placeholder={t('accounts.search')}
             onSearch={setSearch}
           />
-          <PillTabs label={t('accounts.kind')} tabs={tabs} value={role} onChange={setRole} />
+          <PillTabs label={t('accounts.kind')} tabs={tabs} value={kind} onChange={setKind} />
         </>
       }
     >
@@ -52,7 +61,7 @@ export default function AdminAccountsScreen() {
         <Dialog
           visible
           title={issued.user.displayName}
-          onClose={forget}
+          onClose={async () => (await confirm(question)) && forget()}
           actions={<Button label={t('common:actions.done')} onPress={forget} />}
         >
           <IssuedAccount issued={issued} />

@@ -8,7 +8,7 @@ export default function AdminGovernmentScreen({ navigation }) {
   const edit = useEditGovernment();
   const title = t('common:routes.AdminGovernment');
 
-  const leave = () => navigation.popTo('Admin');
+  const leave = () => navigation.goBack();
 
   return (
     <WhenLoaded title={title} query={useGovernment()}>

@@ -13,6 +13,7 @@ import ServerNotices from './ServerNotices';
 const TASKS = [
   { route: 'AdminImport', icon: 'upload' },
   { route: 'AdminPremises', params: { id: 'new' }, icon: 'plus-square', title: 'premises.new' },
+  { route: 'AdminLetters', icon: 'mail' },
   { route: 'AdminOfficer', icon: 'user-plus' },
   { route: 'AdminNeighbourhoods', icon: 'map' },
   { route: 'AdminAccounts', icon: 'users' },

@@ -5,11 +5,20 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Page from '../../components/Page';
-import IssuedAccount from '../../forms/components/admin/IssuedAccount';
+import { usePasswordGuard } from '../../hooks/letters';
+import IssuedAccount from './IssuedAccount';
 
 export default function IssuedAccountPage({ issued, onAnother, onDone }) {
   const { t } = useTranslation('admin');
   const navigation = useNavigation();
+  const allowLeave = usePasswordGuard(true, 'password');
+
+  function finish() {
+    allowLeave();
+    if (onDone) onDone();
+    else navigation.popTo('Admin');
+  }
+
   return (
     <Page
       title={t('issued.title')}
@@ -19,10 +28,7 @@ export default function IssuedAccountPage({ issued, onAnother, onDone }) {
           {onAnother && (
             <Button label={t('issued.another')} variant="secondary" onPress={onAnother} />
           )}
-          <Button
-            label={t('common:actions.done')}
-            onPress={onDone ?? (() => navigation.popTo('Admin'))}
-          />
+          <Button label={t('common:actions.done')} onPress={finish} />
         </ActionBar>
       }
     >

@@ -68,6 +68,15 @@ function ChooseFile({ title, onChosen }) {
 
 function Imported({ title, result, file, choices, onAnother, navigation }) {
   const { t } = useTranslation('imports');
+  const toLetters = (
+    <Button
+      compact
+      variant="secondary"
+      icon="mail"
+      label={t('common:routes.AdminLetters')}
+      onPress={() => navigation.navigate('AdminLetters')}
+    />
+  );
   const footer = (
     <ActionBar>
       <Button variant="secondary" label={t('done.another')} onPress={onAnother} />
@@ -77,7 +86,7 @@ function Imported({ title, result, file, choices, onAnother, navigation }) {
   return (
     <Page title={title} narrow footer={footer}>
       <ImportCounts result={result} stored />
-      {result.created > 0 && <Notice>{t('done.letters')}</Notice>}
+      {result.created > 0 && <Notice actions={toLetters}>{t('done.letters')}</Notice>}
       <ImportProblems {...{ result, file, choices }} />
     </Page>
   );
