@@ -60,6 +60,16 @@ const NOT_IN_HERMES = [
   ].map((property) => ({ property })),
 ].map((feature) => ({ ...feature, message: 'Phones may not have this.' }));
 
+// Nor has it iterator helpers. `Object.values(x)` gives an array, and is told apart by its argument.
+const ITERATOR =
+  ':matches([callee.property.name=/^(keys|values|entries)$/][arguments.length=0], [callee.property.name=matchAll])';
+const HELPER = '/^(map|filter|take|drop|flatMap|reduce|forEach|some|every|find)$/';
+const ITERATOR_HELPERS = [
+  `MemberExpression[property.name=${HELPER}] > CallExpression.object${ITERATOR}`,
+  'MemberExpression[property.name=toArray]',
+  'MemberExpression[object.name=Iterator]',
+].map((selector) => ({ selector, message: 'Phones have no iterator helpers: spread it first.' }));
+
 const TESTS = ['**/*.test.js', '**/__tests__/**', '**/__mocks__/**', 'src/test/**'];
 
 export default defineConfig([
@@ -96,7 +106,10 @@ export default defineConfig([
   {
     files: ['{src,rules}/**'],
     ignores: [...TESTS, '**/*.web.js'],
-    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
+    rules: {
+      'no-restricted-properties': ['error', ...NOT_IN_HERMES],
+      'no-restricted-syntax': ['error', ...ITERATOR_HELPERS],
+    },
   },
   {
     // React Compiler silently skips a function whose syntax it lacks. These must not be skipped.

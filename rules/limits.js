@@ -16,6 +16,9 @@ export const PHOTOS_PER_CORRECTION = 3;
 export const PHOTO_LONGEST_SIDE = 1600;
 export const PHOTO_MEGABYTE_LIMIT = 20;
 export const PHOTO_MEGAPIXEL_LIMIT = 64;
+// What a user may pick. The device shrinks it to well within the two limits above.
+export const PICKED_MEGABYTE_LIMIT = 100;
+export const PICKED_MEGAPIXEL_LIMIT = 210;
 // For the formats that must be decoded whole: progressive JPEG, interlaced PNG and WebP.
 export const WHOLE_PHOTO_MEGAPIXEL_LIMIT = 16;
 export const UNUSED_PHOTO_LIMIT = 500;

@@ -33,6 +33,7 @@ export async function buildIfStale({ quick = false } = {}) {
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   webFiles.addFonts(next);
+  webFiles.addHeicDecoder(next);
   webFiles.listLateScripts(next);
   await webFiles.addServiceWorker(next);
   if (!quick) await webFiles.precompress(next);

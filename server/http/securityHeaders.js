@@ -16,6 +16,8 @@ export function securityHeaders(sentryDsn) {
         styleSrc: [SELF, "'unsafe-inline'"],
         imgSrc: [SELF, ...ON_DEVICE],
         connectSrc: [SELF, ...ON_DEVICE, ...crashReports],
+        // The HEIC decoder starts its worker from a blob.
+        workerSrc: [SELF, 'blob:'],
         objectSrc: ["'none'"],
         baseUri: ["'none'"],
         formAction: [SELF],

@@ -9,12 +9,21 @@ function queryString(params = {}) {
   return pairs.length > 0 ? `?${new URLSearchParams(pairs)}` : '';
 }
 
+// On Android, Expo's fetch gives the part of a body that came before the connection broke.
+async function readWhole(response) {
+  const { headers } = response;
+  const bytes = await response.arrayBuffer();
+  const promised = headers.has('content-encoding') ? 0 : Number(headers.get('content-length'));
+  if (bytes.byteLength < promised) throw new ApiError('offline');
+  return bytes;
+}
+
 /** A call that `wants` a file names the start of its content type. */
 async function readReply(response, wants) {
   const { ok, status, headers } = response;
   const contentType = headers.get('content-type') ?? '';
   if (ok && wants && contentType.startsWith(wants)) {
-    return { bytes: await response.arrayBuffer(), contentType };
+    return { bytes: await readWhole(response), contentType };
   }
   if (status === 204 && headers.has('x-server-time')) return null;
   if (!contentType.startsWith('application/json')) throw new ApiError('badReply', { status });

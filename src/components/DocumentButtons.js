@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import inAppBrowser from '../platform/inAppBrowser';
 import printDocument, { takeOverPrinting } from '../platform/printDocument';
 import saveFile from '../platform/saveFile';
 import shareText from '../platform/shareText';
@@ -26,6 +27,11 @@ function useTask(task, failure) {
   return { busy, onPress };
 }
 
+// Such a browser may ignore a print or a download, and does not say.
+function adviseInAppBrowser(t) {
+  if (inAppBrowser) showToast(t('inAppBrowser'), 'info');
+}
+
 /** Shares what `text()` gives or resolves to, if anything. Other props go to the button. */
 export function ShareButton({ title, text, ...button }) {
   const { t } = useTranslation('documents');
@@ -40,7 +46,10 @@ export function ShareButton({ title, text, ...button }) {
 /** Saves the `{name, type, bytes}` that `file()` gives or resolves to. */
 export function SaveButton({ file, ...button }) {
   const { t } = useTranslation('documents');
-  const task = useTask(async () => saveFile(await file()), t('saveFailed'));
+  const task = useTask(async () => {
+    await saveFile(await file());
+    adviseInAppBrowser(t);
+  }, t('saveFailed'));
   return <Button icon="download" variant="secondary" {...button} {...task} />;
 }
 
@@ -67,8 +76,9 @@ export function PrintButton({ title, issuer, css, body, photos, printsScreen, ..
     const missing = photos ? photos.count - uris.size : 0;
     if (signal.aborted || (missing > 0 && !(await agreesToLeaveOut(missing, t)))) return;
     const markup = await body(uris);
-    if (markup && !signal.aborted)
-      await printDocument({ title, issuer, css, body: markup }, signal);
+    if (!markup || signal.aborted) return;
+    await printDocument({ title, issuer, css, body: markup }, signal);
+    adviseInAppBrowser(t);
   }, t('printFailed'));
 
   const print = useEffectEvent(task.onPress);

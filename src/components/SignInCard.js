@@ -6,12 +6,14 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, gradients, layout, radius, shadow, spacing } from '../theme';
 import { setPageTitle } from '../platform/browserPage';
 import { addFonts } from '../platform/fonts';
+import inAppBrowser from '../platform/inAppBrowser';
 import AppText from './AppText';
 import Card from './Card';
 import Column from './Column';
 import FormScroll from './FormScroll';
 import Icon from './Icon';
 import KeyboardRoom from './KeyboardRoom';
+import Notice from './Notice';
 
 /** The frame of the screens that stand outside the app proper, such as Sign-in. */
 export default function SignInCard({ title, heading = title, message, icon, children }) {
@@ -35,6 +37,7 @@ export default function SignInCard({ title, heading = title, message, icon, chil
                   {message}
                 </AppText>
               </Column>
+              {inAppBrowser && <Notice tone="attention">{t('inAppBrowser')}</Notice>}
               {children}
             </Card>
           </SafeAreaView>

@@ -1,13 +1,18 @@
+import { useRoute } from '@react-navigation/native';
 import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
 import { fromByteArray } from 'base64-js';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { create } from 'zustand';
 import { api } from '../api/client';
 import { photoKey, photoPath } from '../api/photos';
+import { reportError } from '../platform/crashReports';
+import { pickFor, takeInterrupted } from '../platform/interruptedPicture';
 import newId from '../platform/newId';
 import photoFiles from '../platform/photoFiles';
 import { choosePictures, failingAs, takePicture, toPhoto } from '../platform/pickPhotos';
+import { discardOriginals } from '../platform/shrinkPhoto';
 import { releasePhotos } from '../stores/outbox/photoUpkeep';
+import { useUser } from '../stores/session';
 import { useDraft, useDraftActions } from './outbox';
 import { queryClient } from './queryClient';
 
@@ -83,12 +88,14 @@ export const usePreparingPhotos = () => usePreparingFields((count) => count > 0)
 /**
  * Adds photos to a list of ids and takes them out. `problem` is the code of the last failure.
  * A form with no draft can vanish without a word, so it sends its photos as `unattached`.
+ * `subject` tells this field from the others of its screen.
  */
-export function usePhotoActions({ premisesId, photoIds, onChange, limit, unattached }) {
+export function usePhotoActions({ premisesId, photoIds, onChange, limit, unattached, subject }) {
   const outbox = useDraftActions();
   const [busy, showBusy] = useState(false);
   const [problem, setProblem] = useState(null);
   const room = limit - photoIds.length;
+  const field = JSON.stringify([useUser().id, useRoute().params?.id, subject]);
 
   function setBusy(isBusy) {
     showBusy(isBusy);
@@ -103,10 +110,10 @@ export function usePhotoActions({ premisesId, photoIds, onChange, limit, unattac
     return id;
   }
 
-  async function addFrom(pick) {
-    setProblem(null);
-    const fail = (error) => setProblem(error.code ?? 'notKept');
-    const pictures = (await pick(room).catch(fail)) ?? [];
+  const fail = (error) => setProblem(error.code ?? 'notKept');
+
+  async function add(pictures) {
+    if (pictures.length === 0) return;
     setBusy(true);
     let ids = photoIds;
     for (const picture of pictures) {
@@ -118,7 +125,18 @@ export function usePhotoActions({ premisesId, photoIds, onChange, limit, unattac
       if (id) onChange((ids = [...ids, id]));
     }
     setBusy(false);
+    await discardOriginals(pictures).catch(reportError);
   }
+
+  function addFrom(pick) {
+    setProblem(null);
+    return pickFor(field, () => pick(room)).then(add, fail);
+  }
+
+  const addInterrupted = useEffectEvent(add);
+  useEffect(() => {
+    takeInterrupted(field).then((pictures) => addInterrupted(pictures), reportError);
+  }, [field]);
 
   function remove(id) {
     setProblem(null);

@@ -1,8 +1,8 @@
 import * as ImagePicker from 'expo-image-picker';
 import {
   PHOTO_LONGEST_SIDE,
-  PHOTO_MEGABYTE_LIMIT,
-  PHOTO_MEGAPIXEL_LIMIT,
+  PICKED_MEGABYTE_LIMIT,
+  PICKED_MEGAPIXEL_LIMIT,
 } from '../../rules/limits.js';
 import pickFromLibrary from './pickFromLibrary';
 import shrinkPhoto from './shrinkPhoto';
@@ -40,9 +40,11 @@ export function choosePictures(room) {
 
 /** The bytes to keep of a picked picture. */
 export async function toPhoto(picture) {
-  if (picture.fileSize > PHOTO_MEGABYTE_LIMIT * 1024 * 1024) throw photoProblem('fileTooLarge');
-  if (picture.width * picture.height > PHOTO_MEGAPIXEL_LIMIT * 1e6) {
+  if (picture.fileSize > PICKED_MEGABYTE_LIMIT * 1024 * 1024) throw photoProblem('fileTooLarge');
+  if (picture.width * picture.height > PICKED_MEGAPIXEL_LIMIT * 1e6) {
     throw photoProblem('tooManyPixels');
   }
-  return shrinkPhoto(picture, SHRUNK).catch(failingAs('notAnImage'));
+  return shrinkPhoto(picture, SHRUNK).catch((cause) => {
+    throw photoProblem(cause?.code === 'noDecoder' ? cause.code : 'notAnImage', cause);
+  });
 }

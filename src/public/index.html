@@ -65,5 +65,6 @@
   <body>
     <noscript>This app needs JavaScript. 이 앱을 사용하려면 JavaScript를 켜 주세요.</noscript>
     <div id="root"></div>
+    <script src="/check-browser.js" defer></script>
   </body>
 </html>

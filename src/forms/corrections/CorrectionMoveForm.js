@@ -91,6 +91,7 @@ export default function CorrectionMoveForm({ edit, status, onClose }) {
               onChange={field.onChange}
               limit={PHOTOS_PER_CORRECTION}
               label={t('after')}
+              subject={correction.id}
             />
           )}
         />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { PHOTO_MEGABYTE_LIMIT, PHOTO_MEGAPIXEL_LIMIT } from '../../../rules/limits.js';
+import { PICKED_MEGABYTE_LIMIT, PICKED_MEGAPIXEL_LIMIT } from '../../../rules/limits.js';
 import AppText from '../../components/AppText';
 import Busy from '../../components/Busy';
 import Button from '../../components/Button';
@@ -12,19 +12,20 @@ import { HAS_TOUCH } from '../../platform/pointer';
 import { confirm } from '../../stores/confirm';
 import PhotoStrip from '../components/photos/PhotoStrip';
 
-const LIMITS = { megabytes: PHOTO_MEGABYTE_LIMIT, megapixels: PHOTO_MEGAPIXEL_LIMIT };
+const LIMITS = { megabytes: PICKED_MEGABYTE_LIMIT, megapixels: PICKED_MEGAPIXEL_LIMIT };
 
-/** `label` names what the photos are of, for screen readers. */
+/** `label` names what the photos are of, for screen readers. Where it is not unique, so does `subject`. */
 export default function PhotoField({
   premisesId,
   photoIds = [],
   onChange,
   limit,
   label,
+  subject = label,
   unattached,
 }) {
   const { t } = useTranslation('photos');
-  const photos = usePhotoActions({ premisesId, photoIds, onChange, limit, unattached });
+  const photos = usePhotoActions({ premisesId, photoIds, onChange, limit, unattached, subject });
 
   async function askToRemove(id) {
     const question = { title: t('removeQuestion'), confirmLabel: t('common:actions.remove') };

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { authenticateAsync } from 'expo-local-authentication';
 import * as SecureStore from 'expo-secure-store';
@@ -5,6 +6,7 @@ import App from '../../../App';
 import AppText from '../../../components/AppText';
 import CrashGuard from '../../../components/CrashGuard';
 import { signOut, useSession } from '../../../stores/session';
+import { useSettings } from '../../../stores/settings';
 import { press } from '../../../test/actions';
 import { renderApp, withServer } from '../../../test/renderApp';
 import { confirm } from '../../../stores/confirm';
@@ -80,6 +82,16 @@ describe('device unlock', () => {
     deviceSays(true);
     await press('Unlock');
     expect(await screen.findByRole('link', { name: 'Home' })).toBeOnTheScreen();
+  });
+
+  test('is not skipped by reinstalling, which empties the storage but not the keychain', async () => {
+    await turnOnAndRelaunch();
+    screen.unmount();
+    await AsyncStorage.clear();
+    useSettings.setState({ unlockUserId: null });
+    render(<App />);
+    await screen.findByText('Self-assessment, evaluation and consulting for restaurants');
+    expect(await SecureStore.getItemAsync('session')).toBeNull();
   });
 
   test('gives way to the password when it fails', async () => {
