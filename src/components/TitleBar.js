@@ -17,6 +17,7 @@ export default function TitleBar({ title, actions, short }) {
   const { t } = useTranslation();
   const { goBack, goHome, topInset } = useContext(PageSurround);
   const wide = useWideScreen();
+  const size = !wide && title.length > LONG_TITLE ? 'cardTitle' : 'title';
   const iconButton = (icon, label, onPress) =>
     onPress && <Button variant="quiet" iconOnly {...{ icon, label, onPress }} />;
   return (
@@ -24,9 +25,9 @@ export default function TitleBar({ title, actions, short }) {
       <PageWidth style={[styles.line, goBack && styles.withBack, goHome && styles.withHome]}>
         {iconButton('arrow-left', t('actions.back'), goBack)}
         <AppText
-          variant={short || (!wide && title.length > LONG_TITLE) ? 'cardTitle' : 'title'}
+          variant={short ? 'label' : size}
           level={1}
-          numberOfLines={short ? 1 : 2}
+          numberOfLines={2}
           maxFontSizeMultiplier={LARGEST_SCALE}
           adjustsFontSizeToFit
           style={styles.title}
