@@ -119,3 +119,54 @@ test("two leads each keep their field, and an operator's open app takes the new 
   await colleague.patch(`/api/admin/premises/${g.premises.id}`, { name: 'Hill Diner' });
   await expect(owner.getByRole('heading', { name: 'Hill Diner' })).toBeVisible();
 });
+
+test('a lead amends the record of an officer who has left, twice while offline', async ({
+  page,
+  server,
+  government: g,
+}) => {
+  const { id } = await recordSession(g);
+  await g.lead.patch(`/api/admin/users/${g.officer.user.id}`, { active: false });
+  await signIn(page, g.lead, `/consulting/${id}`);
+  server.fault('lostReply', { method: 'PUT' });
+  for (const findings of ['First thought', 'Second thought']) {
+    await button(page, 'Amend').click();
+    await textbox(page, 'Findings').fill(findings);
+    await saveRecord(page);
+    await expect(main(page).getByText('Will send when online')).toBeVisible();
+  }
+  server.clearFaults();
+  await button(page, 'Send now').click();
+  await expect(button(page, 'Earlier versions (2)')).toBeVisible();
+  await expect(main(page)).toContainText(
+    /Field Officer.*Amended by\s*Lead Officer.*Second thought/,
+  );
+});
+
+test('an assumed term is confirmed only when the officer says so', async ({
+  page,
+  server,
+  government: g,
+}) => {
+  const term = { designatedFrom: '2026-01-05', validUntil: '2098-01-04', termAssumed: 1 };
+  for (const [table, key] of [
+    ['premises', 'id'],
+    ['designationActs', 'premisesId'],
+  ]) {
+    await server.db.updateTable(table).set(term).where(key, '=', g.premises.id).execute();
+  }
+  await signIn(page, g.officer, `/premises/${g.premises.id}/designation`);
+  const assumed = main(page).getByText('(assumed, not yet confirmed)');
+  const keep = async (reason) => {
+    await page.getByRole('radio', { name: 'Keep' }).click();
+    await main(page).getByLabel('Reason').fill(reason);
+  };
+  await keep('One more chance');
+  await screenshot(page, 'designation-assumed');
+  await button(page, 'Save the decision').click();
+  await expect(assumed).toHaveCount(3);
+  await keep('Checked on paper');
+  await page.getByRole('checkbox', { name: 'These dates are the real ones' }).click();
+  await button(page, 'Save the decision').click();
+  await expect(assumed).toHaveCount(2);
+});

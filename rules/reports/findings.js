@@ -2,10 +2,10 @@
 // version. Two of them are matched by item code, which is stable across versions.
 import { answersByCode, fallsShort } from '../assessments/answers.js';
 
-/** What was wrong with an item that falls short: the note, or else the unmet standard. */
+/** What was wrong with an item that falls short: the note, or else that the standard was not met. */
 export function violationText(item, answer) {
   if (!fallsShort(item, answer)) return null;
-  return answer.note?.trim() ? answer.note : item.standard;
+  return answer.note?.trim() ? answer.note : `Standard not met: ${item.standard}`;
 }
 
 function entriesByCode({ items, answers }) {

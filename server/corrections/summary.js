@@ -1,6 +1,6 @@
 import { FINDING_KINDS } from '../../rules/corrections/history.js';
 
-/** How many corrections a report raised or repeated, and how many of those are verified. */
+/** How many corrections a report raised or repeated, and how many have closed in each way. */
 export async function correctionsSummary(db, reportId) {
   const corrections = await db
     .selectFrom('correctionEvents')
@@ -9,6 +9,6 @@ export async function correctionsSummary(db, reportId) {
     .where('correctionEvents.reportId', '=', reportId)
     .where('correctionEvents.kind', 'in', FINDING_KINDS)
     .execute();
-  const verified = corrections.filter(({ status }) => status === 'verified');
-  return { total: corrections.length, verified: verified.length };
+  const count = (wanted) => corrections.filter(({ status }) => status === wanted).length;
+  return { total: corrections.length, verified: count('verified'), resolved: count('resolved') };
 }

@@ -3,6 +3,7 @@ import { changeSince, compareFindings, selfDifferences } from '../../rules/repor
 import { TREND_LENGTH } from '../../rules/reports/report.js';
 import { loadTemplate } from '../checklists/templates.js';
 import { notVoided } from '../voids/visibility.js';
+import { claimedAmong } from './claims.js';
 import { SUMMARY_COLUMNS } from './summary.js';
 
 // A report is compared only with those finished before it that the server already held, so an
@@ -42,12 +43,17 @@ async function withAnswers(db, localGovId, row) {
   return { row, items, answers: JSON.parse(row.answers) };
 }
 
-function findingsSince(current, earlier) {
+async function findingsSince(db, row, current, { earlier, evaluation }) {
   const changes = compareFindings(current, earlier);
+  const claimed =
+    row.type === 'self' && evaluation
+      ? await claimedAmong(db, row.premisesId, changes.resolved, evaluation)
+      : [];
+  const resolved = changes.resolved.filter((code) => !claimed.includes(code));
   const dropped = new Set(changes.noLongerChecked);
   // The report's own items cannot name these.
   const droppedItems = earlier.items.filter(({ code }) => dropped.has(code));
-  return { since: heading(earlier.row), ...changes, droppedItems };
+  return { since: heading(earlier.row), ...changes, resolved, claimed, droppedItems };
 }
 
 /**
@@ -57,20 +63,22 @@ function findingsSince(current, earlier) {
 export async function compareWithEarlier(db, row, current) {
   const before = await reportsBefore(db, row);
   const trend = before.slice(0, TREND_LENGTH - 1);
-  const compared =
-    row.type === 'self'
-      ? [before[0], undefined]
-      : [before.find(({ type }) => type !== 'self'), before.find(({ type }) => type === 'self')];
+  const isSelf = ({ type }) => type === 'self';
+  const compared = [
+    before.find((report) => !isSelf(report)),
+    isSelf(row) ? before[0] : before.find(isSelf),
+  ];
   const rows = await rowsById(db, [...trend, ...compared].filter(Boolean));
   const recent = trend.map(({ id }) => rows.get(id));
-  const [baseline, self] = await Promise.all(
+  const [evaluation, other] = await Promise.all(
     compared.map((report) => withAnswers(db, row.localGovId, rows.get(report?.id))),
   );
+  const [earlier, self] = isSelf(row) ? [other, null] : [evaluation, other];
   const [previous] = recent;
   return {
     previous: previous ? { ...heading(previous), change: changeSince(row, previous) } : null,
     trend: [row, ...recent].map(heading).reverse(),
-    comparison: baseline && findingsSince(current, baseline),
+    comparison: earlier && (await findingsSince(db, row, current, { earlier, evaluation })),
     selfComparison: self && {
       since: heading(self.row),
       differences: selfDifferences(current, self),

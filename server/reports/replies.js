@@ -21,7 +21,7 @@ export const reportSummaryReply = extend(heading, {
 
 const comparison = object({
   since: heading,
-  ...each(listOf(text), 'resolved', 'stillOpen', 'new', 'noLongerChecked'),
+  ...each(listOf(text), 'resolved', 'claimed', 'stillOpen', 'new', 'noLongerChecked'),
   droppedItems: listOf(itemReply),
 });
 
@@ -36,6 +36,6 @@ export const reportReply = extend(reportSummaryReply, {
   trend: listOf(heading),
   comparison: nullable(comparison),
   selfComparison: nullable(object({ since: heading, differences })),
-  corrections: object({ total: number, verified: number }),
+  corrections: object(each(number, 'total', 'verified', 'resolved')),
   voidRequest: nullable(object(each(text, 'at', 'reason'))),
 });

@@ -36,8 +36,11 @@ function assessment(said, items = ITEMS) {
 
 test('the violation text is the note, or else the unmet standard', () => {
   assert.equal(violationText(ITEMS[0], { verdict: 'correction', note: ' No cap ' }), ' No cap ');
-  assert.equal(violationText(ITEMS[0], { verdict: 'noncompliant', note: ' \n' }), 'Standard B1');
-  assert.equal(violationText(ITEMS[2], { score: 0 }), 'Standard G1');
+  assert.equal(
+    violationText(ITEMS[0], { verdict: 'noncompliant', note: ' \n' }),
+    'Standard not met: Standard B1',
+  );
+  assert.equal(violationText(ITEMS[2], { score: 0 }), 'Standard not met: Standard G1');
   assert.equal(violationText(ITEMS[2], { score: 60, note: 'Spotless' }), null);
   assert.equal(violationText(ITEMS[4], { bonusApplied: false, note: 'Not yet' }), null);
 });
@@ -129,7 +132,7 @@ test("a report's items follow the template, whatever the order of the answers", 
       ['B1', 'B1', null],
       ['B2', 'B2', null],
       ['G1', 'G1', null],
-      ['G2', 'G2', 'Standard G2'],
+      ['G2', 'G2', 'Standard not met: Standard G2'],
       ['C1', undefined, null],
     ],
   );

@@ -34,7 +34,7 @@ onEachEngine('corrections', (server) => {
     const g = await server.government();
     const { report, correction } = await raiseCorrection(g);
     const { corrections, ...before } = await reportOf(g, report);
-    assert.deepEqual(corrections, { total: 1, verified: 0 });
+    assert.deepEqual(corrections, { total: 1, verified: 0, resolved: 0 });
 
     await moveCorrection(g.operator, correction, 'fixed');
     await moveCorrection(g.officer, correction, 'open', { correctBy: '2099-01-01' });
@@ -45,7 +45,7 @@ onEachEngine('corrections', (server) => {
     assert.deepEqual(kinds(body), ['found', 'fixed', 'reopened', 'fixed', 'verified']);
     assert.deepEqual(await reportOf(g, report), {
       ...before,
-      corrections: { total: 1, verified: 1 },
+      corrections: { total: 1, verified: 1, resolved: 0 },
     });
     const { lastEligible, openCorrections, correctionsToVerify } = await premisesOf(g);
     assert.deepEqual([lastEligible, openCorrections, correctionsToVerify], [false, 0, 0]);
@@ -97,7 +97,11 @@ onEachEngine('corrections', (server) => {
     assert.deepEqual([correction.reportId, others], [raised[0].report.id, []]);
     await moveCorrection(g.officer, correction, 'verified');
     for (const { report } of raised) {
-      assert.deepEqual((await reportOf(g, report)).corrections, { total: 1, verified: 1 });
+      assert.deepEqual((await reportOf(g, report)).corrections, {
+        total: 1,
+        verified: 1,
+        resolved: 0,
+      });
     }
 
     await raiseCorrection(g);
@@ -109,7 +113,10 @@ onEachEngine('corrections', (server) => {
     const g = await server.government();
     const { report } = await raiseCorrection(g, { answer: { correctedOnSite: true } });
     const { verdict, corrections } = await reportOf(g, report);
-    assert.deepEqual([verdict, corrections], ['ineligible', { total: 1, verified: 1 }]);
+    assert.deepEqual(
+      [verdict, corrections],
+      ['ineligible', { total: 1, verified: 1, resolved: 0 }],
+    );
   });
 
   test("an operator's own answer closes their own finding, and never an officer's", async () => {

@@ -15,6 +15,12 @@ function cutDownTo(then, now) {
   return Object.fromEntries(Object.keys(then).map((key) => [key, cutDownTo(then[key], now[key])]));
 }
 
+// A finding with no note gave the bare standard, and now says that it was not met.
+const withUnmetSaid = (key, item) =>
+  item?.standard && item.violationText === item.standard
+    ? { ...item, violationText: `Standard not met: ${item.standard}` }
+    : item;
+
 async function columnsOf(db) {
   const tables = await db.introspection.getTables();
   return tables
@@ -52,7 +58,7 @@ testOnEachEngine('a database of the first format opens whole', async (t, engine)
   assert.ok(terms.some(({ act }) => act === 'register'));
   assert.ok(terms.every(({ act, termAssumed }) => act !== 'register' || termAssumed === 1));
 
-  const { madeAt, answers } = JSON.parse(fixture('format-1.json'));
+  const { madeAt, answers } = JSON.parse(fixture('format-1.json'), withUnmetSaid);
   t.mock.timers.enable({ apis: ['Date'], now: madeAt });
   for (const { loginId, password, url, body } of answers) {
     const { accessToken } = (await anonymous.post('/auth/login', { loginId, password })).body;

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { inDays, makeAppointment } from '../support/appointments.js';
 import { recordSession, sessionBody, sessionUrl } from '../support/consulting.js';
+import { moveCorrection, raiseCorrection } from '../support/corrections.js';
 import { onEachEngine } from '../support/engines.js';
 
 const premisesOf = async (g) => (await g.lead.get(`/api/premises/${g.premises.id}`)).body;
@@ -40,6 +41,14 @@ const RECORDS = {
       seen,
       edit: (body) => g.lead.put(sessionUrl(seen.id), sessionBody(g.premises, body)),
       edits: [{ findings: 'The hood is clean now' }, { recommendations: 'Soak them daily' }],
+    };
+  },
+  async 'a correction'(g) {
+    const { correction: seen } = await raiseCorrection(g);
+    return {
+      seen,
+      edit: ({ status, ...more }) => moveCorrection(g.lead, seen, status, more),
+      edits: [{ status: 'verified' }, { status: 'open' }],
     };
   },
 };

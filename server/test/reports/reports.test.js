@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { correctionsOf, moveCorrection } from '../support/corrections.js';
 import { onEachEngine } from '../support/engines.js';
 import { makeReport } from '../support/reports.js';
 
@@ -28,9 +29,9 @@ onEachEngine('reading reports', (server) => {
     assert.equal(noted.actionGuidance, g.template.items[0].actionGuidance);
     assert.deepEqual(
       [noted.violationText, unnoted.violationText, fine.violationText],
-      ['Two checks ran out', unnoted.standard, null],
+      ['Two checks ran out', `Standard not met: ${unnoted.standard}`, null],
     );
-    assert.deepEqual(report.corrections, { total: 2, verified: 0 });
+    assert.deepEqual(report.corrections, { total: 2, verified: 0, resolved: 0 });
     assert.deepEqual([report.previous, report.comparison, report.trend.length], [null, null, 1]);
   });
 
@@ -47,6 +48,7 @@ onEachEngine('reading reports', (server) => {
     const { since, droppedItems, ...changes } = comparison;
     assert.deepEqual(changes, {
       resolved: ['B01'],
+      claimed: [],
       stillOpen: ['B02'],
       new: ['B04'],
       noLongerChecked: ['B03'],
@@ -58,6 +60,26 @@ onEachEngine('reading reports', (server) => {
     );
     assert.deepEqual([previous.id, previous.change.total], [self.id, 1]);
     assert.deepEqual(totals(trend), [100, 99, 100]);
+  });
+
+  test("an operator's word on an officer's finding is a claim until an officer verifies it", async () => {
+    const g = await server.government();
+    await makeReport(g, { type: 'followUp', basic: { B01: 'noncompliant' }, at: onDay(1) });
+    const own = await makeReport(g, {
+      basic: { B01: 'correction', B02: 'correction' },
+      at: onDay(2),
+    });
+    const later = await makeReport(g, { at: onDay(3) });
+    const changes = async () => {
+      const { resolved, claimed } = (await read(g.operator, later)).comparison;
+      return { resolved, claimed };
+    };
+    assert.deepEqual(await changes(), { resolved: ['B02'], claimed: ['B01'] });
+    const { corrections } = await read(g.operator, own);
+    assert.deepEqual(corrections, { total: 2, verified: 0, resolved: 1 });
+
+    await moveCorrection(g.officer, (await correctionsOf(g, 'current'))[0], 'verified');
+    assert.deepEqual(await changes(), { resolved: ['B01', 'B02'], claimed: [] });
   });
 
   test('a report reads the same after a late arrival, a new name and a new checklist', async () => {

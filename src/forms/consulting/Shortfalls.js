@@ -58,7 +58,7 @@ function ShortfallList({ form, shortfalls }) {
         return (
           <Touchable
             key={item.code}
-            aria-label={`${t(added ? 'form.added' : 'common:actions.add')}: ${item.title}`}
+            aria-label={`${t(added ? 'form.added' : 'common:actions.add')}: ${item.title} ${violation}`}
             onPress={() => added || add([shortfall])}
             style={styles.shortfall}
           >

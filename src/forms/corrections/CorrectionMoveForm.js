@@ -97,6 +97,8 @@ export default function CorrectionMoveForm({ edit, status, onClose }) {
         />
       )}
       {failure && <Notice tone="fail">{failure}</Notice>}
+      <ConflictNotice conflict={conflict} />
+      {isOvertaken && !conflict && <Notice>{t('move.overtaken')}</Notice>}
       <ButtonRow>
         <Button variant="secondary" label={t('common:actions.cancel')} onPress={cancel} />
         <Button
@@ -106,8 +108,6 @@ export default function CorrectionMoveForm({ edit, status, onClose }) {
           onPress={() => handleSubmit(send)()}
         />
       </ButtonRow>
-      <ConflictNotice conflict={conflict} />
-      {isOvertaken && !conflict && <Notice>{t('move.overtaken')}</Notice>}
     </Column>
   );
 }

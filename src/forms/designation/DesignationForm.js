@@ -126,13 +126,13 @@ export default function DesignationForm({ premises, onSaved }) {
           limit={NOTE_LIMIT}
           multiline
         />
+        <ConflictNotice conflict={edit.conflict} />
         <Button
           label={t('decision.save')}
           busy={isSubmitting}
           disabled={Boolean(edit.conflict)}
           onPress={handleSubmit(save)}
         />
-        <ConflictNotice conflict={edit.conflict} />
       </Column>
     </Card>
   );

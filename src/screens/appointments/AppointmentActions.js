@@ -110,8 +110,8 @@ export default function AppointmentActions({ appointment, onSaveConfirmed }) {
   return (
     <>
       {problem && !asking ? <Notice tone="fail">{problem}</Notice> : null}
-      {offers.length > 0 && <ButtonRow>{offers.map(buttonFor)}</ButtonRow>}
       {!asking && <ConflictNotice conflict={conflict} />}
+      {offers.length > 0 && <ButtonRow>{offers.map(buttonFor)}</ButtonRow>}
       {role === 'operator' && (
         <RescheduleDialog
           visible={asking}

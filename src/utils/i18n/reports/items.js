@@ -3,8 +3,10 @@ import { AREAS } from '../../../../rules/vocabulary.js';
 import { BASIC_TONES } from './verdictTones';
 
 /** What was wrong with an item that falls short. A bare standard would read as praise. */
-export const findingText = (item, answer, t) =>
-  answer.note?.trim() ? answer.note : `${t('common:unmetStandard')}: ${item.standard}`;
+export function findingText(item, { note, correctedOnSite }, t) {
+  const finding = note?.trim() ? note : `${t('common:unmetStandard')}: ${item.standard}`;
+  return correctedOnSite ? `${finding} (${t('reports:items.correctedOnSite')})` : finding;
+}
 
 export function describeAnswer({ area, maxScore, answer }, t) {
   if (area === 'basic') {
