@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { designationDecision } from './acts.js';
+import { NO_TERM } from './decisions.js';
 import { NAME_LIMIT, NOTE_LIMIT } from '../limits.js';
 import { DESIGNATIONS } from '../vocabulary.js';
 import * as field from '../fields.js';
@@ -35,21 +36,24 @@ function requestOf({ choice, reason, vouches, ...term }, premises) {
 
 /** The officer's form, which names a `choice` among those offered and yields the request. */
 export function decisionFormSchema(premises, today, choices) {
-  function checkDates(form, context) {
-    if (form.choice === 'revoke') return;
-    const { problems } = designationDecision(premises, requestOf(form, premises), today);
-    const mayBeUnknown = form.choice === 'keep' && (premises.termAssumed || !premises.validUntil);
+  function checkDates(values, context) {
+    if (values.choice === 'revoke') return;
+    const { problems } = designationDecision(premises, requestOf(values, premises), today);
+    const mayBeUnknown = values.choice === 'keep' && (premises.termAssumed || !premises.validUntil);
     const found = {
       ...problems,
-      ...(!form.validUntil && !mayBeUnknown && { validUntil: 'required' }),
+      ...(!values.validUntil && !mayBeUnknown && { validUntil: 'required' }),
     };
     for (const [name, message] of Object.entries(found)) {
       context.addIssue({ code: 'custom', path: [name], message });
     }
   }
-  return designationSchema
+  const form = designationSchema
     .pick({ reason: true })
     .extend({ choice: field.choice(choices), vouches: z.boolean(), ...enteredTerm })
     .superRefine(checkDates)
-    .transform((form) => requestOf(form, premises));
+    .transform((values) => requestOf(values, premises));
+  // A revocation hides the term's fields, so what was left in them must not hold it up.
+  const shown = (values) => (values.choice === 'revoke' ? { ...values, ...NO_TERM } : values);
+  return z.preprocess(shown, form);
 }

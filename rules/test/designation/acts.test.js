@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { designationDecision, lapseBefore, registeredDecision } from '../../designation/acts.js';
 import { NO_TERM } from '../../designation/decisions.js';
+import { decisionFormSchema } from '../../designation/schemas.js';
 import { designationAfter } from '../../designation/standing.js';
 
 const TODAY = '2027-03-10';
@@ -97,4 +98,18 @@ test('the last decision stands, and filling in blanks from a file decides nothin
     designationEndedAt: '2',
   });
   assert.equal(designationAfter([]).designation, 'none');
+});
+
+test('a half-typed date holds up Keep, but not a revocation, which hides it', () => {
+  const form = decisionFormSchema(STANDING, TODAY, ['keep', 'revoke']);
+  const typed = { reason: 'Pests', vouches: false, designatedFrom: '', validUntil: '2027-' };
+  assert.equal(form.safeParse({ ...typed, choice: 'keep' }).error.issues[0].message, 'invalidDate');
+  assert.deepEqual(form.parse({ ...typed, choice: 'revoke' }), {
+    designation: 'revoked',
+    reason: 'Pests',
+  });
+  assert.equal(
+    form.safeParse({ ...typed, validUntil: '', choice: null }).error.issues[0].message,
+    'required',
+  );
 });
