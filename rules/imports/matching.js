@@ -24,16 +24,25 @@ const current = (candidates) =>
 
 /** An index of premises. After changing one, `file` it again. */
 export function createMatcher(premisesList) {
+  // Most keys have one premises, which is kept bare: a set for each would triple the memory.
   const shelves = new Map();
   const filedUnder = new Map();
-  const on = (key) => shelves.get(key) ?? new Set();
+  function on(key) {
+    const held = shelves.get(key);
+    return held instanceof Set ? held : new Set(held && [held]);
+  }
 
   function file(premises) {
-    for (const key of filedUnder.get(premises) ?? []) shelves.get(key).delete(premises);
-    const keys = [shelfKey(placeKey(premises.name, premises.address), premises)];
-    if (premises.licenceNo) keys.push(`licence ${licenceKey(premises.licenceNo)}`);
-    if (premises.bizRegNo) keys.push(`number ${premises.bizRegNo}`);
-    for (const key of keys) shelves.set(key, on(key).add(premises));
+    for (const key of filedUnder.get(premises) ?? []) {
+      if (shelves.get(key) === premises) shelves.delete(key);
+      else shelves.get(key).delete(premises);
+    }
+    const keys = [
+      shelfKey(placeKey(premises.name, premises.address), premises),
+      premises.licenceNo && `licence ${licenceKey(premises.licenceNo)}`,
+      premises.bizRegNo && `number ${premises.bizRegNo}`,
+    ].filter(Boolean);
+    for (const key of keys) shelves.set(key, shelves.has(key) ? on(key).add(premises) : premises);
     filedUnder.set(premises, keys);
   }
   premisesList.forEach(file);

@@ -31,6 +31,7 @@ const isPreviousOwners = (matcher, premises, { licenceNo, bizRegNo, closedOn = '
     : !bizRegNo && Boolean(premises.handedOverOn) && closedOn <= premises.handedOverOn;
 
 function planClosings({ matcher, skip, refuse, today }, closedRows, openRows) {
+  if (closedRows.length === 0) return [];
   const hasOpenRow = openRowTest(matcher, openRows);
   const closings = new Map();
   for (const row of closedRows) {
@@ -102,7 +103,7 @@ function planOpenRow(context, row) {
 
   const premises = known ?? { ...BLANK };
   if (!touched.has(premises)) {
-    touched.set(premises, { row: row.row, before: known && { ...known }, term, lastRow: 0 });
+    touched.set(premises, { row: row.row, before: known?.asStored, term, lastRow: 0 });
   }
   // The later row of the file holds, whichever was matched first.
   const entry = touched.get(premises);
@@ -121,7 +122,13 @@ function outcomes(touched) {
     }
     const fields = PROFILE_FIELDS.filter((name) => !saysTheSame(name, before[name], after[name]));
     const changes = Object.fromEntries(fields.map((name) => [name, after[name]]));
-    const entry = { row, premises: { ...before, ...changes }, before, fields, term };
+    const entry = {
+      row,
+      premises: fields.length > 0 ? { ...before, ...changes } : before,
+      before,
+      fields,
+      term,
+    };
     lists[fields.length > 0 || term ? 'updated' : 'unchanged'].push(entry);
   }
   return lists;
@@ -138,7 +145,7 @@ export function planImport(rows, stored, { designated = false, create = true, to
   const problems = [];
   const context = {
     ...{ designated, create, today },
-    matcher: createMatcher(stored.map((premises) => ({ ...premises }))),
+    matcher: createMatcher(stored.map((premises) => ({ ...premises, asStored: premises }))),
     touched: new Map(),
     skip: ({ row, values }, reason) => skipped.push({ row, reason, values }),
     refuse: ({ row, problems: own }, field, code) =>

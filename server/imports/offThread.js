@@ -15,7 +15,7 @@ function refuse({ code, details = {} }, language) {
   throw new ApiError(status, code, importText(code, language, details), details);
 }
 
-/** Runs one of worker.js's jobs on a file, in a thread whose memory is freed when it ends. */
+/** Runs one of planFile.js's jobs on a file, in a thread whose memory is freed when it ends. */
 export async function offThread(job, bytes, options) {
   const workerData = { job, bytes, options };
   const worker = new Worker(WORKER, { workerData, resourceLimits: RESOURCE_LIMITS, execArgv: [] });

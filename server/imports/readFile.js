@@ -1,4 +1,4 @@
-// From a file's bytes to checked rows. Runs in the worker thread.
+// From a file's bytes to checked rows.
 import { tidyCell } from '../../rules/imports/cells.js';
 import { fieldsRead, recogniseColumns } from '../../rules/imports/columns.js';
 import { IMPORT_COLUMN_LIMIT, IMPORT_ROW_LIMIT } from '../../rules/imports/limits.js';
@@ -54,7 +54,7 @@ export async function readFile(bytes, options) {
   const settings = { ...options, columns };
   const repeatsHeader = (cells) => headers.every((header, column) => header === cells[column]);
   const rows = [];
-  sheet.eachRow((cells, number) => {
+  await sheet.eachRow((cells, number) => {
     if (number <= headerRow || repeatsHeader(cells)) return;
     const row = readRow(cells, number, settings);
     if (!row) return;
@@ -62,7 +62,9 @@ export async function readFile(bytes, options) {
     if (!isEmptyRow(cells.slice(headers.length))) {
       row.problems = [{ row: number, field: key, code: 'extraCells' }];
     }
-    if (rows.push(row) > IMPORT_ROW_LIMIT) throw new Unreadable('tooManyRows');
+    // A copy, since a cell cut from the file's text would keep all of that text in memory.
+    if (rows.push(JSON.parse(JSON.stringify(row))) > IMPORT_ROW_LIMIT)
+      throw new Unreadable('tooManyRows');
   });
   return { file, rows };
 }

@@ -66,7 +66,7 @@ async function close({ trx, user, pausedUserIds }, entries) {
 }
 
 /** Tells `onProgress(done, total)`, in premises. Returns the ids of the accounts that it paused. */
-export async function storePlan(trx, user, plan, onProgress) {
+export async function storeChanges(trx, user, plan, onProgress) {
   const officers = await officersByNeighbourhood(trx, user);
   const context = { trx, user, officers, pausedUserIds: [] };
   // Closings come first, since they free registration numbers.

@@ -28,7 +28,8 @@ export async function storedPremises(db, user, { designated, lock }) {
       query.select((eb) => [...TERM, decidedInApp(eb), decisionCount(eb)]),
     )
     .where(inScope(user, 'premises'))
-    .$if(lock, (query) => query.orderBy('id').forNoKeyUpdate())
+    .orderBy('id')
+    .$if(lock, (query) => query.forNoKeyUpdate())
     .execute();
   // Dates that an earlier release assumed are as good as blank.
   return rows.map((row) =>

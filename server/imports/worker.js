@@ -1,14 +1,10 @@
 import { parentPort, workerData } from 'node:worker_threads';
+import { planFile, problemRows } from './planFile.js';
 import { Unreadable } from './Unreadable.js';
-
-const JOBS = {
-  readFile: () => import('./readFile.js'),
-  problemWorkbook: () => import('./writeFile.js'),
-};
 
 const { job, bytes, options } = workerData;
 try {
-  const run = (await JOBS[job]())[job];
+  const run = { planFile, problemRows }[job];
   const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   parentPort.postMessage({ result: await run(buffer, options) });
 } catch (error) {

@@ -36,7 +36,7 @@ export async function problemWorkbook(bytes, { encoding, language, problems }) {
   // Mended rows come back with the column of the last round.
   const kept = headers.at(-1) === problemHeader ? headers.slice(0, -1) : headers;
   const rows = [];
-  eachRow((cells, row) => {
+  await eachRow((cells, row) => {
     if (!notes.has(row)) return;
     const own = kept.map((_, column) => cells[column]?.trim() ?? '');
     rows.push([...own, notes.get(row).join(' '), ...cells.slice(headers.length)]);

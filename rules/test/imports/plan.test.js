@@ -152,7 +152,10 @@ const anyFile = fc
 
 function after(stored, { created, updated, closed }) {
   const byId = new Map(stored.map((each) => [each.id, each]));
-  for (const entry of [...updated, ...closed]) byId.set(entry.premises.id, entry.premises);
+  for (const {
+    premises: { asStored, ...now },
+  } of [...updated, ...closed])
+    byId.set(now.id, now);
   for (const entry of created) {
     byId.set(byId.size, { ...entry.premises, id: byId.size, createdAt: byId.size });
   }

@@ -159,6 +159,24 @@ onEachEngine('importing premises', (server) => {
     }
   });
 
+  test('a file of many chunks loses and garbles no row', async () => {
+    const g = await server.government();
+    const rows = Array.from({ length: 9000 }, (_, at) => [
+      `똠얌, "${at}"호점`,
+      `L-${at}`,
+      '똠'.repeat(at % 60),
+    ]);
+    const text = stringify([['업소명', '관리번호', '비고'], ...rows], {
+      quoted: true,
+      record_delimiter: 'windows',
+    });
+    const counts = await imported(g, iconv.encode(text, 'cp949'), {
+      dryRun: true,
+      encoding: 'cp949',
+    });
+    assert.deepEqual(counts, { created: rows.length });
+  });
+
   test('two imports of one file at once store it once', async () => {
     const g = await server.government();
     await Promise.all([1, 2].map(() => imported(g, sample('register.csv'))));
