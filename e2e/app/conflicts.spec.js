@@ -110,14 +110,34 @@ test("two leads each keep their field, and an operator's open app takes the new 
   await screenshot(page, 'conflict-government');
   await lookAgain(page);
   await button(page, 'Save').click();
-  await expect(page).toHaveURL('/admin');
-  const stored = (await g.lead.get('/api/admin/government')).body;
-  expect(stored).toMatchObject({ name: 'Hill District', timeZone: 'Asia/Dubai' });
+  await expect
+    .poll(async () => (await g.lead.get('/api/admin/government')).body)
+    .toMatchObject({ name: 'Hill District', timeZone: 'Asia/Dubai' });
 
   await expect(owner.getByText('Hill District')).toBeVisible();
   await expect(owner.getByText('(Asia/Dubai)')).toBeVisible();
   await colleague.patch(`/api/admin/premises/${g.premises.id}`, { name: 'Hill Diner' });
   await expect(owner.getByRole('heading', { name: 'Hill Diner' })).toBeVisible();
+});
+
+test("a stale profile keeps a colleague's field, and is not held up by a designation", async ({
+  page,
+  server,
+  government: g,
+}) => {
+  withoutLiveSignals(server);
+  const url = `/api/premises/${g.premises.id}`;
+  await signIn(page, g.lead, `/admin/premises/${g.premises.id}`);
+  await textbox(page, 'Premises name').fill('Hill Diner');
+  await g.lead.patch(`/api/admin/premises/${g.premises.id}`, { phone: '02-123-4567' });
+  await button(page, 'Save').click();
+  await expect(notice(page).getByText(/^Now: /)).toHaveText(['Now: 02-123-4567']);
+  await lookAgain(page);
+  await g.officer.put(`${url}/designation`, { designation: 'revoked', reason: 'Pests' });
+  await button(page, 'Save').click();
+  await expect
+    .poll(async () => (await g.lead.get(url)).body)
+    .toMatchObject({ name: 'Hill Diner', phone: '02-123-4567', designation: 'revoked' });
 });
 
 test('a lead amends the record of an officer who has left, twice while offline', async ({

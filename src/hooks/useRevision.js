@@ -4,7 +4,7 @@ import { differences } from '../../rules/revisions.js';
 const isNewer = (one, other) => (one?.revision ?? 0) > (other?.revision ?? 0);
 
 /** What `ConflictNotice` shows, or null when the two copies read the same. */
-export function conflictBetween(seen, current, factsOf, accept) {
+function conflictBetween(seen, current, factsOf, accept) {
   const changes = seen === current ? [] : differences(factsOf(seen), factsOf(current));
   if (changes.length === 0) return null;
   return { changes, by: current.revisedBy, at: current.revisedAt, accept };
@@ -17,7 +17,8 @@ export function conflictBetween(seen, current, factsOf, accept) {
  */
 export default function useRevision(record, factsOf, isEditing) {
   const [{ seen, latest }, setCopies] = useState({ seen: record, latest: record });
-  const [isSaving, setSaving] = useState(false);
+  // Until a save is answered, a newer copy may be that very save. Only the server can tell.
+  const [isUnanswered, setUnanswered] = useState(false);
   const settle = (copy) => setCopies({ seen: copy, latest: copy });
   const conflict = conflictBetween(seen, latest, factsOf, () => settle(latest));
 
@@ -42,14 +43,19 @@ export default function useRevision(record, factsOf, isEditing) {
 
   return {
     current: isNewer(latest, record) ? latest : record,
-    // The live signal of the user's own save may come before its reply.
-    conflict: isSaving ? null : conflict,
+    conflict: isUnanswered ? null : conflict,
+    isUnanswered,
 
     /** Calls `send(revision)`. Resolves to the saved record, or to null on a conflict. */
     async save(send) {
-      if (conflict) return null;
-      setSaving(true);
-      return attempt(send, latest).finally(() => setSaving(false));
+      if (conflict && !isUnanswered) return null;
+      setUnanswered(true);
+      const saved = await attempt(send, conflict ? seen : latest).catch((error) => {
+        setUnanswered(Boolean(error.transient));
+        throw error;
+      });
+      setUnanswered(false);
+      return saved;
     },
   };
 }

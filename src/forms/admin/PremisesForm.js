@@ -40,6 +40,11 @@ export default function PremisesForm({ premises, ...page }) {
     label: t(`premises.${name}`),
   });
 
+  // An error in a field that is out of view would hold up the form unseen.
+  function dropHiddenTerm(chosen) {
+    if (chosen === 'none') Object.keys(BLANK_TERM).forEach((name) => form.setValue(name, ''));
+  }
+
   return (
     <FormPage
       {...page}
@@ -66,6 +71,7 @@ export default function PremisesForm({ premises, ...page }) {
               <FormField
                 {...field('designation')}
                 as={ChoiceGroup}
+                onChange={dropHiddenTerm}
                 options={['none', 'designated'].map((value) => ({
                   value,
                   label: t(`common:designation.${value}`),

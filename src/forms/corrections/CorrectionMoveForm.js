@@ -36,7 +36,10 @@ export default function CorrectionMoveForm({ edit, status, onClose }) {
     defaultValues: { status, note: '', photoIds: [], correctBy: null },
   });
   const { isDirty, isSubmitting } = formState;
-  const isOvertaken = !isSubmitting && !correctionMoves(role, correction.status).includes(status);
+  const isOvertaken =
+    !isSubmitting &&
+    !edit.isUnanswered &&
+    !correctionMoves(role, correction.status).includes(status);
   const isPreparing = usePreparingPhotos();
   useLeaveGuard(isDirty);
 
