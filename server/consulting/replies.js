@@ -12,7 +12,7 @@ import {
 } from '../http/replies.js';
 import { voidFields } from '../voids/visibility.js';
 
-const version = object({
+export const versionReply = object({
   ...each(text, 'programme', 'date', 'step', 'findings', 'recommendations', 'updatedAt'),
   ...each(nullable(text), 'assessmentId', 'appointmentId'),
   final: boolean,
@@ -20,7 +20,7 @@ const version = object({
   ...revisionFields,
 });
 
-export const sessionReply = extend(version, {
+export const sessionReply = extend(versionReply, {
   ...each(text, 'id', 'premisesId', 'premisesName', 'officerId', 'officerName'),
   ...each(text, 'recordedAt', 'createdAt'),
   edited: boolean,
@@ -30,7 +30,8 @@ export const sessionReply = extend(version, {
 
 export const wholeSessionReply = extend(sessionReply, {
   authorHasLeft: boolean,
-  versions: listOf(version),
+  versions: listOf(versionReply),
+  versionsCursor: nullable(text),
   report: nullable(object({ id: text, total: number, verdict: text })),
 });
 

@@ -4,23 +4,31 @@ import { sessionSchema } from '../../rules/consulting/schemas.js';
 import * as field from '../../rules/fields.js';
 import { onlyIfTrue } from '../../rules/voids/schemas.js';
 import { findPremises } from '../access.js';
-import { pageQuery } from '../http/paging.js';
+import { pageQuery, shortPageQuery } from '../http/paging.js';
 import { okReply, pageOf } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
 import { overviewPage } from './overview.js';
 import { sessionFor } from './present.js';
 import { progressWithAdvice } from './progress.js';
-import { overviewReply, programmesReply, sessionReply, wholeSessionReply } from './replies.js';
+import {
+  overviewReply,
+  programmesReply,
+  sessionReply,
+  versionReply,
+  wholeSessionReply,
+} from './replies.js';
 import { saveSession } from './save.js';
 import {
   findSession,
   markSessionRead,
   readSession,
+  readVersions,
   sessionPage,
   wholeSession,
 } from './sessions.js';
 
-const sessionsQuery = pageQuery.extend({
+const recordsQuery = shortPageQuery(50);
+const sessionsQuery = recordsQuery.extend({
   premisesId: field.recordId.optional(),
   voided: onlyIfTrue,
 });
@@ -63,6 +71,12 @@ export default async function consultingRoutes(app) {
     '/api/consulting-sessions/:id',
     { schema: { params: idParams, reply: wholeSessionReply } },
     ({ user, params }) => readSession(db, user, params.id),
+  );
+
+  app.get(
+    '/api/consulting-sessions/:id/versions',
+    { schema: { params: idParams, querystring: recordsQuery, reply: pageOf(versionReply) } },
+    ({ user, params, query }) => readVersions(db, user, params.id, query),
   );
 
   app.post(

@@ -52,7 +52,9 @@ function publish(trx, { user, premises, id, input, now }) {
 // For a sender that names no revision. A retry with no stamp, or one from a clock that runs ahead, looks new: its text gives it away.
 async function isStale(trx, stored, input) {
   if (input.updatedAt && input.updatedAt <= stored.updatedAt) return true;
-  return (await earlierVersions(trx, stored)).some(
+  const { findings, recommendations } = input;
+  const alike = earlierVersions(trx, stored).where((eb) => eb.and({ findings, recommendations }));
+  return (await alike.execute()).some(
     (version) =>
       sameSession(contentOf(version), input) &&
       (!input.updatedAt || input.updatedAt === version.sentStamp),

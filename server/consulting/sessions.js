@@ -1,8 +1,11 @@
 import { inScope } from '../access.js';
 import { notFound } from '../http/errors.js';
-import { fetchPage } from '../http/paging.js';
+import { fetchNumberedPage, fetchPage } from '../http/paging.js';
 import { isWithheld, notVoided } from '../voids/visibility.js';
 import { sessionFor, toSession, toVersion } from './present.js';
+
+const RECENT_VERSIONS = 5;
+const NO_VERSIONS = { items: [], nextCursor: null };
 
 export const noSuchSession = () => notFound('consulting record');
 
@@ -20,16 +23,24 @@ export const sessionPage = (db, user, { premisesId, voided, cursor, limit }) =>
     { by: ['occurredAt', 'id'], direction: 'desc', cursor, limit },
   );
 
-export const earlierVersions = async (db, row) =>
-  row.revision === 1
-    ? []
-    : db
-        .selectFrom('consultingVersions')
-        .selectAll()
-        .where('sessionId', '=', row.id)
-        .where('revision', '<', row.revision)
-        .orderBy('revision', 'desc')
-        .execute();
+export const earlierVersions = (db, row) =>
+  db
+    .selectFrom('consultingVersions')
+    .selectAll()
+    .where('sessionId', '=', row.id)
+    .where('revision', '<', row.revision);
+
+/** Newest first. */
+export async function versionsPage(db, row, query) {
+  if (row.revision === 1) return NO_VERSIONS;
+  const page = await fetchNumberedPage(earlierVersions(db, row), 'revision', query);
+  return { ...page, items: page.items.map(toVersion) };
+}
+
+export async function readVersions(db, user, id, query) {
+  const row = await findSession(db, user, id);
+  return isWithheld(user, row) ? NO_VERSIONS : versionsPage(db, row, query);
+}
 
 // The link may have been made before the report arrived, so it is checked again at each reading.
 const linkedReport = (db, { assessmentId, premisesId }) =>
@@ -47,16 +58,17 @@ export async function authorHasLeft(db, { officerId }) {
   return !(await author.executeTakeFirstOrThrow()).active;
 }
 
-/** A record as it is read by id: with its earlier versions, newest first, and its report. */
+/** A record as it is read by id: with its latest earlier versions and its report. */
 export async function wholeSession(db, row) {
   const [versions, report, hasLeft] = await Promise.all([
-    earlierVersions(db, row),
+    versionsPage(db, row, { limit: RECENT_VERSIONS }),
     row.assessmentId && linkedReport(db, row),
     authorHasLeft(db, row),
   ]);
   return {
     ...toSession(row),
-    versions: versions.map(toVersion),
+    versions: versions.items,
+    versionsCursor: versions.nextCursor,
     report: report ?? null,
     authorHasLeft: hasLeft,
   };

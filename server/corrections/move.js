@@ -7,9 +7,9 @@ import { conflict, forbidden, notFound } from '../http/errors.js';
 import { linkPhotos } from '../photos/links.js';
 import { storeStanding } from '../standing/store.js';
 import { presentCorrections } from './present.js';
-import { unclosedCorrections } from './rows.js';
+import { historyById, unclosedCorrections } from './rows.js';
 
-const findRow = (trx, user, id) =>
+export const findCorrectionRow = (trx, user, id) =>
   trx
     .selectFrom('corrections')
     .selectAll()
@@ -18,7 +18,7 @@ const findRow = (trx, user, id) =>
     .executeTakeFirstOrThrow(() => notFound('correction'));
 
 const findCorrection = async (trx, user, id) =>
-  (await presentCorrections(trx, [await findRow(trx, user, id)]))[0];
+  (await presentCorrections(trx, [await findCorrectionRow(trx, user, id)]))[0];
 
 /** A move sent again after a lost reply succeeds. Any other that does not fit is a conflict. */
 function repeatedOrRefused(current, move) {
@@ -31,6 +31,7 @@ function repeatedOrRefused(current, move) {
 
 async function storeMove(trx, { user, premises, correction, move }) {
   const { lastReceivedAt } = premises;
+  const history = (await historyById(trx, [correction])).get(correction.id);
   const now = new Date().toISOString();
   await trx
     .insertInto('correctionMoves')
@@ -45,7 +46,7 @@ async function storeMove(trx, { user, premises, correction, move }) {
       // Another process, whose clock is a little ahead, may have received what this answers.
       countsAt: runsBackwards(lastReceivedAt, now) ? now : later(lastReceivedAt, now),
       reportsSeen: premises.reportsReceived,
-      reportIds: JSON.stringify(findingReportIds(correction)),
+      reportIds: JSON.stringify(findingReportIds({ history })),
       note: move.note,
       photoIds: JSON.stringify(move.photoIds),
     })
@@ -54,7 +55,7 @@ async function storeMove(trx, { user, premises, correction, move }) {
 
 /** Marks a correction as fixed, verifies it or reopens it, and returns it as it is then shown. */
 export async function moveCorrection(trx, user, id, move) {
-  const { premisesId } = await findRow(trx, user, id);
+  const { premisesId } = await findCorrectionRow(trx, user, id);
   if (!mayEverMoveTo(user.role, move.status)) {
     throw forbidden('An operator marks a correction as fixed; an officer verifies or reopens it.');
   }

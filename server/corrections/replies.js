@@ -2,7 +2,7 @@ import { answerReply } from '../assessments/replies.js';
 import { itemReply } from '../checklists/replies.js';
 import { boolean, each, listOf, nullable, number, object, text } from '../http/replies.js';
 
-const event = object({
+export const entryReply = object({
   ...each(text, 'kind', 'at', 'actorName', 'note'),
   ...each(nullable(text), 'reportId', 'reportType', 'correctBy'),
   revision: number,
@@ -17,5 +17,7 @@ export const correctionReply = object({
   byOfficer: boolean,
   answer: answerReply,
   item: itemReply,
-  history: listOf(event),
+  history: listOf(entryReply),
+  ...each(number, 'historyCount', 'foundCount'),
+  historyCursor: nullable(text),
 });

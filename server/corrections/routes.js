@@ -1,14 +1,17 @@
 import { correctionMoveSchema } from '../../rules/corrections/schemas.js';
 import * as field from '../../rules/fields.js';
 import { findPremises } from '../access.js';
-import { fetchPage, pageQuery } from '../http/paging.js';
+import { fetchPage, pageQuery, shortPageQuery } from '../http/paging.js';
 import { pageOf } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
-import { moveCorrection } from './move.js';
+import { historyPage } from './history.js';
+import { findCorrectionRow, moveCorrection } from './move.js';
 import { presentCorrections } from './present.js';
-import { correctionReply } from './replies.js';
+import { correctionReply, entryReply } from './replies.js';
 
-const listQuery = pageQuery.extend({ state: field.choice(['current', 'closed']).optional() });
+const listQuery = shortPageQuery(50).extend({
+  state: field.choice(['current', 'closed']).optional(),
+});
 
 export default async function correctionsRoutes(app) {
   const { db } = app;
@@ -27,6 +30,13 @@ export default async function correctionsRoutes(app) {
       const page = await fetchPage(select, { ...order, cursor, limit });
       return { ...page, items: await presentCorrections(db, page.items) };
     },
+  );
+
+  app.get(
+    '/api/corrections/:id/history',
+    { schema: { params: idParams, querystring: pageQuery, reply: pageOf(entryReply) } },
+    async ({ user, params, query }) =>
+      historyPage(db, (await findCorrectionRow(db, user, params.id)).id, query),
   );
 
   app.post(

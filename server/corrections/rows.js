@@ -6,13 +6,18 @@ export const fromRow = (row) => ({
   answer: JSON.parse(row.answer),
 });
 
+export const toEntry = ({ correctionId, photoIds, ...entry }) => ({
+  ...entry,
+  photoIds: JSON.parse(photoIds),
+});
+
 /** The history of each of these corrections, oldest entry first, as a Map by id. */
 export async function historyById(db, corrections) {
   const history = new Map(corrections.map(({ id }) => [id, []]));
   for (const ids of inBatches([...history.keys()])) {
     const select = db.selectFrom('correctionEvents').selectAll().where('correctionId', 'in', ids);
-    for (const { correctionId, photoIds, ...entry } of await select.orderBy('revision').execute()) {
-      history.get(correctionId).push({ ...entry, photoIds: JSON.parse(photoIds) });
+    for (const row of await select.orderBy('revision').execute()) {
+      history.get(row.correctionId).push(toEntry(row));
     }
   }
   return history;

@@ -1,10 +1,22 @@
 import { designationSchema } from '../../rules/designation/schemas.js';
+import { findPremises } from '../access.js';
+import { pageQuery } from '../http/paging.js';
+import { pageOf } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
 import { presentPremisesInDetail } from '../premises/present.js';
 import { premisesDetailReply } from '../premises/replies.js';
 import { decideDesignation } from './decide.js';
+import { decisionsPage } from './history.js';
+import { decisionReply } from './replies.js';
 
 export default async function designationRoutes(app) {
+  app.get(
+    '/api/premises/:id/designation-history',
+    { schema: { params: idParams, querystring: pageQuery, reply: pageOf(decisionReply) } },
+    async ({ user, params, query }) =>
+      decisionsPage(app.db, (await findPremises(app.db, user, params.id)).id, query),
+  );
+
   app.put(
     '/api/premises/:id/designation',
     {

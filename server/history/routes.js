@@ -1,5 +1,5 @@
 import { findPremises } from '../access.js';
-import { pageQuery } from '../http/paging.js';
+import { shortPageQuery } from '../http/paging.js';
 import { idParams } from '../http/validation.js';
 import { historyReply } from './replies.js';
 import { timelinePage, unreadCount } from './timeline.js';
@@ -9,7 +9,7 @@ export default async function historyRoutes(app) {
 
   app.get(
     '/api/premises/:id/history',
-    { schema: { params: idParams, querystring: pageQuery, reply: historyReply } },
+    { schema: { params: idParams, querystring: shortPageQuery(50), reply: historyReply } },
     async ({ user, params, query }) => {
       const { id: premisesId } = await findPremises(db, user, params.id);
       const [page, unread] = await Promise.all([

@@ -18,12 +18,12 @@ export const shortPageQuery = (most) =>
 
 export const encodeCursor = (keys) => Buffer.from(JSON.stringify(keys)).toString('base64url');
 
-const cursorKeys = z.array(freeText(4000));
+const textKey = freeText(4000);
 
-function decodeCursor(cursor, keyCount) {
+function decodeCursor(cursor, key, keyCount) {
   try {
     const keys = JSON.parse(Buffer.from(cursor, 'base64url').toString());
-    return cursorKeys.length(keyCount).parse(keys);
+    return z.array(key).length(keyCount).parse(keys);
   } catch {
     throw badInput({ cursor: 'invalidCursor' });
   }
@@ -34,11 +34,16 @@ function decodeCursor(cursor, keyCount) {
  * unique together, such as `['reports.submittedAt', 'reports.id']`. `select` may be a function,
  * which is given the means to cut its subqueries down to the page as well.
  */
-export async function fetchPage(select, { by, direction = 'asc', cursor, limit = PAGE_SIZE }) {
-  const keys = cursor && decodeCursor(cursor, by.length);
+export async function fetchPage(select, options) {
+  const { by, key = textKey, direction = 'asc', cursor, limit = PAGE_SIZE } = options;
+  const keys = cursor && decodeCursor(cursor, key, by.length);
   const paged = (query) => orderedAfter(query, by, keys, direction).limit(limit + 1);
   const rows = await paged(typeof select === 'function' ? select(paged) : select).execute();
   const items = rows.slice(0, limit);
   const keysOf = (row) => by.map((column) => row[column.split('.').at(-1)]);
   return { items, nextCursor: rows.length > limit ? encodeCursor(keysOf(items.at(-1))) : null };
 }
+
+/** One page of a record's history, newest first, by the column that numbers its entries. */
+export const fetchNumberedPage = (select, column, { cursor, limit }) =>
+  fetchPage(select, { by: [column], key: z.int32(), direction: 'desc', cursor, limit });

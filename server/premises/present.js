@@ -1,9 +1,11 @@
 import { dayInZone } from '../../rules/calendar.js';
 import { hasExpired } from '../../rules/designation/decisions.js';
 import { nextAppointments } from '../appointments/next.js';
-import { designationHistory } from '../designation/history.js';
+import { decisionsPage } from '../designation/history.js';
 import { predecessorOf, successorsOf } from './lineage.js';
 import { holderOf } from './open.js';
+
+const RECENT_DECISIONS = 20;
 
 const asBoolean = (flag) => (flag === null ? null : flag === 1);
 
@@ -48,8 +50,13 @@ async function connectionsOf(db, row) {
   };
 }
 
+async function recentDecisions(db, premisesId) {
+  const { items, nextCursor } = await decisionsPage(db, premisesId, { limit: RECENT_DECISIONS });
+  return { designationHistory: items, designationCursor: nextCursor };
+}
+
 export const presentPremisesInDetail = async (db, user, row) => ({
   ...(await presentPremises(db, user, row)),
   ...(user.role === 'officer' && (await connectionsOf(db, row))),
-  designationHistory: await designationHistory(db, row.id),
+  ...(await recentDecisions(db, row.id)),
 });

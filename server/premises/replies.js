@@ -44,6 +44,7 @@ export const premisesDetailReply = extend(premisesReply, {
   officerName: nullable(text),
   ...each(nullable(link), 'predecessor', 'successor', 'numberHolder'),
   designationHistory: listOf(decisionReply),
+  designationCursor: nullable(text),
   // For an offline copy that is too small to hold every premises.
   searchKey: text,
 });

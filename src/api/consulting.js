@@ -5,6 +5,11 @@ export const sessionById = (id) => ({
   path: path`/api/consulting-sessions/${id}`,
 });
 
+export const versionsOf = (id) => ({
+  queryKey: ['consulting-sessions', 'versions', id],
+  path: path`/api/consulting-sessions/${id}/versions`,
+});
+
 export const latestSessionAt = (premisesId) => ({
   queryKey: ['consulting-sessions', 'latest', premisesId],
   path: '/api/consulting-sessions',

@@ -6,3 +6,8 @@ export const correctionsAt = (premisesId) => ({
 });
 
 export const statusPath = (id) => path`/api/corrections/${id}/status`;
+
+export const historyOf = (id) => ({
+  queryKey: ['corrections', 'history', id],
+  path: path`/api/corrections/${id}/history`,
+});

@@ -4,11 +4,17 @@ import { sessionContent, STANDARD_STEPS } from '../../rules/consulting/progress.
 import { PROGRAMMES } from '../../rules/vocabulary.js';
 import { appointmentList } from '../api/appointments';
 import { api } from '../api/client';
-import { latestSessionAt, overview, programmesAt, sessionById } from '../api/consulting';
+import {
+  latestSessionAt,
+  overview,
+  programmesAt,
+  sessionById,
+  versionsOf,
+} from '../api/consulting';
 import { dashboard } from '../api/dashboard';
 import { useUser } from '../stores/session';
 import { useDraftActions, useSubmission } from './outbox';
-import { queryOf, usePagedQuery, usePolledQuery } from './queries';
+import { queryOf, useOlderEntries, usePagedQuery, usePolledQuery } from './queries';
 import useFormat from './useFormat';
 
 const LARGEST_PAGE = 500;
@@ -37,6 +43,9 @@ export function useConsultingRecord(id) {
   };
   return { data, error: null, refetch: query.refetch };
 }
+
+export const useOlderVersions = ({ id, versionsCursor }) =>
+  useOlderEntries(versionsOf(id), versionsCursor);
 
 /** The premises under consulting. */
 export const useConsultingOverview = (status) =>

@@ -1,6 +1,6 @@
 import { api } from '../api/client';
-import { correctionsAt, statusPath } from '../api/corrections';
-import { usePagedQuery } from './queries';
+import { correctionsAt, historyOf, statusPath } from '../api/corrections';
+import { useOlderEntries, usePagedQuery } from './queries';
 import { refreshAfter } from './refreshAfter';
 
 /** A premises' corrections as `items`. `state` is 'current' (open or fixed) or 'closed'. */
@@ -16,3 +16,6 @@ export async function moveCorrection(id, move) {
   await refreshAfter('corrections');
   return moved;
 }
+
+export const useOlderHistory = ({ id, historyCursor }) =>
+  useOlderEntries(historyOf(id), historyCursor);

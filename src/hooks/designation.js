@@ -1,8 +1,12 @@
 import { api } from '../api/client';
-import { designationPath } from '../api/designation';
+import { decisionsAt, designationPath } from '../api/designation';
 import { premisesById } from '../api/premises';
+import { useOlderEntries } from './queries';
 import { queryClient } from './queryClient';
 import { refreshAfter } from './refreshAfter';
+
+export const useOlderDecisions = ({ id, designationCursor }) =>
+  useOlderEntries(decisionsAt(id), designationCursor);
 
 /** Resolves to the premises. A conflict's refusal, too, brings the screen up to date. */
 export async function decideDesignation(premisesId, decision) {

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { startTransition, useEffect, useState } from 'react';
 import { api } from '../api/client';
+import { showToast } from '../stores/toast';
+import { errorText } from '../utils/i18n/errorText';
 
 export const POLL_MS = 15_000;
 
@@ -45,4 +47,24 @@ export function usePagedQuery({ queryKey, path, params = {}, poll = false, ...op
   });
   const items = query.data?.pages.flatMap((page) => page.items) ?? [];
   return { ...query, items, listKey: JSON.stringify(params) };
+}
+
+/** The rest of a history whose latest entries came with its record. It loads when asked for more. */
+export function useOlderEntries(resource, cursor) {
+  const query = usePagedQuery({
+    ...resource,
+    queryKey: [...resource.queryKey, cursor],
+    initialPageParam: cursor,
+    enabled: false,
+    meta: { persist: false },
+  });
+  return {
+    items: query.items,
+    hasNextPage: query.data ? query.hasNextPage : Boolean(cursor),
+    isFetchingNextPage: query.isFetching,
+    async fetchNextPage() {
+      const { error } = await query.fetchNextPage();
+      if (error) showToast(errorText(error), 'fail');
+    },
+  };
 }

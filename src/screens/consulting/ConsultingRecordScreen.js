@@ -97,7 +97,7 @@ export default function ConsultingRecordScreen({ route, navigation }) {
         isEmpty={({ withheld }) => withheld}
         empty={<WithheldRecord subject={SUBJECT} />}
       >
-        {({ unsent, readAt, photoIds, versions, later }) => (
+        {({ unsent, readAt, photoIds, later }) => (
           <>
             {!stands && <VoidedNotice subject={SUBJECT} record={session} mayUndo={mayVoid} />}
             {user.role === 'officer' && stands && !unsent && <Receipt readAt={readAt} />}
@@ -109,7 +109,7 @@ export default function ConsultingRecordScreen({ route, navigation }) {
                 photoIds={later.photoIds}
               />
             )}
-            <EarlierVersions versions={versions} authorName={session.officerName} />
+            <EarlierVersions session={session} />
             {stands && mayVoid && (
               <Row>
                 <VoidButton subject={SUBJECT} record={session} />

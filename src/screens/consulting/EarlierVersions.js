@@ -1,22 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
+import MoreButton from '../../components/MoreButton';
 import ConsultingSheet from '../../forms/components/consulting/ConsultingSheet';
+import { useOlderVersions } from '../../hooks/consulting';
 import useFormat from '../../hooks/useFormat';
 import { describeSession } from '../../utils/i18n/consulting';
 
 /** What a consulting record said before each amendment, newest first. */
-export default function EarlierVersions({ versions, authorName }) {
+export default function EarlierVersions({ session }) {
   const { t } = useTranslation('consulting');
   const format = useFormat();
   const [open, setOpen] = useState(false);
+  const older = useOlderVersions(session);
+  const versions = [...session.versions, ...older.items];
   if (versions.length === 0) return null;
   return (
     <>
       <Button
         variant="secondary"
         icon={open ? 'chevron-up' : 'chevron-down'}
-        label={t('record.earlier', { kept: versions.length })}
+        label={t('record.earlier', { kept: versions[0].revision })}
         aria-expanded={open}
         onPress={() => setOpen(!open)}
       />
@@ -28,10 +32,11 @@ export default function EarlierVersions({ versions, authorName }) {
               revision: version.revision,
               time: format.dateTime(version.updatedAt),
             })}
-            words={describeSession(version, t, format, authorName)}
+            words={describeSession(version, t, format, session.officerName)}
             photoIds={version.photoIds}
           />
         ))}
+      {open && <MoreButton query={older} />}
     </>
   );
 }

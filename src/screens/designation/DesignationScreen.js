@@ -4,12 +4,14 @@ import { lapseBefore } from '../../../rules/designation/acts.js';
 import AppText from '../../components/AppText';
 import Busy from '../../components/Busy';
 import Card from '../../components/Card';
+import MoreButton from '../../components/MoreButton';
 import Page from '../../components/Page';
 import QueryState from '../../components/QueryState';
 import Section from '../../components/Section';
 import wholeDates from '../../components/wholeDates';
 import { DESIGNATION_TONES } from '../../forms/components/designation/DesignationChip';
 import DesignationForm from '../../forms/designation/DesignationForm';
+import { useOlderDecisions } from '../../hooks/designation';
 import useFormat from '../../hooks/useFormat';
 import { usePremises } from '../../hooks/premises';
 import { useUser } from '../../stores/session';
@@ -44,15 +46,22 @@ function Act({ entry, previous }) {
 }
 
 // The offline copy of a premises has no history.
-function History({ entries, error }) {
+function History({ premises, error }) {
   const { t } = useTranslation('designation');
+  const older = useOlderDecisions(premises);
+  const entries = premises.designationHistory?.concat(older.items);
   if (!entries) return error ? <AppText variant="secondary">{errorText(error)}</AppText> : <Busy />;
   if (entries.length === 0) {
     return <AppText variant="secondary">{t('noHistory')}</AppText>;
   }
-  return entries.map((entry, index) => (
-    <Act key={entry.number} entry={entry} previous={entries[index + 1]} />
-  ));
+  return (
+    <>
+      {entries.map((entry, index) => (
+        <Act key={entry.number} entry={entry} previous={entries[index + 1]} />
+      ))}
+      <MoreButton query={older} />
+    </>
+  );
 }
 
 export default function DesignationScreen({ route }) {
@@ -78,7 +87,7 @@ export default function DesignationScreen({ route }) {
               </Section>
             )}
             <Section title={t('history')}>
-              <History entries={premises.designationHistory} error={query.error} />
+              <History premises={premises} error={query.error} />
             </Section>
           </>
         )}

@@ -11,6 +11,16 @@ const reading = (route, scope, urlOf) => ({
 
 export default [
   {
+    route: 'GET /api/consulting-sessions/:id/versions',
+    allow: ['operator', 'officer'],
+    scope: 'premises',
+    async prepare(g) {
+      const { id } = await recordSession(g);
+      await recordSession(g, { id, findings: 'Amended' });
+      return { url: `${sessionUrl(id)}/versions` };
+    },
+  },
+  {
     route: 'PUT /api/consulting-sessions/:id',
     allow: ['officer'],
     scope: 'premises',

@@ -13,6 +13,14 @@ export default [
     },
   },
   {
+    route: 'GET /api/corrections/:id/history',
+    allow: BOTH,
+    scope: 'premises',
+    async prepare(g) {
+      return { url: `/api/corrections/${(await raiseCorrection(g)).correction.id}/history` };
+    },
+  },
+  {
     route: 'POST /api/corrections/:id/status',
     allow: BOTH,
     scope: 'premises',

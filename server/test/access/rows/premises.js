@@ -19,6 +19,12 @@ export default [
     prepare: (g) => ({ url: `/api/premises/${g.premises.id}` }),
   },
   {
+    route: 'GET /api/premises/:id/designation-history',
+    allow: ['operator', 'officer'],
+    scope: 'premises',
+    prepare: (g) => ({ url: `/api/premises/${g.premises.id}/designation-history` }),
+  },
+  {
     route: 'PUT /api/premises/:id/designation',
     allow: ['officer'],
     scope: 'premises',

@@ -79,7 +79,7 @@ export default function CorrectionCard({ correction, onMove, form }) {
   const format = useFormat();
   const navigation = useNavigation();
   const [showHistory, setShowHistory] = useState(false);
-  const { status, history, reportId } = correction;
+  const { status, history, historyCount = history.length, reportId } = correction;
   const item = itemInLanguage(correction.item, i18n.language);
   const moves = correctionMoves(useUser().role, status);
 
@@ -110,7 +110,7 @@ export default function CorrectionCard({ correction, onMove, form }) {
           compact
           variant="quiet"
           icon={showHistory ? 'chevron-up' : 'chevron-down'}
-          label={t('showHistory', { number: history.length })}
+          label={t('showHistory', { number: historyCount })}
           aria-expanded={showHistory}
           onPress={() => setShowHistory(!showHistory)}
         />
@@ -121,7 +121,7 @@ export default function CorrectionCard({ correction, onMove, form }) {
           onPress={() => navigation.navigate('Report', { id: reportId })}
         />
       </Row>
-      {showHistory && <CorrectionHistory history={history} />}
+      {showHistory && <CorrectionHistory correction={correction} />}
     </Card>
   );
 }

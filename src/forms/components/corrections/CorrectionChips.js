@@ -17,9 +17,8 @@ export const correctionTone = (correction, today) =>
 export default function CorrectionChips({ correction }) {
   const { t } = useTranslation('corrections');
   const format = useFormat();
-  const { status, correctBy, history } = correction;
+  const { status, correctBy, foundCount } = correction;
   const day = correctBy && status === 'open' && format.day(correctBy);
-  const findings = history.filter(({ kind }) => kind === 'found' || kind === 'correctedOnSite');
   return (
     <Row>
       {isOverdue(correction, format.today()) ? (
@@ -30,8 +29,8 @@ export default function CorrectionChips({ correction }) {
           {Boolean(day) && <Chip label={t('correctBy', { day })} icon="calendar" outlined />}
         </>
       )}
-      {findings.length > 1 && (
-        <Chip label={t('foundTimes', { times: findings.length })} icon="repeat" outlined />
+      {foundCount > 1 && (
+        <Chip label={t('foundTimes', { times: foundCount })} icon="repeat" outlined />
       )}
     </Row>
   );

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
+import MoreButton from '../../../components/MoreButton';
 import wholeDates from '../../../components/wholeDates';
+import { useOlderHistory } from '../../../hooks/corrections';
 import useFormat from '../../../hooks/useFormat';
 import { colors, spacing } from '../../../theme';
 import { eventTitle } from '../../../utils/i18n/corrections';
@@ -26,8 +28,17 @@ function Entry({ entry }) {
   );
 }
 
-export default function CorrectionHistory({ history }) {
-  return history.map((entry) => <Entry key={entry.revision} entry={entry} />);
+export default function CorrectionHistory({ correction }) {
+  const older = useOlderHistory(correction);
+  const oldestFirst = [...older.items].reverse().concat(correction.history);
+  return (
+    <>
+      <MoreButton query={older} compact />
+      {oldestFirst.map((entry) => (
+        <Entry key={entry.revision} entry={entry} />
+      ))}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
