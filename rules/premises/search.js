@@ -13,6 +13,8 @@ import {
 
 const INITIALS = /^[^ㅏ-ㅣ가-힣]*$/;
 const FIRST_KOREAN_KEY = /^[^ㄱ-ㅣ가-힣]*[ㄱ-ㅎ]$/;
+// The rest of a key holds none of these, which saves finding where its names end.
+const ONLY_IN_NAMES = /[.ㄱ-ㅣ가-힣]/;
 const END_OF_A_NUMBER = /^\d{4,}$/;
 
 // A keyboard joins the initials ㅂ and ㅅ into ㅄ.
@@ -24,7 +26,10 @@ const spellingsOf = (word) => readingsOf(word).map(keysOf);
 
 /** A condition, which holds when one of its `texts` is in a key, or among its names. */
 const anywhere = (texts) => ({ texts: [...new Set(texts)], inNames: false });
-const inNames = (texts) => ({ texts: [...new Set(texts)], inNames: true });
+const inNames = (texts) => ({
+  ...anywhere(texts),
+  inNames: !texts.every((text) => ONLY_IN_NAMES.test(text)),
+});
 
 const around = (before, texts, after = '') => texts.map((text) => before + text + after);
 
@@ -53,13 +58,13 @@ function rankingFor(whole, words) {
   const byDetails = END_OF_A_NUMBER.test(whole)
     ? choose([anywhere([`${whole} `])], RANK.endOfNumber, RANK.partOfDetails)
     : RANK.partOfDetails;
-  const asTyped = choose(
-    words.map((word) => inNames(spellingsOf(word))),
+  const byName = choose(
+    words.map((word) => inNames(readingsOf(word))),
+    asWritten,
     choose(starts(spellingsOf(whole)), orWhole(RANK.unfinishedStart), RANK.unfinishedPart),
-    byDetails,
   );
-  const writtenWords = words.map((word) => inNames(readingsOf(word)));
-  return choose(writtenWords, asWritten, asTyped);
+  const typedWords = words.map((word) => inNames(spellingsOf(word)));
+  return choose(typedWords, byName, byDetails);
 }
 
 /**

@@ -2,7 +2,7 @@ import { searchFor } from '../../rules/premises/search.js';
 import { foldUnhyphenated } from '../../rules/text.js';
 import { inScope } from '../access.js';
 import { isUnused, presentUser, USER_COLUMNS } from '../accounts/users.js';
-import { positionIn } from '../db/engine.js';
+import { contains } from '../db/engine.js';
 import { notFound } from '../http/errors.js';
 import { fetchPage } from '../http/paging.js';
 import { meets } from '../premises/searchSql.js';
@@ -36,11 +36,10 @@ function matches(db, actor, q) {
     .where(inScope(actor, 'premises'))
     .where(meets(db, searchFor(q).conditions));
   return (eb) =>
-    eb(positionIn(db, 'users.searchKey', foldUnhyphenated(q)), '>', 0).or(
-      'users.premisesId',
-      'in',
-      premises,
-    );
+    eb.or([
+      contains(db, 'users.searchKey', foldUnhyphenated(q)),
+      eb('users.premisesId', 'in', premises),
+    ]);
 }
 
 export async function listAccounts(db, actor, { q = '', role, premisesId, unused, ...page }) {

@@ -34,6 +34,14 @@ export async function lockKey(trx, key) {
   if (isPostgres(trx)) await sql`select pg_advisory_xact_lock(hashtext(${key}))`.execute(trx);
 }
 
-/** Where `part` first stands in a column's text, counted from 1, or 0. Nothing is a wildcard. */
-export const positionIn = (db, column, part) =>
-  sql`${sql.raw(isPostgres(db) ? 'strpos' : 'instr')}(${sql.ref(column)}, ${part})`;
+/**
+ * A filter for text that holds these parts exactly, in this order. Both engines match a pattern
+ * faster than they find a position, but SQLite's `like` ignores case.
+ */
+export function contains(db, column, ...parts) {
+  const [operator, anything, quote] = isPostgres(db)
+    ? ['like', '%', (part) => part.replace(/[%_\\]/g, '\\$&')]
+    : ['glob', '*', (part) => part.replace(/[*?[]/g, '[$&]')];
+  const pattern = ['', ...parts.map(quote), ''].join(anything);
+  return sql`${sql.ref(column)} ${sql.raw(operator)} ${pattern}`;
+}

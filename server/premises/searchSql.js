@@ -1,14 +1,13 @@
 // Runs a search of rules/premises/search.js in the database.
 import { sql } from 'kysely';
 import { END_OF_NAMES } from '../../rules/premises/searchWords.js';
-import { positionIn } from '../db/engine.js';
+import { contains } from '../db/engine.js';
 
 /** A filter for the premises that meet all these conditions. */
 export function meets(db, conditions) {
-  const at = (text) => positionIn(db, 'premises.searchKey', text);
   const holds = ({ texts, inNames }) =>
     texts.map((text) =>
-      inNames ? sql`${at(text)} between 1 and ${at(END_OF_NAMES)}` : sql`${at(text)} > 0`,
+      contains(db, 'premises.searchKey', text, ...(inNames ? [END_OF_NAMES] : [])),
     );
   const each = conditions.map((condition) => sql`(${sql.join(holds(condition), sql` or `)})`);
   return sql.join(each, sql` and `);

@@ -1,6 +1,12 @@
 import { searchKeyOf } from '../../../rules/premises/searchKey.js';
 import { updateEach } from '../updateEach.js';
 
+// Keys are long now, so counts get an index without them.
+const COUNTED = [
+  ...['localGovId', 'neighbourhood', 'closedOn', 'consultingStatus', 'designation', 'officerId'],
+  ...['earliestCorrectionDue', 'validUntil', 'lastFollowUpAt'],
+];
+
 export async function up(db) {
   const premises = await db
     .selectFrom('premises')
@@ -8,4 +14,5 @@ export async function up(db) {
     .execute();
   const keys = premises.map((row) => ({ id: row.id, searchKey: searchKeyOf(row) }));
   await updateEach(db, 'premises', keys);
+  await db.schema.createIndex('premisesCounted').on('premises').columns(COUNTED).execute();
 }
