@@ -108,7 +108,7 @@ onEachEngine('administration', (server) => {
         `Lead Officer accountEnabled ${officer.loginId}`,
         `Lead Officer accountDisabled ${officer.loginId}`,
         `Lead Officer leadOfficerCreated ${loginId}`,
-        'Lead Officer premisesEdited Renamed',
+        'Lead Officer premisesEdited Sample Kitchen → Renamed',
         'Lead Officer premisesCreated 할매 국밥',
         'null governmentCreated Riverside District',
       ],
