@@ -25,3 +25,8 @@ export const UNUSED_PHOTO_LIMIT = 500;
 export const REMOVED_PHOTO_LIMIT = 500;
 export const REMOVED_PHOTO_DAYS = 90;
 export const PHOTO_WAIT_DAYS = 7;
+
+/** How long a device keeps what it has delivered, in case the server is restored from a backup. */
+export const DELIVERY_KEPT_DAYS = 14;
+export const DELIVERED_PHOTOS_KEPT = 500;
+export const DELIVERIES_PER_REQUEST = 500;

@@ -13,6 +13,7 @@ import consulting from './consulting/routes.js';
 import corrections from './corrections/routes.js';
 import dashboard from './dashboard/routes.js';
 import { watchDisk } from './db/room.js';
+import deliveries from './deliveries/routes.js';
 import designation from './designation/routes.js';
 import governments from './governments/routes.js';
 import history from './history/routes.js';
@@ -59,6 +60,7 @@ const SUBJECTS = [
   voids,
   appointments,
   photos,
+  deliveries,
   live,
 ];
 

@@ -23,6 +23,7 @@ import {
   readyForOffline,
   screenshot,
   signIn,
+  signOut,
   test,
 } from '../support/test.js';
 import {
@@ -87,7 +88,31 @@ test('a photo attached offline outlives a reload and reaches the officer upright
     top: 'red',
     hasMetadata: false,
   });
+  await page.goto('/');
+  await signOut(page);
   await expect.poll(() => photosOnDevice(page)).toBe(0);
+});
+
+test('one’s own photo shows offline after its upload, and elsewhere is on its way until then', async ({
+  page,
+  server,
+  government,
+  openDevice,
+}) => {
+  const card = await openFinding(page, government);
+  server.fault(503, { method: 'PUT', path: '^/api/photos' });
+  await choose(page, card, await small('jpeg'));
+  await expect(card.getByText('Waiting to send')).toBeVisible();
+  await expect(page.getByText('Saved on this device and the server')).toBeVisible();
+  const computer = await openDevice(government.operator, { path: page.url() });
+  await expect(computer.getByText('Still on its way')).toBeVisible();
+
+  server.clearFaults();
+  server.fault('offline', { method: 'GET', path: '^/api/photos' });
+  await page.reload();
+  await expect.poll(() => storedPhotos(server)).toHaveLength(1);
+  await page.reload();
+  await expect(thumbnails(card).locator('img')).toBeAttached();
 });
 
 test('what is no photo, or too large, is refused with its cause and the answer is kept', async ({
@@ -157,7 +182,7 @@ test('three photos of any format fit; removed and discarded ones stop counting',
     .click();
   await expect.poll(() => countedPhotos(server)).toHaveLength(0);
   expect(await storedPhotos(server)).toHaveLength(3);
-  expect(await photosOnDevice(page)).toBe(0);
+  await expect.poll(() => photosOnDevice(page)).toBe(0);
 });
 
 test.describe('in a touch browser', () => {

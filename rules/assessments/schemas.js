@@ -33,6 +33,8 @@ const editsSchema = z.object({
 export const draftSchema = z.object({
   premisesId: field.recordId,
   templateVersion: field.templateVersion,
+  // A restore can free a version's number for another checklist, but never its id.
+  templateId: field.recordId.optional(),
   type: field.choice(ASSESSMENT_TYPES),
   answers: z.array(answerSchema).max(TEMPLATE_ITEM_LIMIT, 'tooManyAnswers'),
   attendees: field.freeText(NOTE_LIMIT).default(''),

@@ -6,6 +6,23 @@ export const RECENTLY_OPENED_LIMIT = 100;
 // Few enough that one reply does not hold up the server's other calls.
 export const PREMISES_PER_REQUEST = 250;
 export const FINDINGS_PER_REQUEST = 200;
+export const CORRECTIONS_PER_REQUEST = 500;
+
+/** Splits premises into groups whose findings and open corrections fit one reply. */
+export function inBatches(premisesList) {
+  const batches = [];
+  let room = 0;
+  for (const premises of premisesList) {
+    const size = 1 + premises.openCorrections + premises.correctionsToVerify;
+    if (size > room) {
+      batches.push([]);
+      room = FINDINGS_PER_REQUEST;
+    }
+    batches.at(-1).push(premises);
+    room -= size;
+  }
+  return batches;
+}
 
 /** Splits premises into those that an officer may well visit, likeliest first, and the others. */
 export function splitByNeed(premisesList, { openedIds, lines }) {

@@ -5,6 +5,7 @@ import { redated } from '../../rules/assessments/merge.js';
 import { dayInZone } from '../../rules/calendar.js';
 import { allowsFollowUp } from '../../rules/designation/decisions.js';
 import { lockPremises } from '../access.js';
+import { lastRestoreOf } from '../backup/restores.js';
 import { loadTemplate } from '../checklists/templates.js';
 import { MEGABYTE } from '../http/bodies.js';
 import { badInput, conflict, forbidden } from '../http/errors.js';
@@ -17,7 +18,7 @@ const TYPES_BY_ROLE = { operator: ['self'], officer: ['followUp', 'consulting'] 
 const FIXED_FIELDS = ['premisesId', 'type', 'templateVersion'];
 
 /** A device's clock may be wrong: past times are taken as sent, and future ones become now. */
-function clampTimes(input, now) {
+function clampTimes({ templateId, ...input }, now) {
   const clamp = (instant) => (instant < now ? instant : now);
   return {
     ...input,
@@ -43,6 +44,25 @@ function checkDueDates({ answers, startedAt }, { timeZone }) {
   if (Object.keys(problems).length > 0) throw badInput(problems);
 }
 
+// For a sender that names only a number: that checklist was published after the restore, and the
+// assessment was begun in the time that the restore undid.
+async function predatesTemplate(trx, { startedAt }, template) {
+  if (startedAt >= template.publishedAt) return false;
+  const restore = await lastRestoreOf(trx);
+  if (!restore || template.publishedAt < restore.restoredAt) return false;
+  return restore.backupTakenAt <= startedAt && startedAt <= restore.restoredAt;
+}
+
+async function templateAnsweredOn(trx, user, input) {
+  const template = await loadTemplate(trx, user.localGovId, input.templateVersion);
+  if (!template && !input.templateId) throw badInput({ templateVersion: 'unknownTemplateVersion' });
+  const isOther = input.templateId
+    ? input.templateId !== template?.id
+    : await predatesTemplate(trx, input, template);
+  if (!isOther) return template;
+  throw conflict('otherChecklist', 'The checklist of this assessment was lost in a restore.');
+}
+
 function checkSequel(stored, input) {
   if (stored.status === 'discarded') throw discarded(stored);
   const changed = FIXED_FIELDS.find((field) => stored[field] !== input[field]);
@@ -61,8 +81,7 @@ export async function acceptAssessment(trx, { user, id, input, complete = false 
     throw forbidden(`An ${user.role} cannot make an assessment of type ${input.type}.`);
   }
 
-  const template = await loadTemplate(trx, user.localGovId, input.templateVersion);
-  if (!template) throw badInput({ templateVersion: 'unknownTemplateVersion' });
+  const template = await templateAnsweredOn(trx, user, input);
   const problems = answerProblems(template.items, input.answers, { complete });
   if (Object.keys(problems).length > 0) throw badInput(problems);
 

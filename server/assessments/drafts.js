@@ -26,7 +26,11 @@ async function writeOpenDraft(trx, user, id, columns) {
 
 /** Stores the draft unless that would lose an edit, or its report is stored already. */
 export async function storeDraft(trx, { user, id, input }) {
-  const { premises, assessment, stored } = await acceptAssessment(trx, { user, id, input });
+  const { premises, template, assessment, stored } = await acceptAssessment(trx, {
+    user,
+    id,
+    input,
+  });
   if (stored?.status === 'submitted') throw alreadySubmitted(stored);
   if (stored && isStaleSave(stored, assessment)) throw staleDraft(stored);
 
@@ -37,7 +41,7 @@ export async function storeDraft(trx, { user, id, input }) {
     edits: JSON.stringify(draft.edits),
   };
   if (!(await writeOpenDraft(trx, user, id, columns))) throw discarded({ id, status: 'discarded' });
-  const about = { id, authorId: user.id, premisesName: premises.name };
+  const about = { id, authorId: user.id, premisesName: premises.name, templateId: template.id };
   return { ...about, ...draft, status: 'draft', submittedAt: null };
 }
 

@@ -20,6 +20,7 @@ export const assessmentReply = object({
   ...each(text, 'startedAt', 'updatedAt', 'attendees'),
   submittedAt: nullable(text),
   templateVersion: number,
+  templateId: text,
   answers: listOf(extend(answerReply, { updatedAt: text })),
   edits: nullable(editsReply),
 });

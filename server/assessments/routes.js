@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { draftSchema, seenSchema } from '../../rules/assessments/schemas.js';
+import { loadTemplate } from '../checklists/templates.js';
 import { fetchPage, shortPageQuery } from '../http/paging.js';
 import { object, pageOf, text } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
@@ -30,7 +31,11 @@ const discarding = {
 export default async function assessmentsRoutes(app) {
   app.get('/api/assessments', { schema: list }, async ({ user, query }) => {
     const page = await fetchPage(selectOpenDrafts(app.db, user), { by: ['drafts.id'], ...query });
-    return { ...page, items: page.items.map(presentAssessment) };
+    const withTemplateId = async (row) => ({
+      ...presentAssessment(row),
+      templateId: (await loadTemplate(app.db, user.localGovId, row.templateVersion)).id,
+    });
+    return { ...page, items: await Promise.all(page.items.map(withTemplateId)) };
   });
 
   app.get('/api/assessments/:id', { schema: { params: idParams, reply } }, ({ user, params }) =>

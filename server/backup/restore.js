@@ -1,3 +1,4 @@
+import { forgetTemplates } from '../checklists/templates.js';
 import { readAccounts, settleAccounts } from './accounts.js';
 import { readBackup } from './files.js';
 import { checkingKeysLast } from './foreignKeys.js';
@@ -12,6 +13,7 @@ export const loadBackup = (db, backup, { keepSignIns, onProgress } = {}) =>
     const later = replacesLater ? await readAccounts(trx) : undefined;
     await copyTables({ from: backup, to: trx, tables: await describeTables(backup), onProgress });
     await settleAccounts(trx, { later, keepSignIns });
+    forgetTemplates();
     return markRestore(trx);
   });
 

@@ -53,6 +53,14 @@ const linkedReport = (db, { assessmentId, premisesId }) =>
     .where(notVoided('reports'))
     .executeTakeFirst();
 
+const isDiscarded = (db, id) =>
+  db
+    .selectFrom('drafts')
+    .select('id')
+    .where('id', '=', id)
+    .where('status', '=', 'discarded')
+    .executeTakeFirst();
+
 export async function authorHasLeft(db, { officerId }) {
   const author = db.selectFrom('users').select('active').where('id', '=', officerId);
   return !(await author.executeTakeFirstOrThrow()).active;
@@ -65,11 +73,13 @@ export async function wholeSession(db, row) {
     row.assessmentId && linkedReport(db, row),
     authorHasLeft(db, row),
   ]);
+  const isUnlinked = row.assessmentId && !report && (await isDiscarded(db, row.assessmentId));
   return {
     ...toSession(row),
     versions: versions.items,
     versionsCursor: versions.nextCursor,
     report: report ?? null,
+    ...(isUnlinked && { assessmentId: null }),
     authorHasLeft: hasLeft,
   };
 }

@@ -1,4 +1,7 @@
+import { CORRECTIONS_PER_REQUEST } from '../../rules/premises/offlineDay.js';
 import { maySee } from '../access.js';
+import { presentCorrections } from '../corrections/present.js';
+import { badInput } from '../http/errors.js';
 
 async function reportsById(db, ids) {
   if (ids.length === 0) return new Map();
@@ -25,5 +28,25 @@ export async function lastFindings(db, user, premisesIds) {
     premisesId,
     officer: reports.get(officerReportId) ?? null,
     self: reports.get(selfReportId) ?? null,
+  }));
+}
+
+/** Adds its open corrections to each premises' findings. */
+export async function withCorrections(db, findings) {
+  if (findings.length === 0) return findings;
+  const ids = findings.map(({ premisesId }) => premisesId);
+  const rows = await db
+    .selectFrom('corrections')
+    .selectAll()
+    .where('premisesId', 'in', ids)
+    .where('closedAt', 'is', null)
+    .orderBy('itemCode')
+    .limit(CORRECTIONS_PER_REQUEST + 1)
+    .execute();
+  if (rows.length > CORRECTIONS_PER_REQUEST) throw badInput({ premisesIds: 'tooManyCorrections' });
+  const all = await presentCorrections(db, rows);
+  return findings.map((one) => ({
+    ...one,
+    corrections: all.filter(({ premisesId }) => premisesId === one.premisesId),
   }));
 }

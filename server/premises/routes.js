@@ -10,11 +10,12 @@ import * as field from '../../rules/fields.js';
 import { CONSULTING_STATUSES, DESIGNATIONS } from '../../rules/vocabulary.js';
 import { findPremises } from '../access.js';
 import { recordDownload } from '../accounts/securityLog.js';
+import { correctionReply } from '../corrections/replies.js';
 import { notFound } from '../http/errors.js';
 import { pageQuery } from '../http/paging.js';
 import { extend, listOf, number, object, pageOf } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
-import { lastFindings } from './findings.js';
+import { lastFindings, withCorrections } from './findings.js';
 import { presentPremisesInDetail, presentPremisesList } from './present.js';
 import {
   findingsReply,
@@ -50,11 +51,15 @@ const offlineQuery = pageQuery
 
 const findingsBody = z.object({
   premisesIds: z.array(field.recordId).min(1).max(FINDINGS_PER_REQUEST),
+  corrections: z.boolean().optional(),
 });
 
 const list = { querystring: listQuery, reply: extend(pageOf(premisesReply), { total: number }) };
 const detail = { params: idParams, reply: premisesDetailReply };
-const manyFindings = { body: findingsBody, reply: object({ items: listOf(findingsReply) }) };
+const manyFindings = {
+  body: findingsBody,
+  reply: object({ items: listOf(extend(findingsReply, { corrections: listOf(correctionReply) })) }),
+};
 
 export default async function premisesRoutes(app) {
   const { db } = app;
@@ -96,6 +101,9 @@ export default async function premisesRoutes(app) {
   app.post(
     '/api/offline-day/findings',
     { config: { ...FOR_OFFICERS, onlyReads: true }, schema: manyFindings },
-    async ({ user, body }) => ({ items: await lastFindings(db, user, body.premisesIds) }),
+    async ({ user, body }) => {
+      const items = await lastFindings(db, user, body.premisesIds);
+      return { items: body.corrections ? await withCorrections(db, items) : items };
+    },
   );
 }

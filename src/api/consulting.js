@@ -25,3 +25,5 @@ export const programmesAt = (premisesId) => ({
   queryKey: ['premises', 'programmes', premisesId],
   path: path`/api/premises/${premisesId}/programmes`,
 });
+
+export const SHARED_PROGRESS_KEY = ['premises', 'sharedProgress'];

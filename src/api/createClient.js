@@ -4,7 +4,7 @@ import { resendIfLost } from './sendOrFindOut.js';
 
 const PHOTO_TIMEOUT_MS = 120_000;
 const CLOCK_TOLERANCE_MS = 2000;
-const NAMED_ENDINGS = ['disabled', 'passwordExpired'];
+const NAMED_ENDINGS = ['disabled', 'passwordExpired', 'restored'];
 
 function memoryVault() {
   let stored = null;
@@ -17,8 +17,9 @@ function memoryVault() {
 }
 
 /**
- * One device's connection to the server. The vault keeps `{user, refreshToken, clockOffset,
- * heardAt}` between launches; after signing out it keeps `{unrevoked}` until the server is told.
+ * One device's connection to the server. The vault keeps `{user, refreshToken, restoreId,
+ * clockOffset, heardAt}` between launches; after signing out it keeps `{unrevoked}` until the
+ * server is told.
  */
 export default function createClient(options) {
   const { baseUrl, fetch, vault = memoryVault(), now = Date.now, deviceId } = options;
@@ -46,11 +47,17 @@ export default function createClient(options) {
       clockOffset = Math.max(serverTime - now(), Math.min(previous, serverTime - sentAt));
       if (session && Math.abs(clockOffset - previous) > CLOCK_TOLERANCE_MS) remember();
     },
+    onRestoreId(restoreId) {
+      if (!session || (session.restoreId ?? null) === restoreId) return;
+      session.restoreId = restoreId;
+      remember();
+      announce();
+    },
   });
 
-  async function begin({ user, accessToken, refreshToken }) {
+  async function begin({ user, accessToken, refreshToken, lastRestore }) {
     if (!user || !accessToken) throw new ApiError('badReply');
-    session = { user, accessToken, refreshToken };
+    session = { user, accessToken, refreshToken, restoreId: lastRestore?.id };
     await remember();
     announce();
     return user;
@@ -144,6 +151,8 @@ export default function createClient(options) {
     // A clock that is set back offline must not date new work before the server's last reply.
     serverNow: () => Math.max(now() + clockOffset, heardAt),
     user: () => session?.user ?? null,
+    /** Names the server's last restore from a backup, as of its latest reply. */
+    restoreId: () => session?.restoreId ?? null,
     accessToken: ({ renew: wantsNew } = {}) =>
       tokenFor(session?.user.id, wantsNew ? session?.accessToken : undefined),
 

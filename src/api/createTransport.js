@@ -34,7 +34,7 @@ async function readReply(response, wants) {
 }
 
 /** One HTTP exchange, which gives our server's reply or throws an ApiError. */
-export default function createTransport({ baseUrl, fetch, now, onServerTime }) {
+export default function createTransport({ baseUrl, fetch, now, onServerTime, onRestoreId }) {
   return async function exchange(method, path, options = {}) {
     const { params, json, bytes, contentType, token, signal, wants } = options;
     const controller = new AbortController();
@@ -56,6 +56,7 @@ export default function createTransport({ baseUrl, fetch, now, onServerTime }) {
       const serverTime = Number(response.headers.get('x-server-time'));
       // An image may come from the browser's cache, with the time of its first visit.
       if (serverTime > 0 && !wants) onServerTime(serverTime, sentAt);
+      if (serverTime > 0) onRestoreId(response.headers.get('x-restore-id'));
       return await readReply(response, wants);
     } catch (cause) {
       if (cause instanceof ApiError) throw cause;

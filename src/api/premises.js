@@ -27,4 +27,4 @@ export const NEIGHBOURHOOD_OFFICER_PATH = '/api/admin/neighbourhood-officer';
 export const OFFLINE_PREMISES_PATH = '/api/offline-day/premises';
 export const OFFLINE_FINDINGS_PATH = '/api/offline-day/findings';
 export const OFFLINE_COPY_KEY = ['offlineCopy'];
-export const offlineFindingsKey = (id, reportIds) => ['offlineFindings', id, reportIds];
+export const offlineFindingsKey = (id, stamp) => ['offlineFindings', id, stamp];

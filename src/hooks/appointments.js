@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { isOver } from '../../rules/appointments/transitions.js';
 import { appointmentById, appointmentList, statusPath } from '../api/appointments';
 import { api, serverNow } from '../api/client';
+import { useOfflineCopy } from './offlineCopy';
 import { usePagedQuery, usePolledQuery } from './queries';
 import { refreshAfter } from './refreshAfter';
 import useClock from './useClock';
@@ -9,6 +10,15 @@ import useClock from './useClock';
 /** Filters: `month` ('YYYY-MM'), `premisesId`, `upcoming`, `past`, `limit`. */
 export const useAppointments = (filters) =>
   usePagedQuery({ ...appointmentList, params: filters, poll: true });
+
+/** A premises' appointments. While those cannot be fetched, the offline copy knows the next one. */
+export function useAppointmentsAt(premisesId) {
+  const { items, dataUpdatedAt } = useAppointments({ premisesId });
+  const copy = useOfflineCopy();
+  const next = copy?.premises.find(({ id }) => id === premisesId)?.nextAppointment;
+  if (!next || copy.savedAt <= dataUpdatedAt) return items;
+  return [next, ...items.filter(({ id }) => id !== next.id)];
+}
 
 export const useAppointment = (id) => usePolledQuery(appointmentById(id));
 

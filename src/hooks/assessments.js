@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { carryAnswers, itemDigests } from '../../rules/assessments/carryOver.js';
 import { confirm } from '../stores/confirm';
 import { draftsLike } from '../stores/outbox/entry';
 import { showToast } from '../stores/toast';
@@ -9,6 +10,57 @@ import unlessSlow from '../utils/unlessSlow';
 import { templateToStartOn, useTemplate } from './checklists';
 import { useDraftActions } from './outbox';
 import useFormat from './useFormat';
+
+const checklistFields = ({ id, version, items }) => ({
+  templateId: id,
+  templateVersion: version,
+  local: { itemDigests: itemDigests(items) },
+});
+
+/**
+ * The query for the checklist that an assessment is answered on. It has no data, and `isLost`, if
+ * a restore has given that version's number to another.
+ */
+export function useTemplateOf({ templateVersion, templateId } = {}) {
+  const query = useTemplate(templateVersion);
+  if (!templateId) return query;
+  const isLost = query.data ? query.data.id !== templateId : query.error?.status === 404;
+  return isLost ? { ...query, data: undefined, isLost } : query;
+}
+
+/** Notes what the items ask in a draft that another device began. */
+export function useNoteItems(id, template) {
+  const drafts = useDraftActions();
+  useEffect(() => {
+    const content = drafts.read(id)?.content;
+    if (!template || content?.templateId !== template.id || content.local?.itemDigests) return;
+    drafts.edit(id, ({ local }) => ({ local: { ...local, ...checklistFields(template).local } }));
+  }, [drafts, id, template]);
+}
+
+/** Returns `carry(id, open)`, which moves the answers that still fit to the current checklist. */
+export function useCarryToNewChecklist() {
+  const { t } = useTranslation('outbox');
+  const drafts = useDraftActions();
+  return async function carry(id, open) {
+    const template = await templateToStartOn().catch((error) =>
+      showToast(errorText(error), 'fail'),
+    );
+    if (!template) return;
+    const { content } = drafts.read(id);
+    const { answers, left } = carryAnswers(
+      content.answers,
+      content.local?.itemDigests,
+      template.items,
+    );
+    const sure = await confirm({
+      title: t('refused.toNewChecklist'),
+      message: t(left > 0 ? 'carry.some' : 'carry.all', { left }),
+      confirmLabel: t('carry.confirm'),
+    });
+    if (sure) open(drafts.carryOn(id, { ...checklistFields(template), answers }));
+  };
+}
 
 /**
  * Returns `start({ premises: { id, name }, type })`, which opens the wizard and resolves to the
@@ -48,7 +100,7 @@ export function useStartAssessment() {
     return drafts.begin('assessment', {
       premisesId: premises.id,
       premisesName: premises.name,
-      templateVersion: template.version,
+      ...checklistFields(template),
       type,
     });
   }

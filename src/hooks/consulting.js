@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { carryOver } from '../../rules/consulting/amendments.js';
 import { sessionContent, STANDARD_STEPS } from '../../rules/consulting/progress.js';
 import { PROGRAMMES } from '../../rules/vocabulary.js';
@@ -9,12 +10,13 @@ import {
   overview,
   programmesAt,
   sessionById,
+  SHARED_PROGRESS_KEY,
   versionsOf,
 } from '../api/consulting';
 import { dashboard } from '../api/dashboard';
 import { useUser } from '../stores/session';
-import { useDraftActions, useSubmission } from './outbox';
-import { queryOf, useOlderEntries, usePagedQuery, usePolledQuery } from './queries';
+import { useDraft, useDraftActions, useSubmission } from './outbox';
+import { queryOf, useOlderEntries, usePagedQuery, usePolledQuery, usePolling } from './queries';
 import useFormat from './useFormat';
 
 const LARGEST_PAGE = 500;
@@ -29,6 +31,8 @@ export function useConsultingRecord(id) {
   const submission = useSubmission(id);
   const waiting = submission?.state === 'queued' ? submission : null;
   const query = usePolledQuery({ ...sessionById(id), enabled: !waiting });
+  const linkedId = submission?.content.assessmentId;
+  const isUnlinked = useDraft(linkedId, (entry) => entry?.ending === 'discarded');
   const unsent = waiting ?? (submission?.state === 'refused' ? submission : null);
   if (!unsent) return query;
   const officerName = unsent.content.local?.authorName ?? user.displayName;
@@ -36,6 +40,7 @@ export function useConsultingRecord(id) {
   const data = {
     ...unsent.content,
     ...author,
+    ...(isUnlinked && { assessmentId: null }),
     id,
     versions: [],
     unsent: unsent.state,
@@ -51,15 +56,31 @@ export const useOlderVersions = ({ id, versionsCursor }) =>
 export const useConsultingOverview = (status) =>
   usePagedQuery({ ...overview, params: { status }, poll: true });
 
-export const loadOverviewStart = () => api.get(overview.path);
-
 /** How many premises have each consulting status, and the next few appointments. */
-export async function loadOverviewFigures() {
+async function loadOverviewFigures() {
   const [{ consultingStatus }, { items }] = await Promise.all([
     api.get(dashboard.path),
     api.get(appointmentList.path, { params: { upcoming: true, limit: APPOINTMENTS_IN_SUMMARY } }),
   ]);
   return { counts: consultingStatus, appointments: items };
+}
+
+/** The overview's first page and an officer's `figures`: cached ahead, to be shared offline too. */
+export function useProgressToShare() {
+  const { role } = useUser();
+  async function queryFn() {
+    const [start, figures] = await Promise.all([
+      api.get(overview.path),
+      role === 'officer' ? loadOverviewFigures() : null,
+    ]);
+    return { ...start, figures };
+  }
+  const { refetch } = useQuery({ queryKey: SHARED_PROGRESS_KEY, queryFn, ...usePolling(false) });
+  return async function load() {
+    const { data, error, dataUpdatedAt } = await refetch();
+    if (error && !(data && error.transient)) throw error;
+    return { ...data, loadedAt: dataUpdatedAt };
+  };
 }
 
 /** Every premises under consulting that the user may see, as the server has them now. */

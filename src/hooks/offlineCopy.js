@@ -4,10 +4,12 @@ import { photoIdsOf } from '../../rules/assessments/answers.js';
 import { RECENTLY_OPENED_LIMIT } from '../../rules/premises/offlineDay.js';
 import { dueLines } from '../../rules/premises/views.js';
 import { api, serverNow } from '../api/client';
-import { OFFLINE_COPY_KEY, PREMISES_DETAILS_KEY } from '../api/premises';
+import { PREPARED_PHOTOS_KEY } from '../api/photos';
+import { OFFLINE_COPY_KEY, offlineFindingsKey, PREMISES_DETAILS_KEY } from '../api/premises';
 import { bulkStorage } from '../platform/cacheStorage';
 import createOfflineCopy from '../stores/offlineCopy/createOfflineCopy';
 import { useSession, useUser } from '../stores/session';
+import oneAtATime from '../utils/oneAtATime';
 import { templateQuery } from './checklists';
 import { programmesQuery } from './consulting';
 import { cacheThumbnails } from './photos';
@@ -17,7 +19,7 @@ const byUser = new Map();
 
 useSession.subscribe(({ user }, before) => user?.id !== before.user?.id && byUser.clear());
 
-export function offlineCopyOf(userId) {
+function offlineCopyOf(userId) {
   if (!byUser.has(userId))
     byUser.set(userId, createOfflineCopy({ api, storage: bulkStorage, userId }));
   return byUser.get(userId);
@@ -29,9 +31,25 @@ export const orOfflineCopy = (query, data, savedAt) =>
     ? { ...query, data, dataUpdatedAt: savedAt, isPending: false }
     : query;
 
-/** The officer's offline copy, or null while there is none. */
+/** The officer's offline copy, or null while there is none from after the server's last restore. */
 export function useOfflineCopy() {
-  return useStore(offlineCopyOf(useUser().id).store, (state) => state.copy);
+  const restoreId = useSession((session) => session.restoreId);
+  const copy = useStore(offlineCopyOf(useUser().id).store, (state) => state.copy);
+  return (copy?.restoreId ?? null) === restoreId ? copy : null;
+}
+
+/** What the copy has `stored` of a premises' last findings and open corrections, and when. */
+export function useOfflineFindings(premisesId) {
+  const user = useUser();
+  const { stamp, savedAt } = useOfflineCopy()?.findings[premisesId] ?? {};
+  const { data: stored } = useQuery({
+    queryKey: offlineFindingsKey(premisesId, stamp),
+    queryFn: () => offlineCopyOf(user.id).readFindings(premisesId),
+    enabled: Boolean(stamp),
+    gcTime: 0,
+    meta: { persist: false },
+  });
+  return { stored, savedAt };
 }
 
 const FRESH_MS = 60_000;
@@ -53,14 +71,21 @@ async function prepareVisits(offline, copy) {
   const startOf = (premises) => Date.parse(premises.nextAppointment.startsAt);
   const scheduled = copy.premises.filter((premises) => premises.nextAppointment);
   const soonest = scheduled.sort((one, other) => startOf(one) - startOf(other));
+  const prepared = [];
   for (const { id } of soonest.slice(0, VISITS_PREPARED)) {
     await queryClient.prefetchQuery({ ...programmesQuery(id), staleTime: VISIT_FRESH_MS });
     const findings = await offline.readFindings(id);
-    await cacheThumbnails(photoIdsOf(findings?.officer?.answers ?? []));
+    const photoIds = photoIdsOf(findings?.officer?.answers ?? []);
+    await cacheThumbnails(photoIds);
+    prepared.push(...photoIds);
   }
+  queryClient.setQueryData(PREPARED_PHOTOS_KEY, prepared);
 }
 
-async function refreshOfflineCopy(user) {
+// One that a change overtakes runs to its end, and the next starts from what it stored.
+const refreshOfflineCopy = oneAtATime(async () => {
+  const { user } = useSession.getState();
+  if (!user) return null;
   const offline = offlineCopyOf(user.id);
   const lines = dueLines(serverNow(), user.government.timeZone);
   const [copy] = await Promise.all([
@@ -72,17 +97,28 @@ async function refreshOfflineCopy(user) {
   await Promise.all([...versions].map((version) => queryClient.fetchQuery(templateQuery(version))));
   await prepareVisits(offline, copy);
   return copy.savedAt;
-}
+});
 
 /** Keeps what an officer needs for a day with no signal on the device. Gives the refresh's query. */
 export function useOfflineCopyRefresh() {
   const user = useUser();
   return useQuery({
     queryKey: OFFLINE_COPY_KEY,
-    queryFn: () => refreshOfflineCopy(user),
+    queryFn: refreshOfflineCopy,
     enabled: user.role === 'officer',
     staleTime: FRESH_MS,
     refetchInterval: REFRESH_MS,
     meta: { persist: false },
   });
+}
+
+/** Whether a list that the server has sent since shows a premises otherwise than the copy does. */
+export function isBehindList(copy, { items, dataUpdatedAt }) {
+  if (!copy || dataUpdatedAt <= copy.savedAt) return false;
+  const stateOf = (one) => JSON.stringify([one.changedAt, one.nextAppointment]);
+  const held = new Map(copy.premises.map((one) => [one.id, one]));
+  const isWhole = copy.premises.length >= copy.total;
+  return items.some((one) =>
+    held.has(one.id) ? stateOf(held.get(one.id)) !== stateOf(one) : isWhole && !one.closedOn,
+  );
 }

@@ -118,3 +118,6 @@ export const useHasUnstoredEntries = () =>
   useOutboxState(({ entries, unstored }) =>
     Object.values(entries).some(({ id, state }) => unstored[id] && state !== 'done'),
   );
+
+/** How many deliveries went again because the server was restored from a backup. */
+export const useResentCount = () => useOutboxState((state) => state.resent);

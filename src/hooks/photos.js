@@ -18,7 +18,12 @@ import { queryClient } from './queryClient';
 
 const RECHECK_MS = 15_000;
 const FULL_SIZE_CACHED_MS = 60_000;
-const STATUS_BY_ERROR = { photoOnItsWay: 'onItsWay', photoMissing: 'missing' };
+// The server has not heard of a photo that a draft names while it waits on another device.
+const STATUS_BY_ERROR = {
+  notFound: 'onItsWay',
+  photoOnItsWay: 'onItsWay',
+  photoMissing: 'missing',
+};
 
 async function readAsUri(id, size, isOnDevice) {
   let bytes = isOnDevice && (await photoFiles.read(id));
@@ -51,8 +56,13 @@ export function usePhoto(id, size) {
     placeholderData: keepPreviousData,
     refetchInterval: ({ state }) => !state.data && RECHECK_MS,
   });
+  // The device that delivered a photo has it for a time, which serves when the server cannot.
+  const { data: own } = useQuery({
+    ...photoQuery(id, size, true),
+    enabled: Boolean(error?.transient),
+  });
   if (isOnDevice) return { uri: data, status: job === 'queued' ? 'waiting' : 'refused' };
-  if (data) return { uri: data, status: 'stored' };
+  if (data || own) return { uri: data ?? own, status: 'stored' };
   if (!error) return { status: 'loading' };
   return { status: STATUS_BY_ERROR[error.code] ?? 'unavailable' };
 }
@@ -105,7 +115,11 @@ export function usePhotoActions({ premisesId, photoIds, onChange, limit, unattac
   // The bytes and the job come first, so that no answer ever names a photo that was not stored.
   async function store(picture) {
     const id = newId();
-    await photoFiles.write(id, await toPhoto(picture)).catch(failingAs('notKept'));
+    const bytes = await toPhoto(picture);
+    const write = () => photoFiles.write(id, bytes);
+    await write()
+      .catch(() => outbox.makeRoom().then(write))
+      .catch(failingAs('notKept'));
     await outbox.queue('photo', { premisesId, spare: unattached }, id);
     return id;
   }

@@ -4,10 +4,10 @@ import { startOfDay } from '../../rules/calendar.js';
 import { bestMatches, searchFor } from '../../rules/premises/search.js';
 import { dueLines, passesFilters } from '../../rules/premises/views.js';
 import { api } from '../api/client';
-import { findingsAt, offlineFindingsKey, premisesById, premisesList } from '../api/premises';
+import { findingsAt, premisesById, premisesList } from '../api/premises';
 import { useUser } from '../stores/session';
 import { templateQuery } from './checklists';
-import { offlineCopyOf, orOfflineCopy, useOfflineCopy } from './offlineCopy';
+import { orOfflineCopy, useOfflineCopy, useOfflineFindings } from './offlineCopy';
 import { usePagedQuery, usePolledQuery } from './queries';
 import { queryClient } from './queryClient';
 import useFormat from './useFormat';
@@ -61,7 +61,9 @@ export function usePremises(id) {
   const query = usePolledQuery({ ...premisesById(id), enabled: Boolean(id) });
   const copy = useOfflineCopy();
   const found = copy?.premises.find((premises) => premises.id === id);
-  return orOfflineCopy(query, found && { ...query.data, ...found }, copy?.savedAt);
+  // A history from before the last change would give an earlier decision's reason for the present one.
+  const details = query.data?.revision === found?.revision && query.data;
+  return orOfflineCopy(query, found && { ...details, ...found }, copy?.savedAt);
 }
 
 async function fetchFindings(premisesId, signal) {
@@ -80,14 +82,6 @@ export function useLastFindings(premisesId) {
     queryFn: ({ signal }) => fetchFindings(premisesId, signal),
     enabled: Boolean(premisesId) && user.role === 'officer',
   });
-  const copy = useOfflineCopy();
-  const { reportIds, savedAt } = copy?.findings[premisesId] ?? {};
-  const { data: stored } = useQuery({
-    queryKey: offlineFindingsKey(premisesId, reportIds),
-    queryFn: () => offlineCopyOf(user.id).readFindings(premisesId),
-    enabled: Boolean(reportIds),
-    gcTime: 0,
-    meta: { persist: false },
-  });
+  const { stored, savedAt } = useOfflineFindings(premisesId);
   return orOfflineCopy(query, stored, savedAt);
 }

@@ -1,3 +1,4 @@
+import { OFFLINE_COPY_KEY } from '../api/premises';
 import { queryClient } from './queryClient';
 
 // What else a change of each subject can alter.
@@ -23,6 +24,8 @@ const isFirstFetch = ({ state }) => state.data === undefined && state.fetchStatu
 export async function refreshAfter(...changed) {
   const stale = new Set(changed.flatMap((subject) => [subject, ...(FOLLOWS[subject] ?? [])]));
   const predicate = ({ queryKey }) => stale.has(queryKey[0]);
+  // Not waited for: no screen shows it while the server answers.
+  if (stale.has('premises')) queryClient.invalidateQueries({ queryKey: OFFLINE_COPY_KEY });
   // react-query lets a first fetch run on, though its reply may be from before the change.
   const overtaken = queryClient.getQueryCache().findAll({ predicate }).filter(isFirstFetch);
   await queryClient.invalidateQueries({ predicate });

@@ -1,13 +1,13 @@
 import { reportItems, reportResult } from '../../rules/reports/report.js';
 import { reportById, reportList } from '../api/reports';
 import { useUser } from '../stores/session';
-import { useTemplate } from './checklists';
+import { useTemplateOf } from './assessments';
 import { useDraftsReady, useSubmission } from './outbox';
 import { usePagedQuery, usePolledQuery } from './queries';
 
 function useProvisionalReport({ id, content, sentAt } = {}) {
   const authorName = useUser().displayName;
-  const template = useTemplate(content?.templateVersion);
+  const template = useTemplateOf(content);
   const items = template.data?.items;
   if (!content || !items) return { ...template, data: undefined };
   const data = {

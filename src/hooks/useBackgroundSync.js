@@ -5,18 +5,27 @@ import { onReconnect } from '../platform/connection';
 import { reportError } from '../platform/crashReports';
 import i18n from '../utils/i18n/index';
 import onStorageChange from '../platform/onStorageChange';
-import { showToast } from '../stores/toast';
+import { useSession } from '../stores/session';
+import { hideToast, showToast, useToast } from '../stores/toast';
 import { queryClient } from './queryClient';
 import { refreshAfter } from './refreshAfter';
 import { useDraftActions } from './outbox';
 import useLiveUpdates from './useLiveUpdates';
 import { useDropVoided } from './voids';
 
+// These would be untrue once the server has answered.
+function withdrawDelayToast() {
+  const delays = ['keptOnDevice', 'stillWaiting'].map((name) => i18n.t(`outbox:toast.${name}`));
+  if (delays.includes(useToast.getState().toast?.text)) hideToast();
+}
+
 const REACTIONS = {
+  saved: withdrawDelayToast,
   delivered({ entry, reply }, { kinds }) {
     const { changed, replyKey } = kinds[entry.kind];
     if (replyKey) queryClient.setQueryData(replyKey(entry.id), reply);
     refreshAfter(changed);
+    withdrawDelayToast();
   },
   delayed({ entry }) {
     // Only now, with an entry that the server lacks, since Firefox puts the question to the user.
@@ -51,6 +60,7 @@ export default function useBackgroundSync() {
     const stops = [
       outbox.subscribe((event) => REACTIONS[event.type]?.(event, outbox)),
       onReconnect(outbox.sendNow),
+      useSession.subscribe((now, before) => now.restoreId !== before.restoreId && outbox.sendNow()),
       onStorageChange(outbox.load),
       () => appState.remove(),
       outbox.stop,

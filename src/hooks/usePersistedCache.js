@@ -1,5 +1,6 @@
 import { experimental_createQueryPersister as createPersister } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
+import { PREPARED_PHOTOS_KEY } from '../api/photos';
 import { useSession } from '../stores/session';
 import cacheStorage from '../platform/cacheStorage';
 import { reportError } from '../platform/crashReports';
@@ -12,8 +13,10 @@ const MOST_QUERIES = { premises: 2000, templates: 2000, other: 60 };
 function dropOldest(cache) {
   const counts = {};
   const newestFirst = cache.getAll().sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  const prepared = new Set(queryClient.getQueryData(PREPARED_PHOTOS_KEY));
   for (const query of newestFirst) {
-    const [subject] = query.queryKey;
+    const [subject, id] = query.queryKey;
+    if (subject === 'photos' && prepared.has(id)) continue;
     counts[subject] = (counts[subject] ?? 0) + 1;
     if (counts[subject] > (MOST_QUERIES[subject] ?? MOST_QUERIES.other)) cache.remove(query);
   }
@@ -33,7 +36,8 @@ function persistCache(userId) {
 
   function follow({ type, action, query }) {
     if (useSession.getState().user?.id !== userId || query.meta?.persist === false) return;
-    if (type === 'removed') {
+    const isEmptied = action?.type === 'setState' && query.state.data === undefined;
+    if (type === 'removed' || isEmptied) {
       cacheStorage.removeItem(`${prefix}-${query.queryHash}`).catch(reportError);
     } else if (action?.type === 'success') {
       persister.persistQuery(query).catch(reportError);
@@ -49,8 +53,17 @@ function persistCache(userId) {
       dropOldest(cache);
     });
 
+  // What was cached before the server was restored may no longer exist.
+  const stopWatching = useSession.subscribe(async ({ restoreId }, before) => {
+    if (restoreId === before.restoreId) return;
+    await restored;
+    queryClient.removeQueries({ type: 'inactive' });
+    await queryClient.resetQueries();
+  });
+
   function stop() {
     stopped = true;
+    stopWatching();
     unsubscribe?.();
     queryClient.clear();
   }

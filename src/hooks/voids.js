@@ -2,7 +2,9 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api } from '../api/client';
 import { copyPath, recentVoids, voidPath, voidPreview, voidRequestPath } from '../api/voids';
+import { reportError } from '../platform/crashReports';
 import newId from '../platform/newId';
+import { deliveriesOf } from '../stores/deliveries';
 import { useUser } from '../stores/session';
 import { useDraftActions } from './outbox';
 import { queryOf } from './queries';
@@ -50,6 +52,8 @@ function dropKept(ids, user) {
     return Boolean(text) && ids.some((id) => text.includes(id));
   }
   queryClient.removeQueries({ type: 'inactive', predicate: names });
+  // A restore would otherwise bring them back as if never voided.
+  deliveriesOf(user.id).forgetRecords(ids).catch(reportError);
   // An operator may no longer see its photos, and is not told which those were.
   if (user.role === 'operator') queryClient.removeQueries({ queryKey: ['photos'] });
 }

@@ -44,6 +44,9 @@ const queries = storageNamed('copies');
 /** For the offline copy, which is read only when asked for and never at the start. */
 export const bulkStorage = storageNamed('bulk');
 
+/** What the device has delivered. It outlasts a sign-in that the server ends. */
+export const deliveryStorage = storageNamed('deliveries');
+
 export default {
   ...queries,
   clear: () => Promise.all([queries.clear(), bulkStorage.clear(), removeSavedFiles()]),

@@ -25,4 +25,7 @@ const queries = storageNamed('copies');
 
 export const bulkStorage = storageNamed('bulk');
 
+/** What the device has delivered. It outlasts a sign-in that the server ends. */
+export const deliveryStorage = storageNamed('deliveries');
+
 export default { ...queries, clear: () => Promise.all([queries.clear(), bulkStorage.clear()]) };

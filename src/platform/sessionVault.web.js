@@ -5,8 +5,8 @@ const KEY = 'session';
 const storage = storedRecord(KEY, AsyncStorage);
 
 // No token is stored: the refresh token is in an HttpOnly cookie, the access token in memory.
-const withoutTokens = ({ user, clockOffset, heardAt, unrevoked }) =>
-  unrevoked ? { unrevoked: {} } : { user, clockOffset, heardAt };
+const withoutTokens = ({ user, restoreId, clockOffset, heardAt, unrevoked }) =>
+  unrevoked ? { unrevoked: {} } : { user, restoreId, clockOffset, heardAt };
 
 export default {
   useCookie: true,

@@ -4,13 +4,19 @@ import cacheStorage from '../platform/cacheStorage';
 import { onReconnect } from '../platform/connection';
 import { reportError } from '../platform/crashReports';
 import sessionVault from '../platform/sessionVault';
+import { deliveriesOf } from './deliveries';
 import { useSettings } from './settings';
 
 /**
  * `status` is `starting`, `signedOut`, `locked` or `signedIn`. `endedBecause` is `disabled`,
- * `passwordExpired` or `ended` when it was the server that signed the user out.
+ * `passwordExpired`, `restored` or `ended` when it was the server that signed the user out.
  */
-export const useSession = create(() => ({ status: 'starting', user: null, endedBecause: null }));
+export const useSession = create(() => ({
+  status: 'starting',
+  user: null,
+  endedBecause: null,
+  restoreId: null,
+}));
 
 // Screens may draw once more on their way out after a sign-out, and still need their user.
 let lastUser = null;
@@ -22,13 +28,22 @@ function statusFor(user) {
   return wantsLock && ['starting', 'locked'].includes(status) ? 'locked' : 'signedIn';
 }
 
+// Any other end of a sign-in leaves them, since they may be needed after a restore.
+const clearDeliveries = (user) => user && deliveriesOf(user.id).clear().catch(reportError);
+
 api.subscribe((user, endedBecause = null) => {
   const previous = useSession.getState().user;
   if (!user || (previous && previous.id !== user.id)) cacheStorage.clear().catch(reportError);
+  if (endedBecause === 'disabled') clearDeliveries(previous);
   if (!user) return useSession.setState({ status: 'signedOut', user, endedBecause });
   // A refresh that changes nothing redraws nothing.
   if (JSON.stringify(user) !== JSON.stringify(lastUser)) lastUser = user;
-  useSession.setState({ status: statusFor(user), user: lastUser, endedBecause });
+  useSession.setState({
+    status: statusFor(user),
+    user: lastUser,
+    endedBecause,
+    restoreId: api.restoreId(),
+  });
 });
 
 sessionVault.watch?.(async () => {
@@ -56,4 +71,9 @@ export async function signIn(loginId, password) {
   return user;
 }
 
-export const { signOut, changePassword } = api;
+export async function signOut() {
+  const user = api.user();
+  await Promise.all([api.signOut(), clearDeliveries(user)]);
+}
+
+export const { changePassword } = api;

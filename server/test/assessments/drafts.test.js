@@ -24,8 +24,8 @@ onEachEngine('drafts', (server) => {
     const saved = await g.officer.put(url, draftFor(g, { type: 'followUp', attendees: '사장님' }));
     assert.equal(saved.status, 200);
 
-    const { premisesName, ...stored } = saved.body;
-    assert.equal(premisesName, g.premises.name);
+    const { premisesName, templateId, ...stored } = saved.body;
+    assert.deepEqual([premisesName, templateId], [g.premises.name, g.template.id]);
     assert.deepEqual(stored.answers, scored(8));
     assert.deepEqual((await g.officer.get(url)).body, stored);
     assert.deepEqual((await g.officer.get('/api/assessments')).body.items, [saved.body]);

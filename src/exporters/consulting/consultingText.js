@@ -33,22 +33,22 @@ function premisesText({ name, programmes, appointments }, t, format) {
   );
 }
 
-const heading = ({ owner, t, format }) =>
+const heading = ({ owner, t, format, day = format.today() }) =>
   lines(
     t('consulting:share.title'),
-    `${owner} · ${t('consulting:share.asOf', { time: format.day(format.today()) })}`,
+    `${owner} · ${t('consulting:share.asOf', { time: format.day(day) })}`,
   );
 
 /** The progress and schedule of these premises, as text to share. */
-export const overviewText = (rows, { owner, t, format }) =>
+export const overviewText = (rows, { owner, t, format, day }) =>
   [
-    heading({ owner, t, format }),
+    heading({ owner, t, format, day }),
     ...rows.map((row) => premisesText(row, t, format)),
     ...(rows.length === 0 ? [t('consulting:progress.none')] : []),
   ].join('\n\n');
 
 /** The same in a few lines, for a list that is too long for a message. */
-export function overviewSummary({ counts, appointments }, { owner, t, format }) {
+export function overviewSummary({ counts, appointments }, { owner, t, format, day }) {
   const figures = ['inProgress', 'completed'].map((status) =>
     t('consulting:share.figure', {
       status: t(`common:consultingStatus.${status}`),
@@ -59,7 +59,7 @@ export function overviewSummary({ counts, appointments }, { owner, t, format }) 
     (one) => `- ${one.premisesName}: ${appointmentText(one, t, format)}`,
   );
   return [
-    heading({ owner, t, format }),
+    heading({ owner, t, format, day }),
     lines(figures),
     schedule.length
       ? lines(t('consulting:share.next'), schedule)

@@ -3,7 +3,7 @@ import { attendeesFormSchema, withoutStaleMarks } from '../../../rules/assessmen
 import { confirm } from '../../stores/confirm';
 import { useDraft, useDraftActions } from '../../hooks/outbox';
 import { usePreparingPhotos } from '../../hooks/photos';
-import { showToast } from '../../stores/toast';
+import { hideToast, showToast } from '../../stores/toast';
 import { useWizard } from './WizardContext';
 
 function isReady(draft, reader) {
@@ -47,6 +47,8 @@ export default function useSubmit() {
       showToast(t('submit.changed'), 'fail');
       return;
     }
+    // It may still say that an earlier press submitted nothing.
+    hideToast();
     const stored = drafts.send(id, { answers: finalAnswers() });
     onSubmitted();
     await stored;

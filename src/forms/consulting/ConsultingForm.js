@@ -5,7 +5,7 @@ import { programmeProgress } from '../../../rules/consulting/progress.js';
 import { LONG_TEXT_LIMIT, PHOTOS_PER_SESSION } from '../../../rules/limits.js';
 import Card from '../../components/Card';
 import FormField from '../../components/FormField';
-import { useAppointments } from '../../hooks/appointments';
+import { useAppointmentsAt } from '../../hooks/appointments';
 import { useProgrammes } from '../../hooks/consulting';
 import { spacing } from '../../theme';
 import useWideScreen from '../../hooks/useWideScreen';
@@ -30,7 +30,7 @@ export default function ConsultingForm({ form, premises, amending }) {
   const wide = useWideScreen();
   const known = useProgrammes(premises.id).data;
   const progress = known ?? UNKNOWN_PROGRESS;
-  const { items } = useAppointments({ premisesId: premises.id });
+  const items = useAppointmentsAt(premises.id);
   const appointments = items.filter(isEditable).sort(soonestFirst);
   useSuggestions(form, { progress, appointments });
 

@@ -6,9 +6,8 @@ import Page from '../../components/Page';
 import QueryState from '../../components/QueryState';
 import { WithEarlierAnswers } from '../../forms/assessments/EarlierAnswers';
 import Wizard from '../../forms/assessments/Wizard';
-import { useDiscardAssessment } from '../../hooks/assessments';
+import { useDiscardAssessment, useNoteItems, useTemplateOf } from '../../hooks/assessments';
 import { useDraft, useDraftActions, useDraftLookup } from '../../hooks/outbox';
-import { useTemplate } from '../../hooks/checklists';
 import useFormat from '../../hooks/useFormat';
 import DraftNotice from '../outbox/DraftNotice';
 import SaveStatus from '../outbox/SaveStatus';
@@ -20,6 +19,7 @@ const outline = (entry) => ({
   premisesId: entry?.content.premisesId,
   premisesName: entry?.content.premisesName,
   templateVersion: entry?.content.templateVersion,
+  templateId: entry?.content.templateId,
 });
 
 function NoDraft({ lookup, navigation }) {
@@ -49,7 +49,8 @@ export default function AssessmentScreen({ navigation, route }) {
   const today = useFormat().today();
   const lookup = useDraftLookup(id);
   const draft = useDraft(id, outline);
-  const template = useTemplate(draft.templateVersion);
+  const template = useTemplateOf(draft);
+  useNoteItems(id, template.data);
   const discard = useDiscardAssessment();
 
   const showReport = () => navigation.replace('Report', { id });
@@ -87,7 +88,9 @@ export default function AssessmentScreen({ navigation, route }) {
   return (
     <Page title={title} narrow>
       <DraftNotice id={id} />
-      {draft.state === 'draft' && <QueryState query={template}>{() => null}</QueryState>}
+      {draft.state === 'draft' && !template.isLost && (
+        <QueryState query={template}>{() => null}</QueryState>
+      )}
       {!draft.state && <NoDraft lookup={lookup} navigation={navigation} />}
     </Page>
   );

@@ -12,7 +12,7 @@ import ConsultingForm from '../../forms/consulting/ConsultingForm';
 import { useDraft, useDraftActions, useDraftRevision, useDraftsReady } from '../../hooks/outbox';
 import { usePreparingPhotos } from '../../hooks/photos';
 import { confirm } from '../../stores/confirm';
-import { showToast } from '../../stores/toast';
+import { hideToast, showToast } from '../../stores/toast';
 import DraftNotice from '../outbox/DraftNotice';
 import SaveStatus from '../outbox/SaveStatus';
 
@@ -42,7 +42,11 @@ function Editor({ id, draft: { premisesId, premisesName, amending }, navigation 
   const toRecord = () => navigation[amending ? 'popTo' : 'replace']('ConsultingRecord', { id });
 
   const save = form.handleSubmit(
-    () => drafts.send(id).then(toRecord),
+    () => {
+      // It may still say that an earlier press saved nothing.
+      hideToast();
+      return drafts.send(id).then(toRecord);
+    },
     () => showToast(t('form.checkFields'), 'fail'),
   );
 

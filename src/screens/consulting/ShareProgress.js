@@ -5,10 +5,9 @@ import Dialog from '../../components/Dialog';
 import { SaveButton, ShareButton } from '../../components/DocumentButtons';
 import { overviewSummary, overviewText } from '../../exporters/consulting/consultingText';
 import fileNameFor from '../../exporters/fileNameFor';
-import { loadOverviewFigures, loadOverviewStart, loadWholeOverview } from '../../hooks/consulting';
+import { loadWholeOverview, useProgressToShare } from '../../hooks/consulting';
 import useFormat from '../../hooks/useFormat';
 import useGovernmentName from '../../hooks/useGovernmentName';
-import { useUser } from '../../stores/session';
 
 // Under the 4,096 characters at which some messengers cut a text.
 const MESSAGE_LIMIT = 4000;
@@ -17,16 +16,17 @@ const MESSAGE_LIMIT = 4000;
 export default function ShareProgress(button) {
   const { t } = useTranslation('consulting');
   const format = useFormat();
-  const { role } = useUser();
+  const loadProgress = useProgressToShare();
   const [summary, setSummary] = useState(null);
   const wording = { owner: useGovernmentName(), t, format };
   const title = t('share.title');
 
   async function textIfShort() {
-    const { items, nextCursor } = await loadOverviewStart();
-    const text = overviewText(items, wording);
-    if (role === 'operator' || (!nextCursor && text.length <= MESSAGE_LIMIT)) return text;
-    setSummary(overviewSummary(await loadOverviewFigures(), wording));
+    const { items, nextCursor, figures, loadedAt } = await loadProgress();
+    const dated = { ...wording, day: format.dayOf(loadedAt) };
+    const text = overviewText(items, dated);
+    if (!figures || (!nextCursor && text.length <= MESSAGE_LIMIT)) return text;
+    setSummary(overviewSummary(figures, dated));
     return null;
   }
 

@@ -9,10 +9,9 @@ import Column from '../../components/Column';
 import ProgressBar from '../../components/ProgressBar';
 import Row from '../../components/Row';
 import wholeDates from '../../components/wholeDates';
-import { useDiscardAssessment } from '../../hooks/assessments';
+import { useDiscardAssessment, useTemplateOf } from '../../hooks/assessments';
 import { useOpenDrafts } from '../../hooks/outbox';
 import useFormat from '../../hooks/useFormat';
-import { useTemplate } from '../../hooks/checklists';
 import { useUser } from '../../stores/session';
 
 function OpenDraft({ draft: { id, content, updatedAt }, namesPremises }) {
@@ -20,7 +19,7 @@ function OpenDraft({ draft: { id, content, updatedAt }, namesPremises }) {
   const format = useFormat();
   const navigation = useNavigation();
   const discard = useDiscardAssessment();
-  const items = useTemplate(content.templateVersion).data?.items;
+  const items = useTemplateOf(content).data?.items;
   const count = items && {
     answered: scoreAssessment(items, content.answers).answered,
     total: items.length,

@@ -4,6 +4,7 @@ import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import { useHasUnstoredEntries, useOutbox } from '../../hooks/outbox';
 import NotStoredNotice from './NotStoredNotice';
+import ResentNotice from './ResentNotice';
 import SendNowButton from './SendNowButton';
 
 /** Says on the main screens that something has not reached the server. */
@@ -28,6 +29,7 @@ export default function OutboxBanner() {
   );
   return (
     <>
+      <ResentNotice />
       {hasUnstored && <NotStoredNotice />}
       {stuck > 0 && (
         <Notice tone="fail" title={t('banner.stuck', { count: stuck })} actions={actions}>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
+import { useCarryToNewChecklist } from '../../hooks/assessments';
 import { useDraftActions } from '../../hooks/outbox';
 import { errorText } from '../../utils/i18n/errorText';
 import { problemText } from '../../utils/i18n/problems';
@@ -24,7 +25,7 @@ function reasonsIn({ error, status, fields }, { kind, t }) {
 }
 
 /** The ways forward, by the name of each one's label, best first. */
-function remedies({ id, state, refusal }, { drafts, openForm }) {
+function remedies({ id, state, refusal }, { drafts, carryOver, openForm }) {
   const sendAgain = () => drafts.sendAgain(id);
   function mend() {
     drafts.reopen(id);
@@ -32,6 +33,9 @@ function remedies({ id, state, refusal }, { drafts, openForm }) {
   }
   const asConsulting = () => openForm(drafts.carryOn(id, { type: 'consulting' }));
 
+  if (refusal.error === 'otherChecklist' || refusal.fields?.templateVersion) {
+    return { toNewChecklist: () => carryOver(id, openForm) };
+  }
   if (refusal.error === 'notDesignated') {
     return state === 'draft' ? { asConsulting } : { asConsulting, sendAgain };
   }
@@ -43,9 +47,18 @@ function remedies({ id, state, refusal }, { drafts, openForm }) {
 export default function RefusalNotice({ entry, routes }) {
   const { t } = useTranslation('outbox');
   const drafts = useDraftActions();
-  const buttons = Object.entries(remedies(entry, { drafts, ...routes })).map(([name, onPress]) => (
-    <Button key={name} compact variant="secondary" label={t(`refused.${name}`)} onPress={onPress} />
-  ));
+  const carryOver = useCarryToNewChecklist();
+  const buttons = Object.entries(remedies(entry, { drafts, carryOver, ...routes })).map(
+    ([name, onPress]) => (
+      <Button
+        key={name}
+        compact
+        variant="secondary"
+        label={t(`refused.${name}`)}
+        onPress={onPress}
+      />
+    ),
+  );
   // Discarding would take the other device's edits with it.
   const canDiscard = routes.isOutbox && entry.refusal.error !== 'staleDraft';
   const actions = buttons.length > 0 && (

@@ -7,7 +7,7 @@ import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import useClock from '../../hooks/useClock';
 import useFormat from '../../hooks/useFormat';
-import { useOfflineCopy, useOfflineCopyRefresh } from '../../hooks/offlineCopy';
+import { isBehindList, useOfflineCopy, useOfflineCopyRefresh } from '../../hooks/offlineCopy';
 
 const MINUTE_MS = 60_000;
 
@@ -20,11 +20,11 @@ const LOOKS = {
   notSaved: { icon: 'alert-triangle', tone: 'fail' },
 };
 
-function stateOf({ error, isSuccess }, copy, isOffline) {
+function stateOf({ error, isSuccess }, copy, { isOffline, isBehind }) {
   // Only a failed call has a kind.
   if (error && !error.kind) return 'notSaved';
   if (isOffline) return 'inUse';
-  if (isSuccess) return 'ready';
+  if (isSuccess && !isBehind) return 'ready';
   if (!error) return 'preparing';
   return copy ? 'kept' : 'missing';
 }
@@ -44,7 +44,16 @@ export default function OfflineCopyStatus({ list, style }) {
   const refresh = useOfflineCopyRefresh();
   const copy = useOfflineCopy();
   useRedrawEachMinute();
-  const state = stateOf(refresh, copy, list.isOffline);
+  const isBehind = isBehindList(copy, list);
+  const { refetch } = refresh;
+  // A live signal would have done this, had it arrived.
+  useEffect(() => {
+    if (isBehind) refetch();
+  }, [isBehind, refetch]);
+  const state = stateOf(refresh, copy, {
+    isOffline: list.isOffline,
+    isBehind: isBehind || refresh.isFetching,
+  });
   const age = useClock(() => copy && format.age(copy.savedAt));
   const kept = copy?.premises.length;
   const words = [

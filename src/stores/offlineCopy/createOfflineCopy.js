@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import {
-  FINDINGS_PER_REQUEST,
+  inBatches,
   keptWithinLimit,
   OFFLINE_PREMISES_LIMIT,
   packRows,
@@ -13,14 +13,16 @@ import downloadPremises from './downloadPremises.js';
 // Raise this when what is stored changes its shape: an older copy is then downloaded afresh.
 const FORMAT = 1;
 
-// A premises' findings are those of these two reports, which a new one or a void replaces.
-const reportIdsOf = ({ officerReportId, selfReportId }) =>
-  [officerReportId, selfReportId].filter(Boolean).join();
+// Changes whenever a premises' findings or open corrections may have. Empty while it has neither.
+function stampOf({ officerReportId, selfReportId, changedAt, ...counts }) {
+  const hasCorrections = counts.openCorrections + counts.correctionsToVerify > 0;
+  return [officerReportId, selfReportId, hasCorrections && changedAt].filter(Boolean).join();
+}
 
 /**
- * One officer's copy of the premises and of their last findings. The store's `copy` is null, or
+ * One officer's copy of the premises and of their last findings and open corrections. The store's `copy` is null, or
  * `{premises, total, savedAt, findings}`, where `findings` maps the id of each premises whose
- * findings are stored to `{reportIds, versions, savedAt}`.
+ * findings are stored to `{stamp, versions, savedAt}`.
  */
 export default function createOfflineCopy({ api, storage, userId }) {
   const store = createStore(() => ({ copy: null }));
@@ -66,16 +68,15 @@ export default function createOfflineCopy({ api, storage, userId }) {
 
   async function saveFindings(copy, needed) {
     const findings = { ...copy.findings };
-    const stale = needed.filter((one) => reportIdsOf(one) !== (findings[one.id]?.reportIds ?? ''));
-    for (let first = 0; first < stale.length; first += FINDINGS_PER_REQUEST) {
-      const batch = stale.slice(first, first + FINDINGS_PER_REQUEST);
-      const reportIds = new Map(batch.map((one) => [one.id, reportIdsOf(one)]));
-      const body = { premisesIds: [...reportIds.keys()] };
+    const stale = needed.filter((one) => stampOf(one) !== (findings[one.id]?.stamp ?? ''));
+    for (const batch of inBatches(stale)) {
+      const stamps = new Map(batch.map((one) => [one.id, stampOf(one)]));
+      const body = { premisesIds: [...stamps.keys()], corrections: true };
       for (const item of (await api.post(OFFLINE_FINDINGS_PATH, body)).items) {
         await write(item.premisesId, JSON.stringify(item));
         const versions = [item.officer, item.self].filter(Boolean).map((it) => it.templateVersion);
         findings[item.premisesId] = {
-          reportIds: reportIds.get(item.premisesId),
+          stamp: stamps.get(item.premisesId),
           versions,
           savedAt: copy.savedAt,
         };

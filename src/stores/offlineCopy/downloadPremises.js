@@ -1,8 +1,11 @@
 import { OFFLINE_PREMISES_LIMIT, unpackRows } from '../../../rules/premises/offlineDay.js';
 import { OFFLINE_PREMISES_PATH as PATH } from '../../api/premises.js';
 
-// Changes alone would miss a restored backup, and premises past the limit that fell due with time.
+// Changes alone would miss premises past the limit that fell due with time.
 const WHOLE_AGAIN_MS = 24 * 60 * 60 * 1000;
+
+/** What the server has lost in a restore is not among its changes. */
+const predatesRestore = (api, copy) => (copy.restoreId ?? null) !== api.restoreId();
 
 async function collect(api, byId, params, firstPage) {
   let page = firstPage ?? (await api.get(PATH, { params }));
@@ -16,12 +19,13 @@ async function collect(api, byId, params, firstPage) {
 async function downloadWhole(api) {
   const byId = new Map();
   const first = await api.get(PATH);
+  const restoreId = api.restoreId();
   if (first.total > OFFLINE_PREMISES_LIMIT) {
     await collect(api, byId, { view: 'scheduled' });
     await collect(api, byId, { view: 'due' });
   }
   await collect(api, byId, {}, first);
-  return { byId, total: first.total, since: first.nextSince, wholeAt: Date.now() };
+  return { byId, total: first.total, since: first.nextSince, wholeAt: Date.now(), restoreId };
 }
 
 async function downloadChanges(api, copy) {
@@ -29,7 +33,8 @@ async function downloadChanges(api, copy) {
   const first = await api.get(PATH, { params });
   // A later release of the server may send more about each premises than the copy holds.
   const lacksColumns = first.columns.some((column) => !(column in (copy.premises[0] ?? {})));
-  if (first.total > OFFLINE_PREMISES_LIMIT || lacksColumns) return downloadWhole(api);
+  if (first.total > OFFLINE_PREMISES_LIMIT || lacksColumns || predatesRestore(api, copy))
+    return downloadWhole(api);
   const changed = new Map();
   await collect(api, changed, params, first);
   // Every scheduled premises is among the changes, so any other has no appointment now.
@@ -40,7 +45,7 @@ async function downloadChanges(api, copy) {
   for (const { id } of closed) byId.delete(id);
   const dropped = closed.filter(({ id }) => wereCopied.has(id)).length;
   const total = Math.max(copy.total - dropped, byId.size);
-  return { byId, total, since: first.nextSince, wholeAt: copy.wholeAt };
+  return { byId, total, since: first.nextSince, wholeAt: copy.wholeAt, restoreId: copy.restoreId };
 }
 
 /** The government's premises by id, with `total`, and the marks for the next download. */

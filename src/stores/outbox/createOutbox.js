@@ -12,6 +12,7 @@ const actingAs = (api, asUser) => ({
   put: (path, body) => api.put(path, body, { asUser }),
   post: (path, body) => api.post(path, body, { asUser }),
   delete: (path, params) => api.delete(path, { params, asUser }),
+  restoreId: () => api.restoreId(),
   upload: (path, bytes, options) => api.upload(path, bytes, { ...options, asUser }),
 });
 
@@ -20,12 +21,22 @@ const actingAs = (api, asUser) => ({
  * API client; `clock` has `read()` → `{server, device}` in milliseconds, and `after(ms, run)` →
  * a function that cancels. kinds/assessment.js describes what a kind provides.
  */
-export default function createOutbox({ userId, storage, api, clock, kinds: kindList, newId }) {
+export default function createOutbox({
+  userId,
+  storage,
+  deliveries,
+  api,
+  clock,
+  kinds: kindList,
+  newId,
+}) {
   const kinds = Object.fromEntries(kindList.map((kind) => [kind.name, kind]));
   const store = createStore(() => ({
     ready: false,
     // The last comparison with the server's drafts: 'running', 'answered', or why it failed.
     check: 'running',
+    // How many deliveries a restored server lacked, until the user has taken note.
+    resent: 0,
     // The rest are by entry id.
     entries: {},
     revisions: {},
@@ -37,7 +48,7 @@ export default function createOutbox({ userId, storage, api, clock, kinds: kindL
   const emit = (event) => listeners.forEach((listener) => listener(event));
   const entries = createEntryStorage({ storage, userId, store, emit });
   const server = actingAs(api, userId);
-  const sync = createSync({ entries, store, server, kinds, clock, emit });
+  const sync = createSync({ entries, deliveries, store, server, kinds, clock, emit });
 
   // Names this run of the app in the edits that it makes.
   const by = newId().slice(0, 8);
@@ -51,6 +62,12 @@ export default function createOutbox({ userId, storage, api, clock, kinds: kindL
     const stored = entries.change(id, (entry) => step(entry, context), { typed });
     sync.runIn(delayMs);
     return stored;
+  }
+
+  async function readDeliveries() {
+    await deliveries.prune();
+    const resent = await deliveries.readResent();
+    store.setState((state) => ({ resent: state.resent || resent }));
   }
 
   const isDraft = (id) => entries.get(id)?.state === 'draft';
@@ -80,6 +97,7 @@ export default function createOutbox({ userId, storage, api, clock, kinds: kindL
 
     start() {
       sync.setRunning(true);
+      readDeliveries().catch((error) => emit({ type: 'fault', error }));
       return sync.catchUp();
     },
     stop: () => sync.setRunning(false),
@@ -90,9 +108,16 @@ export default function createOutbox({ userId, storage, api, clock, kinds: kindL
     /** Only looks for what other devices have done to the user's drafts. */
     checkDrafts: sync.checkDrafts,
 
+    dismissResent() {
+      store.setState({ resent: 0 });
+      return deliveries.dismissResent();
+    },
+
+    makeRoom: deliveries.makeRoom,
+
     isWaiting: () => entries.all().some(waitingIn),
 
-    /** Hears `{type, entry}`: delivered, refused, delayed, discarded, conflict, notStored, fault. */
+    /** Hears `{type, entry}`: delivered, saved, refused, delayed, discarded, conflict, notStored, fault. */
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

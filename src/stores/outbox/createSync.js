@@ -4,6 +4,7 @@ import * as steps from './serverSteps.js';
 
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 30_000;
+const WORDED_DELAYS = ['writeLimit', 'diskFull'];
 
 // Only our own server's considered "no" is final. Silence, a portal's page, a 5xx and a lapsed
 // sign-in all mean "later".
@@ -31,13 +32,15 @@ const byTurn = (one, other) =>
  * is passed over, so nothing holds up the rest. It never asks whether the device is online: it
  * tries, and tries again on a timer.
  */
-export default function createSync({ entries, store, server, kinds, clock, emit }) {
+export default function createSync({ entries, deliveries, store, server, kinds, clock, emit }) {
   let running = false;
   let timer = null;
   let checkIsDue = true;
 
   const note = (field, id, value) =>
     store.setState((state) => ({ [field]: { ...state[field], [id]: value } }));
+
+  const reportFault = (error) => emit({ type: 'fault', error });
 
   function requestFor(entry, kind) {
     const submission = waitingIn(entry);
@@ -61,13 +64,16 @@ export default function createSync({ entries, store, server, kinds, clock, emit 
     entries.get(kind.waitsFor?.(content))?.state === 'queued';
 
   async function send({ sent, call, accepted }, kind) {
+    const restoreId = server.restoreId();
     const reply = await call(sent, server);
     if (reply?.id !== sent.id) throw badReply();
     const isDelivery = sent.state === 'queued';
-    if (isDelivery) emit({ type: 'delivered', entry: sent, reply });
+    emit({ type: isDelivery ? 'delivered' : 'saved', entry: sent, reply });
     note('delays', sent.id, null);
     await entries.change(sent.id, (entry) => accepted(entry, sent, reply, kind));
-    if (isDelivery) await kind.afterDelivery?.(sent);
+    if (isDelivery && !kind.isHousekeeping?.(sent.content)) {
+      await deliveries.add(sent, reply, restoreId).catch(reportFault);
+    }
   }
 
   async function takeRefusal({ sent, refused }, kind, refusal) {
@@ -86,7 +92,8 @@ export default function createSync({ entries, store, server, kinds, clock, emit 
 
   // An error with no `kind` is not the network's: it is a fault of ours, worth reporting.
   function reasonFor(error) {
-    if (!error.kind) emit({ type: 'fault', error });
+    if (!error.kind) reportFault(error);
+    if (WORDED_DELAYS.includes(error.code)) return error.code;
     return error.kind === 'refused' || !error.kind ? 'serverTrouble' : error.kind;
   }
 
@@ -117,12 +124,25 @@ export default function createSync({ entries, store, server, kinds, clock, emit 
     }
   }
 
+  async function resendMissing() {
+    const requeue = (sent) =>
+      entries.change(sent.id, (entry) => steps.requeue(entry, sent, kinds[sent.kind]));
+    const resent = await deliveries
+      .resendMissing({ server, requeue })
+      .catch((error) => (error.kind ? Promise.reject(error) : reportFault(error)));
+    if (!resent) return;
+    store.setState({ resent });
+    runIn(0);
+  }
+
   /** Compares the device's drafts with the server's. Resolves to whether the server answered. */
   async function check(kind) {
     checkIsDue = false;
     store.setState({ check: 'running' });
     try {
       const drafts = await kind.serverDrafts.list(server);
+      // That reply showed whether the server was restored. What it lost goes before its older drafts.
+      await resendMissing();
       const listed = new Set(drafts.map(({ id }) => id));
       const unlisted = entries
         .all()

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { api, serverNow } from '../../api/client';
 import newId from '../../platform/newId';
+import { deliveriesOf } from '../deliveries';
 import createOutbox from './createOutbox';
 import guardClosing from './guardClosing';
 import assessment from './kinds/assessment';
@@ -23,8 +24,17 @@ const byUser = new Map();
 
 export function outboxOf(userId) {
   if (!byUser.has(userId)) {
-    const outbox = createOutbox({ userId, storage: AsyncStorage, api, clock, kinds, newId });
-    watchPhotos(outbox);
+    const deliveries = deliveriesOf(userId);
+    const outbox = createOutbox({
+      userId,
+      storage: AsyncStorage,
+      deliveries,
+      api,
+      clock,
+      kinds,
+      newId,
+    });
+    watchPhotos(outbox, deliveries);
     guardClosing(outbox);
     byUser.set(userId, outbox);
   }

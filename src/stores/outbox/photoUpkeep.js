@@ -24,7 +24,7 @@ function letRefusedPhotoGo(outbox, id) {
 }
 
 /** Keeps photos in step with the drafts and records that name them. */
-export function watchPhotos(outbox) {
+export function watchPhotos(outbox, deliveries) {
   const namedBy = ({ kind }, copies) =>
     copies.flatMap(({ content }) => outbox.kinds[kind].photoIds?.(content) ?? []);
 
@@ -36,6 +36,8 @@ export function watchPhotos(outbox) {
     if (type === 'delivered') {
       resendRefusedPhotos(outbox, namedBy(entry, [entry]));
       if (isRefused(outbox, reply.withdrawn)) letRefusedPhotoGo(outbox, reply.withdrawn);
+      else if (reply.withdrawn) deliveries.forgetPhoto(reply.withdrawn).catch(reportError);
     }
+    if (type === 'notStored') deliveries.makeRoom().catch(reportError);
   });
 }

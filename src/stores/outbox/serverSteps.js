@@ -2,7 +2,14 @@
 // moved on since, and a reply about an older copy must leave the newer one alone.
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { editsOf, hasSeenAll, redated } from '../../../rules/assessments/merge.js';
-import { close, finishUnlessCopies, isoTime, newEntry, waitingIn } from './entry.js';
+import {
+  addConflictCopy,
+  close,
+  finishUnlessCopies,
+  isoTime,
+  newEntry,
+  waitingIn,
+} from './entry.js';
 import { isAccountedFor, mergedEntry } from './merging.js';
 
 const CLOCK_SLACK_MS = 60_000;
@@ -74,3 +81,15 @@ export function submissionRefused(entry, sent, refusal) {
 
 export const discardConfirmed = (entry) =>
   entry.state === 'discarding' ? finishUnlessCopies(entry, 'discarded') : entry;
+
+/** The server has lost what was once `sent`. Whatever the user has done to it since comes first. */
+export function requeue(entry, sent, kind) {
+  const content = { ...sent.content, ...kind.whenResent };
+  const queued = { ...sent, content, copies: [], earlier: null };
+  if (!entry || entry.state === 'done') return queued;
+  if (entry.state !== 'draft') return entry;
+  if (!kind.serverDrafts) return { ...entry, earlier: entry.earlier ?? queued };
+  // The restore has brought back a draft that this submission had ended.
+  const ended = { ...queued, copies: entry.copies, deviceTime: entry.deviceTime };
+  return entry.editedHere ? addConflictCopy(ended, entry, 'tooLate') : ended;
+}

@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import createClient from '../../api/createClient.js';
+import createDeliveries from '../../stores/deliveries/createDeliveries.js';
 import createOutbox from '../../stores/outbox/createOutbox.js';
 import assessment from '../../stores/outbox/kinds/assessment.js';
 import consulting from '../../stores/outbox/kinds/consulting.js';
@@ -82,6 +83,8 @@ export function createDevice(app, account, { kinds = [], newId = randomUUID } = 
 
   const device = {
     stored: new Map(),
+    delivered: new Map(),
+    photos: new Set(),
     requests: [],
     // A key of NETWORKS, or a function from "METHOD /path" to one.
     network: 'up',
@@ -125,8 +128,27 @@ export function createDevice(app, account, { kinds = [], newId = randomUUID } = 
           return () => timers.delete(timer);
         },
       };
+      const { delivered, photos } = device;
+      const deliveries = createDeliveries({
+        api,
+        userId: api.user().id,
+        photoFiles: { remove: async (id) => photos.delete(id) },
+        storage: {
+          entries: async () => [...delivered],
+          getItem: async (key) => delivered.get(key) ?? null,
+          setItem: async (key, text) => delivered.set(key, text),
+          removeItem: async (key) => delivered.delete(key),
+        },
+      });
       const outbox = createOutbox({
-        ...{ api, clock, newId, userId: api.user().id, storage: storageOf(device, life) },
+        ...{
+          api,
+          deliveries,
+          clock,
+          newId,
+          userId: api.user().id,
+          storage: storageOf(device, life),
+        },
         kinds: [assessment, consulting, ...kinds],
       });
       const events = [];

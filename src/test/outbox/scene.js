@@ -1,5 +1,6 @@
 import { after, before } from 'node:test';
 import { completeAnswers } from '../../../rules/test/support/completeAnswers.js';
+import { restorePoint } from '../../../server/test/support/restorePoint.js';
 import { openServer } from '../../../server/test/support/server.js';
 import { createDevice } from './device.js';
 
@@ -16,6 +17,7 @@ export default function scenes() {
     const list = async (path) => (await g.lead.get(path)).body.items;
     return {
       g,
+      restorePoint: () => restorePoint(server),
       device: (account = g.operator, extras) => createDevice(server.app, account, extras),
       answers: (wanted) => completeAnswers(g.template.items, wanted),
       begin: (tab, { premises = g.premises, ...content } = {}) =>

@@ -21,6 +21,7 @@ function deviceOf({ officer, timeZone }, stored = new Map()) {
   }
   const api = {
     user: () => device.user,
+    restoreId: () => null,
     get: (path, { params } = {}) => bodyOf(officer.get(`${path}?${new URLSearchParams(params)}`)),
     post: (path, body) => bodyOf(officer.post(path, body)),
   };

@@ -20,7 +20,7 @@ const asStorable = {
 };
 
 function bodyOf(content, { text, day }) {
-  const { premisesId, templateVersion, type, startedAt } = content;
+  const { premisesId, templateVersion, templateId, type, startedAt } = content;
   const answers = content.answers.map((answer) => ({
     itemCode: answer.itemCode,
     verdict: answer.verdict,
@@ -34,6 +34,7 @@ function bodyOf(content, { text, day }) {
   return {
     premisesId,
     templateVersion,
+    templateId,
     type,
     answers,
     ...fieldsOf(content),

@@ -30,5 +30,6 @@ export default {
   isHousekeeping: (content) => Boolean(content.withdraws),
   waitsFor: (content) => content.withdraws,
   deliver: (entry, server) => (entry.content.withdraws ? withdraw : upload)(entry, server),
-  afterDelivery: ({ id }) => photoFiles.remove(id),
+  // Its record may arrive after it, and until then it must not count against the account's bound.
+  whenResent: { spare: true },
 };

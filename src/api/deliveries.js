@@ -1,0 +1,1 @@
+export const MISSING_PATH = '/api/deliveries/missing';
