@@ -132,7 +132,7 @@ test('a failed follow-up shows what changed, and asks the officer for a decision
   await expect(text(page, 'Down 21 points from 98')).toBeVisible();
   await expect(page.getByRole('img', { name: /^Totals over time.*91.*98.*77/ })).toBeVisible();
   await expect(text(page, '0 of 2 corrections verified')).toBeVisible();
-  await expect(itemCard(page, 'B02')).toContainText('Repeat finding');
+  await expect(itemCard(page, 'B02')).toContainText('Found last time too');
   await expect(itemCard(page, 'B05')).toContainText('Correct by 31 Jan 2099');
   await screenshot(page, 'report');
   await expectAccessible(page);

@@ -14,7 +14,7 @@ export const correctionReply = object({
   ...each(text, 'openedAt', 'foundAt', 'failedAt', 'revisedBy', 'revisedAt'),
   ...each(nullable(text), 'correctBy', 'fixedAt', 'closedAt'),
   ...each(number, 'revision', 'templateVersion'),
-  byOfficer: boolean,
+  ...each(boolean, 'byOfficer', 'isRepeat'),
   answer: answerReply,
   item: itemReply,
   history: listOf(entryReply),

@@ -1,5 +1,6 @@
 import { CORRECTIONS_PER_REQUEST } from '../../rules/premises/offlineDay.js';
 import { maySee } from '../access.js';
+import { verifiedItems } from '../corrections/verified.js';
 import { presentCorrections } from '../corrections/present.js';
 import { badInput } from '../http/errors.js';
 
@@ -24,8 +25,13 @@ export async function lastFindings(db, user, premisesIds) {
   const premises = named.filter((row) => maySee(user, row));
   const reportIds = premises.flatMap((row) => [row.officerReportId, row.selfReportId]);
   const reports = await reportsById(db, reportIds.filter(Boolean));
+  const verified = await verifiedItems(
+    db,
+    premises.map(({ premisesId }) => premisesId),
+  );
   return premises.map(({ premisesId, officerReportId, selfReportId }) => ({
     premisesId,
+    verified: verified.get(premisesId),
     officer: reports.get(officerReportId) ?? null,
     self: reports.get(selfReportId) ?? null,
   }));

@@ -67,6 +67,7 @@ const assessed = object({
 });
 
 export const findingsReply = object({
+  verified: listOf(object(each(text, 'itemCode', 'verifiedAt'))),
   premisesId: text,
   ...each(nullable(assessed), 'officer', 'self'),
 });

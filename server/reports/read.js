@@ -1,7 +1,9 @@
+import { repeatsIn } from '../../rules/corrections/repeats.js';
 import { reportItems } from '../../rules/reports/report.js';
 import { inScope } from '../access.js';
 import { loadTemplate } from '../checklists/templates.js';
 import { correctionsSummary } from '../corrections/summary.js';
+import { verifiedItems } from '../corrections/verified.js';
 import { notFound } from '../http/errors.js';
 import { isWithheld } from '../voids/visibility.js';
 import { compareWithEarlier } from './comparisons.js';
@@ -37,9 +39,10 @@ export async function readReport(db, user, id) {
   if (isWithheld(user, row)) return summaryFor(user, row);
   const { items } = await loadTemplate(db, row.localGovId, row.templateVersion);
   const answers = JSON.parse(row.answers);
-  const [comparisons, corrections] = await Promise.all([
+  const [comparisons, corrections, verified] = await Promise.all([
     compareWithEarlier(db, row, { items, answers }),
     correctionsSummary(db, id),
+    verifiedItems(db, [row.premisesId]),
   ]);
   return {
     ...toSummary(row),
@@ -50,6 +53,7 @@ export async function readReport(db, user, id) {
     items: reportItems(items, answers),
     ...comparisons,
     corrections,
+    repeats: repeatsIn({ items, answers }, verified.get(row.premisesId), row.submittedAt),
     voidRequest: voidRequestOf(row, user),
   };
 }

@@ -37,5 +37,6 @@ export const reportReply = extend(reportSummaryReply, {
   comparison: nullable(comparison),
   selfComparison: nullable(object({ since: heading, differences })),
   corrections: object(each(number, 'total', 'verified', 'resolved')),
+  repeats: listOf(text),
   voidRequest: nullable(object(each(text, 'at', 'reason'))),
 });

@@ -1,19 +1,23 @@
+import { repeatsIn } from '../../rules/corrections/repeats.js';
 import { reportItems, reportResult } from '../../rules/reports/report.js';
 import { reportById, reportList } from '../api/reports';
 import { useUser } from '../stores/session';
 import { useTemplateOf } from './assessments';
 import { useDraftsReady, useSubmission } from './outbox';
+import { useLastFindings } from './premises';
 import { usePagedQuery, usePolledQuery } from './queries';
 
 function useProvisionalReport({ id, content, sentAt } = {}) {
   const authorName = useUser().displayName;
   const template = useTemplateOf(content);
   const items = template.data?.items;
+  const verified = useLastFindings(content?.premisesId).data?.verified;
   if (!content || !items) return { ...template, data: undefined };
   const data = {
     ...{ ...content, id, authorName, submittedAt: sentAt, provisional: true },
     ...reportResult(items, content.answers),
     items: reportItems(items, content.answers),
+    repeats: repeatsIn({ items, answers: content.answers }, verified, sentAt),
   };
   return { data };
 }

@@ -90,7 +90,12 @@ onEachEngine('the premises list', (server) => {
     const g = await server.government();
     const findings = async () =>
       (await g.officer.get(`/api/premises/${g.premises.id}/findings`)).body;
-    assert.deepEqual(await findings(), { premisesId: g.premises.id, officer: null, self: null });
+    assert.deepEqual(await findings(), {
+      premisesId: g.premises.id,
+      verified: [],
+      officer: null,
+      self: null,
+    });
     const evaluation = await makeReport(g, { type: 'followUp', basic: { B01: 'correction' } });
     const own = await makeReport(g, { at: inDays(-1) });
     await makeReport(g, { at: inDays(-3) });

@@ -25,17 +25,18 @@ export default function ResultPreview({ progress, blocking }) {
       </Card>
     );
   }
+  const answers = [...progress.byCode.values()];
   return (
     <SideBySide>
       <VerdictSummary
         result={progress}
-        items={reportItems(items, [...progress.byCode.values()])}
+        items={reportItems(items, answers)}
         title={t('review.preview')}
         style={styles.card}
       />
       <ScoreCard
         report={progress}
-        scores={describeScores(progress, reportText)}
+        scores={describeScores({ ...progress, answers }, reportText)}
         style={styles.card}
       />
     </SideBySide>

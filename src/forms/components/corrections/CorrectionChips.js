@@ -29,8 +29,11 @@ export default function CorrectionChips({ correction }) {
           {Boolean(day) && <Chip label={t('correctBy', { day })} icon="calendar" outlined />}
         </>
       )}
+      {correction.isRepeat && (
+        <Chip label={t('reports:items.repeat')} tone="fail" icon="repeat" outlined />
+      )}
       {foundCount > 1 && (
-        <Chip label={t('foundTimes', { times: foundCount })} icon="repeat" outlined />
+        <Chip label={t('foundTimes', { times: foundCount })} icon="clock" outlined />
       )}
     </Row>
   );

@@ -53,9 +53,11 @@ function remarksOn(item, t) {
   ];
 }
 
-function marksOn({ answer }, isRepeat, { t, format }) {
+function marksOn({ code, answer }, { repeats, comparison }, { t, format }) {
   return [
-    isRepeat && { label: t('items.repeat'), tone: 'fail', icon: 'repeat' },
+    repeats?.includes(code) && { label: t('items.repeat'), tone: 'fail', icon: 'repeat' },
+    comparison?.stillOpen.includes(code) &&
+      !repeats?.includes(code) && { label: t('items.foundBefore'), tone: 'fail', icon: 'clock' },
     answer.correctedOnSite && { label: t('items.correctedOnSite'), tone: 'good', icon: 'tool' },
     answer.correctBy && {
       label: t('items.correctBy', { day: format.day(answer.correctBy) }),
@@ -68,7 +70,6 @@ function marksOn({ answer }, isRepeat, { t, format }) {
 /** Every item in words, grouped by area and, within it, by runs of one section. */
 export function describeItems(report, wording) {
   const { t } = wording;
-  const repeats = new Set(report.comparison?.stillOpen);
   const groups = [];
   for (const area of AREAS) {
     for (const item of report.items.filter((candidate) => candidate.area === area)) {
@@ -80,7 +81,7 @@ export function describeItems(report, wording) {
         isProblem,
         answer: describeAnswer(item, t),
         remarks: remarksOn(item, t).filter((remark) => remark?.text),
-        marks: isProblem ? marksOn(item, repeats.has(item.code), wording) : [],
+        marks: isProblem ? marksOn(item, report, wording) : [],
         photoIds: item.answer?.photoIds ?? [],
       });
     }

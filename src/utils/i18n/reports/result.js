@@ -63,6 +63,18 @@ function changeText(previous, t) {
   });
 }
 
+function basicText({ basicCompliant, basicCorrections, basicFailures, answers }, t) {
+  const corrected = answers.filter(
+    (one) => one.verdict === 'correction' && one.correctedOnSite,
+  ).length;
+  return t(corrected > 0 ? 'scores.basicCorrected' : 'scores.basic', {
+    compliant: basicCompliant,
+    corrected,
+    corrections: basicCorrections - corrected,
+    failures: basicFailures,
+  });
+}
+
 export function describeScores(report, t) {
   const outOf = (score, max) => t('outOf', { score, max });
   const cap = (key, earned, counted) => (earned > counted ? t(key, { earned, counted }) : null);
@@ -72,13 +84,7 @@ export function describeScores(report, t) {
     margin: marginText(report.total, t),
     change: report.previous ? changeText(report.previous, t) : null,
     areas: {
-      basic: {
-        value: t('scores.basic', {
-          compliant: report.basicCompliant,
-          corrections: report.basicCorrections,
-          failures: report.basicFailures,
-        }),
-      },
+      basic: { value: basicText(report, t) },
       general: { value: outOf(report.generalScore, TOTAL_CAP) },
       common: {
         value: outOf(report.bonusScore, BONUS_CAP),
