@@ -93,7 +93,7 @@ onEachEngine('reading reports', (server) => {
     const profile = { name: 'New Name', bizRegNo: '1112233333' };
     assert.equal((await g.lead.patch(`/api/admin/premises/${g.premises.id}`, profile)).status, 200);
     const template = await publishWithout(g, 'B01');
-    assert.deepEqual(await read(g.officer, made), atFirst);
+    assert.deepEqual(await read(g.officer, made), { ...atFirst, premisesNameNow: 'New Name' });
 
     assert.deepEqual(totals((await read(g.officer, late)).trend), [70, 40]);
     const next = await makeReport(g, { template, general: 90, at: onDay(11) });

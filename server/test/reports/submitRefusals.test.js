@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { ASSESSMENT_BODY_LIMIT } from '../../assessments/accept.js';
 import { onEachEngine } from '../support/engines.js';
 import { makeReport, submission, submitPath } from '../support/reports.js';
 
@@ -24,7 +25,7 @@ const BAD_INPUT = [
   ['a note of 501 characters', withG14({ note: '가'.repeat(501) }), /note: text too long/],
   ['an unknown version', (g) => submission(g, { templateVersion: 7 }), /unknown template version/],
   ['broken JSON', () => '{"answers": [', /JSON/],
-  ['an oversized body', withG14({ note: 'x'.repeat(3_000_000) }), /large|limit/i, 413],
+  ['an oversized body', withG14({ note: 'x'.repeat(ASSESSMENT_BODY_LIMIT) }), /large|limit/i, 413],
 ];
 
 onEachEngine('refusing a submission', (server) => {

@@ -19,9 +19,11 @@ export async function fillWithEveryRecord(g) {
   )) {
     const [member] = allowedMembers(row);
     const call = await row.prepare(g, g[member]);
-    const { status, body } = await sendAs(g[member], row, call);
+    const { status, body, headers } = await sendAs(g[member], row, call);
     if (status >= 300) throw new Error(`${row.route} answered ${status}: ${body.message}`);
-    if (row.route.startsWith('GET')) reads.push({ member, url: call.url });
+    // A workbook holds the time at which it was made, so files are not compared.
+    const isJson = headers['content-type'].includes('json');
+    if (row.route.startsWith('GET') && isJson) reads.push({ member, url: call.url });
   }
   await g.lead.post('/auth/login', { loginId: g.lead.loginId, password: g.lead.password });
   await voidRecord(g.lead, await makeReport(g, { basic: { B04: 'correction' } }));
