@@ -7,7 +7,8 @@ import { foldKey } from '../text.js';
 const APOSTROPHE_GUARD = /^'(?=[=+\-@\t\r＝＋－＠])/;
 const FORMULA_GUARD = /^="([^"]*)"$/;
 
-const INVISIBLE = /[\u00ad\u200b\u2060\ufeff]/g;
+// Fixed-width exports pad with NUL.
+const INVISIBLE = /[\0\u00ad\u200b\u2060\ufeff]/g;
 
 /** A cell's text without padding, line breaks or a guard. */
 export const tidyCell = (text) =>
@@ -30,6 +31,7 @@ const EXCEL_DAY_ZERO = '1899-12-30';
 
 const TIME_OR_WEEKDAY = /((t|\s)\s*(오[전후] ?)?\d{1,2}:\d\d.*|\s*\(.{1,3}\))$/;
 const YEAR_FIRST = /^(\d{4})(?:[-./년](\d{1,2})[-./월](\d{1,2})[.일]?|(\d\d)(\d\d)(?:\d{6}|\.0)?)$/;
+const GROUPED_AS_NUMBER = /^(\d\d)[,.](\d{3})[,.](\d{3})$/;
 const YEAR_LAST = /^(\d{1,2})[-./](\d{1,2})[-./](\d{4})$/;
 const MONTH_NAMED = /^(\d{1,2})?(?:st|nd|rd|th)?[-.]?([a-z]{3})[a-z]*[-.]?(\d{1,2})??,?(\d{4})$/;
 
@@ -40,7 +42,8 @@ function checked(year, month, date) {
 
 /** `{day}`, or `{problem}` where the text is no date or could be either of two. */
 export function readDay(cell) {
-  const text = foldKey(cell.toLowerCase().replace(TIME_OR_WEEKDAY, ''));
+  const folded = foldKey(cell.toLowerCase().replace(TIME_OR_WEEKDAY, ''));
+  const text = folded.replace(GROUPED_AS_NUMBER, '$1$2$3');
   // A date cell that has lost its format.
   if (/^[3-6]\d{4}$/.test(text)) return { day: addDays(EXCEL_DAY_ZERO, Number(text)) };
 

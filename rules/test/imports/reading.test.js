@@ -15,7 +15,14 @@ test('a date is read however an office spells it, unless it could be two', () =>
   const spellings = [
     ...['20211213', '2021-12-13', '2021. 12. 13.', '2021/12/13', '2021년 12월 13일', '44543'],
     ...['2021-12-13 00:00:00', '2021-12-13T09:00:00Z', '2021.12.13.(월)', '２０２１１２１３'],
-    ...['13/12/2021', '12/13/2021', '13 Dec 2021', 'December 13, 2021', '13-Dec-2021'],
+    ...[
+      '13/12/2021',
+      '12/13/2021',
+      '13 Dec 2021',
+      'December 13, 2021',
+      '13-Dec-2021',
+      '20,211,213',
+    ],
   ];
   for (const text of spellings) assert.deepEqual(readDay(text), { day: '2021-12-13' }, text);
   assert.deepEqual(readDay('01/02/2024'), { problem: 'ambiguousDate' });

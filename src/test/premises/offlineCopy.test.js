@@ -127,3 +127,17 @@ test('a copy that lacks a column of this release opens, and is then downloaded w
   await upgraded.update();
   assert.ok('failedFollowUpAt' in upgraded.find(unchanged.id));
 });
+
+test('a premises leaves the copy when it closes, even one just opened, and returns on reopening', async () => {
+  const g = await server.government();
+  const { id } = g.premises;
+  await makeReport(g);
+  const device = deviceOf(g);
+  await device.update();
+  await g.lead.patch(`/api/admin/premises/${id}`, { closedOn: '2026-01-05' });
+  await device.update([g.premises]);
+  assert.deepEqual([device.find(id), await device.readFindings(id)], [undefined, null]);
+  await g.lead.patch(`/api/admin/premises/${id}`, { closedOn: null });
+  await device.update();
+  assert.ok(device.find(id));
+});
