@@ -94,7 +94,8 @@ export default function ImportPreview({ title, file, choices, onChange, storing,
     if (plan.closed > 0 && !(await confirm(question))) return;
     if (isSent.current) return;
     isSent.current = true;
-    storing.mutate({ file, choices }, { onError });
+    // In the encoding that was previewed, which also spares finding it again.
+    storing.mutate({ file, choices: { ...choices, encoding: plan.file.encoding } }, { onError });
   }
 
   const idle = plan && t(changeCount > 0 ? 'nothingStoredYet' : 'nothingToDo');
