@@ -24,7 +24,7 @@ testOnEachEngine('a running process outlives new columns, and sends none', async
   const older = await site.serve();
   const { db, government } = await site.open();
   const g = await government();
-  const reads = (await fillWithEveryRecord(g)).filter(({ url }) => !url.includes('/photos/'));
+  const reads = await fillWithEveryRecord(g);
   const appointment = (await g.officer.get('/api/appointments')).body.items[0];
 
   async function useEverything() {

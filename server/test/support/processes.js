@@ -34,7 +34,8 @@ const over = (base, account = {}) =>
       headers: { authorization: `Bearer ${accessToken}`, 'content-type': 'application/json' },
       body: JSON.stringify(body),
     });
-    return { status: reply.status, body: await reply.json() };
+    const isJson = reply.headers.get('content-type').includes('json');
+    return { status: reply.status, body: await (isJson ? reply.json() : reply.text()) };
   });
 
 async function startServing([program, ...args], env, cleanups) {
