@@ -45,3 +45,15 @@ export function contains(db, column, ...parts) {
   const pattern = ['', ...parts.map(quote), ''].join(anything);
   return sql`${sql.ref(column)} ${sql.raw(operator)} ${pattern}`;
 }
+
+/**
+ * Runs a `read(db)` that scans a whole index. PostgreSQL prices that as if on a spinning disk, and
+ * would sooner read the table, whose wide rows take half as long again.
+ */
+export function byIndex(db, read) {
+  if (!isPostgres(db)) return read(db);
+  return db.transaction().execute(async (trx) => {
+    await sql`set local random_page_cost = 1`.execute(trx);
+    return read(trx);
+  });
+}

@@ -4,6 +4,7 @@ import { searchFor } from '../../rules/premises/search.js';
 import { dueLines, EXACT_FILTERS } from '../../rules/premises/views.js';
 import { inScope } from '../access.js';
 import { scheduledPremises } from '../appointments/next.js';
+import { byIndex } from '../db/engine.js';
 import { unionOf } from '../db/unionOf.js';
 import { fetchPage } from '../http/paging.js';
 import { isClosed, isOpen } from './open.js';
@@ -85,8 +86,10 @@ export function premisesPage(db, user, { cursor, limit, ...filters }) {
 async function matchesPage(db, user, { cursor, limit, ...filters }) {
   const rank = rankBy(db, filters.search.ranking).as('rank');
   const ranked = matchingKeys(db, user, filters).map((keys) => keys.select(rank));
-  const matches = db.selectFrom(unionOf(db, ranked).as('matches')).selectAll();
-  const page = await fetchPage(matches, { by: ['rank', 'searchKey', 'id'], cursor, limit });
+  const page = await byIndex(db, (reader) => {
+    const matches = reader.selectFrom(unionOf(db, ranked).as('matches')).selectAll();
+    return fetchPage(matches, { by: ['rank', 'searchKey', 'id'], cursor, limit });
+  });
   const ids = page.items.map(({ id }) => id);
   if (ids.length === 0) return page;
   const rows = await db.selectFrom('premises').selectAll().where('id', 'in', ids).execute();
