@@ -30,3 +30,6 @@ export const PHOTO_WAIT_DAYS = 7;
 export const DELIVERY_KEPT_DAYS = 14;
 export const DELIVERED_PHOTOS_KEPT = 500;
 export const DELIVERIES_PER_REQUEST = 500;
+
+/** How long a consultant still sees a premises after their enrolment there has ended. */
+export const CONSULTANT_GRACE_DAYS = 30;

@@ -1,7 +1,35 @@
 // The one place that decides which premises, and so which records, a user may touch.
+import { isOfficial } from '../rules/accounts/roles.js';
+import { addDays, dayInZone } from '../rules/calendar.js';
+import { CONSULTANT_GRACE_DAYS } from '../rules/limits.js';
 import { notFound } from './http/errors.js';
 
-const seesWholeGovernment = (user) => user.role === 'officer';
+/** A select of the premises of a consultant's own enrolments, running or lately ended. */
+function consultedPremises(db, user) {
+  const endedSince = addDays(
+    dayInZone(Date.now(), user.government.timeZone),
+    -CONSULTANT_GRACE_DAYS,
+  );
+  return db
+    .selectFrom('enrolments as own')
+    .select('own.premisesId')
+    .where('own.officerId', '=', user.id)
+    .where('own.status', 'in', ['enrolled', 'completed', 'withdrawn'])
+    .where((eb) => eb('own.endedOn', 'is', null).or('own.endedOn', '>=', endedSince));
+}
+
+/** The user, with what `maySee` needs to know of them. */
+export async function withScope(db, user) {
+  if (!user.isConsultant) return user;
+  const rows = await consultedPremises(db, user).execute();
+  return { ...user, consultedIds: new Set(rows.map(({ premisesId }) => premisesId)) };
+}
+
+/**
+ * Whether a route with this config takes consultants. One for officers does only if it says
+ * `consultants: true`, and one for everybody does unless it says `consultants: false`.
+ */
+export const takesConsultants = ({ role, consultants = !role }) => consultants;
 
 /**
  * A filter for `premises`, or any table with `localGovId` and `premisesId`:
@@ -11,16 +39,23 @@ export function inScope(user, table) {
   const premisesColumn = table === 'premises' ? 'premises.id' : `${table}.premisesId`;
   return (eb) => {
     const inGovernment = eb(`${table}.localGovId`, '=', user.localGovId);
-    if (seesWholeGovernment(user)) return inGovernment;
+    if (isOfficial(user)) return inGovernment;
+    if (user.isConsultant)
+      return inGovernment.and(premisesColumn, 'in', consultedPremises(eb, user));
     // Null equals nothing, so anyone else without a premises sees no row.
     return inGovernment.and(premisesColumn, '=', user.premisesId ?? null);
   };
 }
 
-/** The same rule for a record in hand. One with no `premisesId` is the whole government's. */
-export function maySee(user, { localGovId, premisesId }) {
+/**
+ * The same rule for a record in hand. One with no `premisesId` is the whole government's, and one
+ * that is `officialsOnly` is kept from operators and consultants.
+ */
+export function maySee(user, { localGovId, premisesId, officialsOnly }) {
   if (localGovId !== user.localGovId) return false;
-  if (seesWholeGovernment(user)) return true;
+  if (isOfficial(user)) return true;
+  if (officialsOnly) return false;
+  if (user.isConsultant) return !premisesId || user.consultedIds.has(premisesId);
   return Boolean(user.premisesId) && (!premisesId || premisesId === user.premisesId);
 }
 

@@ -27,9 +27,14 @@ export const newOfficerSchema = z.object({
   loginId: newLoginId,
   displayName: name,
   isAdmin: z.boolean().default(false),
+  isConsultant: z.boolean().default(false),
 });
 
-export const officerSchema = z.object({ displayName: name, isAdmin: z.boolean() });
+export const officerSchema = z.object({
+  displayName: name,
+  isAdmin: z.boolean(),
+  isConsultant: z.boolean().optional(),
+});
 
 export const governmentSchema = z.object({ name, timeZone, ...contact });
 

@@ -26,24 +26,25 @@ export const sameSession = (one, other) =>
   JSON.stringify(sessionContent(one)) === JSON.stringify(sessionContent(other));
 
 // Two visits on one day go by when Save was first pressed, not by when they arrived.
-const visitOrder = ({ date, recordedAt, id }) => `${date} ${recordedAt} ${id}`;
+export const visitOrder = ({ date, recordedAt, id }) => `${date} ${recordedAt} ${id}`;
 
 const oldestFirst = (one, other) => (visitOrder(one) < visitOrder(other) ? -1 : 1);
 
-function statusAfter(visit) {
+function statusAfter(visits) {
+  const visit = visits.filter(({ final, withdrawn }) => final || !withdrawn).pop();
   if (!visit) return 'notStarted';
   return visit.final ? 'completed' : 'inProgress';
 }
 
 /**
- * All four programmes, each with its visits, oldest first. The latest visit decides the status.
- * `sessions` come in the order in which the server received them.
+ * All four programmes, each with its visits, oldest first. The latest visit decides the status,
+ * leaving out a round that was `withdrawn`. `sessions` come in the order in which the server received them.
  */
 export const programmeProgress = (sessions) =>
   PROGRAMMES.map((programme) => {
     const own = sessions.filter((session) => session.programme === programme);
     const visits = inOrderOfEvents(own, visitOrder).map(({ record }) => record);
-    return { programme, status: statusAfter(visits[visits.length - 1]), visits };
+    return { programme, status: statusAfter(visits), visits };
   });
 
 export const consultingStatus = (progress) =>
@@ -52,11 +53,12 @@ export const consultingStatus = (progress) =>
 
 export const lastVisit = ({ visits }) => visits[visits.length - 1];
 
-// A visit after a final one begins the programme afresh.
+// A visit after a final one, or in another enrolment, begins the programme afresh.
 function roundsOf(visits) {
   const rounds = [[]];
   for (const visit of visits) {
-    if (rounds.at(-1).at(-1)?.final) rounds.push([]);
+    const before = rounds.at(-1).at(-1);
+    if (before && (before.final || before.enrolmentId !== visit.enrolmentId)) rounds.push([]);
     rounds.at(-1).push(visit);
   }
   return rounds;
@@ -71,7 +73,7 @@ function stepsAhead(round) {
 export const programmeRounds = ({ visits }) =>
   roundsOf(visits).map((round) => {
     const isFinished = Boolean(round.at(-1)?.final);
-    const ahead = isFinished ? [] : stepsAhead(round);
+    const ahead = isFinished || round.at(-1)?.withdrawn ? [] : stepsAhead(round);
     const steps = [
       ...round.map((visit) => ({ step: visit.step, visit })),
       ...ahead.map((step) => ({ step, visit: null })),

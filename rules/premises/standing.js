@@ -3,6 +3,7 @@ import { consultingStatus, programmeProgress } from '../consulting/progress.js';
 import { correctionCounts, observationsOf, replayCorrections } from '../corrections/replay.js';
 import { isDesignated } from '../designation/decisions.js';
 import { designationAfter } from '../designation/standing.js';
+import { enrolmentStandings } from '../enrolments/standing.js';
 import { inOrderOfEvents, later, runsBackwards } from '../history/order.js';
 import { isByOfficer } from '../reports/authority.js';
 import { REPORT_VERDICTS } from '../vocabulary.js';
@@ -65,11 +66,11 @@ function inOrderOfArrival(reports, moves) {
 const stands = (record) => !record.voidedAt;
 
 /**
- * The standing that a premises' facts give: its derived columns, and its `corrections`. Reports
- * come with their `items` and `answers`, and decisions and sessions in their order of arrival.
+ * The standing that a premises' facts give: its derived columns, its `corrections` and its
+ * `enrolments`. Reports come with their `items` and `answers`, and decisions and sessions in their order of arrival.
  * `replayedTo` and `lastReceivedAt` say how far the replay got, for `standingAfterReport`.
  */
-export function standingOf({ reports, moves, decisions, sessions }) {
+export function standingOf({ reports, moves, decisions, sessions, enrolments = [] }) {
   const placed = inOrderOfEvents(inOrderOfArrival(reports.filter(stands), moves), placeOf);
   const events = placed.map(({ record }) => record);
   const inOrder = events.flatMap(({ report }) => report ?? []);
@@ -86,6 +87,7 @@ export function standingOf({ reports, moves, decisions, sessions }) {
     consultingStatus: consultingStatus(programmeProgress(sessions.filter(stands))),
     ...correctionCounts(corrections),
     corrections,
+    enrolments: enrolmentStandings(enrolments, sessions.filter(stands)),
     replayedTo: placed[placed.length - 1]?.place ?? '',
     lastReceivedAt: receipts.reduce(later, ''),
   };

@@ -1,4 +1,5 @@
-import { forbidden, notSignedIn } from '../http/errors.js';
+import { takesConsultants } from '../access.js';
+import { forbidden, notForConsultants, notSignedIn } from '../http/errors.js';
 import { readToken, signedInUser } from './signIns.js';
 
 const ROLES = {
@@ -18,6 +19,7 @@ export async function authorise({ db, jwt }, accessToken, config = {}) {
   if (config.role && !ROLES[config.role].holds(user)) {
     throw forbidden(`Only ${ROLES[config.role].name} may do this.`);
   }
+  if (user.isConsultant && !takesConsultants(config)) throw notForConsultants();
   return { signInId, user };
 }
 

@@ -4,7 +4,7 @@ import { boolean, each, extend, nullable, object, revisionFields, text } from '.
 
 export const userReply = object({
   ...each(text, 'id', 'loginId', 'role', 'localGovId', 'displayName'),
-  ...each(boolean, 'isAdmin', 'active', 'mustChangePassword'),
+  ...each(boolean, 'isAdmin', 'isConsultant', 'active', 'mustChangePassword'),
   ...each(nullable(text), 'premisesId', 'premisesName', 'passwordIssuedAt'),
 });
 

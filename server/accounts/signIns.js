@@ -1,7 +1,7 @@
 // Both tokens only name a sign-in. Its row decides, so ending it takes effect in every process.
 import { randomBytes, randomUUID } from 'node:crypto';
 import { hasLapsed } from '../../rules/accounts/temporaryPasswords.js';
-import { findPremises } from '../access.js';
+import { findPremises, withScope } from '../access.js';
 import { notSignedIn } from '../http/errors.js';
 import { rememberSource } from './knownSources.js';
 import { presentUser, USER_COLUMNS } from './users.js';
@@ -84,16 +84,16 @@ export async function extendSignIn(db, id, caller) {
 export const endSignIn = (db, id) =>
   db.deleteFrom('signIns').where('id', '=', id).returning('userId').executeTakeFirst();
 
-/** Those of these sign-ins that have not ended, and whose account is active. */
+/** Those of these sign-ins that have not ended, and whose account is active: its flags, by id. */
 export async function standingSignIns(db, ids) {
   const rows = await db
     .selectFrom('signIns')
     .innerJoin('users', 'users.id', 'signIns.userId')
-    .select('signIns.id')
+    .select(['signIns.id', 'isConsultant'])
     .where('signIns.id', 'in', ids)
     .where('active', '=', 1)
     .execute();
-  return new Set(rows.map((row) => row.id));
+  return new Map(rows.map((row) => [row.id, { isConsultant: row.isConsultant === 1 }]));
 }
 
 export const endSignInsOf = (db, userId, { except = '' } = {}) =>
@@ -113,7 +113,8 @@ export async function signedInUser(db, signInId) {
   if (row.refreshedAt < idleCutoff()) throw signedOut();
   const { localGovId: id, name, level, timeZone, phone, address } = row;
   if (hasLapsed(row, Date.now(), timeZone)) throw passwordExpired();
-  return { ...presentUser(row), government: { id, name, level, timeZone, phone, address } };
+  const government = { id, name, level, timeZone, phone, address };
+  return withScope(db, { ...presentUser(row), government });
 }
 
 export const withPremisesName = async (db, user) => ({

@@ -1,3 +1,4 @@
+import { titleOf } from '../../rules/accounts/roles.js';
 import { changesAnything } from '../../rules/revisions.js';
 import { findPremises } from '../access.js';
 import { endSignInsOf } from '../accounts/signIns.js';
@@ -20,9 +21,20 @@ async function updateAccount(trx, actor, id, columns) {
   return findAccount(trx, actor, id);
 }
 
+const CREATIONS = {
+  officer: 'officerCreated',
+  admin: 'leadOfficerCreated',
+  consultant: 'consultantCreated',
+};
+
+function refuseLeadingConsultant({ isAdmin, isConsultant }) {
+  if (isAdmin && isConsultant) throw badInput({ isConsultant: 'consultantCannotLead' });
+}
+
 export async function createOfficer(trx, actor, { accountId: id, ...account }) {
+  refuseLeadingConsultant(account);
   const user = await insertUser(trx, { ...account, id, localGovId: actor.localGovId });
-  await logAction(trx, actor, user.isAdmin ? 'leadOfficerCreated' : 'officerCreated', user.loginId);
+  await logAction(trx, actor, CREATIONS[titleOf(user)], user.loginId);
   return { user };
 }
 
@@ -40,10 +52,11 @@ const requireAnotherLead = (trx, { id, localGovId }) =>
 
 /** The audit log's `[action, subject]` for each difference. */
 function actionsBetween(before, after) {
-  const { loginId, displayName, active, isAdmin } = after;
+  const { loginId, displayName, active, isAdmin, isConsultant } = after;
   const actions = {
     displayName: ['officerRenamed', `${before.displayName} → ${displayName} (${loginId})`],
     isAdmin: [isAdmin ? 'leadOfficerMade' : 'leadOfficerUnmade', loginId],
+    isConsultant: [isConsultant ? 'consultantMade' : 'consultantUnmade', loginId],
     active: [active ? 'accountEnabled' : 'accountDisabled', loginId],
   };
   return Object.keys(actions)
@@ -51,16 +64,19 @@ function actionsBetween(before, after) {
     .map((name) => actions[name]);
 }
 
-/** Changes `active`, or an officer's `displayName` or `isAdmin`. */
+/** Changes `active`, or an officer's `displayName`, `isAdmin` or `isConsultant`. */
 export async function editAccount(trx, actor, id, { revision, ...changes }) {
   await lockGovernment(trx, actor.localGovId);
   const before = await lockAccount(trx, actor, id);
   const after = { ...before, ...changes };
   if (before.premisesId) {
-    const name = ['displayName', 'isAdmin'].find((one) => before[one] !== after[one]);
+    const name = ['displayName', 'isAdmin', 'isConsultant'].find(
+      (one) => before[one] !== after[one],
+    );
     if (name) throw badInput({ [name]: 'forOfficersOnly' });
     if (after.active) refuseClosed(await findPremises(trx, actor, before.premisesId));
   }
+  refuseLeadingConsultant(after);
   // One that its premises' closing disabled now stays disabled after a reopening.
   if (changes.active === false) await updateAccount(trx, actor, id, { pausedByClosing: 0 });
   if (!changesAnything(before, changes)) return before;
@@ -71,6 +87,7 @@ export async function editAccount(trx, actor, id, { revision, ...changes }) {
   for (const action of actionsBetween(before, after)) await logAction(trx, actor, ...action);
   return updateAccount(trx, actor, id, {
     ...{ active: Number(after.active), isAdmin: Number(after.isAdmin) },
+    isConsultant: Number(after.isConsultant),
     ...nameColumns(after),
     ...nextRevision(before, actor),
   });

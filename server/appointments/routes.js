@@ -24,7 +24,7 @@ const listQuery = pageQuery.extend({
 });
 
 const list = { querystring: listQuery, reply: pageOf(reply) };
-const officers = { role: 'officer' };
+const officers = { role: 'officer', consultants: true };
 
 export default async function appointmentRoutes(app) {
   async function write(change) {

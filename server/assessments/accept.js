@@ -8,7 +8,7 @@ import { lockPremises } from '../access.js';
 import { lastRestoreOf } from '../backup/restores.js';
 import { loadTemplate } from '../checklists/templates.js';
 import { MEGABYTE } from '../http/bodies.js';
-import { badInput, conflict, forbidden } from '../http/errors.js';
+import { badInput, conflict, forbidden, notForConsultants } from '../http/errors.js';
 import { discarded, findAssessment } from './stored.js';
 
 /** The longest checklist, with every note at its limit and escaped. */
@@ -80,6 +80,7 @@ export async function acceptAssessment(trx, { user, id, input, complete = false 
   if (!TYPES_BY_ROLE[user.role].includes(input.type)) {
     throw forbidden(`An ${user.role} cannot make an assessment of type ${input.type}.`);
   }
+  if (user.isConsultant && input.type === 'followUp') throw notForConsultants();
 
   const template = await templateAnsweredOn(trx, user, input);
   const problems = answerProblems(template.items, input.answers, { complete });

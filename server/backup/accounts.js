@@ -2,6 +2,7 @@
 const ACCESS_COLUMNS = [
   'active',
   'isAdmin',
+  'isConsultant',
   'passwordHash',
   'mustChangePassword',
   'passwordIssuedAt',

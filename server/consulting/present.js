@@ -25,6 +25,7 @@ export const toSession = (row) => ({
   id: row.id,
   premisesId: row.premisesId,
   premisesName: row.premisesName,
+  enrolmentId: row.enrolmentId,
   officerId: row.officerId,
   officerName: row.officerName,
   ...toVersion(row),

@@ -1,7 +1,23 @@
 import { lastVisit, programmeProgress } from '../../rules/consulting/progress.js';
 import { notVoided } from '../voids/visibility.js';
 
-const VISIT_COLUMNS = ['id', 'programme', 'date', 'step', 'final', 'recordedAt', 'createdAt'];
+const VISIT_COLUMNS = [
+  'id',
+  'programme',
+  'date',
+  'step',
+  'final',
+  'recordedAt',
+  'createdAt',
+  'enrolmentId',
+];
+
+const stoppedAs = (eb) =>
+  eb
+    .selectFrom('enrolments')
+    .select('stoppedAs')
+    .whereRef('enrolments.id', '=', 'consultingSessions.enrolmentId')
+    .as('withdrawn');
 
 /** Rows that have a `premisesId`, without it, as a Map from each of the ids to its rows. */
 export function byPremises(premisesIds, rows) {
@@ -14,7 +30,7 @@ export function byPremises(premisesIds, rows) {
 export async function visitsAt(db, premisesIds, { withVoided = false } = {}) {
   const rows = await db
     .selectFrom('consultingSessions')
-    .select(['premisesId', ...VISIT_COLUMNS])
+    .select(['premisesId', ...VISIT_COLUMNS, stoppedAs])
     .where('premisesId', 'in', premisesIds)
     .$call((all) =>
       withVoided ? all.select('voidedAt') : all.where(notVoided('consultingSessions')),
@@ -22,7 +38,7 @@ export async function visitsAt(db, premisesIds, { withVoided = false } = {}) {
     .orderBy('arrival')
     .orderBy('createdAt')
     .execute();
-  return rows.map((row) => ({ ...row, final: row.final === 1 }));
+  return rows.map((row) => ({ ...row, final: row.final === 1, withdrawn: row.withdrawn !== null }));
 }
 
 /** The progress of the four programmes, as a Map by premises id. */

@@ -24,7 +24,7 @@ export const sessionReply = extend(versionReply, {
   ...each(text, 'id', 'premisesId', 'premisesName', 'officerId', 'officerName'),
   ...each(text, 'recordedAt', 'createdAt'),
   edited: boolean,
-  readAt: nullable(text),
+  ...each(nullable(text), 'readAt', 'enrolmentId'),
   ...voidFields,
 });
 
@@ -37,7 +37,8 @@ export const wholeSessionReply = extend(sessionReply, {
 
 const visit = object({
   ...each(text, 'id', 'programme', 'date', 'step', 'recordedAt', 'createdAt'),
-  final: boolean,
+  ...each(boolean, 'final', 'withdrawn'),
+  enrolmentId: nullable(text),
 });
 const progress = object({ programme: text, status: text, visits: listOf(visit) });
 

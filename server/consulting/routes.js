@@ -45,7 +45,7 @@ export default async function consultingRoutes(app) {
   app.put(
     '/api/consulting-sessions/:id',
     {
-      config: { role: 'officer' },
+      config: { role: 'officer', consultants: true },
       schema: { params: idParams, body: sessionSchema, reply: wholeSessionReply },
     },
     async ({ user, params, body }) => {

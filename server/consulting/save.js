@@ -6,6 +6,7 @@ import { logAction } from '../admin/auditLog.js';
 import { fulfilAppointment } from '../appointments/complete.js';
 import { nextNumber } from '../db/nextNumber.js';
 import { checkRevision } from '../db/revisions.js';
+import { enrolRecord } from '../enrolments/forRecord.js';
 import { badInput, conflict, forbidden } from '../http/errors.js';
 import { linkPhotos } from '../photos/links.js';
 import { storeStanding } from '../standing/store.js';
@@ -124,7 +125,9 @@ export async function saveSession(trx, user, id, input) {
   }
 
   const write = { user, premises, id, input, now };
-  const row = await (stored ? amend(trx, stored, write) : publish(trx, write));
+  const saved = await (stored ? amend(trx, stored, write) : publish(trx, write));
+  const isEnrolled = stored?.programme === input.programme;
+  const row = isEnrolled ? saved : await enrolRecord(trx, user, premises, saved);
   if (input.assessmentId && input.assessmentId !== stored?.assessmentId) {
     await checkAssessment(trx, input);
   }

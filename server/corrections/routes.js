@@ -41,7 +41,10 @@ export default async function correctionsRoutes(app) {
 
   app.post(
     '/api/corrections/:id/status',
-    { schema: { params: idParams, body: correctionMoveSchema, reply: correctionReply } },
+    {
+      config: { consultants: false },
+      schema: { params: idParams, body: correctionMoveSchema, reply: correctionReply },
+    },
     async ({ user, params, body }) => {
       const correction = await db
         .transaction()

@@ -35,3 +35,5 @@ export const diskFull = () =>
   );
 
 export const conflict = (code, message, extra) => new ApiError(409, code, message, extra);
+
+export const notForConsultants = () => forbidden('A consultant cannot do this.');

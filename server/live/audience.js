@@ -1,4 +1,5 @@
-import { maySee } from '../access.js';
+import { isDeepStrictEqual } from 'node:util';
+import { maySee, withScope } from '../access.js';
 import { standingSignIns } from '../accounts/signIns.js';
 
 export const CLOSE_SIGNED_OUT = 4401;
@@ -6,6 +7,17 @@ export const CLOSE_SIGNED_OUT = 4401;
 const UNREAD_BYTES_LIMIT = 1024 * 1024;
 const SOCKETS_PER_ACCOUNT = 20;
 const RECHECK_BATCH = 500;
+
+const SCOPE_CHANGED = JSON.stringify({ changed: 'scope', premisesId: null });
+
+/** Brings a listener's scope up to date, and tells their device if it has changed. */
+async function rescope(db, listener, flags) {
+  const { consultedIds, ...user } = listener.user;
+  if (!user.isConsultant && !flags.isConsultant) return;
+  listener.user = await withScope(db, { ...user, ...flags });
+  const isSame = isDeepStrictEqual(consultedIds, listener.user.consultedIds);
+  if (!isSame) listener.socket.send(SCOPE_CHANGED);
+}
 
 /** The signed-in sockets of this process. A listener is `{socket, user, signInId}`. */
 export function createAudience(db) {
@@ -38,15 +50,17 @@ export function createAudience(db) {
       }
     },
 
-    /** Closes the sockets, of one user or of all, whose sign-in no longer stands. */
+    /** Closes the sockets, of one user or of all, whose sign-in has ended, and rescopes the rest. */
     async recheck(userId) {
       const unchecked = [...listeners].filter(({ user }) => !userId || user.id === userId);
       while (unchecked.length > 0) {
         const batch = unchecked.splice(0, RECHECK_BATCH);
         const ids = batch.map((listener) => listener.signInId);
         const standing = await standingSignIns(db, ids);
-        for (const { socket, signInId } of batch) {
-          if (!standing.has(signInId)) socket.close(CLOSE_SIGNED_OUT, 'signedOut');
+        for (const listener of batch) {
+          const flags = standing.get(listener.signInId);
+          if (flags) await rescope(db, listener, flags);
+          else listener.socket.close(CLOSE_SIGNED_OUT, 'signedOut');
         }
       }
     },

@@ -14,14 +14,14 @@ function startHeartbeat(app, recheck) {
       silent.add(socket.once('pong', () => silent.delete(socket)));
       socket.ping();
     }
-    // The command line ends sign-ins without a signal.
+    // The command line ends sign-ins without a signal, and a consultant's last day ends by itself.
     recheck();
   }, HEARTBEAT_MS).unref();
 }
 
 /**
- * Gives the app `announce(changed, {localGovId, premisesId})` and `recheckSockets(userId)`.
- * Both are called after a commit, and reach the sockets of every process.
+ * Gives the app `announce(changed, {localGovId, premisesId, officialsOnly})` and
+ * `recheckSockets(userId)`. Both are called after a commit, and reach the sockets of every process.
  */
 export async function addLiveSignals(app, databaseUrl) {
   await app.register(fastifyWebsocket, {
@@ -46,8 +46,8 @@ export async function addLiveSignals(app, databaseUrl) {
   }
 
   app.decorate('audience', audience);
-  app.decorate('announce', (changed, { localGovId, premisesId = null }) =>
-    spread({ changed, localGovId, premisesId }),
+  app.decorate('announce', (changed, { localGovId, premisesId = null, officialsOnly }) =>
+    spread({ changed, localGovId, premisesId, officialsOnly }),
   );
   app.decorate('recheckSockets', (userId) => spread({ userId }));
 

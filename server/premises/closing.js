@@ -1,12 +1,19 @@
 import { dayInZone } from '../../rules/calendar.js';
 import { endSignInsOf } from '../accounts/signIns.js';
-import { isUpcoming } from '../appointments/next.js';
+import { cancelAppointments } from '../appointments/closing.js';
 import { inBatches } from '../db/batches.js';
 import { nextRevisions } from '../db/revisions.js';
 import { updateEach } from '../db/updateEach.js';
+import { withdrawEnrolments } from '../enrolments/closing.js';
 import { badInput, conflict } from '../http/errors.js';
 import { ownersOf } from './lineage.js';
 import { refuseTakenNumbers } from './profile.js';
+
+/** What ends when premises close or are handed over: `(trx, user, premisesIds)`, by subject. */
+const ENDINGS = {
+  appointments: cancelAppointments,
+  enrolments: withdrawEnrolments,
+};
 
 export function refuseFutureDay(user, field, day) {
   if (day > dayInZone(Date.now(), user.government.timeZone)) {
@@ -15,20 +22,15 @@ export function refuseFutureDay(user, field, day) {
 }
 
 /**
- * Closes locked premises, each `{id, closedOn}`: their accounts stop working and their coming visits
- * are cancelled. Returns the ids of those accounts.
+ * Closes locked premises, each `{id, closedOn}`: their accounts stop working and all that is open
+ * at them ends. Returns the ids of those accounts.
  */
 export async function closePremises(trx, user, closings) {
   const revised = nextRevisions(user);
   await updateEach(trx, 'premises', closings, { ...revised, changedAt: revised.revisedAt });
   const userIds = [];
   for (const ids of inBatches(closings.map(({ id }) => id))) {
-    await trx
-      .updateTable('appointments')
-      .set({ status: 'cancelled', ...revised, updatedAt: revised.revisedAt })
-      .where('premisesId', 'in', ids)
-      .where(isUpcoming)
-      .execute();
+    for (const end of Object.values(ENDINGS)) await end(trx, user, ids);
     const paused = await trx
       .updateTable('users')
       .set({ active: 0, pausedByClosing: 1 })
@@ -41,7 +43,7 @@ export async function closePremises(trx, user, closings) {
   return userIds;
 }
 
-/** Its cancelled visits stay cancelled, and an account that a lead disabled stays disabled. */
+/** What its closing ended stays ended, and an account that a lead disabled stays disabled. */
 export async function reopenPremises(trx, user, premises) {
   const owners = await ownersOf(trx, premises);
   if (owners.some((other) => !other.closedOn)) {
@@ -65,8 +67,8 @@ export async function reopenPremises(trx, user, premises) {
   for (const { id } of accounts) await endSignInsOf(trx, id);
 }
 
-/** After the commit: signs the accounts' devices out, and has schedules fetched again. */
+/** After the commit: signs the accounts' devices out, and has what ended fetched again. */
 export function announceClosings(app, { localGovId }, pausedUserIds) {
   for (const userId of pausedUserIds) app.recheckSockets(userId);
-  app.announce('appointments', { localGovId });
+  for (const subject of Object.keys(ENDINGS)) app.announce(subject, { localGovId });
 }

@@ -12,26 +12,31 @@ const LIST_LIMIT = 1000;
 const officersOf = (db, user) =>
   db
     .selectFrom('users')
-    .select(['id', 'displayName', 'active'])
+    .select(['id', 'displayName', 'active', 'isConsultant'])
     .where('localGovId', '=', user.localGovId)
     .where('role', '=', 'officer');
 
 export async function listOfficers(db, user) {
   const select = officersOf(db, user).orderBy('active', 'desc').orderBy('displayName');
   const rows = await select.limit(LIST_LIMIT).execute();
-  return rows.map((row) => ({ ...row, active: Boolean(row.active) }));
+  return rows.map((row) => ({
+    ...row,
+    active: Boolean(row.active),
+    isConsultant: Boolean(row.isConsultant),
+  }));
 }
 
 /** The officer with this id, who must be able to take charge. No id needs no officer. */
-export async function requireOfficer(db, user, id) {
+export async function requireOfficer(db, user, id, { orConsultant = false } = {}) {
   if (!id) return null;
   const named = officersOf(db, user).where('id', '=', id);
   const officer = await named.executeTakeFirstOrThrow(() => notFound('officer'));
   if (!officer.active) throw badInput({ officerId: 'notAnOfficer' });
+  if (officer.isConsultant && !orConsultant) throw badInput({ officerId: 'isConsultant' });
   return officer;
 }
 
-/** Officers' ids by neighbourhood, without those who have left. */
+/** Officers' ids by neighbourhood, without those who have left or become consultants. */
 export async function officersByNeighbourhood(db, user) {
   const rows = await db
     .selectFrom('neighbourhoodOfficers')
@@ -39,6 +44,7 @@ export async function officersByNeighbourhood(db, user) {
     .select(['neighbourhood', 'officerId'])
     .where('neighbourhoodOfficers.localGovId', '=', user.localGovId)
     .where('active', '=', 1)
+    .where('isConsultant', '=', 0)
     .execute();
   return new Map(rows.map((row) => [row.neighbourhood, row.officerId]));
 }

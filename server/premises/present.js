@@ -1,3 +1,4 @@
+import { isOfficial } from '../../rules/accounts/roles.js';
 import { dayInZone } from '../../rules/calendar.js';
 import { hasExpired } from '../../rules/designation/decisions.js';
 import { nextAppointments } from '../appointments/next.js';
@@ -22,7 +23,7 @@ export async function presentPremisesList(db, user, rows) {
     row.officerEligible = asBoolean(row.officerEligible);
     row.bizRegNoAsked = asBoolean(row.bizRegNoAsked);
     // A new owner sees nothing of the old one.
-    if (user.role !== 'officer') row.predecessorId = null;
+    if (!isOfficial(user)) row.predecessorId = null;
     row.termAssumed = asBoolean(row.termAssumed);
     row.decisionAwaited = row.decisionAwaited === 1;
     row.designationExpired = hasExpired(row, today);
@@ -37,7 +38,7 @@ export const presentPremises = async (db, user, row) =>
 const linkTo = (other) =>
   other ? { id: other.id, name: other.name, closedOn: other.closedOn ?? null } : null;
 
-/** For officers only: an owner sees nothing of another owner. */
+/** For officials only: these name premises that no one else may see. */
 async function connectionsOf(db, row) {
   const { officerId, claimedBizRegNo } = row;
   const officers = db.selectFrom('users').select('displayName');
@@ -57,6 +58,6 @@ async function recentDecisions(db, premisesId) {
 
 export const presentPremisesInDetail = async (db, user, row) => ({
   ...(await presentPremises(db, user, row)),
-  ...(user.role === 'officer' && (await connectionsOf(db, row))),
+  ...(isOfficial(user) && (await connectionsOf(db, row))),
   ...(await recentDecisions(db, row.id)),
 });

@@ -10,18 +10,27 @@ import { premisesDetailReply } from './replies.js';
 
 const NUMBER_PATH = '/api/premises/:id/registration-number';
 
-const listForOfficers = (fields) => ({
-  config: { role: 'officer' },
+const listForOfficers = (fields, config) => ({
+  config: { role: 'officer', ...config },
   schema: { reply: object({ items: listOf(object(fields)) }) },
 });
-const officers = listForOfficers({ ...each(text, 'id', 'displayName'), active: boolean });
-const neighbourhoods = listForOfficers({
-  name: text,
-  premisesCount: number,
-  officerId: nullable(text),
+const officers = listForOfficers({
+  ...each(text, 'id', 'displayName'),
+  ...each(boolean, 'active', 'isConsultant'),
 });
-const leaving = { params: idParams, reply: premisesDetailReply };
-const entering = { ...leaving, body: registrationNumberSchema };
+const neighbourhoods = listForOfficers(
+  {
+    name: text,
+    premisesCount: number,
+    officerId: nullable(text),
+  },
+  { consultants: true },
+);
+const leaving = {
+  config: { consultants: false },
+  schema: { params: idParams, reply: premisesDetailReply },
+};
+const entering = { ...leaving, schema: { ...leaving.schema, body: registrationNumberSchema } };
 
 export default async function registerRoutes(app) {
   const { db } = app;
@@ -40,14 +49,14 @@ export default async function registerRoutes(app) {
     items: await listNeighbourhoods(db, user),
   }));
 
-  app.put(NUMBER_PATH, { schema: entering }, async (request) => {
+  app.put(NUMBER_PATH, entering, async (request) => {
     const premises = await changeNumber(enterRegistrationNumber, request);
     // The claim is stored, and the number is not.
     if (premises.bizRegNo !== request.body.bizRegNo) throw numberTaken('bizRegNo');
     return premises;
   });
 
-  app.post(`${NUMBER_PATH}/leave`, { schema: leaving }, (request) =>
+  app.post(`${NUMBER_PATH}/leave`, leaving, (request) =>
     changeNumber(leaveRegistrationNumber, request),
   );
 }

@@ -26,7 +26,7 @@ import {
 } from './replies.js';
 import { searchPremises } from './search.js';
 
-const FOR_OFFICERS = { role: 'officer' };
+const FOR_OFFICERS = { role: 'officer', consultants: true };
 
 // A write that is stamped but not yet committed must fall within the next refresh.
 const COMMIT_ALLOWANCE_MS = 60_000;

@@ -12,7 +12,7 @@ export const reportSummaryReply = extend(heading, {
   premisesNameNow: { ...text, description: 'Only if the premises has been renamed since' },
   ...figures,
   ...each(number, 'templateVersion', 'basicCompliant', 'bonusEarned', 'totalEarned'),
-  eligible: boolean,
+  ...each(boolean, 'eligible', 'byConsultant'),
   reasons: listOf(text),
   reasonDetails: listOf(object({ kind: text, itemCode: text, total: number, passMark: number })),
   createdAt: text,

@@ -23,6 +23,7 @@ function reportRow({ id, user, premises, template, assessment, now }) {
     bizRegNo: premises.bizRegNo ?? '',
     authorId: user.id,
     authorName: user.displayName,
+    byConsultant: Number(user.isConsultant),
     eligible: Number(result.eligible),
     reasonDetails: JSON.stringify(result.reasonDetails),
     reasons: JSON.stringify(result.reasons),

@@ -8,6 +8,7 @@ const SHOWN_COLUMNS = [
   'type',
   'authorId',
   'authorName',
+  'byConsultant',
   'templateVersion',
   ...RESULT_FIELDS,
   'reasons',
@@ -30,6 +31,7 @@ export function toSummary(row) {
   const summary = { assessmentId: row.id, voided: voidOf(row) };
   for (const column of SHOWN_COLUMNS) summary[column] = row[column];
   if (row.nameNow && row.nameNow !== row.premisesName) summary.premisesNameNow = row.nameNow;
+  summary.byConsultant = row.byConsultant === 1;
   summary.eligible = row.eligible === 1;
   summary.reasonDetails = JSON.parse(row.reasonDetails);
   summary.reasons = JSON.parse(row.reasons);

@@ -1,8 +1,9 @@
 import { loadTemplate } from '../checklists/templates.js';
 import { byPremises, visitsAt } from '../consulting/progress.js';
+import { enrolmentsAt } from '../enrolments/rows.js';
 
 const REPORT_COLUMNS = [
-  ...['id', 'localGovId', 'arrival', 'type', 'authorName', 'templateVersion'],
+  ...['id', 'localGovId', 'arrival', 'type', 'authorName', 'byConsultant', 'templateVersion'],
   ...['total', 'eligible', 'verdict', 'submittedAt', 'createdAt', 'voidedAt', 'answers'],
 ];
 
@@ -29,6 +30,7 @@ export async function loadFacts(db, premisesIds) {
     reports: await withItems(db, await from('reports').select(REPORT_COLUMNS).execute()),
     moves: (await from('correctionMoves').selectAll().execute()).map(toMove),
     decisions: await from('designationActs').selectAll().orderBy('number').execute(),
+    enrolments: await enrolmentsAt(db, premisesIds),
     sessions: await visitsAt(db, premisesIds, { withVoided: true }),
   };
   const grouped = Object.entries(facts).map(([kind, all]) => [kind, byPremises(premisesIds, all)]);

@@ -4,13 +4,14 @@ import { followsOn, standingAfterReport, standingOf } from '../../rules/premises
 import { unclosedCorrections } from '../corrections/rows.js';
 import { inBatches } from '../db/batches.js';
 import { extendCorrections, knownCorrections, replaceCorrections } from './corrections.js';
+import { updateEnrolments } from './enrolments.js';
 import { loadFacts } from './facts.js';
 
 const PREMISES_PER_BATCH = 200;
 
 const asStored = (value) => (typeof value === 'boolean' ? Number(value) : value);
 
-const toColumns = ({ corrections, ...standing }) =>
+const toColumns = ({ corrections, enrolments, ...standing }) =>
   Object.fromEntries(Object.entries(standing).map(([name, value]) => [name, asStored(value)]));
 
 const update = (trx, ids, columns) =>
@@ -29,8 +30,13 @@ async function replayBatch(trx, premisesIds, stamp) {
     const standing = standingOf(facts.get(row.id));
     const { corrections } = standing;
     const correctionsChanged = await replaceCorrections(trx, row, corrections, known.get(row.id));
+    const enrolmentsChanged = await updateEnrolments(
+      trx,
+      facts.get(row.id).enrolments,
+      standing.enrolments,
+    );
     const differing = Object.entries(toColumns(standing)).filter(([name, to]) => row[name] !== to);
-    const changed = correctionsChanged || differing.length > 0;
+    const changed = correctionsChanged || enrolmentsChanged || differing.length > 0;
     const changes = changed ? { ...Object.fromEntries(differing), ...stamp(row) } : {};
     const key = JSON.stringify(changes);
     if (changed) idsByChanges.set(key, [...(idsByChanges.get(key) ?? []), row.id]);

@@ -8,7 +8,7 @@ import { previewReply, previewVoid } from './preview.js';
 import { recentlyVoided, recentReply } from './recent.js';
 
 const forOfficers = (reply, body, role = 'officer') => ({
-  config: { role },
+  config: { role, consultants: true },
   schema: { params: idParams, reply, ...(body && { body }) },
 });
 

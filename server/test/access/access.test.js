@@ -27,11 +27,17 @@ async function others(server, row, g, owner) {
     (member) => member !== owner && (!mayUse(member) || row.scope === 'author'),
   );
   const temporary = ['a temporary password', await flagged({ mustChangePassword: 1 }), [403]];
+  const nextDoor = await g.addPremises();
+  const isForOfficials = !mayUse('operator') && !mayUse('consultant');
+  const consultant = isForOfficials
+    ? ["this premises' consultant", await g.addConsultant(g.premises), [403]]
+    : ['the consultant next door', await g.addConsultant(nextDoor.premises), [...unseen, 403]];
   return [
+    consultant,
     ['no token', server.anonymous, [401]],
     ['a disabled account', await flagged({ active: 0 }), [401]],
     ...(row.opensToTemporaryPassword ? [] : [temporary]),
-    ['the operator next door', (await g.addPremises()).operator, asOutsider('operator')],
+    ['the operator next door', nextDoor.operator, asOutsider('operator')],
     ...MEMBERS.map((member) => [
       `another government's ${member}`,
       foreign[member],
@@ -90,6 +96,7 @@ onEachEngine('who may call what', (server) => {
       const isPublic = row.allow.includes('anyone');
       for (const owner of allowedMembers(row)) {
         const g = await server.government({ premises: { name: 'Private Pantry' } });
+        if (owner === 'consultant') g.consultant = await g.addConsultant(g.premises);
         const call = await row.prepare(g, g[owner]);
         if (!isPublic) await checkRefusals(server, row, g, owner, call);
         const { status, body } = await sendAs(isPublic ? server.anonymous : g[owner], row, call);

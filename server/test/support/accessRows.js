@@ -1,6 +1,8 @@
 // Each file in ../access/rows lists the routes of one subject. A row has:
 //   route    method and path, as declared
-//   allow    'operator', 'officer' (leads too) or 'admin'; or 'anyone', who needs no token
+//   allow    'operator', 'officer' (leads too) or 'admin'; or 'anyone', who needs no token.
+//            With 'consultant', the premises' own consultant is tried too. A route for officers
+//            alone that lacks it must refuse every consultant
 //   scope    'premises': outsiders get a 404. 'author': so do colleagues.
 //            'list': it is about the caller's own things, and outsiders learn nothing from it
 //   prepare  (government, actor) => {url, body, headers}: a call that succeeds for that actor
@@ -19,6 +21,7 @@ const MEMBERS = {
   operator: ['operator'],
   officer: ['officer', 'lead'],
   admin: ['lead'],
+  consultant: ['consultant'],
 };
 
 /** Which of a test government's accounts may use the route. */

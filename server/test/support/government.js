@@ -3,6 +3,7 @@ import { hash } from '@node-rs/argon2';
 import { DEFAULT_TIME_ZONE } from '../../../rules/calendar.js';
 import { beginSignIn, signInReply } from '../../accounts/signIns.js';
 import { insertUser } from '../../accounts/users.js';
+import { enrolPremises } from '../../enrolments/enrol.js';
 import { createGovernment } from '../../governments/create.js';
 import { createPremises } from '../../premises/profile.js';
 import { asActor } from './actor.cjs';
@@ -64,7 +65,30 @@ export async function buildGovernment(app, options = {}) {
     return { premises, operator: await addUser({ ...account, premisesId: premises.id }) };
   }
 
+  function enrol(premises, { user: officer }) {
+    const premisesIds = premises.map(({ id }) => id);
+    const enrolment = { premisesIds, programme: 'organising', officerId: officer.id };
+    return db.transaction().execute((trx) => enrolPremises(trx, lead.user, enrolment));
+  }
+
+  /** A consultant, in charge of an enrolment at each of these premises. */
+  async function addConsultant(...premises) {
+    const consultant = await addOfficer({ displayName: 'Hired Consultant', isConsultant: true });
+    await enrol(premises, consultant);
+    return consultant;
+  }
+
   const officer = await addOfficer();
   const first = await addPremises(options.premises);
-  return { ...government, template, lead, officer, ...first, addOfficer, addPremises };
+  return {
+    ...government,
+    template,
+    lead,
+    officer,
+    ...first,
+    addOfficer,
+    addConsultant,
+    addPremises,
+    enrol,
+  };
 }

@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 
 // Columns that handlers read with the rest of a row, and that replies leave out on purpose.
-const INTERNAL_FIELDS = new Set(['replayedTo', 'lastReceivedAt', 'reportsReceived', 'searchKey']);
+const INTERNAL_FIELDS = new Set([
+  'replayedTo',
+  'lastReceivedAt',
+  'reportsReceived',
+  'searchKey',
+  'consultedIds',
+]);
 
 const parsed = (json) =>
   JSON.parse(json, (name, value) => (INTERNAL_FIELDS.has(name) ? undefined : value));

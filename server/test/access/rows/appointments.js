@@ -3,7 +3,7 @@ import { appointmentBody, inDays, makeAppointment } from '../../support/appointm
 export default [
   {
     route: 'GET /api/appointments',
-    allow: ['operator', 'officer'],
+    allow: ['operator', 'officer', 'consultant'],
     scope: 'list',
     async prepare(g) {
       await makeAppointment(g, { startsAt: '2099-03-10T01:00:00Z' });
@@ -12,19 +12,19 @@ export default [
   },
   {
     route: 'GET /api/appointments/:id',
-    allow: ['operator', 'officer'],
+    allow: ['operator', 'officer', 'consultant'],
     scope: 'premises',
     prepare: async (g) => ({ url: `/api/appointments/${(await makeAppointment(g)).id}` }),
   },
   {
     route: 'POST /api/appointments',
-    allow: ['officer'],
+    allow: ['officer', 'consultant'],
     scope: 'premises',
     prepare: async (g) => ({ url: '/api/appointments', body: appointmentBody(g) }),
   },
   {
     route: 'PATCH /api/appointments/:id',
-    allow: ['officer'],
+    allow: ['officer', 'consultant'],
     scope: 'premises',
     prepare: async (g) => ({
       url: `/api/appointments/${(await makeAppointment(g)).id}`,
@@ -33,7 +33,7 @@ export default [
   },
   {
     route: 'POST /api/appointments/:id/status',
-    allow: ['operator', 'officer'],
+    allow: ['operator', 'officer', 'consultant'],
     scope: 'premises',
     async prepare(g) {
       const { id, startsAt } = await makeAppointment(g);

@@ -4,7 +4,7 @@ import { makeReport } from '../../support/reports.js';
 
 const reading = (route, scope, urlOf) => ({
   route: `GET ${route}`,
-  allow: ['operator', 'officer'],
+  allow: ['operator', 'officer', 'consultant'],
   scope,
   prepare: async (g) => ({ url: urlOf(await recordSession(g)) }),
 });
@@ -22,7 +22,7 @@ export default [
   },
   {
     route: 'PUT /api/consulting-sessions/:id',
-    allow: ['officer'],
+    allow: ['officer', 'consultant'],
     scope: 'premises',
     prepare: async (g) => ({
       url: sessionUrl(randomUUID()),

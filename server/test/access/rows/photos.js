@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { plainPicture, uploadPhoto } from '../../support/pictures.js';
 
-const allow = ['operator', 'officer'];
+const allow = ['operator', 'officer', 'consultant'];
 
 async function ownPhoto(g, actor) {
   const id = randomUUID();

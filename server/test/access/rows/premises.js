@@ -2,11 +2,12 @@ import { newBizRegNo } from '../../support/government.js';
 import { makeReport } from '../../support/reports.js';
 
 const BOTH = ['operator', 'officer'];
+const STAFF = ['officer', 'consultant'];
 
 export default [
   {
     route: 'GET /api/premises',
-    allow: BOTH,
+    allow: ['operator', ...STAFF],
     scope: 'list',
     prepare: (g) => ({
       url: `/api/premises?q=${g.premises.bizRegNo}&view=due&designation=designated&consultingStatus=notStarted&limit=10`,
@@ -14,7 +15,7 @@ export default [
   },
   {
     route: 'GET /api/premises/:id',
-    allow: BOTH,
+    allow: ['operator', ...STAFF],
     scope: 'premises',
     prepare: (g) => ({ url: `/api/premises/${g.premises.id}` }),
   },
@@ -54,12 +55,14 @@ export default [
     scope: 'premises',
     prepare: (g) => ({ url: `/api/premises/${g.premises.id}/registration-number/leave` }),
   },
-  ...['/api/officers', '/api/neighbourhoods'].map((url) => ({
-    route: `GET ${url}`,
-    allow: ['officer'],
-    scope: 'list',
-    prepare: () => ({ url }),
-  })),
+  ...Object.entries({ '/api/officers': ['officer'], '/api/neighbourhoods': STAFF }).map(
+    ([url, allow]) => ({
+      route: `GET ${url}`,
+      allow,
+      scope: 'list',
+      prepare: () => ({ url }),
+    }),
+  ),
   {
     route: 'POST /api/admin/premises/:id/handover',
     allow: ['admin'],
@@ -80,13 +83,13 @@ export default [
   },
   {
     route: 'GET /api/premises/:id/findings',
-    allow: ['officer'],
+    allow: STAFF,
     scope: 'premises',
     prepare: (g) => ({ url: `/api/premises/${g.premises.id}/findings` }),
   },
   {
     route: 'GET /api/offline-day/premises',
-    allow: ['officer'],
+    allow: STAFF,
     scope: 'list',
     prepare: () => ({
       url: '/api/offline-day/premises?view=due&changedSince=2020-01-01T00:00:00Z',
@@ -94,7 +97,7 @@ export default [
   },
   {
     route: 'POST /api/offline-day/findings',
-    allow: ['officer'],
+    allow: STAFF,
     scope: 'list',
     async prepare(g) {
       await makeReport(g);

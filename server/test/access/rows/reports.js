@@ -1,6 +1,7 @@
+import { titleOf } from '../../../../rules/accounts/roles.js';
 import { makeReport, submission, submitPath } from '../../support/reports.js';
 
-const EVERYONE = ['operator', 'officer'];
+const EVERYONE = ['operator', 'officer', 'consultant'];
 
 export default [
   {
@@ -8,7 +9,8 @@ export default [
     allow: EVERYONE,
     scope: 'premises',
     async prepare(g, actor) {
-      const type = actor.user.role === 'operator' ? 'self' : 'followUp';
+      const type =
+        { operator: 'self', consultant: 'consulting' }[titleOf(actor.user)] ?? 'followUp';
       const extras = { B01: { note: 'One check has run out', correctBy: '2030-01-31' } };
       const body = submission(g, { type, basic: { B01: 'correction' }, extras, attendees: 'Cook' });
       return { url: submitPath(), body };
@@ -31,7 +33,7 @@ export default [
   },
   {
     route: 'GET /api/dashboard',
-    allow: ['officer'],
+    allow: ['officer', 'consultant'],
     scope: 'list',
     async prepare(g) {
       await makeReport(g, { general: 50 });

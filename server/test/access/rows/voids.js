@@ -5,24 +5,26 @@ import { REASON, voidRecord } from '../../support/voids.js';
 
 const body = { reason: REASON };
 
-const reportBy = (g, by) => makeReport(g, { by, type: 'followUp' });
+const reportBy = (g, by) => makeReport(g, { by, type: 'consulting' });
 
 const sessionBy = async (g, by) =>
   (await by.put(sessionUrl(randomUUID()), sessionBody(g.premises))).body;
 
-function row(route, make, { allow = ['officer'], voided, call } = {}) {
+function row(route, make, { allow = ['officer', 'consultant'], voided, call } = {}) {
   async function prepare(g, actor) {
     const record = await make(g, actor);
     if (voided) await voidRecord(g.lead, record);
-    return { url: route.split(' ')[1].replace(':id', record.id), ...(await call?.(g)) };
+    return { url: route.split(' ')[1].replace(':id', record.id), ...(await call?.(g, actor)) };
   }
   return { route, allow, scope: 'premises', prepare };
 }
 
 const withReason = () => ({ body });
-const toAnother = async (g) => ({
-  body: { id: randomUUID(), premisesId: (await g.addPremises()).premises.id },
-});
+const toAnother = async (g, actor) => {
+  const { premises } = await g.addPremises();
+  await g.enrol([premises], actor);
+  return { body: { id: randomUUID(), premisesId: premises.id } };
+};
 
 export default [
   row('POST /api/reports/:id/void', reportBy, { allow: ['admin'], call: withReason }),
@@ -36,7 +38,7 @@ export default [
   row('GET /api/consulting-sessions/:id/void-preview', sessionBy),
   {
     route: 'GET /api/voids',
-    allow: ['operator', 'officer'],
+    allow: ['operator', 'officer', 'consultant'],
     scope: 'list',
     async prepare(g) {
       await voidRecord(g.lead, await recordSession(g));
