@@ -17,7 +17,8 @@ test('with no signal, an officer finds a premises and sees what was wrong last t
   await type('Search premises', '123-45');
   await screen.findByText(/^No connection. This copy was saved/);
   await press(/김밥 천국/);
-  expect(await screen.findByText('Two health checks have lapsed')).toBeOnTheScreen();
+  // Among last time's findings, and as an open correction.
+  await waitFor(() => expect(screen.getAllByText('Two health checks have lapsed')).toHaveLength(2));
   expect(screen.getByRole('button', { name: 'Start follow-up evaluation' })).toBeOnTheScreen();
 });
 
