@@ -31,6 +31,10 @@ export const templateVersion = z.int(missingOr('invalidVersion')).min(1).max(1_0
 
 export const day = z.iso.date(missingOr('invalidDate')).refine(inKnownYears, 'invalidDate');
 
+export const month = z
+  .string('invalidMonth')
+  .refine((text) => day.safeParse(`${text}-01`).success, 'invalidMonth');
+
 /** Any ISO instant with a zone, as UTC with milliseconds, so that instants compare as text. */
 export const instant = z.iso
   .datetime({ offset: true, abort: true, ...missingOr('invalidTime') })

@@ -36,6 +36,7 @@ import premisesAdmin from './premises/adminRoutes.js';
 import register from './premises/registerRoutes.js';
 import premises from './premises/routes.js';
 import reports from './reports/routes.js';
+import visits from './visits/routes.js';
 import voids from './voids/routes.js';
 
 const SUBJECTS = [
@@ -59,6 +60,7 @@ const SUBJECTS = [
   history,
   voids,
   appointments,
+  visits,
   photos,
   deliveries,
   live,

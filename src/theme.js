@@ -55,6 +55,8 @@ export const shadow = {
 
 export const layout = {
   breakpoint: 700,
+  detailBreakpoint: 1100,
+  detailWidth: 340,
   maxWidth: 1120,
   narrowWidth: 720,
   dialogWidth: 480,

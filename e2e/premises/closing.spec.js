@@ -52,8 +52,7 @@ test('an owner’s registration number that is taken goes to the officers', asyn
   await expect(shown(page, /the office has been told/)).toBeVisible();
 
   const office = await openDevice(g.officer);
-  await button(office, 'Settle').click();
-  await shown(office, 'Sample Kitchen').click();
+  await shown(office, 'Registration number to settle').click();
   await expect(button(office, 'Open Holder')).toBeVisible();
   await screenshot(office, 'number-claim');
 

@@ -63,6 +63,7 @@ test("acceptance 5: a new report appears in the officer's open list", async ({
   await submitThroughWizard(page, government, { general: 76, bonus: 6 });
 
   await desk.getByRole('button', { name: /Sample Kitchen.*82.*Eligible/ }).click();
+  await desk.getByRole('button', { name: 'Open the report' }).click();
   await expect(heading(desk, 'Total 82 out of 100')).toBeVisible();
 });
 

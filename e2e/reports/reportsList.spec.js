@@ -2,10 +2,10 @@ import { makeReport } from '../../server/test/support/reports.js';
 import { expectFitsLargeText } from '../support/largeText.js';
 import { DESKTOP, expect, expectAccessible, screenshot, signIn, test } from '../support/test.js';
 
-const cards = (page) => page.getByRole('main').getByRole('button', { name: /Total/ });
 const totalsOn = async (page) => {
-  const texts = await cards(page).allTextContents();
-  return texts.map((text) => Number(text.match(/Total([\d.]+)/)[1])).sort();
+  const rows = page.getByRole('main').getByRole('button', { name: /(Eligible|Ineligible)$/ });
+  const texts = await rows.allInnerTexts();
+  return texts.map((text) => Number(text.match(/^[\d.]+$/m)[0])).sort();
 };
 const expectTotals = (page, totals) => expect.poll(() => totalsOn(page)).toEqual(totals);
 
@@ -25,7 +25,7 @@ test('an officer filters reports, and the address keeps the filters', async ({
   await page.setViewportSize(DESKTOP);
   await signIn(page, government.officer, '/reports');
   await expectTotals(page, [60, 70, 90]);
-  await expect(page.getByRole('heading', { name: /^Sat, 2 Mar 2024/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^2 Mar 2024 00:01/ })).toBeVisible();
   await screenshot(page, 'reports');
   await expectAccessible(page);
 

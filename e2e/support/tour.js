@@ -48,6 +48,7 @@ const operatorScreens = ({ noodles }) => [
 const officerScreens = ({ noodles, grill }) => [
   screen('dashboard', 'OfficerDashboard', '/dashboard'),
   screen('premises-list', 'PremisesList', '/premises'),
+  screen('plan-visits', 'PlanVisits', '/visits/plan'),
   screen('consulting-list', 'ConsultingList', '/consulting'),
   ...sharedScreens(noodles),
   screen('failed-report', 'Report', `/reports/${grill.reportIds.at(-1)}`),

@@ -25,12 +25,14 @@ export function inBatches(premisesList) {
 }
 
 /** Splits premises into those that an officer may well visit, likeliest first, and the others. */
-export function splitByNeed(premisesList, { openedIds, lines }) {
-  const opened = new Set(openedIds);
+export function splitByNeed(premisesList, { openedIds, plannedIds = [], lines }) {
+  const opened = new Set([...plannedIds, ...openedIds]);
   const [planned, due, others] = [[], [], []];
   for (const premises of premisesList) {
     if (premises.nextAppointment || opened.has(premises.id)) planned.push(premises);
-    else (dueReasons(premises, lines).length > 0 ? due : others).push(premises);
+    else if (premises.correctionsToVerify > 0 || dueReasons(premises, lines).length > 0)
+      due.push(premises);
+    else others.push(premises);
   }
   return { needed: [...planned, ...due], others };
 }

@@ -100,6 +100,12 @@ export const EVENTS = {
     }
   },
 
+  plan: (scene, { day }) =>
+    scene.officer.post('/api/planned-visits', {
+      premisesIds: [scene.premisesId],
+      date: dayAt(scene, day),
+    }),
+
   designate: (scene, { fromDay, untilDay }) =>
     scene.officer.put(`/api/premises/${scene.premisesId}/designation`, {
       designation: 'designated',

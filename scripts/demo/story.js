@@ -10,6 +10,7 @@ const session = (day, programme, step, details) => ({
   ...details,
 });
 const visit = (day, time, programme, ...moves) => ({ event: 'visit', day, time, programme, moves });
+const plan = (day) => ({ event: 'plan', day });
 const designate = (fromDay, untilDay) => ({ event: 'designate', fromDay, untilDay });
 const correct = (itemCode, ...moves) => ({ event: 'correct', itemCode, moves });
 
@@ -58,12 +59,14 @@ export const STORY = {
     report(-400, 'followUp', { lost: WELL_KEPT, bonus: ['C01', 'C02', 'C05'] }),
     report(-12, 'self', { lost: WELL_KEPT, bonus: ['C01', 'C02', 'C03', 'C05'] }),
     visit(1, '09:30', 'designation', 'confirmed'),
+    plan(0),
   ],
   dumplings: [
     report(-25, 'consulting', { basic: { B09: 'correction' }, lost: IMPROVING, due: { G14: -4 } }),
     session(-25, 'foodPoisoning', 'diagnosis', { linksReport: true, read: true }),
     session(-9, 'foodPoisoning', 'improvement'),
     visit(2, '12:00', 'foodPoisoning', 'rescheduleRequested'),
+    plan(0),
   ],
   soup: [
     designate(-745, -16),
@@ -71,6 +74,7 @@ export const STORY = {
     correct('G14', 'fixed', 'verified'),
     session(-60, 'organising', 'diagnosis', { read: true }),
     session(-45, 'organising', 'recheck', { final: true, read: true }),
+    plan(2),
   ],
   seafood: [
     designate(-500, 229),

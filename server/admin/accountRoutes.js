@@ -7,13 +7,14 @@ import { newTemporaryPassword } from '../accounts/passwords.js';
 import { credentialsReply, managedAccountReply } from '../accounts/replies.js';
 import { listSecurityLog } from '../accounts/securityLog.js';
 import { pageQuery } from '../http/paging.js';
-import { pageOf } from '../http/replies.js';
+import { each, number, object, pageOf } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
 import { findAccount, listAccounts } from './accountList.js';
 import { createOfficer, editAccount, resetPassword } from './accounts.js';
 import { listAuditLog } from './auditLog.js';
 import { issueAccount, withAccountId } from './issue.js';
 import { auditEntryReply, securityEventReply } from './replies.js';
+import { WORK_KINDS, workloadOf } from './takeover.js';
 
 const forLeads = (schema) => ({ config: { role: 'admin' }, schema });
 
@@ -33,8 +34,11 @@ const accountsList = forLeads({
 const oneAccount = forLeads({ params: idParams, reply: managedAccountReply });
 const accountChange = forLeads({
   ...oneAccount.schema,
-  body: officerSchema.extend({ active: z.boolean(), revision: field.revision }).partial(),
+  body: officerSchema
+    .extend({ active: z.boolean(), successorId: field.recordId, revision: field.revision })
+    .partial(),
 });
+const workload = forLeads({ params: idParams, reply: object(each(number, ...WORK_KINDS)) });
 const passwordReset = forLeads({ params: idParams, reply: credentialsReply });
 const auditLog = forLeads({ querystring: pageQuery, reply: pageOf(auditEntryReply) });
 const securityLog = forLeads({
@@ -61,9 +65,16 @@ export default async function accountAdminRoutes(app) {
     findAccount(db, user, params.id),
   );
 
+  app.get('/api/admin/users/:id/workload', workload, async ({ user, params }) =>
+    workloadOf(db, await findAccount(db, user, params.id)),
+  );
+
   app.patch('/api/admin/users/:id', accountChange, async (request) => {
     const account = await changeAccount(editAccount, request, request.body);
     if (account.role === 'officer') app.announce('accounts', { localGovId: account.localGovId });
+    for (const subject of request.body.successorId ? ['premises', 'enrolments'] : []) {
+      app.announce(subject, { localGovId: account.localGovId });
+    }
     return account;
   });
 

@@ -9,6 +9,7 @@ import { badInput, conflict } from '../http/errors.js';
 import { refuseClosed } from '../premises/open.js';
 import { findAccount } from './accountList.js';
 import { logAction } from './auditLog.js';
+import { takeOver } from './takeover.js';
 
 async function lockAccount(trx, actor, id) {
   const user = trx.selectFrom('users').select('id').where('id', '=', id);
@@ -64,8 +65,11 @@ function actionsBetween(before, after) {
     .map((name) => actions[name]);
 }
 
-/** Changes `active`, or an officer's `displayName`, `isAdmin` or `isConsultant`. */
-export async function editAccount(trx, actor, id, { revision, ...changes }) {
+/**
+ * Changes `active`, or an officer's `displayName`, `isAdmin` or `isConsultant`. A disabled officer's
+ * work goes to `successorId`.
+ */
+export async function editAccount(trx, actor, id, { revision, successorId, ...changes }) {
   await lockGovernment(trx, actor.localGovId);
   const before = await lockAccount(trx, actor, id);
   const after = { ...before, ...changes };
@@ -84,6 +88,9 @@ export async function editAccount(trx, actor, id, { revision, ...changes }) {
   if (leads(before) && !leads(after)) await requireAnotherLead(trx, before);
   // Sign-ins stay while it is disabled, so that a refresh can say why. None comes back to life.
   if (after.active && !before.active) await endSignInsOf(trx, id);
+  if (successorId && before.active && !after.active && !before.premisesId) {
+    await takeOver(trx, actor, before, successorId);
+  }
   for (const action of actionsBetween(before, after)) await logAction(trx, actor, ...action);
   return updateAccount(trx, actor, id, {
     ...{ active: Number(after.active), isAdmin: Number(after.isAdmin) },

@@ -15,10 +15,7 @@ import { createAppointment, editAppointment, moveAppointment } from './write.js'
 
 const listQuery = pageQuery.extend({
   premisesId: field.recordId.optional(),
-  month: z
-    .string('invalidMonth')
-    .refine((month) => field.day.safeParse(`${month}-01`).success, 'invalidMonth')
-    .optional(),
+  month: field.month.optional(),
   upcoming: z.stringbool('invalidChoice').optional(),
   past: z.stringbool('invalidChoice').optional(),
 });

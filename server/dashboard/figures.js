@@ -4,6 +4,7 @@ import { atOpenPremises } from '../premises/open.js';
 import { presentPremisesList } from '../premises/present.js';
 import { countPremises, premisesPage } from '../premises/search.js';
 import { notVoided } from '../voids/visibility.js';
+import { withIneligibility } from './ineligibility.js';
 
 const AVERAGE_DAYS = 90;
 const INELIGIBLE_LIMIT = 100;
@@ -41,7 +42,7 @@ async function recentAverage(db, user) {
   return { averageTotal: average, reportCount: count, averageDays: AVERAGE_DAYS, averageFrom };
 }
 
-/** `ineligible` holds the first of the `ineligibleCount` premises; the premises list has them all. */
+/** `ineligible` holds the worst of the `ineligibleCount` premises; the premises list has them all. */
 export async function dashboardFigures(db, user) {
   const [{ inProgress, completed, ...counts }, average, ineligible] = await Promise.all([
     countAll(db, user),
@@ -53,6 +54,6 @@ export async function dashboardFigures(db, user) {
     ...counts,
     consultingStatus: { notStarted, inProgress, completed },
     ...average,
-    ineligible: await presentPremisesList(db, user, ineligible.items),
+    ineligible: await withIneligibility(db, await presentPremisesList(db, user, ineligible.items)),
   };
 }

@@ -6,6 +6,7 @@ import { nextRevisions } from '../db/revisions.js';
 import { updateEach } from '../db/updateEach.js';
 import { withdrawEnrolments } from '../enrolments/closing.js';
 import { badInput, conflict } from '../http/errors.js';
+import { cancelPlansAt } from '../visits/write.js';
 import { ownersOf } from './lineage.js';
 import { refuseTakenNumbers } from './profile.js';
 
@@ -13,6 +14,7 @@ import { refuseTakenNumbers } from './profile.js';
 const ENDINGS = {
   appointments: cancelAppointments,
   enrolments: withdrawEnrolments,
+  'planned-visits': cancelPlansAt,
 };
 
 export function refuseFutureDay(user, field, day) {
@@ -70,5 +72,7 @@ export async function reopenPremises(trx, user, premises) {
 /** After the commit: signs the accounts' devices out, and has what ended fetched again. */
 export function announceClosings(app, { localGovId }, pausedUserIds) {
   for (const userId of pausedUserIds) app.recheckSockets(userId);
-  for (const subject of Object.keys(ENDINGS)) app.announce(subject, { localGovId });
+  for (const subject of Object.keys(ENDINGS)) {
+    app.announce(subject, { localGovId, officialsOnly: subject === 'planned-visits' });
+  }
 }

@@ -41,6 +41,7 @@ const listQuery = pageQuery.extend({
   consultingStatus: field.choice(CONSULTING_STATUSES).optional(),
   neighbourhood: field.freeText(NAME_LIMIT).optional(),
   officerId: field.recordId.optional(),
+  forOfficer: field.recordId.optional(),
   closed: z.stringbool('invalidChoice').optional(),
   numberClaimed: z.stringbool('invalidChoice').optional(),
 });

@@ -1,5 +1,6 @@
 // The SQL twin of rules/premises/views.js, which filters a device's cache.
 import { sql } from 'kysely';
+import { dayInZone } from '../../rules/calendar.js';
 import { searchFor } from '../../rules/premises/search.js';
 import { dueLines, EXACT_FILTERS } from '../../rules/premises/views.js';
 import { inScope } from '../access.js';
@@ -9,6 +10,7 @@ import { unionOf } from '../db/unionOf.js';
 import { fetchPage } from '../http/paging.js';
 import { isClosed, isOpen } from './open.js';
 import { meets, rankBy } from './searchSql.js';
+import { URGENCY } from './urgency.js';
 
 const ORDER = ['premises.searchKey', 'premises.id'];
 
@@ -19,6 +21,7 @@ function isDue(eb, user) {
   const { today, followUpSince, endingBy } = dueLines(Date.now(), user.government.timeZone);
   const isDesignated = eb('designation', '=', sql.lit('designated'));
   const needsVisit = eb.or([
+    eb('officerEligible', '=', ZERO),
     eb('validUntil', '<=', endingBy),
     eb('lastFollowUpAt', 'is', null),
     eb('lastFollowUpAt', '<', followUpSince),
@@ -32,6 +35,13 @@ function isDue(eb, user) {
 
 const IN_VIEW = {
   due: isDue,
+  overdue: (eb, user) =>
+    isDue(eb, user).and(
+      'earliestCorrectionDue',
+      '<',
+      dayInZone(Date.now(), user.government.timeZone),
+    ),
+  toDecide: (eb) => eb('decisionAwaited', '=', sql.lit(1)),
   toVerify: (eb) => eb('correctionsToVerify', '>', ZERO),
   ineligible: (eb) => eb('lastEligible', '=', ZERO).or('officerEligible', '=', ZERO),
 };
@@ -51,13 +61,19 @@ function sources(db, user, { view, changedSince }) {
 
 /** Selects of the keys of the user's premises that pass the filters. */
 function matchingKeys(db, user, filters) {
-  const { search, view, closed, changedSince, numberClaimed } = filters;
+  const { search, view, closed, changedSince, numberClaimed, forOfficer } = filters;
   return sources(db, user, filters).map((source) => {
     let query = source;
     if (search) query = query.where(meets(db, search.conditions));
     if (IN_VIEW[view]) query = query.where((eb) => IN_VIEW[view](eb, user));
     for (const name of EXACT_FILTERS) {
       if (filters[name]) query = query.where(`premises.${name}`, '=', filters[name]);
+    }
+    // What is in no one's charge is everyone's, so that nothing waits unseen.
+    if (forOfficer) {
+      query = query.where((eb) =>
+        eb('premises.officerId', '=', forOfficer).or('premises.officerId', 'is', null),
+      );
     }
     if (numberClaimed) query = query.where('claimedBizRegNo', 'is not', null);
     // Among the changes are the closings, by which a device learns to drop a premises.
@@ -72,8 +88,14 @@ export const countPremises = (db, user, filters) =>
     .selectFrom(unionOf(db, matchingKeys(db, user, filters)).as('matching'))
     .select((eb) => eb.fn.countAll().as('total'));
 
+/** A select of those that pass the filters, with no columns chosen yet. */
+export const matchingPremises = (db, user, filters) =>
+  db
+    .selectFrom(unionOf(db, matchingKeys(db, user, filters)).as('matching'))
+    .innerJoin('premises', 'premises.id', 'matching.id');
+
 /** A page of rows by name. Its keys are found first, which an index can do alone. */
-export function premisesPage(db, user, { cursor, limit, ...filters }) {
+function pageByName(db, user, { cursor, limit, ...filters }) {
   const rows = (paged) => {
     const keys = unionOf(db, matchingKeys(db, user, filters).map(paged));
     const ids = db.selectFrom(keys.as('keys')).select('keys.id');
@@ -82,10 +104,9 @@ export function premisesPage(db, user, { cursor, limit, ...filters }) {
   return fetchPage(rows, { by: ORDER, cursor, limit });
 }
 
-/** A page of rows, the best matches first. */
-async function matchesPage(db, user, { cursor, limit, ...filters }) {
-  const rank = rankBy(db, filters.search.ranking).as('rank');
-  const ranked = matchingKeys(db, user, filters).map((keys) => keys.select(rank));
+/** A page of rows, the least `rank` first. */
+async function pageByRank(db, user, { cursor, limit, ...filters }, rank) {
+  const ranked = matchingKeys(db, user, filters).map((keys) => keys.select(rank.as('rank')));
   const page = await byIndex(db, (reader) => {
     const matches = reader.selectFrom(unionOf(db, ranked).as('matches')).selectAll();
     return fetchPage(matches, { by: ['rank', 'searchKey', 'id'], cursor, limit });
@@ -97,13 +118,19 @@ async function matchesPage(db, user, { cursor, limit, ...filters }) {
   return { ...page, items: ids.map((id) => byId.get(id)) };
 }
 
+/** A page of rows: a search's best matches first, or else in the view's order. */
+export function premisesPage(db, user, query) {
+  const rank = query.search ? rankBy(db, query.search.ranking) : URGENCY[query.view]?.(user);
+  return rank ? pageByRank(db, user, query, rank) : pageByName(db, user, query);
+}
+
 /**
  * The first page also has the `total`, but for a search that fills it: counting its matches would
  * read every key a second time.
  */
 export async function searchPremises(db, user, { q = '', ...filters }) {
   const query = { ...filters, search: searchFor(q) };
-  const page = await (query.search ? matchesPage : premisesPage)(db, user, query);
+  const page = await premisesPage(db, user, query);
   if (query.cursor || (page.nextCursor && query.search)) return page;
   if (!page.nextCursor) return { ...page, total: page.items.length };
   return { ...page, ...(await countPremises(db, user, query).executeTakeFirstOrThrow()) };

@@ -12,4 +12,8 @@ export const serverStatus = { queryKey: ['admin', 'server'], path: '/api/admin/s
 export const auditLog = { queryKey: ['admin', 'log'], path: '/api/admin/log' };
 export const securityLog = { queryKey: ['admin', 'securityLog'], path: '/api/admin/security-log' };
 export const accountById = (id) => ({ queryKey: ['admin', 'account', id], path: userPath(id) });
+export const workloadOf = (id) => ({
+  queryKey: ['admin', 'workload', id],
+  path: `${userPath(id)}/workload`,
+});
 export const government = { queryKey: ['admin', 'government'], path: '/api/admin/government' };

@@ -1,1 +1,3 @@
 export const dashboard = { queryKey: ['dashboard'], path: '/api/dashboard' };
+
+export const today = { queryKey: ['dashboard', 'today'], path: '/api/today' };

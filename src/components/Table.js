@@ -1,6 +1,6 @@
 import { isValidElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, layout, radius, spacing } from '../theme';
+import { colors, layout, radius, spacing, tones } from '../theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
@@ -43,14 +43,18 @@ export function TableHeader({ columns, inTable }) {
   );
 }
 
-export function TableRow({ columns, row, onPress, inTable }) {
+export function TableRow({ columns, row, onPress, isChosen, inTable }) {
   const cells = columns.map((column) => (
     <Cell key={column.key} column={column} role={inTable ? 'cell' : undefined}>
       {column.render ? column.render(row) : row[column.key]}
     </Cell>
   ));
   return onPress ? (
-    <Touchable onPress={() => onPress(row)} style={styles.row}>
+    <Touchable
+      aria-current={isChosen || undefined}
+      onPress={() => onPress(row)}
+      style={[styles.row, isChosen && styles.chosen]}
+    >
       {cells}
     </Touchable>
   ) : (
@@ -78,5 +82,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  chosen: { backgroundColor: tones.action.wash },
   cell: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.sm + 2 },
 });

@@ -21,6 +21,10 @@ export const useServerStatus = () =>
 
 export const useAccount = (id) => useQuery(queryOf(admin.accountById(id)));
 
+/** How many premises, plans and appointments an officer has in hand. Never an old count. */
+export const useWorkload = (id) =>
+  useQuery(queryOf({ ...admin.workloadOf(id), gcTime: 0, meta: { persist: false } }));
+
 /** The log of changes or, given a `kind` of SECURITY_EVENTS, of those. */
 export const useAdminLog = (kind) =>
   usePagedQuery(

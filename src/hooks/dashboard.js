@@ -1,4 +1,6 @@
-import { dashboard } from '../api/dashboard';
+import { dashboard, today } from '../api/dashboard';
 import { usePolledQuery } from './queries';
 
 export const useDashboard = () => usePolledQuery(dashboard);
+
+export const useToday = () => usePolledQuery(today);

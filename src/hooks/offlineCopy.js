@@ -1,8 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
+import { isOfficial } from '../../rules/accounts/roles.js';
 import { photoIdsOf } from '../../rules/assessments/answers.js';
 import { RECENTLY_OPENED_LIMIT } from '../../rules/premises/offlineDay.js';
 import { dueLines } from '../../rules/premises/views.js';
+import { inOrderOfVisits } from '../../rules/visits/agenda.js';
 import { api, serverNow } from '../api/client';
 import { PREPARED_PHOTOS_KEY } from '../api/photos';
 import { OFFLINE_COPY_KEY, offlineFindingsKey, PREMISES_DETAILS_KEY } from '../api/premises';
@@ -14,6 +16,7 @@ import { templateQuery } from './checklists';
 import { programmesQuery } from './consulting';
 import { cacheThumbnails } from './photos';
 import { queryClient } from './queryClient';
+import { currentVisitsQuery } from './visits';
 
 const byUser = new Map();
 
@@ -54,7 +57,7 @@ export function useOfflineFindings(premisesId) {
 
 const FRESH_MS = 60_000;
 const REFRESH_MS = 5 * 60_000;
-const VISITS_PREPARED = 12;
+const VISITS_PREPARED = 20;
 const VISIT_FRESH_MS = 60 * 60_000;
 
 const recentlyOpened = () =>
@@ -67,12 +70,13 @@ const recentlyOpened = () =>
     .map(({ state }) => state.data);
 
 /** Last time's photos and recommendations, which cost a request each, for the next visits only. */
-async function prepareVisits(offline, copy) {
-  const startOf = (premises) => Date.parse(premises.nextAppointment.startsAt);
-  const scheduled = copy.premises.filter((premises) => premises.nextAppointment);
-  const soonest = scheduled.sort((one, other) => startOf(one) - startOf(other));
+async function prepareVisits(offline, copy, ownPlans, timeZone) {
+  const booked = copy.premises
+    .filter((premises) => premises.nextAppointment)
+    .map(({ id, nextAppointment }) => ({ ...nextAppointment, premisesId: id }));
+  const soonest = inOrderOfVisits(ownPlans, booked, timeZone).map(({ premisesId }) => premisesId);
   const prepared = [];
-  for (const { id } of soonest.slice(0, VISITS_PREPARED)) {
+  for (const id of [...new Set(soonest)].slice(0, VISITS_PREPARED)) {
     await queryClient.prefetchQuery({ ...programmesQuery(id), staleTime: VISIT_FRESH_MS });
     const findings = await offline.readFindings(id);
     const photoIds = photoIdsOf(findings?.officer?.answers ?? []);
@@ -88,15 +92,23 @@ const refreshOfflineCopy = oneAtATime(async () => {
   if (!user) return null;
   const offline = offlineCopyOf(user.id);
   const lines = dueLines(serverNow(), user.government.timeZone);
+  // First, since with no connection nothing below gets any further.
+  await offline.restore();
+  const visits = isOfficial(user)
+    ? await queryClient.fetchQuery({ ...currentVisitsQuery, staleTime: 0 })
+    : [];
+  const plans = visits.filter(({ status }) => status === 'planned');
+  const plannedIds = plans.map(({ premisesId }) => premisesId);
   const [copy] = await Promise.all([
-    offline.refresh({ opened: recentlyOpened(), lines }),
+    offline.refresh({ opened: recentlyOpened(), plannedIds, lines }),
     queryClient.fetchQuery({ ...templateQuery('current'), staleTime: FRESH_MS }),
   ]);
   // An earlier finding is read against the checklist that it was made with.
   const versions = new Set(Object.values(copy.findings).flatMap((one) => one.versions));
   await Promise.all([...versions].map((version) => queryClient.fetchQuery(templateQuery(version))));
-  await prepareVisits(offline, copy);
-  return copy.savedAt;
+  const ownPlans = plans.filter(({ officerId }) => officerId === user.id);
+  await prepareVisits(offline, copy, ownPlans, user.government.timeZone);
+  return { plannedIds };
 });
 
 /** Keeps what an officer needs for a day with no signal on the device. Gives the refresh's query. */
@@ -111,6 +123,11 @@ export function useOfflineCopyRefresh() {
     meta: { persist: false },
   });
 }
+
+/** Whether a visit has been planned since the copy's last `refresh`. */
+export const isBehindPlans = ({ data }, plans = []) =>
+  Boolean(data) &&
+  plans.some((one) => one.status === 'planned' && !data.plannedIds.includes(one.premisesId));
 
 /** Whether a list that the server has sent since shows a premises otherwise than the copy does. */
 export function isBehindList(copy, { items, dataUpdatedAt }) {

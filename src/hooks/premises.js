@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { startOfDay } from '../../rules/calendar.js';
 import { bestMatches, searchFor } from '../../rules/premises/search.js';
-import { dueLines, passesFilters } from '../../rules/premises/views.js';
+import { dueLines, inOrderOfView, passesFilters } from '../../rules/premises/views.js';
 import { api } from '../api/client';
 import { findingsAt, premisesById, premisesList } from '../api/premises';
 import { useUser } from '../stores/session';
@@ -41,9 +41,10 @@ export function usePremisesList({ search = '', ...filters }) {
   // The copy holds no closed premises.
   const source = answered || filters.closed ? null : copy?.premises;
 
-  const items =
-    source &&
-    bestMatches(source, searchFor(term)).filter((one) => passesFilters(one, filters, lines));
+  const wanted = searchFor(term);
+  const found =
+    source && bestMatches(source, wanted).filter((one) => passesFilters(one, filters, lines));
+  const items = found && !wanted ? inOrderOfView(found, filters.view, lines) : found;
 
   if (!items) return { ...query, term, total: query.data?.pages[0].total };
   const fromCopy = { items, data: items, total: items.length, dataUpdatedAt: copy.savedAt };

@@ -5,7 +5,8 @@ import { queryClient } from './queryClient';
 const FOLLOWS = {
   reports: ['premises', 'corrections', 'history', 'dashboard', 'consulting-sessions', 'drafts'],
   'consulting-sessions': ['premises', 'history', 'dashboard', 'appointments'],
-  appointments: ['premises'],
+  appointments: ['premises', 'dashboard'],
+  'planned-visits': [],
   corrections: ['premises', 'reports', 'dashboard'],
   premises: ['dashboard', 'admin', 'accounts', 'appointments'],
   // Its time zone decides what is due, and which day or month a record falls in.
@@ -23,9 +24,11 @@ const isFirstFetch = ({ state }) => state.data === undefined && state.fetchStatu
 /** Marks each subject's queries stale, and all that follow from them. Those in use refetch once. */
 export async function refreshAfter(...changed) {
   const stale = new Set(changed.flatMap((subject) => [subject, ...(FOLLOWS[subject] ?? [])]));
+  // A plan shows its premises, and ends by its reports.
+  if (stale.has('premises')) stale.add('planned-visits');
   const predicate = ({ queryKey }) => stale.has(queryKey[0]);
   // Not waited for: no screen shows it while the server answers.
-  if (stale.has('premises')) queryClient.invalidateQueries({ queryKey: OFFLINE_COPY_KEY });
+  if (stale.has('planned-visits')) queryClient.invalidateQueries({ queryKey: OFFLINE_COPY_KEY });
   // react-query lets a first fetch run on, though its reply may be from before the change.
   const overtaken = queryClient.getQueryCache().findAll({ predicate }).filter(isFirstFetch);
   await queryClient.invalidateQueries({ predicate });

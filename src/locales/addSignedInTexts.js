@@ -18,6 +18,7 @@ const NAMESPACES = {
   photos: { en: require('./en/photos.json'), ko: require('./ko/photos.json') },
   premises: { en: require('./en/premises.json'), ko: require('./ko/premises.json') },
   reports: { en: require('./en/reports.json'), ko: require('./ko/reports.json') },
+  visits: { en: require('./en/visits.json'), ko: require('./ko/visits.json') },
   voids: { en: require('./en/voids.json'), ko: require('./ko/voids.json') },
 };
 

@@ -1,3 +1,5 @@
+import { isOfficial } from '../../rules/accounts/roles.js';
+
 // Each screen's code first runs when it is opened, so that Home does not wait for the others.
 const route = (path, load) => ({ path, getComponent: () => load().default });
 
@@ -15,6 +17,10 @@ const OFFICER_ROUTES = {
   ConsultingEdit: route('consulting/:id/edit', () =>
     require('../screens/consulting/ConsultingEditScreen'),
   ),
+};
+
+const OFFICIAL_ROUTES = {
+  PlanVisits: route('visits/plan', () => require('../screens/visits/PlanVisitsScreen')),
 };
 
 const ADMIN_ROUTES = {
@@ -75,6 +81,7 @@ const SHARED_ROUTES = {
 /** The routes that this user may open, by name. */
 export const routesFor = (user) => ({
   ...(user.role === 'operator' ? OPERATOR_ROUTES : OFFICER_ROUTES),
+  ...(isOfficial(user) && OFFICIAL_ROUTES),
   ...(user.isAdmin && ADMIN_ROUTES),
   ...SHARED_ROUTES,
 });

@@ -7,7 +7,11 @@ import storedRecord from '../platform/storedRecord';
 const storage = storedRecord('settings', AsyncStorage);
 
 /** This device's choices. With no `language`, the app follows the device. */
-export const useSettings = create(() => ({ language: null, unlockUserId: null }));
+export const useSettings = create(() => ({
+  language: null,
+  unlockUserId: null,
+  everyonesDayFor: null,
+}));
 
 function applyLanguage() {
   const language = useSettings.getState().language ?? deviceLanguage();

@@ -6,7 +6,12 @@ import { sql } from 'kysely';
 import { addDays } from '../../../rules/calendar.js';
 import { bestMatches, searchFor } from '../../../rules/premises/search.js';
 import { searchKeyOf } from '../../../rules/premises/searchKey.js';
-import { dueLines, passesFilters, PREMISES_VIEWS } from '../../../rules/premises/views.js';
+import {
+  dueLines,
+  inOrderOfView,
+  passesFilters,
+  PREMISES_VIEWS,
+} from '../../../rules/premises/views.js';
 import { CONSULTING_STATUSES, DESIGNATIONS } from '../../../rules/vocabulary.js';
 import { countPremises, searchPremises } from '../../premises/search.js';
 import { inDays } from '../support/appointments.js';
@@ -33,6 +38,10 @@ const anyPremises = (lines) =>
     correctionsToVerify: fc.nat(2),
     lastEligible: oneOf([null, 0, 1]),
     officerEligible: oneOf([null, 0, 1]),
+    lastTotal: oneOf([9.5, 79.5, 100]),
+    officerTotal: oneOf([null, 0, 9.5, 80, 100]),
+    officerSubmittedAt: oneOf([null, inDays(-400), inDays(-1)]),
+    decisionAwaited: oneOf([0, 1]),
     changedAt: oneOf(CHANGES),
     visits: fc.array(fc.tuple(oneOf([-3, 1, 2]), oneOf(['confirmed', 'cancelled'])), {
       maxLength: 4,
@@ -110,7 +119,10 @@ onEachEngine('lists of random premises', (server) => {
     const own = all.filter(({ id }) => id === g.premises.id);
     async function agrees({ user }, visible, query) {
       const passing = visible.filter((premises) => passes(premises, query, lines));
-      const expected = bestMatches(passing, searchFor(query.q ?? ''));
+      const search = searchFor(query.q ?? '');
+      const expected = search
+        ? bestMatches(passing, search)
+        : inOrderOfView(passing, query.view, lines);
       let page = await searchPremises(server.db, user, query);
       assert.equal(page.total, query.q && page.nextCursor ? undefined : expected.length);
       const found = [...page.items];
@@ -155,7 +167,10 @@ onEachEngine('lists of random premises', (server) => {
       const { length } = matching({ consultingStatus });
       assert.equal(figures.consultingStatus[consultingStatus], length, consultingStatus);
     }
-    assert.deepEqual(idsOf(figures.ineligible), idsOf(matching({ view: 'ineligible' })));
+    assert.deepEqual(
+      idsOf(figures.ineligible),
+      idsOf(inOrderOfView(matching({ view: 'ineligible' }), 'ineligible')),
+    );
     assert.ok(figures.ineligible.every((premises) => !('searchKey' in premises)));
   });
 });
@@ -164,7 +179,13 @@ test("each view's condition still matches its index", async (t) => {
   const { db, government, close } = await openServer();
   t.after(close);
   const { user } = (await government()).officer;
-  const indexes = { due: '(MaybeDue|Counted)', toVerify: 'ToVerify', ineligible: 'Ineligible' };
+  const indexes = {
+    due: '(MaybeDue|Counted)',
+    overdue: 'MaybeDue',
+    toVerify: 'ToVerify',
+    toDecide: 'ToDecide',
+    ineligible: 'Ineligible',
+  };
   for (const [view, index] of Object.entries(indexes)) {
     const plan = await countPremises(db, user, { view }).explain(undefined, sql`query plan`);
     assert.match(JSON.stringify(plan), new RegExp(`COVERING INDEX premises${index}`));

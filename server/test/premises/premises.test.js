@@ -3,7 +3,12 @@ import { test } from 'node:test';
 import { addDays, dayInZone } from '../../../rules/calendar.js';
 import { awaitsDecision } from '../../../rules/designation/decisions.js';
 import { unpackRows } from '../../../rules/premises/offlineDay.js';
-import { dueLines, passesFilters, PREMISES_VIEWS } from '../../../rules/premises/views.js';
+import {
+  dueLines,
+  inOrderOfView,
+  passesFilters,
+  PREMISES_VIEWS,
+} from '../../../rules/premises/views.js';
 import { inDays, makeAppointment } from '../support/appointments.js';
 import { moveCorrection, raiseCorrection } from '../support/corrections.js';
 import { onEachEngine } from '../support/engines.js';
@@ -67,7 +72,9 @@ onEachEngine('the premises list', (server) => {
     await makeReport(mended, { general: 98 });
 
     const expected = {
-      due: ['Ending', 'Expired', 'Never visited', 'Overdue', 'Visited long ago'],
+      due: ['Mended', 'Overdue', 'Visited long ago', 'Ending', 'Expired', 'Never visited'],
+      overdue: ['Overdue'],
+      toDecide: ['Mended', 'Overdue'],
       toVerify: ['Mended'],
       ineligible: ['Mended', 'Overdue'],
       scheduled: ['Booked'],
@@ -78,7 +85,7 @@ onEachEngine('the premises list', (server) => {
       const onDevice = cached.filter((premises) => passesFilters(premises, { view }, lines));
       assert.deepEqual(await names(g, { view }), expected[view]);
       assert.deepEqual(
-        onDevice.map(({ name }) => name),
+        inOrderOfView(onDevice, view, lines).map(({ name }) => name),
         expected[view],
       );
     }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { lastDayOf } from '../../../rules/accounts/temporaryPasswords.js';
 import AppText from '../../components/AppText';
@@ -13,6 +14,7 @@ import { useUser } from '../../stores/session';
 import { confirm } from '../../stores/confirm';
 import { errorText } from '../../utils/i18n/errorText';
 import { showToast } from '../../stores/toast';
+import TakeoverDialog from './TakeoverDialog';
 
 const showFailure = (error) => showToast(errorText(error, 'admin'), 'fail');
 
@@ -48,6 +50,8 @@ export default function AccountCard({ account, onIssued }) {
   const navigation = useNavigation();
   const isOwn = useUser().id === account.id;
   const setActive = useEditAccount();
+  // An id, since a list gives this card to other accounts as it scrolls.
+  const [leavingId, setLeavingId] = useState(null);
   const reset = useResetPassword();
   const { id, loginId, active, premisesId, address, closedOn, passwordIssuedAt } = account;
   const name = account.premisesName ?? account.displayName;
@@ -65,6 +69,7 @@ export default function AccountCard({ account, onIssued }) {
     });
 
   async function toggle() {
+    if (active && !premisesId) return setLeavingId(id);
     if (active && !(await agreesTo('disable'))) return;
     const done = t(active ? 'accounts.nowDisabled' : 'accounts.nowEnabled');
     await setActive.mutateAsync({ id, active: !active }).then(() => showToast(done), showFailure);
@@ -119,6 +124,7 @@ export default function AccountCard({ account, onIssued }) {
             onPress: toggle,
           })}
       </ButtonRow>
+      {leavingId === id && <TakeoverDialog officer={account} onClose={() => setLeavingId(null)} />}
     </Card>
   );
 }

@@ -1,22 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import Chip from '../../components/Chip';
-import Column from '../../components/Column';
 import EmptyState from '../../components/EmptyState';
 import IdentityHeader from '../../components/IdentityHeader';
-import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import QueryState from '../../components/QueryState';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
 import { useDashboard } from '../../hooks/dashboard';
+import { refreshAfter } from '../../hooks/refreshAfter';
 import useGovernmentName from '../../hooks/useGovernmentName';
 import { useUser } from '../../stores/session';
-import VoidRequests from '../voids/VoidRequests';
 import { ConsultingFigures, KeyFigures } from './AreaFigures';
+import Halves from './Halves';
 import IneligiblePremises from './IneligiblePremises';
+import Today from './Today';
 import ServerNotices from '../admin/ServerNotices';
 import OpenDrafts from '../outbox/OpenDrafts';
 import OutboxBanner from '../outbox/OutboxBanner';
@@ -49,18 +48,6 @@ function NoPremises({ isAdmin, navigation }) {
   );
 }
 
-function NumberClaims({ count, navigation }) {
-  const { t } = useTranslation('dashboard');
-  if (!count) return null;
-  const open = () => navigation.navigate('PremisesList', { numberClaimed: 'true' });
-  const settle = <Button compact variant="secondary" label={t('settle')} onPress={open} />;
-  return (
-    <Notice tone="attention" actions={settle}>
-      {t('numberClaims', { count })}
-    </Notice>
-  );
-}
-
 export default function OfficerDashboardScreen({ navigation }) {
   const { t } = useTranslation('dashboard');
   const { displayName, isAdmin } = useUser();
@@ -80,29 +67,28 @@ export default function OfficerDashboardScreen({ navigation }) {
   );
 
   return (
-    <Page title={t('common:routes.OfficerDashboard')} header={header} onRefresh={query.refetch}>
+    <Page
+      title={t('common:routes.OfficerDashboard')}
+      header={header}
+      onRefresh={() => refreshAfter('dashboard', 'planned-visits')}
+    >
       <OutboxBanner />
       {isAdmin && <ServerNotices />}
       <OpenDrafts />
-      {isAdmin && <VoidRequests />}
+      {query.data?.premisesCount !== 0 && <Today />}
       <QueryState
         query={query}
         isEmpty={(figures) => figures.premisesCount === 0}
         empty={<NoPremises {...{ isAdmin, navigation }} />}
       >
         {(figures) => (
-          <>
-            <NumberClaims count={figures.numberClaimCount} navigation={navigation} />
+          <Section title={t('area')}>
             <KeyFigures figures={figures} />
-            <Row gap="lg" align="flex-start">
-              <Column style={styles.half}>
-                <IneligiblePremises figures={figures} />
-              </Column>
-              <Column style={styles.half}>
-                <ConsultingFigures figures={figures} />
-              </Column>
-            </Row>
-          </>
+            <Halves>
+              <IneligiblePremises figures={figures} />
+              <ConsultingFigures figures={figures} />
+            </Halves>
+          </Section>
         )}
       </QueryState>
       <Section title={t('goTo')}>
@@ -121,7 +107,3 @@ export default function OfficerDashboardScreen({ navigation }) {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
-});

@@ -7,7 +7,12 @@ import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import useClock from '../../hooks/useClock';
 import useFormat from '../../hooks/useFormat';
-import { isBehindList, useOfflineCopy, useOfflineCopyRefresh } from '../../hooks/offlineCopy';
+import {
+  isBehindList,
+  isBehindPlans,
+  useOfflineCopy,
+  useOfflineCopyRefresh,
+} from '../../hooks/offlineCopy';
 
 const MINUTE_MS = 60_000;
 
@@ -38,13 +43,13 @@ function useRedrawEachMinute() {
 }
 
 /** Whether the device is ready for a day with no signal, and how old its copy is. */
-export default function OfflineCopyStatus({ list, style }) {
+export default function OfflineCopyStatus({ list, plans, style }) {
   const { t } = useTranslation('premises');
   const format = useFormat();
   const refresh = useOfflineCopyRefresh();
   const copy = useOfflineCopy();
   useRedrawEachMinute();
-  const isBehind = isBehindList(copy, list);
+  const isBehind = isBehindList(copy, list) || isBehindPlans(refresh, plans);
   const { refetch } = refresh;
   // A live signal would have done this, had it arrived.
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { awaitsDecision } from '../../../rules/designation/decisions.js';
-import { dueReasons, FOLLOW_UP_MONTHS } from '../../../rules/premises/views.js';
+import { dueReasons } from '../../../rules/premises/views.js';
 import Chip from '../../components/Chip';
 import { CONSULTING_TONES } from '../../forms/components/consulting/ConsultingStatusChip';
 import Row from '../../components/Row';
@@ -9,10 +9,12 @@ import DesignationChip from '../../forms/components/designation/DesignationChip'
 import { useOutbox } from '../../hooks/outbox';
 import { useDueLines } from '../../hooks/premises';
 import useFormat from '../../hooks/useFormat';
+import { dueReasonText } from '../../utils/i18n/visits';
 
 // An expired designation is left out, since the designation's own chip says so.
 const DUE_LOOKS = {
   correctionsOverdue: { tone: 'fail', icon: 'alert-circle' },
+  failed: { tone: 'fail', icon: 'x-circle' },
   designationEnding: { tone: 'attention', icon: 'clock' },
   noRecentFollowUp: { tone: 'attention', icon: 'clipboard' },
 };
@@ -21,10 +23,9 @@ const DUE_LOOKS = {
 export default function PremisesChips({ premises }) {
   const { t } = useTranslation('premises');
   const format = useFormat();
-  const { id, consultingStatus, correctionsToVerify, validUntil } = premises;
+  const { id, consultingStatus, correctionsToVerify } = premises;
   const reasons = dueReasons(premises, useDueLines()).filter((reason) => DUE_LOOKS[reason]);
   const unsent = useOutbox({ kind: 'assessment', premisesId: id });
-  const values = { months: FOLLOW_UP_MONTHS, day: validUntil && format.day(validUntil) };
 
   if (premises.closedOn) {
     const label = t('closing.closedOn', { day: format.day(premises.closedOn) });
@@ -54,7 +55,7 @@ export default function PremisesChips({ premises }) {
         <Chip
           key={reason}
           outlined
-          label={wholeDates(t(`due.${reason}`, values))}
+          label={wholeDates(dueReasonText(reason, premises, { t, format }))}
           {...DUE_LOOKS[reason]}
         />
       ))}

@@ -19,6 +19,7 @@ import PremisesResults from './PremisesResults';
 import VisitActions, { EvaluationBar } from './VisitActions';
 import PremisesAppointments from '../appointments/PremisesAppointments';
 import PremisesTimeline from '../history/PremisesTimeline';
+import PremisesPlan from '../visits/PremisesPlan';
 import ProgrammeProgress from '../consulting/ProgrammeProgress';
 
 function Sections({ premises, isOfficer }) {
@@ -31,6 +32,7 @@ function Sections({ premises, isOfficer }) {
       {isOfficer && <OwnerNotices premises={premises} />}
       <DesignationPrompt premisesId={premisesId} />
       {isOfficer && !premises.closedOn && <VisitActions premises={premises} />}
+      <PremisesPlan premises={premises} />
       <OpenDrafts premisesId={premisesId} />
       <Row gap="xl" align="flex-start">
         <Column gap="xl" style={columnStyle}>

@@ -5,6 +5,7 @@ import FilterChoice from '../../forms/FilterChoice';
 import FilterDialog from '../../forms/FilterDialog';
 import NeighbourhoodField from '../../forms/premises/NeighbourhoodField';
 import OfficerField from '../../forms/premises/OfficerField';
+import { useUser } from '../../stores/session';
 
 const FILTERS = [
   { name: 'designation', label: 'designation:title', values: DESIGNATIONS },
@@ -20,11 +21,13 @@ export const filtersIn = (params) => ({
     ...SWITCHES.map((name) => [name, params[name] === 'true' ? 'true' : undefined]),
   ]),
   neighbourhood: params.neighbourhood || undefined,
+  forOfficer: params.forOfficer || undefined,
   officerId: params.officerId || undefined,
 });
 
 export default function PremisesFilters({ filters, onChange }) {
   const { t } = useTranslation('premises');
+  const user = useUser();
   return (
     <FilterDialog inUse={Object.values(filters).filter(Boolean).length}>
       <NeighbourhoodField
@@ -48,6 +51,12 @@ export default function PremisesFilters({ filters, onChange }) {
           onChange={(value) => onChange({ [name]: value })}
         />
       ))}
+      <Checkbox
+        asSwitch
+        label={t('list.forOfficer')}
+        value={filters.forOfficer}
+        onChange={(isOn) => onChange({ forOfficer: isOn ? user.id : undefined })}
+      />
       {SWITCHES.map((name) => (
         <Checkbox
           key={name}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RENEWAL_NOTICE_DAYS } from '../../../rules/designation/decisions.js';
 import { FOLLOW_UP_MONTHS } from '../../../rules/premises/views.js';
+import ActionBar from '../../components/ActionBar';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Column from '../../components/Column';
@@ -11,17 +12,23 @@ import Page from '../../components/Page';
 import PagedList from '../../components/PagedList';
 import PillTabs from '../../components/PillTabs';
 import Row from '../../components/Row';
+import WithDetail from '../../components/WithDetail';
 import PremisesSearchField from '../../forms/premises/PremisesSearchField';
 import { usePremisesList } from '../../hooks/premises';
+import useSelection from '../../hooks/useSelection';
+import { usePlansVisits } from '../../hooks/visits';
 import { useUser } from '../../stores/session';
 import { spacing } from '../../theme';
 import useWideScreen from '../../hooks/useWideScreen';
 import OutboxBanner from '../outbox/OutboxBanner';
 import OfflineCopyStatus from './OfflineCopyStatus';
 import PremisesFilters, { filtersIn } from './PremisesFilters';
+import PremisesPreview from './PremisesPreview';
 import PremisesRow, { PremisesTableHeader } from './PremisesRow';
 
-const VIEWS = ['due', 'toVerify', 'ineligible'];
+const TABS = ['due', 'toVerify', 'toDecide', 'ineligible'];
+// Overdue is the head of Due, so it has a tab only when Today has led to it.
+const VIEWS = [...TABS, 'overdue'];
 const NO_FILTERS = { view: undefined, ...filtersIn({}) };
 // A day offline is normal here: one line says so, in place of the list's own large notice.
 const UNREMARKED = { error: null, isFetching: false };
@@ -73,6 +80,7 @@ function Count({ query: { data, total, items } }) {
 export default function PremisesListScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation('premises');
   const wide = useWideScreen();
+  const plansVisits = usePlansVisits();
   const search = params.q ?? '';
   const setSearch = (text) => navigation.setParams({ q: text || undefined });
   const view = VIEWS.find((name) => name === params.view);
@@ -80,14 +88,21 @@ export default function PremisesListScreen({ navigation, route: { params = {} } 
   const query = usePremisesList({ search, view, ...filters });
 
   const open = ({ id }) => navigation.navigate('PremisesDetail', { id });
-  const renderItem = ({ item }) => <PremisesRow premises={item} wide={wide} onOpen={open} />;
+  const selection = useSelection(query.items, open);
+  const { chosen, press, clear } = selection;
+  const renderItem = ({ item }) => (
+    <PremisesRow premises={item} wide={wide} isChosen={item.id === chosen?.id} onOpen={press} />
+  );
 
   const toolbar = (
     <>
       <PremisesSearchField initialText={search} onSearch={setSearch} />
       <PillTabs
         label={t('list.views')}
-        tabs={['all', ...VIEWS].map((value) => ({ value, label: t(`list.view.${value}`) }))}
+        tabs={['all', ...(view === 'overdue' ? VIEWS : TABS)].map((value) => ({
+          value,
+          label: t(`list.view.${value}`),
+        }))}
         value={view ?? 'all'}
         onChange={(value) => navigation.setParams({ view: value === 'all' ? undefined : value })}
       />
@@ -109,21 +124,36 @@ export default function PremisesListScreen({ navigation, route: { params = {} } 
       {wide && query.items.length > 0 && <PremisesTableHeader />}
     </>
   );
+  const plan = () => navigation.navigate('PlanVisits', { neighbourhood: filters.neighbourhood });
+  const footer = plansVisits && view === 'due' && (
+    <ActionBar>
+      <Button icon="calendar" label={t('common:routes.PlanVisits')} onPress={plan} />
+    </ActionBar>
+  );
 
   return (
-    <Page title={t('common:routes.PremisesList')} toolbar={toolbar} scroll={false}>
-      <PagedList
-        query={query.isOffline ? { ...query, ...UNREMARKED } : query}
-        header={header}
-        renderItem={renderItem}
-        gap={wide ? null : 'md'}
-        empty={
-          <NoPremises
-            searched={query.term !== ''}
-            filtered={[view, ...Object.values(filters)].some(Boolean)}
-          />
+    <Page title={t('common:routes.PremisesList')} toolbar={toolbar} footer={footer} scroll={false}>
+      <WithDetail
+        selection={selection}
+        detail={
+          chosen && (
+            <PremisesPreview key={chosen.id} premises={chosen} onOpen={open} onClose={clear} />
+          )
         }
-      />
+      >
+        <PagedList
+          query={query.isOffline ? { ...query, ...UNREMARKED } : query}
+          header={header}
+          renderItem={renderItem}
+          gap={wide ? null : 'md'}
+          empty={
+            <NoPremises
+              searched={query.term !== ''}
+              filtered={[view, ...Object.values(filters)].some(Boolean)}
+            />
+          }
+        />
+      </WithDetail>
     </Page>
   );
 }

@@ -1,19 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
-import { foldUnhyphenated, formatBizRegNo } from '../../../rules/text.js';
+import { StyleSheet } from 'react-native';
+import { formatBizRegNo } from '../../../rules/text.js';
 import AppText from '../../components/AppText';
-import Button from '../../components/Button';
+import CallButton from '../../components/CallButton';
 import Card from '../../components/Card';
 import Fact from '../../components/Fact';
 import Row from '../../components/Row';
 import { useUser } from '../../stores/session';
-import { showToast } from '../../stores/toast';
 import LeadActions from './LeadActions';
 import { EnterNumberButton } from './NumberRequest';
 import PremisesChips from './PremisesChips';
-
-// The first number only: an entry may list two, or end in a remark.
-const diallable = (phone) => /\+?\d{3,}/.exec(foldUnhyphenated(phone).replace(/[().]/g, ''))?.[0];
 
 export default function PremisesProfile({ premises }) {
   const { t } = useTranslation('premises');
@@ -24,9 +20,6 @@ export default function PremisesProfile({ premises }) {
     bizRegNo: formatBizRegNo(bizRegNo),
     ...{ licenceNo, category, address, neighbourhood, phone, officerName },
   };
-  const number = role === 'officer' && diallable(phone);
-  const call = () =>
-    Linking.openURL(`tel:${number}`).catch(() => showToast(t('detail.cannotCall'), 'fail'));
 
   return (
     <Card>
@@ -34,9 +27,7 @@ export default function PremisesProfile({ premises }) {
         <AppText variant="title" level={2} style={styles.name}>
           {name}
         </AppText>
-        {Boolean(number) && (
-          <Button variant="quiet" iconOnly icon="phone" label={t('detail.call')} onPress={call} />
-        )}
+        {role === 'officer' && <CallButton phone={phone} />}
       </Row>
       {role === 'officer' && <PremisesChips premises={premises} />}
       <Row align="flex-start">

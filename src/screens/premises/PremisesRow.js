@@ -79,8 +79,9 @@ export function PremisesTableHeader() {
   return <TableHeader columns={titled} />;
 }
 
-export default function PremisesRow({ premises, wide, onOpen }) {
-  if (wide) return <TableRow columns={COLUMNS} row={premises} onPress={onOpen} />;
+export default function PremisesRow({ premises, wide, isChosen, onOpen }) {
+  if (wide)
+    return <TableRow columns={COLUMNS} row={premises} isChosen={isChosen} onPress={onOpen} />;
   const verdicts = [premises.lastVerdict, premises.officerVerdict];
   const worst = WORST_FIRST.find((verdict) => verdicts.includes(verdict));
   return (

@@ -17,6 +17,7 @@ import { layout } from '../../theme';
 import describeReport from '../../utils/i18n/reports/document';
 import DesignationPrompt from '../designation/DesignationPrompt';
 import DraftNotice from '../outbox/DraftNotice';
+import RevisitOffer from '../visits/RevisitOffer';
 import { ReportVoidAction, ReportVoidNotice } from '../voids/ReportVoiding';
 import WithheldRecord from '../voids/WithheldRecord';
 import ReportActions from './ReportActions';
@@ -82,8 +83,12 @@ export default function ReportScreen({ route, navigation }) {
               {...{ report, words }}
               onOpenCorrections={goTo('Corrections')}
               prompt={
-                isOfficer &&
-                isFailedFollowUp(report) && <DesignationPrompt premisesId={report.premisesId} />
+                <>
+                  {isOfficer && isFailedFollowUp(report) && (
+                    <DesignationPrompt premisesId={report.premisesId} />
+                  )}
+                  <RevisitOffer report={report} />
+                </>
               }
             />
             <ReportVoidAction report={report} />

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { REPORT_FILTERS, usableFilters } from '../../../rules/reports/schemas.js';
 import Button from '../../components/Button';
 import DatePill from '../../components/DatePill';
@@ -7,23 +6,24 @@ import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import PagedList from '../../components/PagedList';
 import Row from '../../components/Row';
+import WithDetail from '../../components/WithDetail';
 import ReportCard from '../../forms/components/reports/ReportCard';
 import useFormat from '../../hooks/useFormat';
 import { useReports } from '../../hooks/reports';
 import { useUser } from '../../stores/session';
-import { spacing } from '../../theme';
 import underDayHeadings from '../../utils/underDayHeadings';
+import useSelection from '../../hooks/useSelection';
 import useWideScreen from '../../hooks/useWideScreen';
 import FilterDialog from '../../forms/FilterDialog';
 import OutboxBanner from '../outbox/OutboxBanner';
 import ReportFilters from './ReportFilters';
+import ReportPreview from './ReportPreview';
+import { ReportTableHeader, ReportTableRow } from './ReportTable';
 
 const NO_FILTERS = Object.fromEntries(Object.keys(REPORT_FILTERS).map((name) => [name, undefined]));
-const PANEL_WIDTH = 300;
 
-function ReportList({ filters, showPremises, ...list }) {
+function ReportCards({ query, showPremises, ...list }) {
   const format = useFormat();
-  const query = useReports(filters);
   const rows = underDayHeadings(query.items, (report) => format.dayOf(report.submittedAt));
   return (
     <PagedList
@@ -38,6 +38,25 @@ function ReportList({ filters, showPremises, ...list }) {
           <ReportCard report={item} showPremises={showPremises} underDayHeading />
         )
       }
+    />
+  );
+}
+
+function ReportRows({ query, selection: { chosen, press }, header, ...list }) {
+  return (
+    <PagedList
+      {...list}
+      query={query}
+      gap={null}
+      header={
+        <>
+          {header}
+          {query.items.length > 0 && <ReportTableHeader />}
+        </>
+      }
+      renderItem={({ item }) => (
+        <ReportTableRow report={item} isChosen={item.id === chosen?.id} onPress={press} />
+      )}
     />
   );
 }
@@ -60,47 +79,61 @@ export default function ReportsScreen({ route, navigation }) {
       onPress={() => navigation.setParams(NO_FILTERS)}
     />
   );
-  const hasPanel = isOfficer && wide;
+  const query = useReports(filters);
+  const open = ({ id }) => navigation.navigate('Report', { id });
+  const selection = useSelection(query.items, open, isOfficer);
+  const { chosen, hasRoom: hasPanel } = selection;
   const whyEmpty = isOfficer ? 'list.emptyForOfficer' : 'list.emptyForOperator';
+
+  const list = {
+    query,
+    header: (
+      <>
+        {!hasPanel && (isOfficer || clear) && (
+          <Row>
+            {isOfficer && <FilterDialog inUse={inUse}>{fields}</FilterDialog>}
+            {clear}
+          </Row>
+        )}
+        <OutboxBanner />
+      </>
+    ),
+    empty: (
+      <EmptyState
+        icon="file-text"
+        title={t('list.empty')}
+        message={t(inUse ? 'list.emptyFiltered' : whyEmpty)}
+      />
+    ),
+  };
 
   return (
     <Page title={t('common:routes.Reports')} scroll={false} narrow={!isOfficer}>
-      <Row wrap={false} gap="xl" align="stretch" style={styles.fill}>
-        {hasPanel && (
-          <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
+      <WithDetail
+        selection={selection}
+        detail={
+          chosen && (
+            <ReportPreview
+              key={chosen.id}
+              report={chosen}
+              onOpen={open}
+              onClose={selection.clear}
+            />
+          )
+        }
+        otherwise={
+          <>
             {fields}
             {clear}
-          </ScrollView>
+          </>
+        }
+      >
+        {isOfficer && wide ? (
+          <ReportRows {...list} selection={selection} />
+        ) : (
+          <ReportCards {...list} showPremises={isOfficer} />
         )}
-        <ReportList
-          filters={filters}
-          showPremises={isOfficer}
-          header={
-            <>
-              {!hasPanel && (isOfficer || clear) && (
-                <Row>
-                  {isOfficer && <FilterDialog inUse={inUse}>{fields}</FilterDialog>}
-                  {clear}
-                </Row>
-              )}
-              <OutboxBanner />
-            </>
-          }
-          empty={
-            <EmptyState
-              icon="file-text"
-              title={t('list.empty')}
-              message={t(inUse ? 'list.emptyFiltered' : whyEmpty)}
-            />
-          }
-        />
-      </Row>
+      </WithDetail>
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  panel: { flexGrow: 0, flexShrink: 0, width: PANEL_WIDTH },
-  panelContent: { gap: spacing.lg, paddingVertical: spacing.xl, paddingHorizontal: spacing.xs },
-});

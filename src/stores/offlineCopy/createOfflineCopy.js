@@ -96,7 +96,7 @@ export default function createOfflineCopy({ api, storage, userId }) {
   }
 
   /** Brings the copy up to date. `opened` are the premises that the officer looked at lately. */
-  async function refresh({ opened, lines }) {
+  async function refresh({ opened, plannedIds, lines }) {
     await restore();
     const earlier = store.getState().copy;
     const savedAt = Date.now();
@@ -106,7 +106,7 @@ export default function createOfflineCopy({ api, storage, userId }) {
     for (const { designationHistory, ...one } of leftOut) {
       if (one.searchKey && !one.closedOn && !byId.has(one.id)) byId.set(one.id, one);
     }
-    const needs = { openedIds: opened.map(({ id }) => id), lines };
+    const needs = { openedIds: opened.map(({ id }) => id), plannedIds, lines };
     const premises = keptWithinLimit([...byId.values()], needs);
     const { needed } = splitByNeed(premises, needs);
     const findings = await findingsStillNeeded(earlier?.findings, needed);

@@ -27,6 +27,12 @@ function lookOf(appointment, isOver) {
   return { label: `common:appointmentStatus.${status}`, ...STATUS_LOOKS[status] };
 }
 
+export function AppointmentChip({ appointment }) {
+  const { t } = useTranslation('appointments');
+  const { label, ...look } = lookOf(appointment, useIsOver(appointment));
+  return <Chip label={t(label)} {...look} />;
+}
+
 function noteLabel(appointment, t, format) {
   const { operatorNoteAbout: about, startsAt } = appointment;
   if (!hasEarlierNote(appointment)) return t('operatorNote');
@@ -39,16 +45,16 @@ export default function AppointmentCard({ appointment, underDate, named, onPress
   const { t } = useTranslation('appointments');
   const format = useFormat();
   const { startsAt, programme, premisesName, note, operatorNote } = appointment;
-  const { label, ...look } = lookOf(appointment, useIsOver(appointment));
+  const { tone } = lookOf(appointment, useIsOver(appointment));
   const time = format.time(startsAt);
   const when = underDate ? time : `${format.dayWithWeekday(format.dayOf(startsAt))} ${time}`;
   const title = named ? [when, premisesName].join(underDate ? ' · ' : '\n') : when;
 
   return (
-    <Card tone={look.tone} onPress={onPress}>
+    <Card tone={tone} onPress={onPress}>
       <AppText variant="cardTitle">{title}</AppText>
       <Row>
-        <Chip label={t(label)} {...look} />
+        <AppointmentChip appointment={appointment} />
         <Chip label={t(`common:programme.${programme}`)} tone="action" icon={null} outlined />
       </Row>
       {note ? <Fact label={t('officerNote')} value={note} /> : null}

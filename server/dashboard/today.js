@@ -1,0 +1,92 @@
+// An officer's morning in one reply. It holds their own work and everyone's, and some days ahead,
+// so that a device with no connection can still switch between them, and turn the day.
+import { isOfficial } from '../../rules/accounts/roles.js';
+import { addDays, dayInZone, startOfDay } from '../../rules/calendar.js';
+import { inScope } from '../access.js';
+import { isRecorded } from '../appointments/recorded.js';
+import { matchingPremises } from '../premises/search.js';
+import { notVoided } from '../voids/visibility.js';
+
+const DAYS_AHEAD = 7;
+const APPOINTMENT_LIMIT = 500;
+const TASKS_NAMED = 5;
+
+const premisesWhere = (filters, since) => (db, user, forOfficer) =>
+  matchingPremises(db, user, { ...filters, forOfficer }).select([
+    ...['premises.id', 'premises.id as premisesId', 'premises.name'],
+    `premises.${since} as since`,
+  ]);
+
+const voidRequests = (db, user) =>
+  user.isAdmin &&
+  db
+    .selectFrom('reports')
+    .select(['id', 'premisesId', 'premisesName as name', 'voidRequestedAt as since'])
+    .where(inScope(user, 'reports'))
+    .where('voidRequestedAt', 'is not', null)
+    .where(notVoided('reports'));
+
+/**
+ * Each kind of thing that waits for an officer: `(db, user, forOfficer)` gives a select of
+ * `{id, premisesId, name, since}`, or false if it is not this user's to settle. `forOfficer` is
+ * the user's id for their own work, and undefined for everyone's.
+ */
+const TASKS = {
+  overdue: premisesWhere({ view: 'overdue' }, 'earliestCorrectionDue'),
+  toVerify: premisesWhere({ view: 'toVerify' }, 'changedAt'),
+  toDecide: premisesWhere({ view: 'toDecide' }, 'failedFollowUpAt'),
+  numberClaims: premisesWhere({ numberClaimed: true }, 'changedAt'),
+  voidRequests,
+};
+
+/** The kinds that have any, each with its count and those that have waited longest. */
+async function tasksOf(db, user, forOfficer) {
+  if (!isOfficial(user)) return [];
+  const tasks = [];
+  for (const [kind, selectOf] of Object.entries(TASKS)) {
+    const select = selectOf(db, user, forOfficer);
+    if (!select) continue;
+    const rows = await db
+      .selectFrom(select.as('waiting'))
+      .selectAll()
+      .select((eb) => eb.fn.countAll().over().as('count'))
+      .orderBy('since')
+      .orderBy('id')
+      .limit(TASKS_NAMED)
+      .execute();
+    const items = rows.map(({ count, ...task }) => task);
+    if (rows.length > 0) tasks.push({ kind, count: rows[0].count, items });
+  }
+  return tasks;
+}
+
+async function comingAppointments(db, user) {
+  const { timeZone } = user.government;
+  const today = dayInZone(Date.now(), timeZone);
+  const rows = await db
+    .selectFrom('appointments')
+    .innerJoin('premises', 'premises.id', 'appointments.premisesId')
+    .innerJoin('users', 'users.id', 'appointments.officerId')
+    .select(['appointments.id', 'appointments.premisesId', 'appointments.officerId'])
+    .select(['startsAt', 'programme', 'status', 'premises.address', 'premises.phone'])
+    .select(['premises.name as premisesName', 'users.displayName as officerName'])
+    .select((eb) => isRecorded(eb).as('recorded'))
+    .where(inScope(user, 'appointments'))
+    .where('status', '!=', 'cancelled')
+    .where('startsAt', '>=', startOfDay(today, timeZone))
+    .where('startsAt', '<', startOfDay(addDays(today, DAYS_AHEAD + 1), timeZone))
+    .orderBy('startsAt')
+    .orderBy('appointments.id')
+    .limit(APPOINTMENT_LIMIT)
+    .execute();
+  return rows.map((row) => ({ ...row, recorded: Boolean(row.recorded) }));
+}
+
+export async function todayFor(db, user) {
+  const [appointments, mine, everyone] = await Promise.all([
+    comingAppointments(db, user),
+    tasksOf(db, user, user.id),
+    tasksOf(db, user),
+  ]);
+  return { appointments, tasks: { mine, everyone } };
+}

@@ -1,0 +1,93 @@
+// A plan is done while an officer's report that arrived after it stands. That is read from the
+// reports each time, so voiding one brings its plan back.
+import { addMonths, dayInZone, startOfDay } from '../../rules/calendar.js';
+import { isDesignated } from '../../rules/designation/decisions.js';
+import { inScope } from '../access.js';
+import { notFound } from '../http/errors.js';
+import { fetchPage } from '../http/paging.js';
+import { isOpen } from '../premises/open.js';
+import { notVoided } from '../voids/visibility.js';
+
+const endingReports = (eb) =>
+  eb
+    .selectFrom('reports')
+    .select('reports.id')
+    .whereRef('reports.premisesId', '=', 'plannedVisits.premisesId')
+    .whereRef('reports.arrival', '>', 'plannedVisits.reportsSeen')
+    .where('reports.type', '!=', 'self')
+    .where('reports.byConsultant', '=', 0)
+    .where(notVoided('reports'));
+
+const notCancelled = (eb) => eb('plannedVisits.cancelledAt', 'is', null);
+
+/** For a query on `plannedVisits`: it has been neither made nor cancelled. */
+export const isUnended = (eb) => eb.and([notCancelled(eb), eb.not(eb.exists(endingReports(eb)))]);
+
+// A plan that a void brings back after its premises closed was never cancelled.
+const isPlanned = (eb) => eb.and([isUnended(eb), isOpen(eb)]);
+const isDone = (eb) => eb.and([notCancelled(eb), eb.exists(endingReports(eb))]);
+
+const WITH_STATUS = {
+  planned: isPlanned,
+  done: isDone,
+  cancelled: (eb) => eb.not(eb.or([isPlanned(eb), isDone(eb)])),
+};
+
+function isCurrent(eb, timeZone) {
+  const midnight = startOfDay(dayInZone(Date.now(), timeZone), timeZone);
+  const earlier = endingReports(eb).where('reports.submittedAt', '<', midnight);
+  const stands = eb.or([isOpen(eb), eb.exists(endingReports(eb))]);
+  return eb.and([notCancelled(eb), eb.not(eb.exists(earlier)), stands]);
+}
+
+const visibleTo = (db, user) =>
+  db
+    .selectFrom('plannedVisits')
+    .innerJoin('premises', 'premises.id', 'plannedVisits.premisesId')
+    .innerJoin('users', 'users.id', 'plannedVisits.officerId')
+    .selectAll('plannedVisits')
+    .select(['premises.name as premisesName', 'users.displayName as officerName'])
+    .select(['premises.address', 'premises.phone', 'neighbourhood', 'designation', 'closedOn'])
+    .select((eb) => endingReports(eb).orderBy('reports.arrival').limit(1).as('reportId'))
+    .where(inScope(user, 'plannedVisits'));
+
+function present({ localGovId, place, reportsSeen, cancelledAt, closedOn, ...visit }) {
+  const reportId = cancelledAt ? null : visit.reportId;
+  const unmade = cancelledAt || closedOn ? 'cancelled' : 'planned';
+  const type = isDesignated(visit) ? 'followUp' : 'consulting';
+  return { ...visit, type, reportId, status: reportId ? 'done' : unmade };
+}
+
+const ORDER = ['plannedVisits.date', 'plannedVisits.place', 'plannedVisits.id'];
+
+export const findVisit = (db, user, id) =>
+  visibleTo(db, user)
+    .where('plannedVisits.id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('planned visit'))
+    .then(present);
+
+export async function visitsPlannedAt(db, user, premisesIds) {
+  const planned = visibleTo(db, user).where('plannedVisits.premisesId', 'in', premisesIds);
+  const inOrder = ORDER.reduce((select, column) => select.orderBy(column), planned);
+  return (await inOrder.where(isPlanned).execute()).map(present);
+}
+
+/**
+ * In calendar order. With no `status`, those still to make; `current` adds those made today, and
+ * a `month` with no status holds all but the cancelled.
+ */
+export async function listVisits(db, user, { status, current, month, cursor, limit, ...named }) {
+  let select = visibleTo(db, user);
+  for (const [name, id] of Object.entries(named)) {
+    if (id) select = select.where(`plannedVisits.${name}`, '=', id);
+  }
+  if (month) {
+    const first = `${month}-01`;
+    select = select.where('date', '>=', first).where('date', '<', addMonths(first, 1));
+  }
+  if (status) select = select.where(WITH_STATUS[status]);
+  else if (current) select = select.where((eb) => isCurrent(eb, user.government.timeZone));
+  else select = select.where((eb) => (month ? eb.or([isPlanned(eb), isDone(eb)]) : isPlanned(eb)));
+  const page = await fetchPage(select, { by: ORDER, cursor, limit });
+  return { ...page, items: page.items.map(present) };
+}

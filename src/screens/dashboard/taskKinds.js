@@ -1,0 +1,32 @@
+const onPremises = (screen) => (task) => [screen, { id: task.premisesId }];
+const inPremisesList = (filters) => (forOfficer) => ['PremisesList', { ...filters, forOfficer }];
+
+/**
+ * How each kind of task of /api/today is shown. `one(task)` is where it is settled, and
+ * `all(forOfficer)` where all are listed, each as `[screen, params]`. Its texts are
+ * `dashboard:tasks.<kind>`.
+ */
+export default {
+  overdue: {
+    icon: 'alert-circle',
+    tone: 'fail',
+    one: onPremises('Corrections'),
+    all: inPremisesList({ view: 'overdue' }),
+  },
+  toVerify: {
+    icon: 'check-square',
+    one: onPremises('Corrections'),
+    all: inPremisesList({ view: 'toVerify' }),
+  },
+  toDecide: {
+    icon: 'help-circle',
+    one: onPremises('Designation'),
+    all: inPremisesList({ view: 'toDecide' }),
+  },
+  numberClaims: {
+    icon: 'hash',
+    one: onPremises('PremisesDetail'),
+    all: inPremisesList({ numberClaimed: 'true' }),
+  },
+  voidRequests: { icon: 'slash', one: ({ id }) => ['Report', { id }] },
+};
