@@ -3,7 +3,7 @@ import { plainPicture } from '../../server/test/support/pictures.js';
 import { makeReport } from '../../server/test/support/reports.js';
 import { storedPhotos } from '../support/photos.js';
 import { DESKTOP, expect, signIn, signOut, test } from '../support/test.js';
-import { itemCard, scoreField, showItem, storeDraft } from '../support/wizard.js';
+import { itemCard, scoreField, showItem, storeDraft, unfold } from '../support/wizard.js';
 
 test.describe('when the databases have been closed without an event', () => {
   test.beforeEach(({ page }) =>
@@ -115,7 +115,7 @@ test('a score typed after a click replaces the one in the field', async ({ page,
   await page.setViewportSize(DESKTOP);
   await signIn(page, government.operator, path);
   const item = government.template.items.find(({ code }) => code === 'G14');
-  const field = scoreField(await showItem(page, item));
+  const field = scoreField(await unfold(await showItem(page, item)));
   // Unless the press is prevented, WebKit puts the caret down after the focus has come.
   await page.evaluate(() =>
     window.addEventListener('mousedown', ({ target, defaultPrevented }) => {

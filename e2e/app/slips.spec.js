@@ -5,7 +5,14 @@ import { makeReport } from '../../server/test/support/reports.js';
 import { button, main, textbox } from '../support/locators.js';
 import { searchField } from '../support/premises.js';
 import { expect, signIn, test } from '../support/test.js';
-import { itemCard, openStep, storeDraft, submitButton, submitWizard } from '../support/wizard.js';
+import {
+  itemCard,
+  openStep,
+  storeDraft,
+  submitButton,
+  submitWizard,
+  unfold,
+} from '../support/wizard.js';
 
 const dialog = (page) => page.getByRole('dialog');
 const back = (page) => page.evaluate(() => history.back());
@@ -60,7 +67,7 @@ test('a double click presses one button twice, and never the one that replaces i
 }) => {
   const required = completeAnswers(starter).filter(({ itemCode }) => !itemCode.startsWith('C'));
   await signIn(page, government.operator, `${await storeDraft(government, required)}?step=general`);
-  const card = itemCard(page, 'G01');
+  const card = await unfold(itemCard(page, 'G01'));
   const score = Number(await card.getByRole('textbox').first().inputValue());
   await button(card, 'Half a point less').dblclick();
   await expect(card.getByRole('textbox').first()).toHaveValue(String(score - 1));
@@ -129,6 +136,7 @@ test('a Correct by date that is half typed or has passed is asked for again', as
   });
   await signIn(page, g.officer, `${path}?step=basic`);
   const dateOf = (code) => itemCard(page, code).getByLabel('Correct by');
+  await unfold(itemCard(page, 'B01'));
   await dateOf('B01').pressSequentially('11');
   await expect(itemCard(page, 'B01')).toContainText('Finish the date, or clear it.');
 

@@ -36,6 +36,7 @@ test('half-point steps start from the last tap, however quick, and stop at the m
 }) => {
   await signIn(page, government.operator, await storeDraft(government, []));
   const card = await showItem(page, itemOf('G14'));
+  await answerItem(page, itemOf('G14'), { score: 1, note: 'Keeps the details open' });
   const tapWithinOneFrame = (names) =>
     card.evaluate((element, wanted) => {
       const buttons = [...element.querySelectorAll('button, [role=radio]')];
@@ -44,10 +45,10 @@ test('half-point steps start from the last tap, however quick, and stop at the m
       }
     }, names);
 
-  await tapWithinOneFrame(['Half5 points', 'Half a point more', 'Half a point more']);
+  await tapWithinOneFrame(['Half\n5 points', 'Half a point more', 'Half a point more']);
   await expect(main(page)).toContainText('6 so far');
   await expect(scoreField(card)).toHaveValue('6');
-  await tapWithinOneFrame(['Full10 points', 'Half a point more']);
+  await tapWithinOneFrame(['Full\n10 points', 'Half a point more']);
   await expect(main(page)).toContainText('10 so far');
   await button(card, 'Half a point less').click();
   await expect(scoreField(card)).toHaveValue('9.5');

@@ -12,6 +12,7 @@ import {
   storeDraft,
   submitButton,
   submitWizard,
+  unfold,
 } from '../support/wizard.js';
 
 const itemOf = (code) => starter.find((item) => item.code === code);
@@ -92,7 +93,7 @@ test('acceptance 9: a score of 12 out of 10 is a field error, is not saved, and 
   const { officer } = government;
   const path = await storeDraft(government, completeAnswers(starter), { by: officer });
   await signIn(page, officer, path);
-  const card = await showItem(page, WORTH_TEN);
+  const card = await unfold(await showItem(page, WORTH_TEN));
   await scoreField(card).clear();
   await scoreField(card).pressSequentially('12');
   await expect(card.getByRole('alert')).toHaveText('The maximum is 10.');
@@ -121,7 +122,7 @@ test('a score of 7,5 is 7.5; 7.3 and 7,5,0 are field errors; an empty score is u
   government,
 }) => {
   await signIn(page, government.operator, await storeDraft(government, allBut('G14')));
-  const card = itemCard(page, 'G14');
+  const card = await unfold(itemCard(page, 'G14'));
   const cases = [
     ['7,5', { total: 97.5, answered: 30, errors: [] }],
     ['7.3', { total: 90, answered: 29, errors: [/steps of 0.5/] }],

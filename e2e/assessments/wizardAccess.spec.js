@@ -23,12 +23,14 @@ test('an evaluation can be completed and submitted from the keyboard alone', asy
   await makeReport(government, {
     type: 'followUp',
     basic: { B02: 'noncompliant' },
-    extras: { B02: { note: 'No masks at the grill' } },
+    extras: { B02: { note: 'No masks at the grill', correctedOnSite: true } },
   });
   const path = await storeDraft(government, [], { by: government.officer });
   await signIn(page, government.officer, path);
-  await expect(itemCard(page, 'B01')).toBeFocused();
+  await expect(itemCard(page, 'B02')).toBeFocused();
   await expect(page.getByRole('list', { name: 'Keyboard shortcuts' })).toBeVisible();
+  await keyboard.press('1');
+  await expect(itemCard(page, 'B01')).toBeFocused();
 
   await keyboard.press('1');
   await keyboard.press('Shift+Digit2');
@@ -38,7 +40,7 @@ test('an evaluation can be completed and submitted from the keyboard alone', asy
   await screenshot(page, 'wizard-evaluation');
   await keyboard.press('Escape');
   await keyboard.press('ArrowDown');
-  await keyboard.type('1'.repeat(8));
+  await keyboard.type('11f');
   await expect(itemCard(page, 'G01')).toBeFocused();
 
   await keyboard.type('s3.5\n');

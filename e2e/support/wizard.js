@@ -1,5 +1,4 @@
 import { expect } from '@playwright/test';
-import { fallsShort } from '../../rules/assessments/answers.js';
 
 const STEPS = { basic: 'Basic', general: 'General', common: 'Common' };
 const VERDICTS = {
@@ -25,11 +24,23 @@ export async function openStep(page, name) {
 /** Opens the page that holds the item, which is the page of its section. */
 export async function showItem(page, item) {
   const card = itemCard(page, item.code);
-  if (await card.isVisible()) return card;
+  await page.getByRole('tablist', { name: 'Steps' }).waitFor();
+  // On the page of earlier findings an officer's choices are others.
+  const isRecheck = await card.getByRole('radio', { name: 'Still open' }).isVisible();
+  if (!isRecheck && (await card.isVisible())) return card;
   await openStep(page, STEPS[item.area]);
   const sectionLink = page.getByRole('button', { name: new RegExp(`^${item.section} ?\\d+/`) });
   if (item.section && (await sectionLink.isVisible())) await sectionLink.click();
   await card.waitFor();
+  return card;
+}
+
+/** Opens an item's score, note and photos, unless they are open. Gives the card. */
+export async function unfold(card) {
+  await card.waitFor();
+  if (await noteField(card).isVisible()) return card;
+  await card.getByRole('button', { expanded: false }).last().click();
+  await noteField(card).waitFor();
   return card;
 }
 
@@ -44,14 +55,9 @@ export async function answerItem(page, item, answer) {
   const card = await showItem(page, item);
   const choice = choiceFor(item, answer);
   if (choice) await card.getByRole('radio', { name: new RegExp(`^${choice}`) }).click();
-  else await scoreField(card).fill(String(answer.score));
+  else await scoreField(await unfold(card)).fill(String(answer.score));
 
-  if (answer.note) {
-    // A finding opens its note by itself.
-    const opens = !fallsShort(item, answer) && !(await noteField(card).isVisible());
-    if (opens) await card.getByRole('button', { name: 'Add a note' }).click();
-    await noteField(card).fill(answer.note);
-  }
+  if (answer.note) await noteField(await unfold(card)).fill(answer.note);
   if (answer.correctBy) await card.getByLabel('Correct by').fill(answer.correctBy);
   if (answer.correctedOnSite) await card.getByRole('checkbox').click();
 }

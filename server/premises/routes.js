@@ -76,7 +76,7 @@ export default async function premisesRoutes(app) {
 
   app.get(
     '/api/premises/:id/findings',
-    { config: FOR_OFFICERS, schema: { params: idParams, reply: findingsReply } },
+    { schema: { params: idParams, reply: findingsReply } },
     async ({ user, params }) => {
       const [findings] = await lastFindings(db, user, [params.id]);
       if (!findings) throw notFound('premises');

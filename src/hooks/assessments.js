@@ -3,12 +3,14 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { carryAnswers, itemDigests } from '../../rules/assessments/carryOver.js';
 import { confirm } from '../stores/confirm';
+import { useUser } from '../stores/session';
 import { draftsLike } from '../stores/outbox/entry';
 import { showToast } from '../stores/toast';
 import { errorText } from '../utils/i18n/errorText';
 import unlessSlow from '../utils/unlessSlow';
 import { templateToStartOn, useTemplate } from './checklists';
 import { useDraftActions } from './outbox';
+import { useLastFindings } from './premises';
 import useFormat from './useFormat';
 
 const checklistFields = ({ id, version, items }) => ({
@@ -72,8 +74,9 @@ export function useStartAssessment() {
   const navigation = useNavigation();
   const drafts = useDraftActions();
   const starting = useRef(false);
-  // Keeps the checklist on the device, ready for a start with no connection.
+  // Keeps the checklist and an operator's last answers ready for a start with no connection.
   useTemplate('current');
+  useLastFindings(useUser().premisesId);
 
   async function offerToContinue({ id, updatedAt }) {
     const wanted = await confirm({

@@ -5,7 +5,6 @@ import { bestMatches, searchFor } from '../../rules/premises/search.js';
 import { dueLines, inOrderOfView, passesFilters } from '../../rules/premises/views.js';
 import { api } from '../api/client';
 import { findingsAt, premisesById, premisesList } from '../api/premises';
-import { useUser } from '../stores/session';
 import { templateQuery } from './checklists';
 import { orOfflineCopy, useOfflineCopy, useOfflineFindings } from './offlineCopy';
 import { usePagedQuery, usePolledQuery } from './queries';
@@ -75,13 +74,12 @@ async function fetchFindings(premisesId, signal) {
   return findings;
 }
 
-/** The query for `{officer, self}`: the latest answers of each side, or null. Officers only. */
+/** The query for `{officer, self}`: the latest answers of each side, or null. */
 export function useLastFindings(premisesId) {
-  const user = useUser();
   const query = useQuery({
     queryKey: findingsAt(premisesId).queryKey,
     queryFn: ({ signal }) => fetchFindings(premisesId, signal),
-    enabled: Boolean(premisesId) && user.role === 'officer',
+    enabled: Boolean(premisesId),
   });
   const { stored, savedAt } = useOfflineFindings(premisesId);
   return orOfflineCopy(query, stored, savedAt);

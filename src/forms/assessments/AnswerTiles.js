@@ -2,84 +2,95 @@ import { Platform, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
-import { answerIn, useDraft } from '../../hooks/outbox';
-import { colors, radius, spacing, tones } from '../../theme';
+import { colors, layout, radius, spacing, tones } from '../../theme';
 import arrowKeys from '../../platform/arrowKeys';
-import { chosenValue } from './choices';
 import { KeyCap } from './KeyGuide';
 import { useWizard } from './WizardContext';
 
 const TILE_HEIGHT = 68;
 const NARROWEST_TILE = 72;
+const SMALL_TILE_WIDTH = 46;
+// Tiles wrap onto more rows before large text would break inside a word.
+const WORD_WIDTH = Platform.OS === 'web' ? 'min-content' : undefined;
 
-function Face({ choice, number, chosen }) {
+// Voice control needs the word that is shown to be part of the name.
+const nameOf = ({ label, short }) =>
+  (label.includes(short) ? label : `${label} (${short})`).replace('\n', ' ');
+
+function Tile({ choices, index, value, isSmall, onChoose }) {
+  const { fontScale, showsKeys } = useWizard();
+  const choice = choices[index];
   const { text, icon } = tones[choice.tone];
+  const isChosen = choice.value === value;
+  const chooseValue = (wanted) => onChoose(choices.find((other) => other.value === wanted));
   return (
-    <>
-      {number && <KeyCap name={number} aria-hidden style={styles.key} />}
-      <Icon name={icon} size={20} color={chosen ? colors.text : text} />
-      <AppText variant="label" align="center" style={styles.words}>
-        {choice.label}
+    <Touchable
+      role="radio"
+      aria-checked={isChosen}
+      aria-label={isSmall ? nameOf(choice) : undefined}
+      onPress={() => onChoose(choice)}
+      {...arrowKeys(choices, index, value, chooseValue)}
+      style={[
+        styles.tile,
+        isSmall ? styles.small : styles.roomy,
+        !isSmall && !WORD_WIDTH && { minWidth: NARROWEST_TILE * fontScale },
+        isChosen && chosenStyles[choice.tone],
+      ]}
+    >
+      {showsKeys && !isSmall && <KeyCap name={index + 1} aria-hidden style={styles.key} />}
+      <Icon name={icon} size={isSmall ? 16 : 20} color={isChosen ? colors.text : text} />
+      <AppText variant={isSmall ? 'caption' : 'label'} bold style={styles.words}>
+        {isSmall ? choice.short : choice.label}
       </AppText>
-      {choice.description && (
-        <AppText variant="caption" align="center" style={chosen && styles.onFill}>
-          {choice.description}
-        </AppText>
-      )}
-    </>
+    </Touchable>
   );
 }
 
-/** An item's one-tap answers, as equal tiles that keep their places from card to card. */
-export default function AnswerTiles({ item, choices, onChange }) {
-  const { id, fontScale, showsKeys } = useWizard();
-  const value = useDraft(id, (draft) => chosenValue(answerIn(draft, item.code)));
-  // Tiles wrap onto more rows before large text would break inside a word.
-  const minWidth = Platform.OS === 'web' ? 'min-content' : NARROWEST_TILE * fontScale;
-  const choose = (wanted) => onChange(choices.find((choice) => choice.value === wanted).patch);
+/** An item's one-tap answers, as equal tiles that keep their places from item to item. */
+export default function AnswerTiles({ label, choices, value, isSmall, onChoose }) {
   return (
-    <View role="radiogroup" aria-label={item.criterion} style={styles.tiles}>
-      {choices.map((choice, index) => {
-        const { fill, text } = tones[choice.tone];
-        const chosen = choice.value === value;
-        return (
-          <Touchable
-            key={choice.label}
-            role="radio"
-            aria-checked={chosen}
-            onPress={() => choose(choice.value)}
-            {...arrowKeys(choices, index, value, choose)}
-            style={[
-              styles.tile,
-              { minWidth },
-              chosen && { backgroundColor: fill, borderColor: text },
-            ]}
-          >
-            <Face choice={choice} number={showsKeys && index + 1} chosen={chosen} />
-          </Touchable>
-        );
-      })}
+    <View role="radiogroup" aria-label={label} style={isSmall ? styles.smallTiles : styles.tiles}>
+      {choices.map((choice, index) => (
+        <Tile key={choice.label} {...{ choices, index, value, isSmall, onChoose }} />
+      ))}
     </View>
   );
 }
 
+const chosenStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(tones).map(([name, { fill, text }]) => [
+      name,
+      { backgroundColor: fill, borderColor: text },
+    ]),
+  ),
+);
+
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm - 2 },
+  smallTiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 2, maxWidth: '100%' },
   tile: {
-    position: 'relative',
-    flexGrow: 1,
-    flexBasis: 0,
     alignItems: 'center',
-    gap: 2,
-    minHeight: TILE_HEIGHT,
     paddingHorizontal: 2,
-    paddingVertical: spacing.sm,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: radius.chip,
     backgroundColor: colors.surface,
   },
+  roomy: {
+    flexGrow: 1,
+    flexBasis: 0,
+    gap: 2,
+    minWidth: WORD_WIDTH,
+    minHeight: TILE_HEIGHT,
+    paddingVertical: spacing.sm,
+  },
+  small: { justifyContent: 'center', minWidth: SMALL_TILE_WIDTH, minHeight: layout.target },
   key: { position: 'absolute', top: spacing.xs, left: spacing.xs },
-  words: { letterSpacing: -0.4, ...Platform.select({ web: { overflowWrap: 'normal' } }) },
-  onFill: { color: colors.text },
+  words: {
+    color: colors.text,
+    textAlign: 'center',
+    letterSpacing: -0.4,
+    ...Platform.select({ web: { overflowWrap: 'normal' } }),
+  },
 });

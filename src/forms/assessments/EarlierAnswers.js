@@ -1,94 +1,96 @@
-import { createContext, useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { answersByCode, fallsShort, isAnswered } from '../../../rules/assessments/answers.js';
+import { fallsShort } from '../../../rules/assessments/answers.js';
+import { fixOf } from '../../../rules/corrections/moves.js';
 import AppText from '../../components/AppText';
-import Chip from '../../components/Chip';
-import Notice from '../../components/Notice';
-import Row from '../../components/Row';
-import useFormat from '../../hooks/useFormat';
-import { useLastFindings } from '../../hooks/premises';
-import { useTemplate } from '../../hooks/checklists';
-import { colors, radius, spacing } from '../../theme';
+import { colors, radius, spacing, tones } from '../../theme';
 import { describeAnswer } from '../../utils/i18n/reports/items';
+import CorrectionChips from '../components/corrections/CorrectionChips';
 import PhotoStrip from '../components/photos/PhotoStrip';
+import { useWizard } from './WizardContext';
 
-const EarlierContext = createContext({});
-
-// An earlier answer is read against its own version, whose maximum may differ from today's.
-function useAnswersOf(report) {
-  const items = useTemplate(report?.templateVersion).data?.items;
-  if (!items) return null;
-  const answers = answersByCode(report.answers);
-  return new Map(
-    items
-      .map((item) => ({ item, answer: answers.get(item.code), submittedAt: report.submittedAt }))
-      .filter(({ item, answer }) => isAnswered(item, answer))
-      .map((earlier) => [earlier.item.code, earlier]),
+function Said({ heading, note, photoIds, tone, isBrief }) {
+  const line = (
+    <AppText
+      variant={isBrief ? 'caption' : 'secondary'}
+      tone={tone}
+      numberOfLines={isBrief ? 2 : undefined}
+      style={[styles.said, tone && { backgroundColor: tones[tone].wash }]}
+    >
+      {note ? `${heading} · ${note}` : heading}
+    </AppText>
   );
-}
-
-/** Fetches once, for every item below it, the last answers of an officer and of the operator. */
-export function WithEarlierAnswers({ premisesId, children }) {
-  const { data, isError } = useLastFindings(premisesId);
-  const officer = useAnswersOf(data?.officer);
-  const self = useAnswersOf(data?.self);
-  const unavailable = isError && !data;
-  const earlier = { officer, self, unavailable };
-  return <EarlierContext value={earlier}>{children}</EarlierContext>;
-}
-
-/** Without this, findings that could not be fetched would look like a clean record. */
-export function EarlierUnavailable() {
-  const { t } = useTranslation('assessments');
-  if (!useContext(EarlierContext).unavailable) return null;
-  return <Notice icon="cloud-off">{t('earlier.unavailable')}</Notice>;
-}
-
-function EarlierAnswer({ source, earlier: { item, answer, submittedAt } }) {
-  const { t } = useTranslation('assessments');
-  const { t: reportText } = useTranslation('reports');
-  const format = useFormat();
-  const heading = t(`earlier.${source}`, { date: format.date(submittedAt) });
+  if (isBrief || !photoIds?.length) return line;
   return (
-    <View style={styles.answer}>
-      <Row justify="space-between">
-        <AppText variant="secondary" style={styles.heading}>
-          {heading}
-        </AppText>
-        <Chip {...describeAnswer({ ...item, answer }, reportText)} outlined />
-      </Row>
-      {Boolean(answer.note) && <AppText>{answer.note}</AppText>}
-      {answer.photoIds?.length > 0 && <PhotoStrip photoIds={answer.photoIds} label={heading} />}
+    <View style={styles.withPhotos}>
+      {line}
+      <PhotoStrip photoIds={photoIds} label={heading} />
     </View>
   );
 }
 
-/** What the last officer and the operator said of this item. It is shown, and never filled in. */
-export default function EarlierAnswers({ item, answer }) {
-  const { t } = useTranslation('assessments');
-  const earlier = useContext(EarlierContext);
-  const officer = earlier.officer?.get(item.code);
-  const self = earlier.self?.get(item.code);
-  if (!officer && !self) return null;
-  const repeat = officer && fallsShort(officer.item, officer.answer) && fallsShort(item, answer);
+function Answered({ source, given: { item, answer, at }, isBrief }) {
+  const { t, reportText, format, byOfficer } = useWizard();
+  const { label, tone } = describeAnswer({ ...item, answer }, reportText);
+  const who = source === 'self' && !byOfficer ? 'own' : source;
   return (
-    <View style={styles.panel}>
-      {officer && <EarlierAnswer source="officer" earlier={officer} />}
-      {self && <EarlierAnswer source="self" earlier={self} />}
-      {repeat && <Chip label={t('earlier.repeat')} tone="fail" icon="repeat" />}
-    </View>
+    <Said
+      heading={t(`earlier.${who}`, { date: format.date(at), answer: label })}
+      note={answer.note}
+      photoIds={answer.photoIds}
+      tone={fallsShort(item, answer) ? tone : undefined}
+      isBrief={isBrief}
+    />
+  );
+}
+
+function Progress({ correction }) {
+  const { t, format } = useWizard();
+  const fix = correction.status === 'fixed' && fixOf(correction);
+  return (
+    <>
+      <CorrectionChips correction={correction} />
+      {fix && (
+        <Said
+          heading={t('earlier.fix', { date: format.date(fix.at) })}
+          note={fix.note}
+          photoIds={fix.photoIds}
+        />
+      )}
+    </>
+  );
+}
+
+const isWorthALine = (given) =>
+  given && (fallsShort(given.item, given.answer) || Boolean(given.answer.note));
+
+/**
+ * What the last officer and the operator said of an item. It is shown, and never filled in.
+ * `isBrief` leaves out photos, and answers that found nothing and say nothing.
+ */
+export default function EarlierAnswers({ earlier, isBrief }) {
+  const { byOfficer } = useWizard();
+  const { finding, correction } = earlier;
+  const [officer, self] = ['officer', 'self'].map((source) =>
+    finding?.source === source ? finding : earlier[source],
+  );
+  // An operator needs an officer's answer only where it says something, or is all that there is.
+  const showsOfficer = isWorthALine(officer) || (officer && !isBrief && (byOfficer || !self));
+  const showsSelf = isBrief ? isWorthALine(self) : self;
+  return (
+    <>
+      {showsOfficer && <Answered source="officer" given={officer} isBrief={isBrief} />}
+      {showsSelf && <Answered source="self" given={self} isBrief={isBrief} />}
+      {correction && !isBrief && <Progress correction={correction} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    gap: spacing.sm,
-    padding: spacing.md,
+  said: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radius.chip,
     backgroundColor: colors.desk,
   },
-  answer: { gap: spacing.xs },
-  // The heading wraps before the chip moves down, so the chips stay in one column.
-  heading: { flexGrow: 1, flexBasis: '40%' },
+  withPhotos: { gap: spacing.xs },
 });

@@ -4,25 +4,25 @@ import { spacing } from '../../theme';
 import { useWizard } from './WizardContext';
 
 /** A place that the wizard can move to. In a browser it also takes the keys for its `commands`. */
-export default function FocusTarget({ name, children }) {
+export default function FocusTarget({ name, style, children }) {
   const { moves, scrollRef } = useWizard();
   const view = useRef(null);
 
   useLayoutEffect(
     () =>
-      moves.register(name, ({ scroll }) => {
-        Keyboard.dismiss();
-        if (!scroll) return;
+      moves.register(name, ({ scroll, isNudge }) => {
+        if (!isNudge) Keyboard.dismiss();
+        if (!scroll && !isNudge) return;
         view.current.measureLayout(scrollRef.current.getInnerViewRef(), (_x, y) =>
           scrollRef.current.scrollTo({ y: y - spacing.lg }),
         );
-        AccessibilityInfo.sendAccessibilityEvent(view.current, 'focus');
+        if (!isNudge) AccessibilityInfo.sendAccessibilityEvent(view.current, 'focus');
       }),
     [moves, name, scrollRef],
   );
 
   return (
-    <View ref={view} testID={`target-${name}`} collapsable={false}>
+    <View ref={view} testID={`target-${name}`} collapsable={false} style={style}>
       {children}
     </View>
   );

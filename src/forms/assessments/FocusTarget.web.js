@@ -4,10 +4,11 @@ import { colors, radius, spacing } from '../../theme';
 import { useWizard } from './WizardContext';
 
 // By position and not by letter, so that the keys also work while the keyboard is set to Korean.
-const KEY_COMMANDS = { KeyN: 'note', KeyS: 'score', KeyU: 'unanswered' };
+const KEY_COMMANDS = { KeyF: 'restIsFine', KeyN: 'note', KeyS: 'score', KeyU: 'unanswered' };
 // Inside a card these keys belong to its choices and buttons.
 const CARD_COMMANDS = { ArrowDown: 'next', ArrowUp: 'previous', Enter: 'enter' };
 const NAVIGATION_KEY = /^(End|Page|Arrow)/;
+const NO_BOX = { display: 'contents' };
 
 function actionFor(event, commands) {
   const { currentTarget: card, target } = event;
@@ -30,15 +31,16 @@ function actionFor(event, commands) {
 const isChoosingStepByKeys = () => document.activeElement.matches('[role=tab]:focus-visible');
 
 /** A place that the wizard can move to, which takes the keys for its `commands`. */
-export default function FocusTarget({ name, label, commands, children }) {
+export default function FocusTarget({ name, label, commands, style, children }) {
   const { moves, wide } = useWizard();
   const view = useRef(null);
   const [current, setCurrent] = useState(false);
 
   useLayoutEffect(
     () =>
-      moves.register(name, ({ scroll }) => {
+      moves.register(name, ({ scroll, isNudge }) => {
         const node = view.current;
+        if (isNudge) return node.scrollIntoView({ block: 'nearest' });
         if (!isChoosingStepByKeys()) node.focus({ preventScroll: true });
         // On a wide screen the card just answered stays in view above.
         const roomy = wide && node.offsetHeight < window.innerHeight / 2;
@@ -64,10 +66,10 @@ export default function FocusTarget({ name, label, commands, children }) {
       onKeyDownCapture={handleKey}
       onFocus={() => setCurrent(wide)}
       onBlur={() => setCurrent(false)}
-      style={[styles.target, current && styles.current]}
+      style={[styles.target, style, current && styles.current]}
     >
       {/* At each letter a browser's autofill reads the whole form, or else the whole page. */}
-      <form onSubmit={(event) => event.preventDefault()} noValidate>
+      <form onSubmit={(event) => event.preventDefault()} noValidate style={NO_BOX}>
         {children}
       </form>
     </View>

@@ -1,103 +1,121 @@
-import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
-import { fallsShort } from '../../../rules/assessments/answers.js';
-import Card from '../../components/Card';
-import Column from '../../components/Column';
-import { useDraftActions } from '../../hooks/outbox';
-import { describeAnswer } from '../../utils/i18n/reports/items';
+import { useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import { cardStyle } from '../../components/Card';
+import { layout, spacing } from '../../theme';
 import AnswerTiles from './AnswerTiles';
-import { choicesOf, chosenValue } from './choices';
+import { isBetween, toneOf } from './choices';
 import Consequence from './Consequence';
+import Details from './Details';
+import DetailsSummary from './DetailsSummary';
 import EarlierAnswers from './EarlierAnswers';
-import ItemQuestion from './ItemQuestion';
-import Remarks from './Remarks';
-import ScoreField from './ScoreField';
-import SideBySide from './SideBySide';
 import FocusTarget from './FocusTarget';
-import { useProgress, useWizard } from './WizardContext';
+import FoldLink from './FoldLink';
+import HowToJudge, { hasHelp } from './HowToJudge';
+import stripes from './stripes';
+import useItem from './useItem';
+import { useWizard } from './WizardContext';
 
-// An answer without the words of its remarks, so that typing a note redraws the note alone.
-function markOf(item, { byCode, problems }) {
-  const { verdict, score, scoreText, bonusApplied, note, photoIds } = byCode.get(item.code) ?? {};
-  const hasRemarks = Boolean(note || photoIds?.length);
-  return { verdict, score, scoreText, bonusApplied, hasRemarks, wrong: problems.has(item.code) };
+const NARROWEST_HALF = 310;
+
+function Question({ item, earlier }) {
+  const { t } = useWizard();
+  const { code, area, maxScore, improvementText } = item;
+  const worth = area !== 'basic' && t(`item.worth.${area}`, { count: maxScore });
+  const guidance = area === 'common' && improvementText;
+  return (
+    <View style={styles.half}>
+      <AppText variant="caption" bold>
+        {worth ? `${code} · ${worth}` : code}
+      </AppText>
+      <AppText variant="cardTitle" level={3}>
+        {item.title}
+      </AppText>
+      <AppText>{item.criterion}</AppText>
+      <AppText variant="secondary">{`${t('item.standard')} ${item.standard}`}</AppText>
+      {Boolean(guidance) && (
+        <AppText variant="secondary">{`${t('item.guidance')} ${guidance}`}</AppText>
+      )}
+      {earlier && <EarlierAnswers earlier={earlier} />}
+    </View>
+  );
 }
 
-export default function ItemCard({ item }) {
-  const { t } = useTranslation('assessments');
-  const { t: reportText } = useTranslation('reports');
-  const { id, byOfficer, moves } = useWizard();
-  const drafts = useDraftActions();
+function Folds({ item, detailsLabel, onUnfold }) {
+  const { t } = useWizard();
+  const [showsHelp, setShowsHelp] = useState(false);
+  return (
+    <>
+      <View style={styles.links}>
+        {hasHelp(item) && (
+          <FoldLink
+            label={t('help.title')}
+            isUnfolded={showsHelp}
+            onPress={() => setShowsHelp(!showsHelp)}
+          />
+        )}
+        {detailsLabel && <FoldLink label={t(detailsLabel)} onPress={onUnfold} />}
+      </View>
+      {showsHelp && <HowToJudge item={item} />}
+    </>
+  );
+}
+
+const DETAILS_LABELS = { basic: 'note.add', general: 'note.addOrScore' };
+
+/** An item as an operator sees it, with room to read and help in judging it. */
+export default function ItemCard({ item, page, earlier, isAimedAt }) {
+  const { choicesFor } = useWizard();
   const { code, area } = item;
-  const mark = useProgress((progress) => markOf(item, progress));
-  const { wrong, hasRemarks } = mark;
-  const choices = choicesOf(item, t);
-  const scoreInput = useRef(null);
-  const remarks = useRef(null);
-
-  const change = (patch) => {
-    drafts.answer(id, code, { ...patch, touchedAt: Date.now() });
-    moves.touch(code);
-  };
-  const goOn = () => moves.step(code, 1);
-
-  const commands = {
-    choose(index, withNote) {
-      if (!choices[index]) return;
-      change(choices[index].patch);
-      if (withNote && remarks.current) remarks.current.openNote();
-      else goOn();
-    },
-    next: goOn,
-    enter: goOn,
-    previous: () => moves.step(code, -1),
-    unanswered: () => moves.toNextOpen(code),
-    note: () => remarks.current?.openNote(),
-    score: () => scoreInput.current?.focus(),
-  };
-
-  const value = chosenValue(mark) ?? null;
-  const tone =
-    value === null ? 'neutral' : describeAnswer({ ...item, answer: mark }, reportText).tone;
+  const choices = choicesFor(item);
+  const state = useItem({ item, page, isAimedAt }, choices);
+  const { value, isFinding, wrong, hasDetails, isUnfolded, focus, commands } = state;
+  const { choose, edit, goOn, unfold } = state;
+  const hasFields = area !== 'common' && isUnfolded;
 
   return (
-    <FocusTarget name={code} label={`${code} ${item.title}`} commands={commands}>
-      <Card tone={wrong ? 'fail' : tone} style={styles.card}>
-        <SideBySide>
-          <Column gap="sm">
-            <ItemQuestion item={item} />
-            {byOfficer && <EarlierAnswers item={item} answer={mark} />}
-          </Column>
-          <Column>
-            <AnswerTiles item={item} choices={choices} onChange={change} />
-            {area === 'basic' && <Consequence item={item} verdict={value} />}
-            {area === 'general' && (
-              <ScoreField
-                ref={scoreInput}
-                item={item}
-                mark={mark}
-                wrong={wrong}
-                onChange={change}
-                onDone={wrong ? undefined : goOn}
-              />
-            )}
-            {area !== 'common' && (
-              <Remarks
-                ref={remarks}
-                {...{ item, wrong, hasRemarks }}
-                finding={fallsShort(item, mark)}
-                onChange={change}
-              />
-            )}
-          </Column>
-        </SideBySide>
-      </Card>
+    <FocusTarget
+      name={code}
+      label={`${code} ${item.title}`}
+      commands={commands}
+      style={[cardStyle, styles.card, stripes[wrong ? 'fail' : toneOf(choices, value)]]}
+    >
+      <Question item={item} earlier={earlier} />
+      <View style={styles.half}>
+        <AnswerTiles label={item.criterion} choices={choices} value={value} onChoose={choose} />
+        {hasDetails && !isUnfolded && (
+          <DetailsSummary {...{ item, isFinding }} hasOwnScore={isBetween(choices, value)} />
+        )}
+        <Folds
+          item={item}
+          detailsLabel={!isUnfolded && DETAILS_LABELS[area]}
+          onUnfold={() => unfold(area === 'basic' && 'note')}
+        />
+        {hasFields && area === 'basic' && <Consequence item={item} verdict={value} />}
+        {hasFields && (
+          <Details {...{ item, isFinding, wrong, focus }} onChange={edit} onDone={goOn} />
+        )}
+      </View>
     </FocusTarget>
   );
 }
 
 const styles = StyleSheet.create({
-  // When one card grows, a browser then moves those below it without painting them again.
-  card: Platform.select({ web: { contain: 'content' } }),
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xl,
+    rowGap: spacing.md,
+    paddingBottom: spacing.sm,
+    borderLeftWidth: layout.stripe,
+    // When one card grows, a browser then moves those below it without painting them again.
+    ...Platform.select({ web: { contain: 'content' } }),
+  },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: NARROWEST_HALF, gap: spacing.sm },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 });

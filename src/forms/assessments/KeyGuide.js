@@ -31,11 +31,13 @@ export function KeyCap({ name, style, ...props }) {
   );
 }
 
-export default function KeyGuide({ step }) {
+export default function KeyGuide({ step, byOfficer }) {
   const { t } = useTranslation('assessments');
+  const hasRest = byOfficer && ['basic', 'general'].includes(step);
+  const commands = { ...KEYS[step], ...(hasRest && { restIsFine: ['F'] }) };
   return (
     <View role="list" aria-label={t('keys.title')} style={styles.guide}>
-      {Object.entries(KEYS[step]).map(([command, keys]) => (
+      {Object.entries(commands).map(([command, keys]) => (
         <View key={command} role="listitem">
           <Row gap="xs">
             {keys.map((key) => (

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Row from '../../components/Row';
 import { pageTitle, REVIEW } from './pages';
+import { onwardPage } from './progress';
 import useSubmit from './useSubmit';
 import { useProgress, useWizard } from './WizardContext';
 
@@ -21,23 +22,18 @@ function SubmitButton() {
 }
 
 /** One main button that always leads on: to what is unanswered, the next page, then Submit. */
-export default function PageActions({ page, cramped }) {
-  const { t } = useTranslation('assessments');
-  const { pages, moves } = useWizard();
+export default function PageActions({ pages, page, cramped, children }) {
+  const { t, moves } = useWizard();
   const index = pages.indexOf(page);
   const next = pages[index + 1];
-  const isUnfinished = useProgress(({ doneOf }) =>
-    pages.map((one) => doneOf(one.items) < one.items.length),
-  );
-  // Bonus items may be left unanswered, so their page does not hold the button.
-  const from = page.step === 'common' ? index + 1 : index;
-  const onward = pages.find((_, at) => at >= from && isUnfinished[at]) ?? REVIEW;
+  const onward = pages[useProgress((progress) => pages.indexOf(onwardPage(pages, page, progress)))];
   const labelTo = (to) =>
     t('move.next', { page: to.step === page.step ? pageTitle(to, t) : t(`steps.${to.step}`) });
   const label = onward === page ? t('move.unanswered') : labelTo(onward);
 
   return (
     <Row wrap={false} align="stretch">
+      {children}
       {index > 0 && (
         <Button
           label={t('move.previous')}

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
@@ -10,8 +9,7 @@ import { useProgress, useWizard } from './WizardContext';
 
 /** A section with how much of it is answered. */
 export default function PageLink({ page, current, asTile }) {
-  const { t } = useTranslation('assessments');
-  const { moves } = useWizard();
+  const { t, moves } = useWizard();
   const done = useProgress(({ doneOf }) => doneOf(page.items));
   const complete = done === page.items.length;
   return (
@@ -46,7 +44,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingVertical: 1,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

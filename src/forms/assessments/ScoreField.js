@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { typedScore } from '../../../rules/assessments/answerForm.js';
 import { SCORE_STEP } from '../../../rules/assessments/scoreInput.js';
@@ -6,41 +5,12 @@ import Button from '../../components/Button';
 import FormField from '../../components/FormField';
 import Row from '../../components/Row';
 import { layout, spacing } from '../../theme';
-import useAnswerForm from './useAnswerForm';
 import { useWizard } from './WizardContext';
 
-function ScoreInput({ maxScore, control, onChange, onDone, ref }) {
-  const { t } = useTranslation('assessments');
-  return (
-    <FormField
-      control={control}
-      name="score"
-      ref={ref}
-      label={t('score.label', { max: maxScore })}
-      hideLabel
-      placeholder={t('score.placeholder', { max: maxScore })}
-      ns="assessments"
-      problemValues={{ max: maxScore }}
-      inputMode="decimal"
-      autoComplete="off"
-      selectTextOnFocus
-      // On a phone, Done puts the keyboard away even when the score is wrong.
-      blurOnSubmit={Platform.OS !== 'web'}
-      onChange={(text) => onChange(typedScore(text, maxScore))}
-      onSubmitEditing={onDone}
-      style={styles.field}
-      inputStyle={styles.input}
-    />
-  );
-}
-
 /** A score between the quick choices: stepped by half points, or typed. */
-export default function ScoreField({ item, mark, wrong, onChange, onDone, ref }) {
-  const { t } = useTranslation('assessments');
+export default function ScoreField({ item, score, control, setValue, onChange, onDone, ref }) {
+  const { t, readProgress } = useWizard();
   const { maxScore } = item;
-  const { score } = mark;
-  const { readProgress } = useWizard();
-  const { control, setValue } = useAnswerForm(item, mark, wrong);
 
   function stepBy(step, ifUnanswered) {
     // A second tap can come before the first is drawn.
@@ -61,7 +31,25 @@ export default function ScoreField({ item, mark, wrong, onChange, onDone, ref })
         onPress={() => stepBy(-SCORE_STEP, maxScore)}
         style={styles.step}
       />
-      <ScoreInput {...{ maxScore, control, onChange, onDone, ref }} />
+      <FormField
+        control={control}
+        name="score"
+        ref={ref}
+        label={t('score.label', { max: maxScore })}
+        hideLabel
+        placeholder={t('score.placeholder', { max: maxScore })}
+        ns="assessments"
+        problemValues={{ max: maxScore }}
+        inputMode="decimal"
+        autoComplete="off"
+        selectTextOnFocus
+        // On a phone, Done puts the keyboard away even when the score is wrong.
+        blurOnSubmit={Platform.OS !== 'web'}
+        onChange={(text) => onChange(typedScore(text, maxScore))}
+        onSubmitEditing={onDone}
+        style={styles.field}
+        inputStyle={styles.input}
+      />
       <Button
         label={t('score.more')}
         icon="plus"

@@ -1,10 +1,9 @@
 import Row from '../../components/Row';
 import PageLink from './PageLink';
-import { useWizard } from './WizardContext';
 
-/** On phones, the sections of the open step. */
-export default function SectionLinks({ step, current }) {
-  const sections = useWizard().pages.filter((page) => page.step === step);
+/** Where there is no side panel, the sections of the open step. */
+export default function SectionLinks({ pages, current }) {
+  const sections = pages.filter(({ step }) => step === current.step);
   if (sections.length < 2) return null;
   return (
     <Row align="stretch" gap="xs">

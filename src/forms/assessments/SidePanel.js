@@ -4,12 +4,11 @@ import { spacing } from '../../theme';
 import PageLink from './PageLink';
 import { REVIEW } from './pages';
 import RunningScore from './RunningScore';
-import { useWizard } from './WizardContext';
 
 const WIDTH = 280;
 
-export default function SidePanel({ page }) {
-  const sections = useWizard().pages.filter((one) => one !== REVIEW);
+export default function SidePanel({ pages, page }) {
+  const sections = pages.filter((one) => one !== REVIEW);
   return (
     <ScrollView style={styles.panel} contentContainerStyle={styles.cards}>
       <Card>

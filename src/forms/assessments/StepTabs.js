@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import PillTabs from '../../components/PillTabs';
 import { REVIEW } from './pages';
 import { useProgress, useWizard } from './WizardContext';
@@ -9,8 +8,7 @@ function StepCount({ items }) {
 }
 
 export default function StepTabs({ page }) {
-  const { t } = useTranslation('assessments');
-  const { items, pages, moves } = useWizard();
+  const { t, items, pages, moves } = useWizard();
   const firstPages = pages.filter(({ key, step }) => key === step);
   return (
     <PillTabs

@@ -3,7 +3,10 @@ import { useDraft } from '../../hooks/outbox';
 
 const NO_ANSWERS = [];
 
-/** What stays the same while a draft is answered: its id, items, pages, moves and screen size. */
+/**
+ * What stays the same while a draft is answered: its id, items, moves and screen size. It has the
+ * wording too, since a `useTranslation` in each part of each item would slow a page's drawing.
+ */
 export const WizardContext = createContext(null);
 
 export const useWizard = () => useContext(WizardContext);

@@ -2,6 +2,9 @@ import { AREAS } from '../../../rules/vocabulary.js';
 
 export const REVIEW = { key: 'review', step: 'review', items: [] };
 
+/** What fell short last time, gathered before the first section. Its items keep their own pages too. */
+export const EARLIER = { key: 'earlier', step: 'basic' };
+
 // Every item of a page is drawn, none recycled, so a page is kept short.
 const PAGE_LIMIT = 20;
 
@@ -34,7 +37,16 @@ export function pagesOf(items) {
   return [...AREAS.flatMap(ofArea), REVIEW];
 }
 
-export function pageTitle({ step, section, part }, t) {
+/** The page of earlier findings, or null if there are none. */
+export function earlierPageOf(items, earlierByCode) {
+  const found = items.filter(
+    ({ code, area }) => area !== 'common' && earlierByCode.get(code)?.finding,
+  );
+  return found.length > 0 ? { ...EARLIER, items: found } : null;
+}
+
+export function pageTitle({ key, step, section, part }, t) {
+  if (key === EARLIER.key) return t('earlier.title');
   const name = section ?? t(`steps.${step}`);
   return part ? `${name} ${part}` : name;
 }

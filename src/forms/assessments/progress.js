@@ -2,7 +2,7 @@ import { answersByCode, fallsShort, isAnswered } from '../../../rules/assessment
 import { answerFormSchema, answerFormValues } from '../../../rules/assessments/answerForm.js';
 import { scoreAssessment } from '../../../rules/assessments/scoring.js';
 
-function remembering(work, results = new WeakMap()) {
+export function remembering(work, results = new WeakMap()) {
   return (key, ...rest) => {
     if (!results.has(key)) results.set(key, work(key, ...rest));
     return results.get(key);
@@ -42,6 +42,13 @@ export function createProgressReader(items, firstDay) {
 export function nextOpenItem(items, { open }, code) {
   const start = items.findIndex((item) => item.code === code) + 1;
   return [...items.slice(start), ...items.slice(0, start)].find((item) => open.has(item.code));
+}
+
+/** The first page from this one on with something to answer. Bonus items may be left unanswered. */
+export function onwardPage(pages, page, { doneOf }) {
+  const index = pages.findIndex(({ key }) => key === page.key);
+  const from = page.step === 'common' ? index + 1 : index;
+  return pages.slice(from).find(({ items }) => doneOf(items) < items.length) ?? pages.at(-1);
 }
 
 /** Where to reopen: on a finding, whose note may be half written, or else on what comes next. */

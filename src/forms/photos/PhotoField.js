@@ -14,7 +14,10 @@ import PhotoStrip from '../components/photos/PhotoStrip';
 
 const LIMITS = { megabytes: PICKED_MEGABYTE_LIMIT, megapixels: PICKED_MEGAPIXEL_LIMIT };
 
-/** `label` names what the photos are of, for screen readers. Where it is not unique, so does `subject`. */
+/**
+ * `label` names what the photos are of, for screen readers. Where it is not unique, so does
+ * `subject`. A `compact` field is one line while it is empty, with `aside` at that line's end.
+ */
 export default function PhotoField({
   premisesId,
   photoIds = [],
@@ -23,6 +26,8 @@ export default function PhotoField({
   label,
   subject = label,
   unattached,
+  compact,
+  aside,
 }) {
   const { t } = useTranslation('photos');
   const photos = usePhotoActions({ premisesId, photoIds, onChange, limit, unattached, subject });
@@ -37,6 +42,7 @@ export default function PhotoField({
       compact
       variant="secondary"
       icon={icon}
+      iconOnly={compact && HAS_TOUCH}
       label={t(action)}
       accessibilityLabel={`${t(action)}: ${label}`}
       disabled={photos.busy}
@@ -46,13 +52,16 @@ export default function PhotoField({
 
   return (
     <Column gap="sm">
-      <AppText variant="secondary">{t('room', { used: photoIds.length, limit })}</AppText>
+      {(!compact || photos.room === 0) && (
+        <AppText variant="secondary">{t('room', { used: photoIds.length, limit })}</AppText>
+      )}
       <PhotoStrip photoIds={photoIds} label={label} onRemove={photos.busy ? null : askToRemove} />
-      {photos.room > 0 && (
+      {(photos.room > 0 || aside) && (
         <Row>
           {/* In a computer's browser both buttons would open the same file dialog. */}
-          {HAS_TOUCH && addButton('take', 'camera')}
-          {addButton('choose', 'image')}
+          {photos.room > 0 && HAS_TOUCH && addButton('take', 'camera')}
+          {photos.room > 0 && addButton('choose', 'image')}
+          {aside}
         </Row>
       )}
       {photos.busy && <Busy label={t('preparing')} />}

@@ -4,7 +4,6 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import QueryState from '../../components/QueryState';
-import { WithEarlierAnswers } from '../../forms/assessments/EarlierAnswers';
 import Wizard from '../../forms/assessments/Wizard';
 import { useDiscardAssessment, useNoteItems, useTemplateOf } from '../../hooks/assessments';
 import { useDraft, useDraftActions, useDraftLookup } from '../../hooks/outbox';
@@ -16,7 +15,6 @@ import SaveStatus from '../outbox/SaveStatus';
 const outline = (entry) => ({
   state: entry?.state,
   type: entry?.content.type,
-  premisesId: entry?.content.premisesId,
   premisesName: entry?.content.premisesName,
   templateVersion: entry?.content.templateVersion,
   templateId: entry?.content.templateId,
@@ -67,7 +65,7 @@ export default function AssessmentScreen({ navigation, route }) {
   const title = byOfficer ? `${draft.premisesName} · ${kind}` : kind;
 
   if (draft.state === 'draft' && template.data) {
-    const wizard = (
+    return (
       <Wizard
         key={`${id} ${i18n.language} ${today}`}
         id={id}
@@ -81,8 +79,6 @@ export default function AssessmentScreen({ navigation, route }) {
         saveStatus={<SaveStatus id={id} />}
       />
     );
-    if (!byOfficer) return wizard;
-    return <WithEarlierAnswers premisesId={draft.premisesId}>{wizard}</WithEarlierAnswers>;
   }
 
   return (

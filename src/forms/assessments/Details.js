@@ -1,0 +1,77 @@
+import { useLayoutEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { answerFormValues } from '../../../rules/assessments/answerForm.js';
+import { NOTE_LIMIT, PHOTOS_PER_ANSWER } from '../../../rules/limits.js';
+import Checkbox from '../../components/Checkbox';
+import FormField from '../../components/FormField';
+import { answerIn, useDraft } from '../../hooks/outbox';
+import PhotoField from '../photos/PhotoField';
+import { DueDate, UsualFindings } from './FindingShortcuts';
+import ScoreField from './ScoreField';
+import useDraftForm from './useDraftForm';
+import { useWizard } from './WizardContext';
+
+const SHORT_NOTE_HEIGHT = 66;
+
+/** What goes with an answer: its exact score, note and photos, and an officer's due date. */
+export default function Details({ item, isFinding, wrong, focus, onChange, onDone }) {
+  const { id, t, premisesId, byOfficer, reader } = useWizard();
+  const answer = useDraft(id, (draft) => answerIn(draft, item.code));
+  const { score, photoIds, correctBy, correctedOnSite } = answer ?? {};
+  const schema = reader.schemaFor(item.maxScore);
+  const { control, setValue } = useDraftForm(schema, answerFormValues(item, answer), wrong);
+
+  const scoreInput = useRef(null);
+  const noteInput = useRef(null);
+  useLayoutEffect(() => {
+    if (focus) (focus.field === 'score' ? scoreInput : noteInput).current.focus();
+  }, [focus]);
+
+  const takesRemedy = byOfficer && isFinding;
+  const noteLabel = t(isFinding ? 'note.finding' : 'note.remark');
+  const onSite = takesRemedy && (
+    <Checkbox
+      label={t('finding.onSite')}
+      value={correctedOnSite}
+      onChange={(isCorrected) => onChange({ correctedOnSite: isCorrected })}
+    />
+  );
+  return (
+    <>
+      {item.area === 'general' && (
+        <ScoreField
+          ref={scoreInput}
+          {...{ item, score, control, setValue, onChange }}
+          onDone={wrong ? undefined : onDone}
+        />
+      )}
+      {takesRemedy && <UsualFindings item={item} onChange={onChange} />}
+      <FormField
+        ref={noteInput}
+        control={control}
+        name="note"
+        label={noteLabel}
+        hideLabel={byOfficer}
+        placeholder={byOfficer ? noteLabel : undefined}
+        inputStyle={byOfficer && styles.shortNote}
+        multiline
+        limit={NOTE_LIMIT}
+        onChange={(note) => onChange({ note })}
+      />
+      {takesRemedy && !correctedOnSite && <DueDate {...{ control, correctBy, onChange }} />}
+      <PhotoField
+        premisesId={premisesId}
+        photoIds={photoIds}
+        onChange={(ids) => onChange({ photoIds: ids })}
+        limit={PHOTOS_PER_ANSWER}
+        label={item.title}
+        compact={byOfficer}
+        aside={onSite}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortNote: { minHeight: SHORT_NOTE_HEIGHT },
+});

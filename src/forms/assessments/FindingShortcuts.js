@@ -1,0 +1,108 @@
+import { StyleSheet, View } from 'react-native';
+import { typedCorrectBy } from '../../../rules/assessments/answerForm.js';
+import { DUE_IN_DAYS, hasLine, toggleLine } from '../../../rules/assessments/shortcuts.js';
+import { addDays } from '../../../rules/calendar.js';
+import { usualFindingsOf } from '../../../rules/checklists/itemTexts.js';
+import AppText from '../../components/AppText';
+import DateField from '../../components/DateField';
+import FormField from '../../components/FormField';
+import Icon from '../../components/Icon';
+import Row from '../../components/Row';
+import Touchable from '../../components/Touchable';
+import { colors, layout, radius, spacing } from '../../theme';
+import { useProgress, useWizard } from './WizardContext';
+
+const NARROWEST_DATE = 150;
+
+function Toggle({ label, icon, isOn, onPress }) {
+  return (
+    <Touchable aria-pressed={isOn} onPress={onPress} style={[styles.toggle, isOn && styles.on]}>
+      {icon && (
+        <Icon name={isOn ? 'check' : icon} size={16} style={isOn ? styles.onInk : styles.ink} />
+      )}
+      <AppText variant="secondary" style={isOn ? styles.onInk : styles.ink}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** The checklist's usual findings for an item. Each adds its line to the note, or takes it out. */
+export function UsualFindings({ item, onChange }) {
+  const { t, readProgress } = useWizard();
+  const lines = usualFindingsOf(item);
+  const noteIn = ({ byCode }) => byCode.get(item.code)?.note;
+  const chosen = useProgress((progress) => lines.map((line) => hasLine(noteIn(progress), line)));
+  if (lines.length === 0) return null;
+  return (
+    <Row role="group" aria-label={t('finding.usual')} gap="xs" align="stretch">
+      {lines.map((line, index) => (
+        <Toggle
+          key={line}
+          label={line}
+          icon="plus"
+          isOn={chosen[index]}
+          onPress={() => onChange({ note: toggleLine(noteIn(readProgress()), line) })}
+        />
+      ))}
+    </Row>
+  );
+}
+
+export function DueDate({ control, correctBy, onChange }) {
+  const { t, firstDay } = useWizard();
+  const setDay = (text) => onChange(typedCorrectBy(text, firstDay));
+  return (
+    <View>
+      <AppText variant="secondary" bold>
+        {t('finding.correctBy')}
+      </AppText>
+      <Row gap="xs" align="flex-start">
+        {DUE_IN_DAYS.map((count) => {
+          const day = addDays(firstDay, count);
+          return (
+            <Toggle
+              key={count}
+              label={t('finding.days', { count })}
+              isOn={day === correctBy}
+              onPress={() => setDay(day === correctBy ? '' : day)}
+            />
+          );
+        })}
+        <FormField
+          as={DateField}
+          control={control}
+          name="correctBy"
+          ns="assessments"
+          label={t('finding.correctBy')}
+          hideLabel
+          min={firstDay}
+          optional
+          onChange={setDay}
+          style={styles.date}
+        />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    justifyContent: 'center',
+    minWidth: layout.target,
+    maxWidth: '100%',
+    minHeight: layout.target,
+    paddingHorizontal: spacing.sm - 2,
+    borderWidth: 1,
+    borderColor: colors.blue,
+    borderRadius: radius.chip,
+    backgroundColor: colors.surface,
+  },
+  on: { backgroundColor: colors.blue },
+  ink: { color: colors.blue },
+  onInk: { color: colors.onDark },
+  date: { flexGrow: 1, flexShrink: 1, flexBasis: NARROWEST_DATE },
+});
