@@ -50,6 +50,7 @@ test('acceptance 4: one non-compliant Basic item gives ineligible, with its guid
   for (const words of [failed.actionGuidance, failed.improvementText, failed.standard]) {
     await expect(itemCard(page, failed.code)).toContainText(words);
   }
+  await page.getByRole('switch', { name: /^Problems only/ }).click();
   await expect(itemCard(page, 'B02')).not.toContainText('Administrative action');
 });
 
@@ -86,7 +87,7 @@ test('a waiting report is provisional, and becomes the real one by itself', asyn
   await expect(text(page, 'Will send when online')).toBeHidden();
 });
 
-test('the result names the fewest fixes, the cap that bites, and only problems on request', async ({
+test('the result names the fewest fixes, the cap that bites, and opens on the problems', async ({
   page,
   government,
 }) => {
@@ -101,11 +102,11 @@ test('the result names the fewest fixes, the cap that bites, and only problems o
   ).toBeVisible();
   await expect(text(page, '+10 points')).toBeVisible();
 
-  await expect(itemCard(page, 'C07')).toBeVisible();
-  await page.getByRole('switch', { name: /^Problems only/ }).click();
   await expect(itemCard(page, 'C07')).toBeHidden();
   await expect(itemCard(page, 'B01')).toBeHidden();
   await expect(itemCard(page, 'G14')).toContainText('0 / 10');
+  await page.getByRole('switch', { name: /^Problems only/ }).click();
+  await expect(itemCard(page, 'C07')).toBeVisible();
 });
 
 test('a failed follow-up shows what changed, and asks the officer for a decision', async ({

@@ -55,7 +55,7 @@ export function withPhotosOf(value, other) {
 }
 
 function survivesIn(name, value, merged) {
-  if (!merged.photoIds) return samePart(name, value, merged);
+  if (!merged?.photoIds) return samePart(name, value, merged);
   const hasItsPhotos = (value.photoIds ?? []).every((id) => merged.photoIds.includes(id));
   return hasItsPhotos && samePart(name, { ...value, photoIds: merged.photoIds }, merged);
 }

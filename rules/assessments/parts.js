@@ -1,8 +1,10 @@
 // A draft is edited and merged part by part. Each answer is a part, named `answers.CODE`, and so
 // is each field of the whole assessment.
 
+export const UNSIGNED = { operatorSignature: null, officerSignature: null };
+
 /** The fields of a whole assessment, with the value that each has while it is blank. */
-export const BLANK_FIELDS = { attendees: '' };
+export const BLANK_FIELDS = { attendees: '', ...UNSIGNED };
 
 const ANSWER_PREFIX = 'answers.';
 
@@ -34,7 +36,10 @@ export function withParts(draft, changes) {
 
 // Only what a part says: an answer's blank fields and a form's own notes make no difference.
 function statementOf(name, value) {
-  if (!itemCodeOf(name)) return JSON.stringify(value ?? BLANK_FIELDS[name]);
+  if (!itemCodeOf(name)) {
+    const keysInOrder = value && typeof value === 'object' ? Object.keys(value).sort() : null;
+    return JSON.stringify(value ?? BLANK_FIELDS[name], keysInOrder);
+  }
   const { verdict, score, bonusApplied, note, photoIds, correctedOnSite, correctBy } = value ?? {};
   const marks = [bonusApplied, note, photoIds?.join(), correctedOnSite];
   return JSON.stringify([verdict, score, correctBy, ...marks.map((mark) => mark || null)]);
@@ -43,6 +48,14 @@ function statementOf(name, value) {
 export const samePart = (name, one, other) => statementOf(name, one) === statementOf(name, other);
 
 export const isBlankPart = (name, value) => samePart(name, value, undefined);
+
+/** All that the answers say, as one text that does not depend on their order. */
+export const statementOfAnswers = (answers) =>
+  [...partsOf({ answers })]
+    .filter(([name, value]) => !isBlankPart(name, value))
+    .map(([name, value]) => name + statementOf(name, value))
+    .sort()
+    .join();
 
 /** The names of the parts in which two versions say different things. */
 export function differingParts(one, other) {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { NOTE_LIMIT, PHOTOS_PER_ANSWER, TEMPLATE_ITEM_LIMIT } from '../limits.js';
 import { ASSESSMENT_TYPES, BASIC_VERDICTS } from '../vocabulary.js';
 import * as field from '../fields.js';
+import { signatureSchemas } from './signatures.js';
 
 // The shape only: `answerProblems` checks answers against their template.
 const answerSchema = z.object({
@@ -38,6 +39,7 @@ export const draftSchema = z.object({
   type: field.choice(ASSESSMENT_TYPES),
   answers: z.array(answerSchema).max(TEMPLATE_ITEM_LIMIT, 'tooManyAnswers'),
   attendees: field.freeText(NOTE_LIMIT).default(''),
+  ...signatureSchemas,
   startedAt: field.instant,
   updatedAt: field.instant,
   edits: editsSchema.nullish(),

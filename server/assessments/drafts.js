@@ -1,10 +1,12 @@
 import { photoIdsOf } from '../../rules/assessments/answers.js';
 import { editsOf } from '../../rules/assessments/merge.js';
+import { BLANK_FIELDS } from '../../rules/assessments/parts.js';
 import { lockPremises } from '../access.js';
 import { notFound } from '../http/errors.js';
 import { markRemoved } from '../photos/removed.js';
 import { acceptAssessment } from './accept.js';
 import { editsAfter, isStaleSave } from './edits.js';
+import { signatureColumns } from './signatures.js';
 import { alreadySubmitted, discarded, findAssessment, staleDraft } from './stored.js';
 
 // The premises' lock does not cover an id that is still unused, so the write itself is guarded.
@@ -37,6 +39,7 @@ export async function storeDraft(trx, { user, id, input }) {
   const { submittedAt, ...draft } = { ...assessment, edits: editsAfter(stored, assessment) };
   const columns = {
     ...draft,
+    ...signatureColumns(draft),
     answers: JSON.stringify(draft.answers),
     edits: JSON.stringify(draft.edits),
   };
@@ -58,7 +61,13 @@ export async function readAssessment(db, user, id) {
 function endDraft(trx, { user, id, stored, status, seen }) {
   const edits = JSON.stringify({ last: {}, seen: seen ?? editsOf(stored ?? {}).seen });
   const updatedAt = new Date().toISOString();
-  return writeOpenDraft(trx, user, id, { status, answers: '[]', attendees: '', edits, updatedAt });
+  return writeOpenDraft(trx, user, id, {
+    status,
+    answers: '[]',
+    ...BLANK_FIELDS,
+    edits,
+    updatedAt,
+  });
 }
 
 export const endSubmittedDraft = (trx, { user, stored, assessment }) =>

@@ -35,12 +35,16 @@ export function isStaleSave(stored, input) {
   return !hasSeenAll(input.edits.seen, editsOf(stored).seen);
 }
 
-/** A submission may be behind its draft, so long as catching up would change nothing in it. */
-export function isStaleSubmission(stored, input) {
-  if (sameAssessment(stored, input)) return false;
+/**
+ * A submission may be behind its draft, so long as catching up would change nothing in its report.
+ * `asReported` gives what a report would keep of a version.
+ */
+export function isStaleSubmission(stored, input, asReported) {
+  const isSame = (version) => sameAssessment(asReported(version), asReported(input));
+  if (isSame(stored)) return false;
   if (input.replacesDraft) return stored.updatedAt > input.updatedAt;
   if (!input.edits) return isStaleSave(stored, input);
-  return !sameAssessment(mergedWith(input, stored), input);
+  return !isSame(mergedWith(input, stored));
 }
 
 /** The edits to store with a save. A change that the caller did not count is counted here. */
@@ -55,7 +59,7 @@ export function editsAfter(stored, input) {
   for (const name of differingParts(stored ?? {}, input)) {
     const isCounted = last[name] && !sameEdit(last[name], before.last[name]);
     if (isCounted || !parts.has(name)) continue;
-    const updatedAt = parts.get(name).updatedAt ?? input.updatedAt;
+    const updatedAt = parts.get(name)?.updatedAt ?? input.updatedAt;
     edits = withEdit(edits, name, { by: API_WRITER, count, updatedAt });
   }
   return edits;

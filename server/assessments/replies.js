@@ -1,3 +1,4 @@
+import { SIGNATURE_FIELDS } from '../../rules/assessments/signatures.js';
 import { boolean, each, extend, listOf, nullable, number, object, text } from '../http/replies.js';
 
 export const answerReply = object({
@@ -7,6 +8,11 @@ export const answerReply = object({
   score: nullable(number),
   photoIds: listOf(text),
 });
+
+export const signatureFields = each(
+  nullable(object(each(text, 'kind', 'digest', 'drawing', 'name'))),
+  ...SIGNATURE_FIELDS,
+);
 
 const mapOf = (value) => ({ type: 'object', additionalProperties: value });
 
@@ -18,6 +24,7 @@ const editsReply = object({
 export const assessmentReply = object({
   ...each(text, 'id', 'authorId', 'premisesId', 'premisesName', 'type', 'status'),
   ...each(text, 'startedAt', 'updatedAt', 'attendees'),
+  ...signatureFields,
   submittedAt: nullable(text),
   templateVersion: number,
   templateId: text,

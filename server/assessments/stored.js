@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
+import { BLANK_FIELDS } from '../../rules/assessments/parts.js';
 import { conflict, notFound } from '../http/errors.js';
+import { signaturesIn } from './signatures.js';
 
 const COLUMNS = [
   'id',
@@ -8,13 +10,14 @@ const COLUMNS = [
   'templateVersion',
   'type',
   'startedAt',
-  'attendees',
+  ...Object.keys(BLANK_FIELDS),
   'answers',
 ];
 
 export const presentAssessment = (row) => ({
   submittedAt: null,
   ...row,
+  ...signaturesIn(row),
   answers: JSON.parse(row.answers),
   edits: JSON.parse(row.edits),
 });

@@ -1,6 +1,7 @@
 import { repeatsIn } from '../../rules/corrections/repeats.js';
 import { reportItems } from '../../rules/reports/report.js';
 import { inScope } from '../access.js';
+import { signaturesIn } from '../assessments/signatures.js';
 import { loadTemplate } from '../checklists/templates.js';
 import { correctionsSummary } from '../corrections/summary.js';
 import { verifiedItems } from '../corrections/verified.js';
@@ -49,6 +50,7 @@ export async function readReport(db, user, id) {
     bizRegNo: row.bizRegNo,
     startedAt: row.startedAt,
     attendees: row.attendees,
+    ...signaturesIn(row),
     answers,
     items: reportItems(items, answers),
     ...comparisons,

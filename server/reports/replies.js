@@ -1,4 +1,4 @@
-import { answerReply } from '../assessments/replies.js';
+import { answerReply, signatureFields } from '../assessments/replies.js';
 import { itemReply } from '../checklists/replies.js';
 import { boolean, each, extend, listOf, nullable, number, object, text } from '../http/replies.js';
 import { voidFields } from '../voids/visibility.js';
@@ -30,6 +30,7 @@ const differences = listOf(object({ itemCode: text, maxScore: number, answer }))
 
 export const reportReply = extend(reportSummaryReply, {
   ...each(text, 'bizRegNo', 'startedAt', 'attendees'),
+  ...signatureFields,
   answers: listOf(answerReply),
   items: listOf(extend(itemReply, { answer, violationText: nullable(text) })),
   previous: nullable(extend(heading, { change: object({ total: number, ...figures }) })),

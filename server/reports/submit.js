@@ -1,9 +1,11 @@
 import { photoIdsOf } from '../../rules/assessments/answers.js';
 import { sameAssessment } from '../../rules/assessments/parts.js';
+import { signaturesOf } from '../../rules/assessments/signatures.js';
 import { reportResult } from '../../rules/reports/report.js';
 import { acceptAssessment } from '../assessments/accept.js';
 import { endSubmittedDraft } from '../assessments/drafts.js';
 import { isStaleSubmission } from '../assessments/edits.js';
+import { signatureColumns } from '../assessments/signatures.js';
 import { alreadySubmitted, staleDraft } from '../assessments/stored.js';
 import { notFound } from '../http/errors.js';
 import { linkPhotos } from '../photos/links.js';
@@ -15,6 +17,7 @@ function reportRow({ id, user, premises, template, assessment, now }) {
   const result = reportResult(template.items, answers);
   return {
     ...{ id, type, templateVersion, attendees, startedAt, submittedAt, ...result },
+    ...signatureColumns(assessment),
     localGovId: premises.localGovId,
     premisesId: premises.id,
     arrival: premises.reportsReceived + 1,
@@ -58,11 +61,15 @@ async function sameReportAgain(trx, stored, assessment) {
 export async function submitAssessment(trx, { user, id, input }) {
   const accepted = await acceptAssessment(trx, { user, id, input, complete: true });
   const { premises, template, assessment, stored } = accepted;
-  if (stored?.status === 'submitted') return sameReportAgain(trx, stored, assessment);
-  if (stored && isStaleSubmission(stored, assessment)) throw staleDraft(stored);
+  const asReported = (version) => ({
+    ...version,
+    ...signaturesOf({ ...version, id }, template.items),
+  });
+  if (stored?.status === 'submitted') return sameReportAgain(trx, stored, asReported(assessment));
+  if (stored && isStaleSubmission(stored, assessment, asReported)) throw staleDraft(stored);
 
   const dated = stored ? await withTimeOfOriginal(trx, id, assessment) : assessment;
-  const row = reportRow({ id, user, ...accepted, assessment: dated });
+  const row = reportRow({ id, user, ...accepted, assessment: asReported(dated) });
   await storeReport(trx, row);
   if (stored) await endSubmittedDraft(trx, { user, stored, assessment });
 

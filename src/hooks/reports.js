@@ -1,3 +1,4 @@
+import { signaturesOf } from '../../rules/assessments/signatures.js';
 import { repeatsIn } from '../../rules/corrections/repeats.js';
 import { reportItems, reportResult } from '../../rules/reports/report.js';
 import { reportById, reportList } from '../api/reports';
@@ -15,6 +16,7 @@ function useProvisionalReport({ id, content, sentAt } = {}) {
   if (!content || !items) return { ...template, data: undefined };
   const data = {
     ...{ ...content, id, authorName, submittedAt: sentAt, provisional: true },
+    ...signaturesOf({ ...content, id }, items),
     ...reportResult(items, content.answers),
     items: reportItems(items, content.answers),
     repeats: repeatsIn({ items, answers: content.answers }, verified, sentAt),

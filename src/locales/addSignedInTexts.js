@@ -19,6 +19,7 @@ const NAMESPACES = {
   premises: { en: require('./en/premises.json'), ko: require('./ko/premises.json') },
   reports: { en: require('./en/reports.json'), ko: require('./ko/reports.json') },
   visits: { en: require('./en/visits.json'), ko: require('./ko/visits.json') },
+  signatures: { en: require('./en/signatures.json'), ko: require('./ko/signatures.json') },
   voids: { en: require('./en/voids.json'), ko: require('./ko/voids.json') },
 };
 

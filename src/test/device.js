@@ -41,6 +41,8 @@ jest.mock('expo-secure-store', () => {
 
 jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn(), clearDiskCache: jest.fn() } }));
 
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 
 jest.mock('@react-native-community/datetimepicker', () => ({

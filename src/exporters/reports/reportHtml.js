@@ -2,13 +2,14 @@ import { AREAS } from '../../../rules/vocabulary.js';
 import html from '../html';
 import { fieldsHtml, photosHtml, tableHeadHtml, tableHtml } from '../printParts';
 import { itemName } from '../../utils/i18n/reports/result';
+import signaturesHtml from './signaturesHtml';
 
 const list = (texts) =>
   html`<ul>
     ${texts.map((text) => html`<li>${text}</li>`)}
   </ul>`;
-const aside = (text) => text && html`<p class="aside">${text}</p>`;
-const toned = ({ tone, label }) => html`<b class="${tone}">${label}</b>`;
+export const aside = (text) => text && html`<p class="aside">${text}</p>`;
+export const toned = ({ tone, label }) => html`<b class="${tone}">${label}</b>`;
 
 const verdictPart = ({ verdict, corrections }, t) =>
   html`<section class="boxed">
@@ -17,7 +18,7 @@ const verdictPart = ({ verdict, corrections }, t) =>
     ${list(verdict.reasons.map(({ text }) => text))} ${aside(corrections?.label)}
   </section>`;
 
-function scoresPart({ scores }, t) {
+export function scoresPart({ scores }, t) {
   const areas = AREAS.map((area) => scores.areas[area]);
   const asides = [scores.margin, scores.totalCap, scores.change].map(aside);
   return tableHtml(
@@ -83,7 +84,8 @@ const groupPart = ({ title, rows }, t, photos) =>
 export default function reportHtml(words, t, photos) {
   return html`<h1>${words.title}</h1>
     ${aside(words.caveat)} ${fieldsHtml(words.fields)} ${verdictPart(words, t)}
-    ${scoresPart(words, t)} ${words.way.length > 0 && wayPart(words, t)}
+    ${scoresPart(words, t)} ${words.isSigned && signaturesHtml(words.signatures)}
+    ${words.way.length > 0 && wayPart(words, t)}
     ${words.comparison && comparisonPart(words.comparison, t)}
     ${words.selfComparison && selfPart(words.selfComparison, t)}
     ${words.groups.map((group) => groupPart(group, t, photos))} ${aside(t('items.guidanceOnly'))}`;

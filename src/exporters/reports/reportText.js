@@ -1,15 +1,30 @@
 import { AREAS } from '../../../rules/vocabulary.js';
 import { problemsIn } from '../../utils/i18n/reports/items';
 import { itemName } from '../../utils/i18n/reports/result';
+import { signatureText } from '../../utils/i18n/reports/signatures';
 
-const lines = (...parts) => parts.flat(Infinity).filter(Boolean).join('\n');
-const labelled = (label, text) => `${label}: ${text}`;
+export const lines = (...parts) => parts.flat(Infinity).filter(Boolean).join('\n');
+export const labelled = (label, text) => `${label}: ${text}`;
 const withAside = (text, aside) => (aside ? `${text} (${aside})` : text);
 const bullet = (text) => `- ${text}`;
 
-const findingLines = ({ item, answer, marks, remarks }) => [
-  bullet(withAside(itemName(item), [answer, ...marks].map(({ label }) => label).join(', '))),
-  remarks.map(({ label, text }) => `  ${labelled(label, text)}`),
+export const scoreLines = ({ scores }, t) => [
+  labelled(t('scores.total'), withAside(scores.total, scores.totalCap)),
+  AREAS.map((area) => {
+    const { value, cap } = scores.areas[area];
+    return labelled(t(`common:area.${area}`), withAside(value, cap));
+  }),
+];
+
+export const signatureLines = ({ isSigned, signatures }) =>
+  isSigned && lines(signatures.map((one) => labelled(one.label, signatureText(one))));
+
+export const findingHeading = ({ item, answer, marks }) =>
+  bullet(withAside(itemName(item), [answer, ...marks].map(({ label }) => label).join(', ')));
+
+const findingLines = (row) => [
+  findingHeading(row),
+  row.remarks.map(({ label, text }) => `  ${labelled(label, text)}`),
 ];
 
 /** The summary that is shared, from what `describeReport` gives. */
@@ -26,14 +41,7 @@ export default function reportText(words, t) {
       labelled(t('verdict.title'), withAside(verdict.label, words.corrections?.label)),
       verdict.reasons.map(({ text }) => bullet(text)),
     ),
-    lines(
-      labelled(t('scores.total'), withAside(scores.total, scores.totalCap)),
-      AREAS.map((area) => {
-        const { value, cap } = scores.areas[area];
-        return labelled(t(`common:area.${area}`), withAside(value, cap));
-      }),
-      scores.change,
-    ),
+    lines(scoreLines(words, t), scores.change),
     way.length > 0 &&
       lines(
         t('way.title'),
@@ -45,6 +53,7 @@ export default function reportText(words, t) {
     comparison?.groups.length > 0 &&
       labelled(comparison.title, comparison.groups.map(({ label }) => label).join(', ')),
     findings.length > 0 && lines(t('share.findings'), findings.map(findingLines)),
+    signatureLines(words),
     t('items.guidanceOnly'),
   ]
     .filter(Boolean)

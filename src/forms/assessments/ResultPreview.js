@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { reportItems } from '../../../rules/reports/report.js';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import { useDraft } from '../../hooks/outbox';
 import { describeScores } from '../../utils/i18n/reports/result';
 import ScoreCard from '../components/reports/ScoreCard';
 import VerdictSummary from '../components/reports/VerdictSummary';
@@ -13,7 +14,8 @@ import { useWizard } from './WizardContext';
 export default function ResultPreview({ progress, blocking }) {
   const { t } = useTranslation('assessments');
   const { t: reportText } = useTranslation('reports');
-  const { items } = useWizard();
+  const { id, items, byOfficer } = useWizard();
+  const name = useDraft(id, (draft) => draft?.content.premisesName);
 
   if (blocking > 0) {
     return (
@@ -31,7 +33,7 @@ export default function ResultPreview({ progress, blocking }) {
       <VerdictSummary
         result={progress}
         items={reportItems(items, answers)}
-        title={t('review.preview')}
+        title={byOfficer ? t('review.resultOf', { name }) : t('review.preview')}
         style={styles.card}
       />
       <ScoreCard

@@ -8,22 +8,26 @@ import Icon from '../../components/Icon';
 import Section from '../../components/Section';
 import Touchable from '../../components/Touchable';
 import { colors, radius, spacing, tones } from '../../theme';
+import Marks from '../components/reports/Marks';
 import { useWizard } from './WizardContext';
 
 const SHOWN_AT_FIRST = 12;
 
-/** Items that each jump to their card. `describe(item)` gives `{ label, tone, detail }`. */
-export default function ReviewList({ title, items, describe, highlighted }) {
+/**
+ * Items that each jump to their card. `describe(item)` gives `{ label, tone, detail, marks }`.
+ * With `whole`, nothing is cut short.
+ */
+export default function ReviewList({ title, items, describe, highlighted, whole }) {
   const { t } = useTranslation('assessments');
   const { moves } = useWizard();
   const [all, setAll] = useState(false);
   if (items.length === 0) return null;
-  const shown = all ? items : items.slice(0, SHOWN_AT_FIRST);
+  const shown = all || whole ? items : items.slice(0, SHOWN_AT_FIRST);
 
   return (
     <Section title={title}>
       {shown.map((item) => {
-        const { label, tone, detail } = describe(item);
+        const { label, tone, detail, marks } = describe(item);
         const highlight = { borderColor: tones[tone].fill, backgroundColor: tones[tone].wash };
         return (
           <Touchable
@@ -38,10 +42,11 @@ export default function ReviewList({ title, items, describe, highlighted }) {
                 <Chip label={label} tone={tone} style={styles.chip} />
               </View>
               {Boolean(detail) && (
-                <AppText variant="secondary" numberOfLines={3}>
+                <AppText variant="secondary" numberOfLines={whole ? undefined : 3}>
                   {detail}
                 </AppText>
               )}
+              {marks && <Marks marks={marks} />}
             </View>
             <Icon name="chevron-right" tone="action" />
           </Touchable>

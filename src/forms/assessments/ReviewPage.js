@@ -1,19 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import { fallsShort, needsAnswer } from '../../../rules/assessments/answers.js';
 import { NOTE_LIMIT } from '../../../rules/limits.js';
-import { attendeesFormSchema, takesDate } from '../../../rules/assessments/answerForm.js';
+import {
+  attendeesFormSchema,
+  takesDate,
+  withoutStaleMarks,
+} from '../../../rules/assessments/answerForm.js';
+import { isRepeat } from '../../../rules/corrections/repeats.js';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
 import FormField from '../../components/FormField';
 import Notice from '../../components/Notice';
 import { useDraft, useDraftActions } from '../../hooks/outbox';
+import { useLastFindings } from '../../hooks/premises';
 import useFormat from '../../hooks/useFormat';
-import { describeAnswer } from '../../utils/i18n/reports/items';
+import { describeAnswer, findingText, marksOn } from '../../utils/i18n/reports/items';
 import { problemText } from '../../utils/i18n/problems';
 import { REVIEW } from './pages';
 import ResultPreview from './ResultPreview';
 import ReviewList from './ReviewList';
+import Signatures from './Signatures';
 import FocusTarget from './FocusTarget';
 import useDraftForm from './useDraftForm';
 import useSubmit from './useSubmit';
@@ -39,10 +46,12 @@ function Attendees() {
   );
 }
 
+/** An officer turns this page to the operator, who reads the result and signs below it. */
 export default function ReviewPage({ onDiscard }) {
   const { t } = useTranslation('assessments');
   const { t: reportText } = useTranslation('reports');
-  const { items, byOfficer, moves } = useWizard();
+  const { items, premisesId, byOfficer, moves } = useWizard();
+  const verified = useLastFindings(premisesId).data?.verified;
   const format = useFormat();
   const progress = useProgress((all) => all);
   const { ready, submit } = useSubmit();
@@ -61,16 +70,21 @@ export default function ReviewPage({ onDiscard }) {
       detail: problemText(problems.get(code), values),
     };
   };
-  function dueText(item, answer) {
-    if (!takesDate(item, answer)) return t('finding.onSite');
-    const { correctBy } = answer;
-    return correctBy ? t('review.correctBy', { day: format.day(correctBy) }) : t('review.noDate');
-  }
-  const describeFinding = (item) => {
+  function describeFinding(item) {
     const answer = byCode.get(item.code);
-    const detail = [byOfficer && dueText(item, answer), answer.note].filter(Boolean).join(' · ');
-    return { ...describeAnswer({ ...item, answer }, reportText), detail };
-  };
+    const judged = describeAnswer({ ...item, answer }, reportText);
+    if (!byOfficer) return { ...judged, detail: answer.note };
+    const repeats = isRepeat(verified, item.code) ? [item.code] : [];
+    const final = { ...item, answer: withoutStaleMarks(item, answer) };
+    const marks = marksOn(final, { repeats }, { t: reportText, format });
+    const undated = takesDate(item, answer) && !answer.correctBy;
+    return {
+      ...judged,
+      detail: findingText(item, { note: answer.note }, reportText),
+      marks: undated ? [...marks, { label: t('review.noDate'), icon: 'calendar' }] : marks,
+    };
+  }
+  const skippedBonuses = rest.filter(({ area, code }) => area === 'common' && open.has(code));
   const commands = {
     enter: ready ? submit : () => moves.toNextOpen(),
     previous: () => moves.step(REVIEW.key, -1),
@@ -88,20 +102,33 @@ export default function ReviewPage({ onDiscard }) {
         describe={describeBlocking}
         highlighted
       />
-      {byOfficer && <Attendees />}
-      {ready && (
-        <Notice icon="lock">{t(byOfficer ? 'submit.finalForOfficer' : 'submit.final')}</Notice>
-      )}
+      {ready && !byOfficer && <Notice icon="lock">{t('submit.final')}</Notice>}
       <ReviewList
         title={t('review.findings')}
         items={rest.filter((item) => fallsShort(item, byCode.get(item.code)))}
         describe={describeFinding}
+        whole={byOfficer}
       />
-      <ReviewList
-        title={t('review.skippedBonuses')}
-        items={rest.filter(({ area, code }) => area === 'common' && open.has(code))}
-        describe={() => ({ label: t('review.countsAsNotApplied'), tone: 'neutral' })}
-      />
+      {byOfficer ? (
+        <>
+          {skippedBonuses.length > 0 && (
+            <Button
+              compact
+              variant="quiet"
+              label={t('review.bonusesLeft', { count: skippedBonuses.length })}
+              onPress={() => moves.to(skippedBonuses[0].code)}
+            />
+          )}
+          <Attendees />
+          {blocking.length === 0 && <Signatures />}
+        </>
+      ) : (
+        <ReviewList
+          title={t('review.skippedBonuses')}
+          items={skippedBonuses}
+          describe={() => ({ label: t('review.countsAsNotApplied'), tone: 'neutral' })}
+        />
+      )}
       <Button label={t('discard.action')} icon="trash-2" variant="quiet" onPress={onDiscard} />
     </Column>
   );

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { attendeesFormSchema, withoutStaleMarks } from '../../../rules/assessments/answerForm.js';
+import { signaturesOf } from '../../../rules/assessments/signatures.js';
 import { confirm } from '../../stores/confirm';
 import { useDraft, useDraftActions } from '../../hooks/outbox';
 import { usePreparingPhotos } from '../../hooks/photos';
 import { hideToast, showToast } from '../../stores/toast';
+import { describeSignatures, signatureText } from '../../utils/i18n/reports/signatures';
 import { useWizard } from './WizardContext';
 
 function isReady(draft, reader) {
@@ -29,6 +31,19 @@ export default function useSubmit() {
     return answers.map((answer) => withoutStaleMarks(itemsByCode.get(answer.itemCode), answer));
   }
 
+  function question(content) {
+    if (!byOfficer) return { title: t('submit.title'), message: t('submit.final') };
+    const signatures = describeSignatures(
+      { ...content, ...signaturesOf({ ...content, id }, items) },
+      t,
+    );
+    const signed = signatures.map((one) => `${one.label}: ${signatureText(one)}`).join('\n');
+    return {
+      title: t('submit.titleFor', { name: content.premisesName }),
+      message: `${t('submit.finalForOfficer')}\n\n${signed}`,
+    };
+  }
+
   async function submit() {
     const revision = () => drafts.store.getState().revisions[id];
     const reviewed = revision();
@@ -36,8 +51,7 @@ export default function useSubmit() {
     drafts.checkDrafts();
     // Submit takes the place of "Next", so a double tap must not be enough.
     const sure = await confirm({
-      title: t('submit.title'),
-      message: t(byOfficer ? 'submit.finalForOfficer' : 'submit.final'),
+      ...question(drafts.read(id).content),
       confirmLabel: t('submit.confirm'),
     });
     // A draft that has ended elsewhere has a notice of its own.

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isAnswered } from '../../../rules/assessments/answers.js';
 import { itemCodeOf, partsOf } from '../../../rules/assessments/parts.js';
+import { SIGNATURE_FIELDS } from '../../../rules/assessments/signatures.js';
 import { itemInLanguage } from '../../../rules/checklists/itemTexts.js';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
@@ -9,6 +10,7 @@ import { useDraft } from '../../hooks/outbox';
 import useFormat from '../../hooks/useFormat';
 import { partsToRestore } from '../../stores/outbox/merging';
 import { describeAnswer } from '../../utils/i18n/reports/items';
+import { describeSignature, signatureText } from '../../utils/i18n/reports/signatures';
 
 /** The parts in which a conflict copy differs from its draft, each as both have it. */
 export default function ConflictingAnswers({ id, copy }) {
@@ -19,7 +21,8 @@ export default function ConflictingAnswers({ id, copy }) {
   const items = useTemplate(content.templateVersion).data?.items ?? [];
   const shown = partsOf(content);
 
-  function inWords(item, value) {
+  function inWords(name, item, value) {
+    if (SIGNATURE_FIELDS.includes(name)) return signatureText(describeSignature(name, value, t));
     if (!item) return (typeof value === 'string' && value) || t('conflict.blank');
     const { note, photoIds, correctedOnSite, correctBy } = value ?? {};
     const words = [
@@ -41,8 +44,8 @@ export default function ConflictingAnswers({ id, copy }) {
     return (
       <Column key={name} gap="xs">
         <AppText bold>{title ?? t(`conflict.fields.${name}`)}</AppText>
-        <AppText>{t('conflict.shown', { answer: inWords(item, shown.get(name)) })}</AppText>
-        <AppText>{t('conflict.other', { answer: inWords(item, other) })}</AppText>
+        <AppText>{t('conflict.shown', { answer: inWords(name, item, shown.get(name)) })}</AppText>
+        <AppText>{t('conflict.other', { answer: inWords(name, item, other) })}</AppText>
       </Column>
     );
   });

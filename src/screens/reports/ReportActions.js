@@ -7,6 +7,7 @@ import { photosForPrint } from '../../hooks/photos';
 import useGovernmentName from '../../hooks/useGovernmentName';
 import reportHtml from '../../exporters/reports/reportHtml';
 import reportText from '../../exporters/reports/reportText';
+import { SIGNATURES_CSS } from '../../exporters/reports/signaturesHtml';
 
 export default function ReportActions({ report, words }) {
   const { t } = useTranslation('reports');
@@ -17,6 +18,7 @@ export default function ReportActions({ report, words }) {
       <PrintButton
         title={title}
         issuer={issuer}
+        css={SIGNATURES_CSS}
         photos={photosForPrint(photoIdsOf(report.answers))}
         body={(photos) => reportHtml(words, t, photos)}
         printsScreen

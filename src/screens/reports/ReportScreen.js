@@ -20,6 +20,7 @@ import DraftNotice from '../outbox/DraftNotice';
 import RevisitOffer from '../visits/RevisitOffer';
 import { ReportVoidAction, ReportVoidNotice } from '../voids/ReportVoiding';
 import WithheldRecord from '../voids/WithheldRecord';
+import OnePageResult from './OnePageResult';
 import ReportActions from './ReportActions';
 
 function useReportWords(report) {
@@ -81,6 +82,7 @@ export default function ReportScreen({ route, navigation }) {
             <Subject words={words} onPress={isOfficer && goTo('PremisesDetail')} />
             <ReportResult
               {...{ report, words }}
+              handOver={<OnePageResult {...{ report, words }} />}
               onOpenCorrections={goTo('Corrections')}
               prompt={
                 <>

@@ -7,6 +7,7 @@ import Row from '../../../components/Row';
 import { TableHeader, TableRow } from '../../../components/Table';
 import { itemName } from '../../../utils/i18n/reports/result';
 import PhotoStrip from '../photos/PhotoStrip';
+import Marks from './Marks';
 import Remark from './Remark';
 
 function Question({ item }) {
@@ -15,17 +16,6 @@ function Question({ item }) {
       <AppText bold>{itemName(item)}</AppText>
       <AppText variant="secondary">{item.criterion}</AppText>
     </Column>
-  );
-}
-
-function Marks({ marks, children }) {
-  return (
-    <Row gap="xs">
-      {children}
-      {marks.map((mark) => (
-        <Chip key={mark.icon} {...mark} outlined />
-      ))}
-    </Row>
   );
 }
 

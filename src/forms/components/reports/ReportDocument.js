@@ -37,7 +37,7 @@ function Group({ title, rows, wide }) {
 export default function ReportDocument({ words }) {
   const { t } = useTranslation('reports');
   const wide = useWideScreen();
-  const [problemsOnly, setProblemsOnly] = useState(false);
+  const [problemsOnly, setProblemsOnly] = useState(words.problems.length > 0);
   const problems = problemsIn(words.groups);
   const groups = problemsOnly ? problems : words.groups;
   const counts = { count: countRows(problems), total: countRows(words.groups) };

@@ -10,6 +10,7 @@ import { layout } from '../../../theme';
 import useWideScreen from '../../../hooks/useWideScreen';
 import { FindingChanges, SelfDifferences, TotalChange } from './Comparisons';
 import ScoreCard from './ScoreCard';
+import ThingsToFix from './ThingsToFix';
 import WayToEligibility from './WayToEligibility';
 import VerdictSummary from './VerdictSummary';
 
@@ -28,8 +29,8 @@ function CorrectionsLine({ corrections: { done, label }, eligible, onOpen }) {
   );
 }
 
-/** The verdict, the scores, what to fix, and what has changed. `prompt` follows the verdict. */
-export default function ReportResult({ report, words, prompt, onOpenCorrections }) {
+/** The verdict, the scores, what to fix, and what has changed. `prompt` and `handOver` are nodes. */
+export default function ReportResult({ report, words, prompt, handOver, onOpenCorrections }) {
   const wide = useWideScreen();
   const { eligible, items } = report;
   const { corrections, caveat } = words;
@@ -42,6 +43,7 @@ export default function ReportResult({ report, words, prompt, onOpenCorrections 
     </VerdictSummary>
   );
   const scores = <ScoreCard report={report} scores={words.scores} style={half} />;
+  const toFix = words.problems.length > 0 && <ThingsToFix problems={words.problems} />;
   const change = report.previous && <TotalChange report={report} words={words} />;
   const details = [
     words.way.length > 0 && <WayToEligibility key="way" way={words.way} eligible={eligible} />,
@@ -54,6 +56,8 @@ export default function ReportResult({ report, words, prompt, onOpenCorrections 
       <Column gap="lg">
         {verdict}
         {prompt}
+        {toFix}
+        {handOver}
         {scores}
         {details}
         {change}
@@ -68,6 +72,8 @@ export default function ReportResult({ report, words, prompt, onOpenCorrections 
         {scores}
       </Row>
       {prompt}
+      {toFix}
+      {handOver}
       {change ? (
         <Row wrap={false} gap="lg" align="flex-start">
           <Column gap="lg" style={half}>

@@ -1,6 +1,11 @@
 import { photoIdsOf } from '../../../../rules/assessments/answers.js';
 import { editsOf } from '../../../../rules/assessments/merge.js';
-import { BLANK_FIELDS, fieldsOf, sameAssessment } from '../../../../rules/assessments/parts.js';
+import {
+  BLANK_FIELDS,
+  fieldsOf,
+  sameAssessment,
+  UNSIGNED,
+} from '../../../../rules/assessments/parts.js';
 import { NOTE_LIMIT } from '../../../../rules/limits.js';
 import { draftPath, DRAFTS_PATH, submitPath } from '../../../api/assessments.js';
 import { versionOf } from '../entry.js';
@@ -70,7 +75,13 @@ export default {
   changed: 'reports',
   hasDraft: true,
 
-  begin: (content, now) => ({ answers: [], ...BLANK_FIELDS, ...content, startedAt: now }),
+  begin: (content, now) => ({
+    answers: [],
+    ...BLANK_FIELDS,
+    ...content,
+    ...UNSIGNED,
+    startedAt: now,
+  }),
 
   /** Other answers keep their identity, so that their items are not drawn again. */
   withAnswer(content, itemCode, patch) {

@@ -1,6 +1,7 @@
+import { SIGNATURE_FIELDS } from '../../../../rules/assessments/signatures.js';
 import { itemInLanguage } from '../../../../rules/checklists/itemTexts.js';
 import { formatBizRegNo } from '../../../../rules/text.js';
-import { describeAnswer, describeItems } from './items';
+import { describeAnswer, describeItems, describeProblems } from './items';
 import {
   describeCorrections,
   describeScores,
@@ -9,6 +10,7 @@ import {
   itemName,
 } from './result';
 import { premisesNameOf } from './premisesName';
+import { describeSignatures } from './signatures';
 
 const CHANGE_TONES = {
   resolved: 'good',
@@ -17,6 +19,8 @@ const CHANGE_TONES = {
   new: 'attention',
   noLongerChecked: 'neutral',
 };
+
+const SHORT_FIELDS = ['premises', 'author', 'submittedAt'];
 
 const headingOf = ({ type, submittedAt }, { t, format }) =>
   `${t(`common:assessmentType.${type}`)} · ${format.dateTime(submittedAt)}`;
@@ -32,7 +36,7 @@ function describeFields(report, { t, format }) {
     attendees: report.attendees,
   })
     .filter(([, value]) => value)
-    .map(([key, value]) => ({ label: t(`fields.${key}`), value }));
+    .map(([key, value]) => ({ key, label: t(`fields.${key}`), value }));
 }
 
 function describeComparison({ type, items, comparison }, wording) {
@@ -69,12 +73,16 @@ function describeSelfComparison({ items, selfComparison }, wording) {
 export default function describeReport(stored, wording) {
   const { t, language } = wording;
   const report = { ...stored, items: stored.items.map((item) => itemInLanguage(item, language)) };
+  const fields = describeFields(report, wording);
+  const groups = describeItems(report, wording);
   return {
     title: t(report.provisional ? 'provisional' : 'title'),
+    shortTitle: t(report.provisional ? 'provisional' : `onePage.titles.${report.type}`),
     caveat: report.provisional ? t('provisionalDetail') : null,
     premisesName: premisesNameOf(report, t),
     heading: headingOf(report, wording),
-    fields: describeFields(report, wording),
+    fields: fields.map(({ key, ...field }) => field),
+    shortFields: fields.filter(({ key }) => SHORT_FIELDS.includes(key)),
     verdict: describeVerdict(report, report.items, t),
     corrections: describeCorrections(report, t),
     scores: describeScores(report, t),
@@ -82,6 +90,9 @@ export default function describeReport(stored, wording) {
     previous: report.previous && headingOf(report.previous, wording),
     comparison: report.comparison && describeComparison(report, wording),
     selfComparison: report.selfComparison && describeSelfComparison(report, wording),
-    groups: describeItems(report, wording),
+    groups,
+    problems: describeProblems(groups, report, wording),
+    signatures: describeSignatures(report, t),
+    isSigned: SIGNATURE_FIELDS.some((field) => report[field]),
   };
 }

@@ -53,9 +53,12 @@ function remarksOn(item, t) {
   ];
 }
 
-function marksOn({ code, answer }, { repeats, comparison }, { t, format }) {
+const repeatMark = (t) => ({ label: t('items.repeat'), tone: 'fail', icon: 'repeat' });
+
+/** The chips of a finding: whether it has been seen before, and when it is due. */
+export function marksOn({ code, answer }, { repeats, comparison }, { t, format }) {
   return [
-    repeats?.includes(code) && { label: t('items.repeat'), tone: 'fail', icon: 'repeat' },
+    repeats?.includes(code) && repeatMark(t),
     comparison?.stillOpen.includes(code) &&
       !repeats?.includes(code) && { label: t('items.foundBefore'), tone: 'fail', icon: 'clock' },
     answer.correctedOnSite && { label: t('items.correctedOnSite'), tone: 'good', icon: 'tool' },
@@ -93,3 +96,30 @@ export const problemsIn = (groups) =>
   groups
     .map((group) => ({ ...group, rows: group.rows.filter((row) => row.isProblem) }))
     .filter((group) => group.rows.length > 0);
+
+// What is left to do comes first: non-compliance, then the earliest date, then Basic items.
+const urgencyOf = ({ item: { answer } }) =>
+  [
+    Boolean(answer.correctedOnSite),
+    answer.verdict !== 'noncompliant',
+    answer.correctBy ?? '9',
+    !answer.verdict,
+  ].join();
+
+/** The rows that fall short, the most pressing first, each with its `finding`, `due` and `repeat`. */
+export function describeProblems(groups, { repeats }, { t, format }) {
+  const dueText = ({ correctedOnSite, correctBy }) =>
+    correctedOnSite ? t('items.correctedOnSite') : correctBy && format.day(correctBy);
+  return problemsIn(groups)
+    .flatMap(({ rows }) => rows)
+    .sort(
+      (one, other) =>
+        Number(urgencyOf(one) > urgencyOf(other)) - Number(urgencyOf(one) < urgencyOf(other)),
+    )
+    .map((row) => ({
+      ...row,
+      finding: findingText(row.item, { note: row.item.answer.note }, t),
+      due: dueText(row.item.answer),
+      repeat: repeats?.includes(row.item.code) && repeatMark(t),
+    }));
+}
