@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, dayInZone, instantInZone } from '../../rules/calendar.js';
 import { drawHood } from './drawHood.js';
+import { signaturesFor } from './signatures.js';
 
 const dayAt = ({ timeZone }, count) => addDays(dayInZone(Date.now(), timeZone), count);
 
@@ -39,9 +40,11 @@ export const EVENTS = {
     const pictured = answers.find(({ itemCode }) => itemCode === photo);
     if (pictured) pictured.photoIds = await uploadHood(scene, author, true);
     const at = day === 0 ? new Date().toISOString() : instantAt(scene, day, '15:20');
-    const { id } = await author.post(`/api/assessments/${randomUUID()}/submit`, {
+    const id = randomUUID();
+    await author.post(`/api/assessments/${id}/submit`, {
       ...assessment(scene, type, answers, at),
       attendees: type === 'self' ? '' : scene.texts.attendees,
+      ...(type !== 'self' && signaturesFor({ id, answers }, scene.template.items)),
       submittedAt: at,
     });
     scene.made.reportIds.push(id);

@@ -32,7 +32,7 @@ async function signedOffline(t) {
   }
   const shownOn = (tab) => signaturesOf({ ...tab.read(id).content, id }, items);
   const reported = async () => signaturesOf((await s.g.lead.get(`/api/reports/${id}`)).body, items);
-  return { ...s, id, onPhone, onTablet, signed, reconnect, shownOn, reported };
+  return { ...s, id, phone, onPhone, onTablet, signed, reconnect, shownOn, reported };
 }
 
 test('signatures reach the other device, and outlast a change that is no answer', async (t) => {
@@ -66,17 +66,18 @@ test('a signature that a later removal overtakes can be restored', async (t) => 
 });
 
 test('they are sent again after a restore, and not carried into a new assessment', async (t) => {
-  const { id, onPhone, signed, reconnect, reported, restorePoint } = await signedOffline(t);
+  const { id, phone, onPhone, signed, reconnect, reported, restorePoint } = await signedOffline(t);
   const restore = await restorePoint();
   later(t);
   await onPhone.send(id);
   await reconnect();
   later(t);
-  await restore();
-  await onPhone.sync();
-  await onPhone.sync();
+  onPhone.kill();
+  await restore({ keepSignIns: true });
+  const reopened = await phone.open();
+  await reopened.fireTimers();
   assert.deepEqual(await reported(), signed);
 
-  const { operatorSignature, officerSignature } = onPhone.read(onPhone.carryOn(id)).content;
+  const { operatorSignature, officerSignature } = reopened.read(reopened.carryOn(id)).content;
   assert.deepEqual({ operatorSignature, officerSignature }, UNSIGNED);
 });

@@ -8,7 +8,7 @@ export const describeSignature = (field, signature, t) => ({
   name: signature?.name,
 });
 
-export const signatureText = ({ status, name }) => (name ? `${status} (${name})` : status);
+export const signatureText = ({ status, name }) => (name ? `${name} (${status})` : status);
 
 /** Only an officer's visit is signed. */
 export const describeSignatures = (report, t) =>
