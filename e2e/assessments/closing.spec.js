@@ -77,7 +77,13 @@ test('a visit is signed with no connection, and handed over on one page', async 
   await screenshot(page, 'closing-report');
   const printed = await printedPage(page, 'Print one page');
   await expect(printed.locator('.signatures path')).toHaveCount(2);
-  for (const words of ['Ineligible', 'Repeat finding', '31 Jan 2099', PHONE_NUMBER]) {
+  for (const words of [
+    'Ineligible',
+    'Non-compliant: B01',
+    'Repeat finding',
+    '31 Jan 2099',
+    PHONE_NUMBER,
+  ]) {
     await expect(printed).toContainText(words);
   }
   expect(pageCount(await pdfOf(page, 'closing-one-page'))).toBe(1);
@@ -125,11 +131,14 @@ test.describe('in Korean', () => {
     const extras = Object.fromEntries(
       judged.map((item) => [item.code, { ...worst(item), note, correctBy: '2099-01-31' }]),
     );
+    await g.lead.patch(`/api/admin/premises/${g.premises.id}`, {
+      name: '달빛치킨 왕십리점 '.repeat(8),
+    });
     const { id } = await makeReport(g, { type: 'followUp', extras });
     await watchOutput(page);
     await signIn(page, g.officer, `/reports/${id}`);
     await expect(await printedPage(page, '한 장으로 인쇄')).toContainText(
-      `그 밖의 ${judged.length - 10}건`,
+      `그 밖의 ${judged.length - 9}건`,
     );
     expect(pageCount(await pdfOf(page, 'closing-one-page-ko'))).toBe(1);
     await screenshot(page, 'closing-report-ko');

@@ -40,3 +40,15 @@ export function drawingOf(padStrokes) {
   const thinned = (points) => [...points.filter((_, index) => index % step === 0), points.at(-1)];
   return strokes.map((points) => `M${thinned(points).map(placed).join(' ')}`).join('');
 }
+
+function curveThrough(stroke) {
+  const points = stroke.match(/\d+ \d+/g).map((pair) => pair.split(' ').map(Number));
+  const bends = points.slice(1, -1).map(([x, y], index) => {
+    const [nextX, nextY] = points[index + 2];
+    return `Q${x} ${y} ${(x + nextX) / 2} ${(y + nextY) / 2}`;
+  });
+  return `M${points[0].join(' ')}${bends.join('')}L${points.at(-1).join(' ')}`;
+}
+
+/** The path to show. A quick hand leaves few points, and straight lines between them look jagged. */
+export const smoothed = (drawing) => drawing.split('M').slice(1).map(curveThrough).join('');

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { DRAWING, drawingOf } from '../../assessments/drawing.js';
+import { DRAWING, drawingOf, smoothed } from '../../assessments/drawing.js';
 import { signatureSchemas } from '../../assessments/signatures.js';
 
 const place = fc.double({ min: -3000, max: 3000, noNaN: true });
@@ -27,4 +27,8 @@ test('a mere touch is no signature, and a straight line is one', () => {
   const along = (...xs) => [{ points: xs.map((x) => ({ x, y: 7 })) }];
   assert.deepEqual([[], along(5), along(5, 9)].map(drawingOf), [null, null, null]);
   assert.equal(drawingOf(along(0, 100)), 'M200 120 400 120 400 120');
+});
+
+test('smoothing rounds corners, and keeps the ends of strokes and the dots', () => {
+  assert.equal(smoothed('M0 0 10 20 20 0M5 5 5 5'), 'M0 0Q10 20 15 10L20 0M5 5L5 5');
 });

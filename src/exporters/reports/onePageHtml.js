@@ -5,10 +5,10 @@ import { aside, scoresPart, toned } from './reportHtml';
 import signaturesHtml, { SIGNATURES_CSS } from './signaturesHtml';
 
 // The rows share what the page has left, and text that does not fit its share ends in an ellipsis.
-const ROOM_PT = 290;
+const ROOM_PT = 260;
 const LINE_PT = 11.5;
 const ROW_EDGES_PT = 5;
-const MOST_ROWS = 10;
+const MOST_ROWS = 9;
 
 export const ONE_PAGE_CSS = `${SIGNATURES_CSS}
   .to-fix td { padding: 2pt 4pt; line-height: ${LINE_PT}pt; }
@@ -24,7 +24,7 @@ const cell = (...contents) => html`<td><div class="cut">${contents}</div></td>`;
 const problemRow = ({ item, answer, finding, repeat, due }) =>
   html`<tr>
     ${cell(html`<b>${itemName(item)}</b>`)}
-    ${cell(toned(answer), ' ', repeat && [toned(repeat), ' '], finding)}
+    ${cell(toned(answer), ' ', repeat && ['· ', toned(repeat), ' '], finding)}
     ${cell(item.improvementText)} ${cell(due ?? '–')}
   </tr>`;
 
@@ -45,10 +45,14 @@ function problemsPart(problems, t) {
 
 /** The result on one sheet, from what `describeReport` gives. `contact` says whom to ask. */
 export default function onePageHtml(words, t, contact) {
+  const { reasons, lead } = words.verdict;
   return html`<h1>${words.shortTitle}</h1>
     ${aside(words.caveat)} ${fieldsHtml(words.shortFields)}
-    <section class="boxed"><h2>${t('verdict.title')}: ${toned(words.verdict)}</h2></section>
-    ${scoresPart(words, t)}
+    <section class="boxed">
+      <h2>${t('verdict.title')}: ${toned(words.verdict)}</h2>
+      <p class="cut">${reasons.map(({ text }) => text).join(' · ') || lead}</p>
+    </section>
+    ${scoresPart({ scores: { ...words.scores, change: null } }, t)}
     <h2>${t('toFix.title')}</h2>
     ${problemsPart(words.problems, t)} ${signaturesHtml(words.signatures)}
     <p><b>${contact}</b></p>

@@ -57,8 +57,8 @@ export default function ReportResult({ report, words, prompt, handOver, onOpenCo
         {verdict}
         {prompt}
         {toFix}
-        {handOver}
         {scores}
+        {handOver}
         {details}
         {change}
       </Column>

@@ -1,10 +1,11 @@
+import { smoothed } from '../../../../rules/assessments/drawing.js';
 import { SIGNATURE_FIELDS } from '../../../../rules/assessments/signatures.js';
 
 /** One signature, or its absence, as `{label, status, drawing, name}`. */
 export const describeSignature = (field, signature, t) => ({
   label: t(`signatures:fields.${field}`),
   status: t(`signatures:kinds.${signature?.kind ?? 'none'}`),
-  drawing: signature?.drawing,
+  drawing: signature?.drawing && smoothed(signature.drawing),
   name: signature?.name,
 });
 
