@@ -26,15 +26,17 @@ const inMonth = (month, timeZone) => (select) =>
     .where('startsAt', '>=', startOfDay(`${month}-01`, timeZone))
     .where('startsAt', '<', startOfDay(addMonths(`${month}-01`, 1), timeZone));
 
-/** A month, or what is upcoming, reads in calendar order; a whole history, latest first. */
-export async function listAppointments(db, user, filters) {
-  const { month, premisesId, upcoming, past, cursor, limit } = filters;
-  const select = visibleTo(db, user)
+export const matchingAppointments = (db, user, { month, premisesId, upcoming, past }) =>
+  visibleTo(db, user)
     .$if(Boolean(upcoming), (all) => all.where(isUpcoming))
     .$if(Boolean(past), (all) => all.where((eb) => eb.not(isUpcoming(eb))))
     .$if(Boolean(month), inMonth(month, user.government.timeZone))
     .$if(Boolean(premisesId), (all) => all.where('premisesId', '=', premisesId));
-  const page = await fetchPage(select, {
+
+/** A month, or what is upcoming, reads in calendar order; a whole history, latest first. */
+export async function listAppointments(db, user, filters) {
+  const { month, upcoming, cursor, limit } = filters;
+  const page = await fetchPage(matchingAppointments(db, user, filters), {
     by: ['appointments.startsAt', 'appointments.id'],
     direction: month || upcoming ? 'asc' : 'desc',
     cursor,

@@ -13,7 +13,7 @@ import { findAppointment, listAppointments } from './read.js';
 import { appointmentReply as reply } from './replies.js';
 import { createAppointment, editAppointment, moveAppointment } from './write.js';
 
-const listQuery = pageQuery.extend({
+export const listQuery = pageQuery.extend({
   premisesId: field.recordId.optional(),
   month: field.month.optional(),
   upcoming: z.stringbool('invalidChoice').optional(),

@@ -1,17 +1,15 @@
 import { correctionMoveSchema } from '../../rules/corrections/schemas.js';
-import * as field from '../../rules/fields.js';
 import { findPremises } from '../access.js';
-import { fetchPage, pageQuery, shortPageQuery } from '../http/paging.js';
+import { pageQuery, shortPageQuery } from '../http/paging.js';
 import { pageOf } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
 import { historyPage } from './history.js';
+import { correctionFilters, correctionPage } from './list.js';
 import { findCorrectionRow, moveCorrection } from './move.js';
 import { presentCorrections } from './present.js';
 import { correctionReply, entryReply } from './replies.js';
 
-const listQuery = shortPageQuery(50).extend({
-  state: field.choice(['current', 'closed']).optional(),
-});
+const listQuery = shortPageQuery(50).extend(correctionFilters);
 
 export default async function correctionsRoutes(app) {
   const { db } = app;
@@ -19,15 +17,9 @@ export default async function correctionsRoutes(app) {
   app.get(
     '/api/premises/:id/corrections',
     { schema: { params: idParams, querystring: listQuery, reply: pageOf(correctionReply) } },
-    async ({ user, params, query: { state, cursor, limit } }) => {
+    async ({ user, params, query }) => {
       const premises = await findPremises(db, user, params.id);
-      let select = db.selectFrom('corrections').selectAll().where('premisesId', '=', premises.id);
-      if (state) select = select.where('closedAt', state === 'closed' ? 'is not' : 'is', null);
-      const order =
-        state === 'current'
-          ? { by: ['corrections.itemCode', 'corrections.id'] }
-          : { by: ['corrections.openedAt', 'corrections.id'], direction: 'desc' };
-      const page = await fetchPage(select, { ...order, cursor, limit });
+      const page = await correctionPage(db, user, { ...query, premisesId: premises.id });
       return { ...page, items: await presentCorrections(db, page.items) };
     },
   );

@@ -33,7 +33,7 @@ const COMMIT_ALLOWANCE_MS = 60_000;
 
 const view = field.choice(PREMISES_VIEWS).optional();
 
-const listQuery = pageQuery.extend({
+export const listQuery = pageQuery.extend({
   // A decomposed Korean name has three times the code points of the composed one.
   q: field.freeText(3 * NAME_LIMIT).optional(),
   view,

@@ -13,14 +13,11 @@ const NEWEST_FIRST = { by: ['submittedAt', 'id'], direction: 'desc' };
 const unindexed = (column) => sql`${sql.ref(column)} || ''`;
 
 /** `from` and `to` are days in the government's zone, both included. */
-export async function listReports(db, user, query) {
-  const { premisesId, type, verdict, from, to, voided, voidRequested, cursor, limit } = query;
+export function matchingReports(db, user, query) {
+  const { premisesId, type, verdict, from, to, voided, voidRequested } = query;
   if (voidRequested && user.role === 'operator') throw forbidden('Only officers see these.');
   const { timeZone } = user.government;
-  let select = db
-    .selectFrom('reports')
-    .select([...SUMMARY_COLUMNS, nameNow])
-    .where(inScope(user, 'reports'));
+  let select = db.selectFrom('reports').where(inScope(user, 'reports'));
   if (premisesId) select = select.where('premisesId', '=', premisesId);
   // Filtering by verdict would tell an operator that of a withheld report.
   const withVoided = voided && !(verdict && user.role === 'operator');
@@ -32,8 +29,16 @@ export async function listReports(db, user, query) {
   if (verdict) select = select.where(columnOf('verdict'), '=', verdict);
   if (from) select = select.where('submittedAt', '>=', startOfDay(from, timeZone));
   if (to) select = select.where('submittedAt', '<', startOfDay(addDays(to, 1), timeZone));
+  return select;
+}
 
-  const { items, nextCursor } = await fetchPage(select, { ...NEWEST_FIRST, cursor, limit });
+/** A page of rows, with these columns. */
+export const reportPage = (db, user, { cursor, limit, ...filters }, columns) =>
+  fetchPage(matchingReports(db, user, filters).select(columns), { ...NEWEST_FIRST, cursor, limit });
+
+export async function listReports(db, user, query) {
+  const { premisesId } = query;
+  const { items, nextCursor } = await reportPage(db, user, query, [...SUMMARY_COLUMNS, nameNow]);
   // Someone else's premises is a 404, not an empty list.
   if (items.length === 0 && premisesId) await findPremises(db, user, premisesId);
   return { items: items.map((row) => summaryFor(user, row)), nextCursor };

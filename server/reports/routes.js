@@ -17,7 +17,7 @@ const submitting = {
   reply: reportSummaryReply,
   current: assessmentReply,
 };
-const listQuery = pageQuery.extend({ ...REPORT_FILTERS, voidRequested: onlyIfTrue });
+export const listQuery = pageQuery.extend({ ...REPORT_FILTERS, voidRequested: onlyIfTrue });
 const list = { querystring: listQuery, reply: pageOf(reportSummaryReply) };
 const detail = { params: idParams, reply: reportReply };
 
