@@ -33,3 +33,5 @@ export const DELIVERIES_PER_REQUEST = 500;
 
 /** How long a consultant still sees a premises after their enrolment there has ended. */
 export const CONSULTANT_GRACE_DAYS = 30;
+export const STALLED_AFTER_DAYS = 30;
+export const ENROLLED_AT_ONCE = 1000;

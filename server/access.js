@@ -1,6 +1,8 @@
 // The one place that decides which premises, and so which records, a user may touch.
+import { createHash } from 'node:crypto';
 import { isOfficial } from '../rules/accounts/roles.js';
 import { addDays, dayInZone } from '../rules/calendar.js';
+import { ACCEPTED_STATUSES } from '../rules/enrolments/standing.js';
 import { CONSULTANT_GRACE_DAYS } from '../rules/limits.js';
 import { notFound } from './http/errors.js';
 
@@ -14,15 +16,17 @@ function consultedPremises(db, user) {
     .selectFrom('enrolments as own')
     .select('own.premisesId')
     .where('own.officerId', '=', user.id)
-    .where('own.status', 'in', ['enrolled', 'completed', 'withdrawn'])
+    .where('own.status', 'in', ACCEPTED_STATUSES)
     .where((eb) => eb('own.endedOn', 'is', null).or('own.endedOn', '>=', endedSince));
 }
 
-/** The user, with what `maySee` needs to know of them. */
+/** The user, with what `maySee` needs. A consultant's `scopeKey` changes whenever their premises do. */
 export async function withScope(db, user) {
   if (!user.isConsultant) return user;
-  const rows = await consultedPremises(db, user).execute();
-  return { ...user, consultedIds: new Set(rows.map(({ premisesId }) => premisesId)) };
+  const rows = await consultedPremises(db, user).distinct().orderBy('own.premisesId').execute();
+  const ids = rows.map(({ premisesId }) => premisesId);
+  const scopeKey = createHash('sha256').update(ids.join()).digest('base64url');
+  return { ...user, scopeKey, consultedIds: new Set(ids) };
 }
 
 /**

@@ -15,6 +15,7 @@ import dashboard from './dashboard/routes.js';
 import { watchDisk } from './db/room.js';
 import deliveries from './deliveries/routes.js';
 import designation from './designation/routes.js';
+import enrolments from './enrolments/routes.js';
 import governments from './governments/routes.js';
 import history from './history/routes.js';
 import { boundBodies, USUAL_BODY_LIMIT } from './http/bodies.js';
@@ -57,6 +58,7 @@ const SUBJECTS = [
   dashboard,
   corrections,
   consulting,
+  enrolments,
   history,
   voids,
   appointments,

@@ -103,8 +103,10 @@ test('an officer lists the premises under consulting, and shares a long list as 
   }
   await makeAppointment(g, { startsAt: '2040-05-02T01:30:00Z' });
   await signIn(page, g.officer, '/consulting');
-  const row = page.getByRole('button', { name: g.premises.name });
-  await expect(row).toContainText(/Kitchen cleaningDiagnosis.*2 May 2040 10:30/);
+  await expect(page.getByRole('tab', { name: 'Enrolled 504' })).toBeVisible();
+  await expect(
+    main(page).getByText(/^Sample Kitchen · Kitchen cleaning · 2 May 2040/),
+  ).toBeVisible();
   await page.getByRole('button', { name: SHARE }).click();
   expect(await sharedText(page, 'Share summary')).toMatch(
     /In progress: 504 premises\nCompleted: 1 premises\n\nNext appointments\n- .*2 May 2040 10:30/,
@@ -113,10 +115,11 @@ test('an officer lists the premises under consulting, and shares a long list as 
   expect(String(bytes).match(/^- Kitchen cleaning/gm)).toHaveLength(count);
   await page.keyboard.press('Escape');
 
-  await page.getByRole('tab', { name: 'Completed' }).click();
+  await page.getByRole('tab', { name: 'Ended' }).click();
   await expect(page.getByRole('button', { name: /^Stall/ })).toHaveCount(0);
   await expectAccessible(page, [DESKTOP, SMALL_PHONE]);
-  await row.click();
+  await page.getByRole('button', { name: /^Sample Kitchen.*Diagnosis/ }).click();
+  await button(page, 'Premises detail').click();
   await expect(page.getByRole('heading', { name: 'Consulting progress' })).toBeVisible();
 });
 

@@ -17,7 +17,7 @@ export function buttonOf(page, key, language) {
 /** `press` names a button on the page at `path`, by its text's key, that leads to the screen. */
 const screen = (name, route, path, press) => ({ name, route, path, press });
 
-function sharedScreens({ id, reportIds, sessionIds, appointmentIds }) {
+function sharedScreens({ id, reportIds, sessionIds, appointmentIds, enrolmentIds }) {
   return [
     screen('reports', 'Reports', '/reports'),
     screen('report', 'Report', `/reports/${reportIds.at(-1)}`),
@@ -27,6 +27,7 @@ function sharedScreens({ id, reportIds, sessionIds, appointmentIds }) {
     screen('corrections', 'Corrections', `/premises/${id}/corrections`),
     screen('consulting-record', 'ConsultingRecord', `/consulting/${sessionIds.at(-1)}`),
     screen('programmes', 'Programmes', `/programmes?premisesId=${id}`),
+    screen('enrolment', 'Enrolment', `/enrolments/${enrolmentIds[0]}`),
     screen('schedule', 'Schedule', '/schedule'),
     screen('appointment', 'Appointment', `/appointments/${appointmentIds[1]}`),
   ];
@@ -50,6 +51,8 @@ const officerScreens = ({ noodles, grill }) => [
   screen('premises-list', 'PremisesList', '/premises'),
   screen('plan-visits', 'PlanVisits', '/visits/plan'),
   screen('consulting-list', 'ConsultingList', '/consulting'),
+  screen('enrol', 'Enrol', '/enrol'),
+  screen('year-figures', 'EnrolmentFigures', '/enrolment-figures'),
   ...sharedScreens(noodles),
   screen('failed-report', 'Report', `/reports/${grill.reportIds.at(-1)}`),
   screen('new-appointment', 'Appointment', '/appointments/new'),

@@ -87,10 +87,16 @@ export function suggestedStep({ status, visits }) {
   return stepsAhead(roundsOf(visits).at(-1))[0] ?? 'recheck';
 }
 
-/** The programme under way that was visited last, or else the first not yet completed. */
-export function suggestedProgramme(progress) {
-  const underWay = progress.filter(({ status }) => status === 'inProgress');
+/**
+ * Among the programmes in this officer's charge, or else among all: the one under way that was
+ * visited last, or one that awaits its first visit, or else the first not yet completed.
+ */
+export function suggestedProgramme(progress, officerId) {
+  const own = progress.filter(({ enrolment }) => enrolment && enrolment.officerId === officerId);
+  const likely = own.length > 0 ? own : progress;
+  const underWay = likely.filter(({ status }) => status === 'inProgress');
   const visitedLast = underWay.map(lastVisit).sort(oldestFirst).pop();
-  const untouched = progress.find(({ status }) => status === 'notStarted');
-  return (visitedLast ?? untouched ?? progress[0]).programme;
+  const enrolled = likely.find(({ enrolment }) => enrolment);
+  const untouched = likely.find(({ status }) => status === 'notStarted');
+  return (visitedLast ?? enrolled ?? untouched ?? likely[0]).programme;
 }

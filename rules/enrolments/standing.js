@@ -1,7 +1,14 @@
 // What its records make of an enrolment. Only decisions are stored: that it was completed never is.
-import { programmeProgress, visitOrder } from '../consulting/progress.js';
+import { programmeProgress, STANDARD_STEPS, visitOrder } from '../consulting/progress.js';
 
 export const OPEN_STATUSES = ['applied', 'enrolled'];
+export const ACCEPTED_STATUSES = ['enrolled', 'completed', 'withdrawn'];
+export const ENDED_STATUSES = ['completed', 'withdrawn', 'declined'];
+/** A `cancelled` application was taken back by its owner, or ended by a closing. */
+export const ENROLMENT_STATUSES = [...OPEN_STATUSES, ...ENDED_STATUSES, 'cancelled'];
+
+/** By the last visit's step: there was none, it was a standard one, or the officer named it. */
+export const STEP_FILTERS = ['none', ...STANDARD_STEPS, 'other'];
 
 export const isOpen = ({ status }) => OPEN_STATUSES.includes(status);
 

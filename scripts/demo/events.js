@@ -1,5 +1,5 @@
 // Each event of the story, done through the API by whoever would do it. `scene` is one premises:
-// `{premisesId, lead, officer, operator, template, texts, timeZone, made}`.
+// `{premisesId, lead, officer, consultant, operator, template, texts, timeZone, made}`.
 import { randomUUID } from 'node:crypto';
 import { addDays, dayInZone, instantInZone } from '../../rules/calendar.js';
 import { drawHood } from './drawHood.js';
@@ -68,14 +68,28 @@ export const EVENTS = {
       assessmentId: linksReport ? made.reportIds.at(-1) : null,
       photoIds: photo ? await uploadHood(scene, officer, true) : [],
     };
-    const { id, revision } = await officer.put(path, record);
+    const { id, revision, enrolmentId } = await officer.put(path, record);
     if (read) await operator.post(`${path}/read`, { revision });
     if (amended) {
       const recommendations = `${record.recommendations}\n${texts.amendment}`;
       await officer.put(path, { ...record, recommendations });
     }
     made.sessionIds.push(id);
+    made.enrolmentIds.push(enrolmentId);
   },
+
+  apply: ({ premisesId, operator, texts }, { programme }) =>
+    operator.post(`/api/premises/${premisesId}/applications`, {
+      programme,
+      note: texts.application,
+    }),
+
+  enrol: ({ premisesId, officer, consultant }, { programme }) =>
+    officer.post('/api/enrolments', {
+      premisesIds: [premisesId],
+      programme,
+      officerId: consultant.user.id,
+    }),
 
   async visit(scene, { day, time, programme, moves }) {
     const { premisesId, officer, operator, texts } = scene;

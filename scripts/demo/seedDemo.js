@@ -50,6 +50,11 @@ async function seedGovernment(app, language, password) {
     return firstSignIn(app, await lead.post(`/api/admin/${list}`, { ...body, loginId }), password);
   };
   const officer = await issue('officers', { loginId: 'officer', displayName: texts.officer });
+  const consultant = await issue('officers', {
+    loginId: 'consultant',
+    displayName: texts.consultant,
+    isConsultant: true,
+  });
 
   const premises = {};
   for (const [index, [key, events]] of Object.entries(STORY).entries()) {
@@ -62,9 +67,25 @@ async function seedGovernment(app, language, password) {
       address: texts.street.replace('{{number}}', 10 + index * 7),
     });
     const { premisesId, loginId } = operator.user;
-    const made = { reportIds: [], draftIds: [], sessionIds: [], appointmentIds: [] };
+    const made = {
+      reportIds: [],
+      draftIds: [],
+      sessionIds: [],
+      appointmentIds: [],
+      enrolmentIds: [],
+    };
     const { timeZone } = government;
-    const scene = { premisesId, lead, officer, operator, template, texts, timeZone, made };
+    const scene = {
+      premisesId,
+      lead,
+      officer,
+      consultant,
+      operator,
+      template,
+      texts,
+      timeZone,
+      made,
+    };
     for (const { event, ...details } of events) await EVENTS[event](scene, details);
     premises[key] = { id: premisesId, name: texts.premises[key].name, loginId, ...made };
   }
@@ -72,6 +93,7 @@ async function seedGovernment(app, language, password) {
     name: government.name,
     lead: lead.user.loginId,
     officer: officer.user.loginId,
+    consultant: consultant.user.loginId,
     officerId: officer.user.id,
     premises,
   };
@@ -79,8 +101,8 @@ async function seedGovernment(app, language, password) {
 
 /**
  * Fills a server with one government for each language, both living the same story. Gives
- * `{password, governments: {en, ko}}`, a government being `{name, lead, officer, officerId,
- * premises}`: two login IDs, a user's id, and the story's premises by key, each with its login
+ * `{password, governments: {en, ko}}`, a government being `{name, lead, officer, consultant,
+ * officerId, premises}`: three login IDs, a user's id, and the story's premises by key, each with its login
  * ID and the ids of its records.
  */
 export async function seedDemo(app, { languages = LANGUAGES } = {}) {

@@ -3,15 +3,16 @@ import { openDatabase } from '../../server/db/open.js';
 import { readSettings } from '../../server/settings.js';
 import { seedDemo } from './seedDemo.js';
 
-function describe({ name, lead, officer, premises: { noodles, grill, cafe } }) {
+function describe({ name, lead, officer, consultant, premises: { noodles, grill, cafe } }) {
   const accounts = [
     [lead, 'lead officer'],
     [officer, 'officer'],
+    [consultant, 'consultant'],
     [noodles.loginId, `operator of ${noodles.name}, with a full history`],
     [grill.loginId, `operator of ${grill.name}, which failed its follow-up`],
     [cafe.loginId, `operator of ${cafe.name}, with no assessments yet`],
   ];
-  return [name, ...accounts.map(([loginId, who]) => `  ${loginId.padEnd(12)}${who}`)].join('\n');
+  return [name, ...accounts.map(([loginId, who]) => `  ${loginId.padEnd(16)}${who}`)].join('\n');
 }
 
 /** Serves the sample data from memory, on loopback. Of the settings it takes only PORT. */

@@ -12,6 +12,7 @@ const session = (day, programme, step, details) => ({
 const visit = (day, time, programme, ...moves) => ({ event: 'visit', day, time, programme, moves });
 const plan = (day) => ({ event: 'plan', day });
 const designate = (fromDay, untilDay) => ({ event: 'designate', fromDay, untilDay });
+const enrol = (programme) => ({ event: 'enrol', programme });
 const correct = (itemCode, ...moves) => ({ event: 'correct', itemCode, moves });
 
 const NEGLECTED = { G03: 4, G09: 4, G10: 3, G14: 7, G15: 3, G16: 2, G24: 2, G28: 2 };
@@ -52,12 +53,14 @@ export const STORY = {
       due: { G09: 14 },
       photo: 'G09',
     }),
+    enrol('foodPoisoning'),
     visit(5, '14:30', 'foodPoisoning', 'confirmed'),
   ],
   bakery: [
     designate(-700, 29),
     report(-400, 'followUp', { lost: WELL_KEPT, bonus: ['C01', 'C02', 'C05'] }),
     report(-12, 'self', { lost: WELL_KEPT, bonus: ['C01', 'C02', 'C03', 'C05'] }),
+    enrol('designation'),
     visit(1, '09:30', 'designation', 'confirmed'),
     plan(0),
   ],
@@ -80,9 +83,13 @@ export const STORY = {
     designate(-500, 229),
     report(-50, 'followUp', { basic: { B05: 'noncompliant' }, lost: NEGLECTED }),
     { event: 'revoke' },
+    session(-35, 'cleaning', 'diagnosis', { read: true }),
     visit(4, '11:00', 'designation', 'cancelled'),
   ],
-  lunchbox: [report(-3, 'self', { lost: NEGLECTED, bonus: ['C04'] })],
+  lunchbox: [
+    report(-3, 'self', { lost: NEGLECTED, bonus: ['C04'] }),
+    { event: 'apply', programme: 'designation' },
+  ],
   cafe: [],
   snacks: [{ event: 'disable' }],
 };

@@ -8,7 +8,10 @@ export const userReply = object({
   ...each(nullable(text), 'premisesId', 'premisesName', 'passwordIssuedAt'),
 });
 
-export const accountReply = extend(userReply, { government: governmentReply });
+export const accountReply = extend(userReply, {
+  government: governmentReply,
+  scopeKey: { ...text, description: 'For a consultant: it changes whenever their premises do' },
+});
 
 export const tokensReply = object({
   ...each(text, 'accessToken', 'refreshToken'),

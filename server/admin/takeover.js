@@ -39,7 +39,9 @@ export const workloadOf = (db, officer) =>
 
 export async function takeOver(trx, actor, officer, officerId) {
   if (officerId === officer.id) throw badInput({ successorId: 'notAnOfficer' });
-  const successor = await requireOfficer(trx, actor, officerId);
+  const held = await workloadOf(trx, officer);
+  const orConsultant = held.premises + held.plannedVisits === 0;
+  const successor = await requireOfficer(trx, actor, officerId, { orConsultant });
   const revised = nextRevisions(actor);
   for (const [table, [isWork, stamp]] of Object.entries(WORK)) {
     await trx

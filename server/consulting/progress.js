@@ -1,4 +1,5 @@
 import { lastVisit, programmeProgress } from '../../rules/consulting/progress.js';
+import { enrolmentsAt } from '../enrolments/rows.js';
 import { notVoided } from '../voids/visibility.js';
 
 const VISIT_COLUMNS = [
@@ -47,7 +48,7 @@ export async function progressOf(db, premisesIds) {
   return new Map([...visits].map(([id, own]) => [id, programmeProgress(own)]));
 }
 
-/** One premises' progress, with what each programme's last visit recommended. */
+/** One premises' progress, with each programme's running enrolment and last recommendations. */
 export async function progressWithAdvice(db, premisesId) {
   const progress = (await progressOf(db, [premisesId])).get(premisesId);
   const lastIds = progress.flatMap((entry) => lastVisit(entry)?.id ?? []);
@@ -59,8 +60,15 @@ export async function progressWithAdvice(db, premisesId) {
           .select(['programme', 'recommendations'])
           .where('id', 'in', lastIds)
           .execute();
+  const running = (await enrolmentsAt(db, [premisesId])).filter(
+    ({ status }) => status === 'enrolled',
+  );
+  const enrolments = new Map(
+    running.map(({ programme, id, officerId }) => [programme, { id, officerId }]),
+  );
   return progress.map((entry) => ({
     ...entry,
+    enrolment: enrolments.get(entry.programme) ?? null,
     recommendations:
       advice.find(({ programme }) => programme === entry.programme)?.recommendations ?? '',
   }));

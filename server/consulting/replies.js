@@ -35,16 +35,21 @@ export const wholeSessionReply = extend(sessionReply, {
   report: nullable(object({ id: text, total: number, verdict: text })),
 });
 
-const visit = object({
+export const visitReply = object({
   ...each(text, 'id', 'programme', 'date', 'step', 'recordedAt', 'createdAt'),
   ...each(boolean, 'final', 'withdrawn'),
   enrolmentId: nullable(text),
 });
-const progress = object({ programme: text, status: text, visits: listOf(visit) });
+const progress = object({ programme: text, status: text, visits: listOf(visitReply) });
 
 export const programmesReply = object({
   consultingStatus: text,
-  programmes: listOf(extend(progress, { recommendations: text })),
+  programmes: listOf(
+    extend(progress, {
+      recommendations: text,
+      enrolment: nullable(object({ id: text, officerId: nullable(text) })),
+    }),
+  ),
 });
 
 export const overviewReply = object({

@@ -4,6 +4,7 @@ import { isOfficial } from '../../rules/accounts/roles.js';
 import { addDays, dayInZone, startOfDay } from '../../rules/calendar.js';
 import { inScope } from '../access.js';
 import { isRecorded } from '../appointments/recorded.js';
+import { waitingApplications } from '../enrolments/read.js';
 import { matchingPremises } from '../premises/search.js';
 import { notVoided } from '../voids/visibility.js';
 
@@ -36,6 +37,7 @@ const TASKS = {
   toVerify: premisesWhere({ view: 'toVerify' }, 'changedAt'),
   toDecide: premisesWhere({ view: 'toDecide' }, 'failedFollowUpAt'),
   numberClaims: premisesWhere({ numberClaimed: true }, 'changedAt'),
+  applications: waitingApplications,
   voidRequests,
 };
 

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { maySee, withScope } from '../access.js';
 import { standingSignIns } from '../accounts/signIns.js';
 
@@ -8,15 +7,14 @@ const UNREAD_BYTES_LIMIT = 1024 * 1024;
 const SOCKETS_PER_ACCOUNT = 20;
 const RECHECK_BATCH = 500;
 
-const SCOPE_CHANGED = JSON.stringify({ changed: 'scope', premisesId: null });
+const ACCOUNT_CHANGED = JSON.stringify({ changed: 'accounts', premisesId: null });
 
 /** Brings a listener's scope up to date, and tells their device if it has changed. */
 async function rescope(db, listener, flags) {
-  const { consultedIds, ...user } = listener.user;
+  const { consultedIds, scopeKey, ...user } = listener.user;
   if (!user.isConsultant && !flags.isConsultant) return;
   listener.user = await withScope(db, { ...user, ...flags });
-  const isSame = isDeepStrictEqual(consultedIds, listener.user.consultedIds);
-  if (!isSame) listener.socket.send(SCOPE_CHANGED);
+  if (listener.user.scopeKey !== scopeKey) listener.socket.send(ACCOUNT_CHANGED);
 }
 
 /** The signed-in sockets of this process. A listener is `{socket, user, signInId}`. */

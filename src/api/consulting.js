@@ -18,9 +18,9 @@ export const latestSessionAt = (premisesId) => ({
 
 export const sessionReadPath = (id) => path`/api/consulting-sessions/${id}/read`;
 
-// These two are keyed as premises, since appointments change them too.
-export const overview = { queryKey: ['premises', 'consulting'], path: '/api/consulting-progress' };
+export const OVERVIEW_PATH = '/api/consulting-progress';
 
+// Keyed as premises, since enrolments change it too.
 export const programmesAt = (premisesId) => ({
   queryKey: ['premises', 'programmes', premisesId],
   path: path`/api/premises/${premisesId}/programmes`,

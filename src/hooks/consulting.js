@@ -7,7 +7,7 @@ import { appointmentList } from '../api/appointments';
 import { api } from '../api/client';
 import {
   latestSessionAt,
-  overview,
+  OVERVIEW_PATH,
   programmesAt,
   sessionById,
   SHARED_PROGRESS_KEY,
@@ -16,7 +16,7 @@ import {
 import { dashboard } from '../api/dashboard';
 import { useUser } from '../stores/session';
 import { useDraft, useDraftActions, useSubmission } from './outbox';
-import { queryOf, useOlderEntries, usePagedQuery, usePolledQuery, usePolling } from './queries';
+import { queryOf, useOlderEntries, usePolledQuery, usePolling } from './queries';
 import useFormat from './useFormat';
 
 const LARGEST_PAGE = 500;
@@ -52,10 +52,6 @@ export function useConsultingRecord(id) {
 export const useOlderVersions = ({ id, versionsCursor }) =>
   useOlderEntries(versionsOf(id), versionsCursor);
 
-/** The premises under consulting. */
-export const useConsultingOverview = (status) =>
-  usePagedQuery({ ...overview, params: { status }, poll: true });
-
 /** How many premises have each consulting status, and the next few appointments. */
 async function loadOverviewFigures() {
   const [{ consultingStatus }, { items }] = await Promise.all([
@@ -70,7 +66,7 @@ export function useProgressToShare() {
   const { role } = useUser();
   async function queryFn() {
     const [start, figures] = await Promise.all([
-      api.get(overview.path),
+      api.get(OVERVIEW_PATH),
       role === 'officer' ? loadOverviewFigures() : null,
     ]);
     return { ...start, figures };
@@ -88,7 +84,7 @@ export async function loadWholeOverview() {
   const rows = [];
   let cursor = null;
   do {
-    const page = await api.get(overview.path, { params: { cursor, limit: LARGEST_PAGE } });
+    const page = await api.get(OVERVIEW_PATH, { params: { cursor, limit: LARGEST_PAGE } });
     rows.push(...page.items);
     cursor = page.nextCursor;
   } while (cursor);

@@ -3,15 +3,24 @@ import { queryClient } from './queryClient';
 
 // What else a change of each subject can alter.
 const FOLLOWS = {
-  reports: ['premises', 'corrections', 'history', 'dashboard', 'consulting-sessions', 'drafts'],
-  'consulting-sessions': ['premises', 'history', 'dashboard', 'appointments'],
-  appointments: ['premises', 'dashboard'],
+  reports: [
+    'premises',
+    'corrections',
+    'history',
+    'dashboard',
+    'consulting-sessions',
+    'drafts',
+    'enrolments',
+  ],
+  'consulting-sessions': ['premises', 'history', 'dashboard', 'appointments', 'enrolments'],
+  enrolments: ['premises', 'dashboard', 'appointments'],
+  appointments: ['premises', 'dashboard', 'enrolments'],
   'planned-visits': [],
   corrections: ['premises', 'reports', 'dashboard'],
-  premises: ['dashboard', 'admin', 'accounts', 'appointments'],
+  premises: ['dashboard', 'admin', 'accounts', 'appointments', 'enrolments'],
   // Its time zone decides what is due, and which day or month a record falls in.
   government: ['accounts', 'admin', 'premises', 'dashboard', 'reports', 'appointments'],
-  accounts: ['admin'],
+  accounts: ['admin', 'enrolments'],
   photos: [],
   voids: [],
   templates: ['admin'],

@@ -11,6 +11,7 @@ const NAMESPACES = {
   dashboard: { en: require('./en/dashboard.json'), ko: require('./ko/dashboard.json') },
   designation: { en: require('./en/designation.json'), ko: require('./ko/designation.json') },
   documents: { en: require('./en/documents.json'), ko: require('./ko/documents.json') },
+  enrolments: { en: require('./en/enrolments.json'), ko: require('./ko/enrolments.json') },
   home: { en: require('./en/home.json'), ko: require('./ko/home.json') },
   imports: { en: require('./en/imports.json'), ko: require('./ko/imports.json') },
   letters: { en: require('./en/letters.json'), ko: require('./ko/letters.json') },

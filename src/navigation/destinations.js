@@ -17,13 +17,21 @@ const PLACES = {
     place('Schedule', 'calendar'),
     place('ConsultingList', 'message-square'),
   ],
+  consultant: [
+    place('OfficerDashboard', 'grid'),
+    place('ConsultingList', 'message-square'),
+    place('Schedule', 'calendar'),
+    place('PremisesList', 'map-pin'),
+    place('Reports', 'file-text'),
+  ],
 };
 
 const TOOLS = [place('Outbox', 'upload-cloud'), place('Settings', 'settings')];
 
 /** A role's main screens. With no `room` for them all, the first few are tabs and the rest a menu. */
 export function destinationsFor(user, room) {
-  const places = [...PLACES[user.role], ...(user.isAdmin ? [place('Admin', 'sliders')] : [])];
+  const own = PLACES[user.isConsultant ? 'consultant' : user.role];
+  const places = [...own, ...(user.isAdmin ? [place('Admin', 'sliders')] : [])];
   const all = [...places, ...TOOLS];
   const shown = room ? places.length : TAB_COUNT;
   return { all, tabs: all.slice(0, shown), more: all.slice(shown) };

@@ -19,7 +19,12 @@ const OFFICER_ROUTES = {
   ),
 };
 
+// Not for consultants.
 const OFFICIAL_ROUTES = {
+  Enrol: route('enrol', () => require('../screens/enrolments/EnrolScreen')),
+  EnrolmentFigures: route('enrolment-figures', () =>
+    require('../screens/enrolments/EnrolmentFiguresScreen'),
+  ),
   PlanVisits: route('visits/plan', () => require('../screens/visits/PlanVisitsScreen')),
 };
 
@@ -66,6 +71,7 @@ const SHARED_ROUTES = {
     require('../screens/consulting/ConsultingRecordScreen'),
   ),
   Programmes: route('programmes', () => require('../screens/consulting/ProgrammesScreen')),
+  Enrolment: route('enrolments/:id', () => require('../screens/enrolments/EnrolmentScreen')),
   Schedule: route('schedule', () => require('../screens/appointments/ScheduleScreen')),
   Appointment: route('appointments/:id', () =>
     require('../screens/appointments/AppointmentScreen'),

@@ -129,3 +129,13 @@ test('a record needs a past date and findings, within limits counted in code poi
   assert.deepEqual(problems({ findings: ' \n' }), ['findings: required']);
   assert.deepEqual(problems({ findings: '가'.repeat(4001) }), ['findings: textTooLong']);
 });
+
+test("the suggested programme is one that is enrolled, and first of all the officer's own", () => {
+  const enrolments = { cleaning: { officerId: 'colleague' }, organising: { officerId: 'me' } };
+  const progress = programmeProgress([]).map((one) => ({
+    ...one,
+    enrolment: enrolments[one.programme],
+  }));
+  assert.equal(suggestedProgramme(progress, 'me'), 'organising');
+  assert.equal(suggestedProgramme(progress, 'another'), 'cleaning');
+});

@@ -83,7 +83,7 @@ test('the demo prints sign-ins that work, on loopback and on its own data whatev
   const [url] = printed.match(/http:\/\/127\.0\.0\.1:\d+/);
   const [, password] = printed.match(/Password for all: (\S+)/);
   const loginIds = [...printed.matchAll(/^ {2}(\S+)/gm)].map(([, loginId]) => loginId);
-  assert.equal(loginIds.length, 10);
+  assert.equal(loginIds.length, 12);
   for (const loginId of loginIds) {
     const reply = await fetch(`${url}/auth/login`, {
       method: 'POST',

@@ -54,3 +54,39 @@ for (const [name, change] of [
     assert.equal((await rebuildStandings(db)).changed, 0);
   });
 }
+
+// Copies of one of the fixture's records: a finished round, and the start of another.
+const TWO_ROUNDS = `
+  create temp table sample as select * from consultingSessions limit 1;
+  ${[
+    ['a', '2025-11-03', 0],
+    ['b', '2026-01-12', 1],
+    ['c', '2026-05-04', 0],
+  ]
+    .map(
+      ([id, date, final]) => `
+        update sample set id = '${id}', date = '${date}', final = ${final}, programme = 'foodPoisoning';
+        insert into consultingSessions select * from sample;`,
+    )
+    .join('')}`;
+
+test('the consulting records of the first format get an enrolment for each round', async (t) => {
+  const site = await createSite(t, 'SQLite');
+  mkdirSync(site.dataDir);
+  writeFileSync(site.file, FORMAT_1);
+  new Database(site.file).exec(TWO_ROUNDS).close();
+
+  const { db } = await site.open();
+  const rounds = await db
+    .selectFrom('enrolments')
+    .select(['year', 'status', 'visitCount', 'endedOn'])
+    .where('programme', '=', 'foodPoisoning')
+    .orderBy('year')
+    .execute();
+  assert.deepEqual(rounds, [
+    { year: 2025, status: 'completed', visitCount: 2, endedOn: '2026-01-12' },
+    { year: 2026, status: 'enrolled', visitCount: 1, endedOn: null },
+  ]);
+  const records = db.selectFrom('consultingSessions').select('id');
+  assert.deepEqual(await records.where('enrolmentId', 'is', null).execute(), []);
+});

@@ -74,7 +74,7 @@ export async function buildGovernment(app, options = {}) {
   /** A consultant, in charge of an enrolment at each of these premises. */
   async function addConsultant(...premises) {
     const consultant = await addOfficer({ displayName: 'Hired Consultant', isConsultant: true });
-    await enrol(premises, consultant);
+    if (premises.length > 0) await enrol(premises, consultant);
     return consultant;
   }
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { titleOf } from '../../../rules/accounts/roles.js';
 import { newOfficerSchema, officerSchema } from '../../../rules/admin/schemas.js';
 import Card from '../../components/Card';
 import Checkbox from '../../components/Checkbox';
@@ -8,9 +9,14 @@ import FormField from '../../components/FormField';
 import FormPage from '../FormPage';
 import useRecordForm from '../useRecordForm';
 
-const BLANK = { displayName: '', loginId: '', isAdmin: false };
+const BLANK = { displayName: '', loginId: '', isAdmin: false, isConsultant: false };
 
-const valuesOf = ({ displayName, loginId, isAdmin } = BLANK) => ({ displayName, loginId, isAdmin });
+const valuesOf = ({ displayName, loginId, isAdmin, isConsultant } = BLANK) => ({
+  displayName,
+  loginId,
+  isAdmin,
+  isConsultant,
+});
 
 /** Edits `officer`, or with none makes an account. */
 export default function OfficerForm({ officer, ...page }) {
@@ -19,12 +25,14 @@ export default function OfficerForm({ officer, ...page }) {
     schema: officer ? officerSchema : newOfficerSchema,
     record: officer,
     valuesOf,
-    factsOf: ({ displayName, isAdmin }) => ({
-      [t('officer.displayName')]: displayName,
-      [t('accounts:settings.role')]: t(`common:role.${isAdmin ? 'admin' : 'officer'}`),
+    factsOf: (account) => ({
+      [t('officer.displayName')]: account.displayName,
+      [t('accounts:settings.role')]: t(`common:role.${titleOf(account)}`),
     }),
   });
   const field = (name) => ({ control: form.control, ns: 'admin', name });
+  // No account is both.
+  const clears = (other) => (isOn) => isOn && form.setValue(other, false, { shouldDirty: true });
   const saveLabel = t(officer ? 'common:actions.save' : 'officer.create');
 
   return (
@@ -47,6 +55,14 @@ export default function OfficerForm({ officer, ...page }) {
             as={Checkbox}
             label={t('common:role.admin')}
             description={t('officer.isAdminHint')}
+            onChange={clears('isConsultant')}
+          />
+          <FormField
+            {...field('isConsultant')}
+            as={Checkbox}
+            label={t('common:role.consultant')}
+            description={t('officer.isConsultantHint')}
+            onChange={clears('isAdmin')}
           />
         </Column>
       </Card>

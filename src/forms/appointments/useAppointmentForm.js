@@ -5,10 +5,10 @@ import useFormat from '../../hooks/useFormat';
 import { appointmentFacts } from '../../utils/i18n/appointments';
 import useRecordForm from '../useRecordForm';
 
-const BLANK = { programme: null, note: '', day: '', time: '' };
+const BLANK = { note: '', day: '', time: '' };
 
-/** Changes `appointment`, or proposes a visit, at `premises` if one is given. */
-export default function useAppointmentForm({ appointment, premises }) {
+/** Changes `appointment`, or proposes a visit, at `premises` and for `programme` if given. */
+export default function useAppointmentForm({ appointment, premises, programme: offered = null }) {
   const { t } = useTranslation('appointments');
   const format = useFormat();
   const { timeZone } = format;
@@ -23,7 +23,7 @@ export default function useAppointmentForm({ appointment, premises }) {
     })),
     record: appointment,
     valuesOf: (stored) =>
-      stored ? valuesOf(stored) : { ...BLANK, premisesId: premises?.id ?? '' },
+      stored ? valuesOf(stored) : { ...BLANK, programme: offered, premisesId: premises?.id ?? '' },
     factsOf: appointmentFacts(t, format),
   });
 }

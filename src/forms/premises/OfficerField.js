@@ -3,19 +3,30 @@ import SelectField from '../../components/SelectField';
 import { useOfficers } from '../../hooks/inCharge';
 
 /**
- * Chooses an officer's id, or '' for `none`. One who has left is offered only `withFormer`.
- * If one is `required`, there is no `none`, and no consultant is offered.
+ * Chooses an officer's id, or '' for `none`, unless one is `required`. One who has left is offered
+ * only `withFormer`, and a consultant only `withConsultants`.
  */
-export default function OfficerField({ value, none, withFormer, required, except, ...field }) {
+export default function OfficerField({
+  value,
+  none,
+  withFormer,
+  withConsultants,
+  required,
+  except,
+  ...field
+}) {
   const { t } = useTranslation('premises');
   const officers = useOfficers().data?.items ?? [];
+  const isOffered = ({ active, isConsultant }) =>
+    (active || withFormer) && (!isConsultant || withConsultants);
+  function nameOf({ displayName: name, active, isConsultant }) {
+    if (!active) return t('inCharge.former', { name });
+    return isConsultant ? t('inCharge.consultant', { name }) : name;
+  }
   const options = officers
-    .filter(({ id, active }) => active || withFormer || id === value)
-    .filter(({ id, isConsultant }) => id !== except && !(required && isConsultant))
-    .map(({ id, displayName: name, active }) => ({
-      value: id,
-      label: active ? name : t('inCharge.former', { name }),
-    }));
+    .filter(({ id }) => id !== except)
+    .filter((officer) => isOffered(officer) || officer.id === value)
+    .map((officer) => ({ value: officer.id, label: nameOf(officer) }));
   return (
     <SelectField
       {...field}

@@ -5,7 +5,15 @@ import Notice from '../../components/Notice';
 import { errorText } from '../../utils/i18n/errorText';
 
 /** A dialog around one call to the server, the mutation `change`. `button` is the one that makes it. */
-export default function ChangeDialog({ visible, title, change, button, onClose, children }) {
+export default function ChangeDialog({
+  visible,
+  title,
+  change,
+  button,
+  ns = 'voids',
+  onClose,
+  children,
+}) {
   const { t } = useTranslation();
   function close() {
     change.reset();
@@ -22,7 +30,7 @@ export default function ChangeDialog({ visible, title, change, button, onClose, 
         </>
       }
     >
-      {change.error && <Notice tone="fail">{errorText(change.error, 'voids')}</Notice>}
+      {change.error && <Notice tone="fail">{errorText(change.error, ns)}</Notice>}
       {children}
     </Dialog>
   );

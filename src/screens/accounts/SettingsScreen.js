@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { titleOf } from '../../../rules/accounts/roles.js';
 import { LANGUAGES } from '../../../rules/vocabulary.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -42,10 +43,7 @@ export default function SettingsScreen({ navigation }) {
         </AppText>
         <Row gap="xl" align="flex-start">
           <Fact label={t('signIn.loginId')} value={user.loginId} />
-          <Fact
-            label={t('settings.role')}
-            value={t(`common:role.${user.isAdmin ? 'admin' : user.role}`)}
-          />
+          <Fact label={t('settings.role')} value={t(`common:role.${titleOf(user)}`)} />
           <Fact label={t('settings.government')} value={governmentName} />
         </Row>
         {user.premisesId && <NumberSetting premisesId={user.premisesId} />}

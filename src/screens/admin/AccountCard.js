@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { titleOf } from '../../../rules/accounts/roles.js';
 import { lastDayOf } from '../../../rules/accounts/temporaryPasswords.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -100,12 +101,7 @@ export default function AccountCard({ account, onIssued }) {
           label={t(`accounts.standing.${standing}`, { day: lastDay && format.day(lastDay) })}
           tone={tone}
         />
-        <Chip
-          label={t(`common:role.${account.isAdmin ? 'admin' : account.role}`)}
-          tone="action"
-          icon={null}
-          outlined
-        />
+        <Chip label={t(`common:role.${titleOf(account)}`)} tone="action" icon={null} outlined />
       </Row>
       {isOwn && <AppText variant="secondary">{t('accounts.own')}</AppText>}
       <ButtonRow>

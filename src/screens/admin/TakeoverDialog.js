@@ -50,6 +50,7 @@ export default function TakeoverDialog({ officer: { id, displayName: name }, onC
           <OfficerField
             required
             except={id}
+            withConsultants={workload.data.premises + workload.data.plannedVisits === 0}
             label={t('takeover.question')}
             hint={held.map(([kind, count]) => t(`takeover.${kind}`, { count })).join(' · ')}
             value={successorId}

@@ -28,19 +28,20 @@ function useShowSaved() {
   const navigation = useNavigation();
   const { dayOf } = useFormat();
   return ({ startsAt }) => {
-    if (navigation.getState().routes.at(-2)?.name === 'PremisesDetail') navigation.goBack();
+    const cameFrom = navigation.getState().routes.at(-2)?.name;
+    if (['PremisesDetail', 'Enrolment'].includes(cameFrom)) navigation.goBack();
     else navigation.popTo('Schedule', { month: dayOf(startsAt).slice(0, 7) });
   };
 }
 
-function NewAppointment({ premises }) {
+function NewAppointment({ premises, programme }) {
   const { t } = useTranslation('appointments');
   const create = useCreateAppointment();
   const onSaved = useShowSaved();
   // One id for the life of the form, so that pressing again after a lost reply makes no second.
   const [id] = useState(newId);
   const save = (details) => create.mutateAsync({ ...details, id });
-  const form = useAppointmentForm({ premises });
+  const form = useAppointmentForm({ premises, programme });
   return (
     <FormPage
       title={t('form.new')}
@@ -53,11 +54,11 @@ function NewAppointment({ premises }) {
   );
 }
 
-function NewAppointmentAt({ premisesId }) {
+function NewAppointmentAt({ premisesId, programme }) {
   const { t } = useTranslation('appointments');
   return (
     <WhenLoaded title={t('form.new')} query={usePremises(premisesId)}>
-      {(premises) => <NewAppointment premises={premises} />}
+      {(premises) => <NewAppointment {...{ premises, programme }} />}
     </WhenLoaded>
   );
 }
@@ -123,8 +124,8 @@ function SavedAppointment({ id }) {
 }
 
 export default function AppointmentScreen({ route }) {
-  const { id, premisesId } = route.params;
+  const { id, premisesId, programme } = route.params;
   const { role } = useUser();
   if (id !== 'new' || role !== 'officer') return <SavedAppointment key={id} id={id} />;
-  return premisesId ? <NewAppointmentAt premisesId={premisesId} /> : <NewAppointment />;
+  return premisesId ? <NewAppointmentAt {...{ premisesId, programme }} /> : <NewAppointment />;
 }

@@ -1,35 +1,83 @@
 import { useTranslation } from 'react-i18next';
+import { isOfficial } from '../../../rules/accounts/roles.js';
+import { ENDED_STATUSES } from '../../../rules/enrolments/standing.js';
+import ActionBar from '../../components/ActionBar';
 import Button from '../../components/Button';
+import Column from '../../components/Column';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import PagedList from '../../components/PagedList';
 import PillTabs from '../../components/PillTabs';
+import Row from '../../components/Row';
 import { TableHeader, TableRow } from '../../components/Table';
-import ConsultingOverviewRow, {
-  overviewColumns,
-} from '../../forms/components/consulting/ConsultingOverviewRow';
-import { useConsultingOverview } from '../../hooks/consulting';
+import EnrolmentRow, { enrolmentColumns } from '../../forms/components/enrolments/EnrolmentRow';
+import { useEnrolments, useEnrolmentTasks } from '../../hooks/enrolments';
 import useWideScreen from '../../hooks/useWideScreen';
+import { useUser } from '../../stores/session';
+import EnrolmentFilters, { filtersIn } from '../enrolments/EnrolmentFilters';
+import UnenrolledVisits from '../enrolments/UnenrolledVisits';
 import ShareProgress from './ShareProgress';
 import UnsentConsulting from './UnsentConsulting';
 
-const ALL = 'all';
-const TABS = [ALL, 'inProgress', 'completed'];
+const STATUSES_BY_TAB = { enrolled: ['enrolled'], applied: ['applied'], ended: ENDED_STATUSES };
 
-export default function ConsultingListScreen({ navigation, route }) {
-  const { t } = useTranslation('consulting');
+function tabIn({ tab, status }, tabs) {
+  if (tabs.includes(tab)) return tab;
+  return ENDED_STATUSES.includes(status) ? 'ended' : 'enrolled';
+}
+
+function NoEnrolments({ tab, isFiltered }) {
+  const { t } = useTranslation('enrolments');
+  const { isConsultant } = useUser();
+  const why = tab === 'enrolled' && isConsultant ? 'consultant' : tab;
+  const words = `list.empty.${isFiltered ? 'filtered' : why}`;
+  return (
+    <EmptyState icon="message-square" title={t(`${words}.title`)} message={t(`${words}.hint`)} />
+  );
+}
+
+export default function ConsultingListScreen({ navigation, route: { params = {} } }) {
+  const { t } = useTranslation('enrolments');
   const wide = useWideScreen();
-  const status = TABS.find((tab) => tab === route.params?.status) ?? ALL;
-  const overview = useConsultingOverview(status === ALL ? undefined : status);
-  const columns = overviewColumns(t);
-  const open = ({ id }) => navigation.navigate('PremisesDetail', { id });
+  const mayEnrol = isOfficial(useUser());
+  const tabs = Object.keys(STATUSES_BY_TAB).filter((one) => mayEnrol || one !== 'applied');
+  const tab = tabIn(params, tabs);
+  const filters = filtersIn(params, tab);
+  const isFiltered = Object.values(filters).some(Boolean);
+  const query = useEnrolments({
+    ...filters,
+    status: filters.status ?? STATUSES_BY_TAB[tab].join(),
+  });
+  const tasks = useEnrolmentTasks().data;
+  const columns = enrolmentColumns(tab, t);
+  const open = ({ id }) => navigation.navigate('Enrolment', { id });
+  const tool = (icon, label, onPress) => (
+    <Button compact variant="quiet" {...{ icon, label, onPress }} />
+  );
+  const offersStalled = tab === 'enrolled' && tasks?.stalled > 0 && !filters.stalled;
 
-  const tabs = TABS.map((value) => ({
-    value,
-    label: t(value === ALL ? 'common:all' : `common:consultingStatus.${value}`),
-  }));
-  const findPremises = (
-    <Button label={t('list.findPremises')} onPress={() => navigation.navigate('PremisesList')} />
+  const header = (
+    <Column>
+      <UnsentConsulting />
+      <Row>
+        <EnrolmentFilters
+          filters={filters}
+          onChange={(changes) => navigation.setParams({ tab, ...changes })}
+        />
+        {offersStalled &&
+          tool('alert-triangle', t('list.stalled', { number: tasks.stalled }), () =>
+            navigation.setParams({ stalled: 'true' }),
+          )}
+        {mayEnrol &&
+          tool('bar-chart-2', t('common:routes.EnrolmentFigures'), () =>
+            navigation.navigate('EnrolmentFigures'),
+          )}
+      </Row>
+      {mayEnrol && tab === 'enrolled' && !isFiltered && (
+        <UnenrolledVisits visits={tasks?.unenrolled} />
+      )}
+      {wide && query.items.length > 0 && <TableHeader columns={columns} />}
+    </Column>
   );
 
   return (
@@ -39,37 +87,39 @@ export default function ConsultingListScreen({ navigation, route }) {
       actions={<ShareProgress compact iconOnly={!wide} variant={wide ? 'secondary' : 'quiet'} />}
       toolbar={
         <PillTabs
-          label={t('list.columns.status')}
-          {...{ tabs }}
-          value={status}
-          onChange={(chosen) => navigation.setParams({ status: chosen })}
+          label={t('fields.status')}
+          tabs={tabs.map((value) => ({
+            value,
+            label: [t(`list.tabs.${value}`), tasks?.[value]].filter(Boolean).join(' '),
+          }))}
+          value={tab}
+          onChange={(chosen) => navigation.setParams({ tab: chosen })}
         />
+      }
+      footer={
+        mayEnrol && (
+          <ActionBar>
+            <Button
+              icon="plus"
+              label={t('common:routes.Enrol')}
+              onPress={() => navigation.navigate('Enrol', { programme: filters.programme })}
+            />
+          </ActionBar>
+        )
       }
     >
       <PagedList
-        query={overview}
+        query={query}
         gap={wide ? null : 'md'}
-        header={
-          <>
-            <UnsentConsulting />
-            {wide && overview.items.length > 0 && <TableHeader columns={columns} />}
-          </>
-        }
+        header={header}
         renderItem={({ item }) =>
           wide ? (
             <TableRow columns={columns} row={item} onPress={open} />
           ) : (
-            <ConsultingOverviewRow row={item} onPress={() => open(item)} />
+            <EnrolmentRow enrolment={item} tab={tab} onPress={() => open(item)} />
           )
         }
-        empty={
-          <EmptyState
-            icon="message-square"
-            title={t(status === ALL ? 'list.empty' : 'list.noneWithStatus')}
-            message={t('list.emptyHint')}
-            action={findPremises}
-          />
-        }
+        empty={<NoEnrolments {...{ tab, isFiltered }} />}
       />
     </Page>
   );

@@ -5,14 +5,16 @@ import Button from '../../components/Button';
 import QueryState from '../../components/QueryState';
 import Section from '../../components/Section';
 import { useProgrammes } from '../../hooks/consulting';
+import { useEnrolmentsAt } from '../../hooks/enrolments';
 import ProgrammeCard from './ProgrammeCard';
 
-const begun = (programmes) => programmes.filter(({ status }) => status !== 'notStarted');
-
-/** The programmes that have begun at a premises, as steps. It has its own heading. */
+/** The programmes that a premises has joined or applied for, as steps. It has its own heading. */
 export default function ProgrammeProgress({ premisesId }) {
   const { t } = useTranslation('consulting');
   const navigation = useNavigation();
+  const { data: enrolments } = useEnrolmentsAt(premisesId);
+  const isJoined = ({ programme, visits }) =>
+    visits.length > 0 || enrolments?.some((enrolment) => enrolment.programme === programme);
   const about = (
     <Button
       variant="quiet"
@@ -26,18 +28,21 @@ export default function ProgrammeProgress({ premisesId }) {
       <QueryState
         quiet
         query={useProgrammes(premisesId)}
-        isEmpty={(programmes) => begun(programmes).length === 0}
+        isEmpty={(programmes) => !programmes.some(isJoined)}
         empty={<AppText variant="secondary">{t('progress.none')}</AppText>}
       >
         {(programmes) =>
-          begun(programmes).map((entry) => (
-            <ProgrammeCard
-              key={entry.programme}
-              programme={entry.programme}
-              progress={entry}
-              level={3}
-            />
-          ))
+          programmes
+            .filter(isJoined)
+            .map((entry) => (
+              <ProgrammeCard
+                key={entry.programme}
+                programme={entry.programme}
+                progress={entry}
+                {...{ premisesId, enrolments }}
+                level={3}
+              />
+            ))
         }
       </QueryState>
     </Section>

@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 import { PROGRAMMES } from '../../../rules/vocabulary.js';
 import ActionBar from '../../components/ActionBar';
 import AppText from '../../components/AppText';
-import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import QueryState, { hasData } from '../../components/QueryState';
 import Row from '../../components/Row';
 import { usePremises } from '../../hooks/premises';
 import { useProgrammes } from '../../hooks/consulting';
+import { useEnrolmentsAt } from '../../hooks/enrolments';
 import { useUser } from '../../stores/session';
 import useWideScreen from '../../hooks/useWideScreen';
 import ProgrammeCard from './ProgrammeCard';
@@ -26,6 +26,8 @@ export default function ProgrammesScreen({ route }) {
   const isOperator = user.role === 'operator';
   const premisesId = isOperator ? user.premisesId : route.params?.premisesId;
   const query = useProgrammes(premisesId);
+  const enrolled = useEnrolmentsAt(premisesId);
+  const enrolments = hasData(enrolled) ? enrolled.data : undefined;
   const progress = hasData(query) ? query.data : [];
 
   const footer = isOperator && (
@@ -37,12 +39,14 @@ export default function ProgrammesScreen({ route }) {
     <Page title={t('common:routes.Programmes')} footer={footer}>
       {!isOperator && premisesId && <PremisesName id={premisesId} />}
       <AppText>{t('programmes.intro')}</AppText>
-      {premisesId && <QueryState query={query}>{() => null}</QueryState>}
+      {premisesId && (
+        <QueryState query={hasData(query) ? enrolled : query}>{() => null}</QueryState>
+      )}
       <Row gap="lg" align="stretch">
         {PROGRAMMES.map((programme) => (
           <ProgrammeCard
             key={programme}
-            programme={programme}
+            {...{ premisesId, programme, enrolments }}
             progress={progress.find((entry) => entry.programme === programme)}
             level={2}
             style={wide ? styles.half : styles.whole}
@@ -51,7 +55,6 @@ export default function ProgrammesScreen({ route }) {
           </ProgrammeCard>
         ))}
       </Row>
-      {isOperator && <Notice>{t('programmes.join')}</Notice>}
     </Page>
   );
 }

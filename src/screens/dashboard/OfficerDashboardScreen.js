@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { titleOf } from '../../../rules/accounts/roles.js';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import Chip from '../../components/Chip';
@@ -27,7 +28,9 @@ const PLACES = {
   Reports: 'file-text',
 };
 
-function NoPremises({ isAdmin, navigation }) {
+const WHY_NONE = { admin: 'forAdmin', officer: 'forOfficer', consultant: 'forConsultant' };
+
+function NoPremises({ user, navigation }) {
   const { t } = useTranslation('dashboard');
   const load = () => navigation.navigate('AdminImport');
   const add = () => navigation.navigate('AdminPremises', { id: 'new' });
@@ -35,9 +38,9 @@ function NoPremises({ isAdmin, navigation }) {
     <EmptyState
       icon="map-pin"
       title={t('firstPremises.title')}
-      message={t(isAdmin ? 'firstPremises.forAdmin' : 'firstPremises.forOfficer')}
+      message={t(`firstPremises.${WHY_NONE[titleOf(user)]}`)}
       action={
-        isAdmin && (
+        user.isAdmin && (
           <>
             <Button icon="upload" label={t('premises:list.import')} onPress={load} />
             <Button variant="quiet" icon="plus" label={t('firstPremises.add')} onPress={add} />
@@ -50,7 +53,8 @@ function NoPremises({ isAdmin, navigation }) {
 
 export default function OfficerDashboardScreen({ navigation }) {
   const { t } = useTranslation('dashboard');
-  const { displayName, isAdmin } = useUser();
+  const user = useUser();
+  const { displayName, isAdmin } = user;
   const governmentName = useGovernmentName();
   const query = useDashboard();
   const places = { ...PLACES, ...(isAdmin && { Admin: 'sliders' }) };
@@ -58,7 +62,7 @@ export default function OfficerDashboardScreen({ navigation }) {
   const header = (
     <IdentityHeader title={governmentName} subtitle={displayName}>
       <Row>
-        <Chip outlined tone="action" label={t(`common:role.${isAdmin ? 'admin' : 'officer'}`)} />
+        <Chip outlined tone="action" label={t(`common:role.${titleOf(user)}`)} />
         {query.data && (
           <Chip outlined label={t('premisesCount', { count: query.data.premisesCount })} />
         )}
@@ -79,7 +83,7 @@ export default function OfficerDashboardScreen({ navigation }) {
       <QueryState
         query={query}
         isEmpty={(figures) => figures.premisesCount === 0}
-        empty={<NoPremises {...{ isAdmin, navigation }} />}
+        empty={<NoPremises {...{ user, navigation }} />}
       >
         {(figures) => (
           <Section title={t('area')}>

@@ -39,7 +39,9 @@ export default function Today() {
   const format = useFormat();
   const user = useUser();
   const plansVisits = usePlansVisits();
-  const isEveryones = useSettings((settings) => settings.everyonesDayFor === user.id);
+  // Every visit that a consultant may see is at a premises of theirs, whoever proposed it.
+  const isEveryones =
+    useSettings((settings) => settings.everyonesDayFor === user.id) || user.isConsultant;
   const forOfficer = isEveryones ? undefined : user.id;
   const day = useToday();
   const plans = useCurrentVisits();
@@ -67,12 +69,14 @@ export default function Today() {
           </AppText>
           <AppText variant="secondary">{format.dayWithWeekday(format.today())}</AppText>
         </View>
-        <Checkbox
-          asSwitch
-          label={t('today.everyone')}
-          value={isEveryones}
-          onChange={(isOn) => changeSettings({ everyonesDayFor: isOn ? user.id : null })}
-        />
+        {!user.isConsultant && (
+          <Checkbox
+            asSwitch
+            label={t('today.everyone')}
+            value={isEveryones}
+            onChange={(isOn) => changeSettings({ everyonesDayFor: isOn ? user.id : null })}
+          />
+        )}
       </Row>
       <QueryState quiet query={day}>
         {({ appointments, tasks }) => (

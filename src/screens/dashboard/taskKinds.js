@@ -28,5 +28,10 @@ export default {
     one: onPremises('PremisesDetail'),
     all: inPremisesList({ numberClaimed: 'true' }),
   },
+  applications: {
+    icon: 'inbox',
+    one: ({ id }) => ['Enrolment', { id }],
+    all: () => ['ConsultingList', { tab: 'applied' }],
+  },
   voidRequests: { icon: 'slash', one: ({ id }) => ['Report', { id }] },
 };

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { isOfficial } from '../../../rules/accounts/roles.js';
 import { awaitsDecision } from '../../../rules/designation/decisions.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -14,10 +15,9 @@ export default function DesignationPrompt({ premisesId, plain }) {
   const { t } = useTranslation('designation');
   const format = useFormat();
   const navigation = useNavigation();
-  const { role } = useUser();
+  const user = useUser();
   const { data: premises } = usePremises(premisesId);
-  if (role !== 'officer' || !premises || premises.closedOn || !awaitsDecision(premises))
-    return null;
+  if (!isOfficial(user) || !premises || premises.closedOn || !awaitsDecision(premises)) return null;
 
   const decide = (
     <Button

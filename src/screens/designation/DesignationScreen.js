@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isOfficial } from '../../../rules/accounts/roles.js';
 import { lapseBefore } from '../../../rules/designation/acts.js';
 import AppText from '../../components/AppText';
 import Busy from '../../components/Busy';
@@ -67,7 +68,7 @@ function History({ premises, error }) {
 export default function DesignationScreen({ route }) {
   const { t } = useTranslation('designation');
   const query = usePremises(route.params.id);
-  const { role } = useUser();
+  const user = useUser();
   const [decisionsSaved, setDecisionsSaved] = useState(0);
 
   return (
@@ -77,7 +78,7 @@ export default function DesignationScreen({ route }) {
           <>
             <DesignationSummary premises={premises} title={premises.name} plain />
             <DesignationPrompt premisesId={premises.id} plain />
-            {role === 'officer' && (
+            {isOfficial(user) && (
               <Section title={t('decision.title')}>
                 <DesignationForm
                   key={decisionsSaved}

@@ -19,7 +19,7 @@ export default function DesignationSummary({ premises, title, plain }) {
   const { t } = useTranslation('designation');
   const format = useFormat();
   const navigation = useNavigation();
-  const { role } = useUser();
+  const { role, isConsultant } = useUser();
   const warning = dueReasons(premises, useDueLines()).find((reason) =>
     ['designationEnding', 'designationExpired'].includes(reason),
   );
@@ -35,18 +35,18 @@ export default function DesignationSummary({ premises, title, plain }) {
         <DesignationChip premises={premises} />
       </Row>
       {Boolean(term) && <AppText>{wholeDates(term)}</AppText>}
-      {premises.termAssumed && role === 'officer' && (
+      {premises.termAssumed && role === 'officer' && !isConsultant && (
         <AppText variant="secondary">{t('officer.assumed')}</AppText>
       )}
       {Boolean(premises.designationNo) && <AppText selectable>{numberText(premises, t)}</AppText>}
       {Boolean(reason) && <AppText>{t('because', { reason })}</AppText>}
-      {warning && <AppText tone="attention">{t(`${role}.${warning}`)}</AppText>}
+      {warning && !isConsultant && <AppText tone="attention">{t(`${role}.${warning}`)}</AppText>}
       {!plain && (
         <Row>
           <Button
             compact
             variant="secondary"
-            label={t(`${role}.open`)}
+            label={t(`${isConsultant ? 'operator' : role}.open`)}
             onPress={() => navigation.navigate('Designation', { id: premises.id })}
           />
         </Row>

@@ -4,6 +4,7 @@ import { formatBizRegNo } from '../../../rules/text.js';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import useFormat from '../../hooks/useFormat';
+import { useUser } from '../../stores/session';
 import { EnterNumberButton, LeaveNumberButton } from './NumberRequest';
 
 function PremisesLink({ to, label }) {
@@ -41,6 +42,7 @@ function NumberClaim({ premises: { id, claimedBizRegNo, numberHolder } }) {
 export default function OwnerNotices({ premises }) {
   const { t } = useTranslation('premises');
   const format = useFormat();
+  const { isConsultant } = useUser();
   const { closedOn, handedOverOn, predecessor, successor, claimedBizRegNo } = premises;
   return (
     <>
@@ -61,7 +63,7 @@ export default function OwnerNotices({ premises }) {
           {t('handover.since', { day: format.day(handedOverOn) })}
         </Notice>
       )}
-      {claimedBizRegNo && !closedOn && <NumberClaim premises={premises} />}
+      {claimedBizRegNo && !closedOn && !isConsultant && <NumberClaim premises={premises} />}
     </>
   );
 }

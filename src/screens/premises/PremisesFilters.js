@@ -34,13 +34,15 @@ export default function PremisesFilters({ filters, onChange }) {
         value={filters.neighbourhood}
         onChange={(neighbourhood) => onChange({ neighbourhood })}
       />
-      <OfficerField
-        withFormer
-        label={t('detail.officerName')}
-        none={t('common:all')}
-        value={filters.officerId}
-        onChange={(id) => onChange({ officerId: id || undefined })}
-      />
+      {!user.isConsultant && (
+        <OfficerField
+          withFormer
+          label={t('detail.officerName')}
+          none={t('common:all')}
+          value={filters.officerId}
+          onChange={(id) => onChange({ officerId: id || undefined })}
+        />
+      )}
       {FILTERS.map(({ name, label, values }) => (
         <FilterChoice
           key={name}
@@ -51,12 +53,14 @@ export default function PremisesFilters({ filters, onChange }) {
           onChange={(value) => onChange({ [name]: value })}
         />
       ))}
-      <Checkbox
-        asSwitch
-        label={t('list.forOfficer')}
-        value={filters.forOfficer}
-        onChange={(isOn) => onChange({ forOfficer: isOn ? user.id : undefined })}
-      />
+      {!user.isConsultant && (
+        <Checkbox
+          asSwitch
+          label={t('list.forOfficer')}
+          value={filters.forOfficer}
+          onChange={(isOn) => onChange({ forOfficer: isOn ? user.id : undefined })}
+        />
+      )}
       {SWITCHES.map((name) => (
         <Checkbox
           key={name}

@@ -13,7 +13,7 @@ import PremisesChips from './PremisesChips';
 
 export default function PremisesProfile({ premises }) {
   const { t } = useTranslation('premises');
-  const { role, isAdmin } = useUser();
+  const { role, isAdmin, isConsultant } = useUser();
   const { id, name, bizRegNo, licenceNo, category, address, neighbourhood, phone, officerName } =
     premises;
   const facts = {
@@ -37,7 +37,7 @@ export default function PremisesProfile({ premises }) {
             <Fact key={key} label={t(`detail.${key}`)} value={value} style={styles.fact} />
           ))}
       </Row>
-      {role === 'officer' && !isAdmin && !premises.claimedBizRegNo && (
+      {role === 'officer' && !isAdmin && !isConsultant && !premises.claimedBizRegNo && (
         <Row>
           <EnterNumberButton premisesId={id} variant="quiet" isChange={Boolean(bizRegNo)} />
         </Row>

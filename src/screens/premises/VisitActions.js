@@ -7,12 +7,15 @@ import ButtonRow from '../../components/ButtonRow';
 import Notice from '../../components/Notice';
 import { useStartAssessment } from '../../hooks/assessments';
 import { useStartConsulting } from '../../hooks/consulting';
+import { useUser } from '../../stores/session';
+
+const mayFollowUp = (user, premises) => !user.isConsultant && isDesignated(premises);
 
 /** The main action: a follow-up where there may be one, and else a consulting assessment. */
 export function EvaluationBar({ premises }) {
   const { t } = useTranslation('premises');
   const start = useStartAssessment();
-  const type = isDesignated(premises) ? 'followUp' : 'consulting';
+  const type = mayFollowUp(useUser(), premises) ? 'followUp' : 'consulting';
   return (
     <ActionBar>
       <Button
@@ -29,19 +32,22 @@ export default function VisitActions({ premises }) {
   const navigation = useNavigation();
   const start = useStartAssessment();
   const recordConsulting = useStartConsulting();
+  const user = useUser();
   const action = (label, icon, onPress) => (
     <Button compact variant="secondary" icon={icon} label={t(label)} onPress={onPress} />
   );
 
   return (
     <>
-      {!isDesignated(premises) && <Notice>{t(`detail.noFollowUp.${premises.designation}`)}</Notice>}
+      {!isDesignated(premises) && !user.isConsultant && (
+        <Notice>{t(`detail.noFollowUp.${premises.designation}`)}</Notice>
+      )}
       <ButtonRow>
         {action('detail.recordConsulting', 'message-square', () => recordConsulting({ premises }))}
         {action('detail.schedule', 'calendar', () =>
           navigation.navigate('Appointment', { id: 'new', premisesId: premises.id }),
         )}
-        {isDesignated(premises) &&
+        {mayFollowUp(user, premises) &&
           action('detail.startConsulting', 'list', () => start({ premises, type: 'consulting' }))}
       </ButtonRow>
     </>

@@ -49,7 +49,10 @@ async function downloadChanges(api, copy) {
 }
 
 /** The government's premises by id, with `total`, and the marks for the next download. */
-export default function downloadPremises(api, copy) {
+export default async function downloadPremises(api, copy) {
+  // A premises that is taken from a consultant is not among the changes.
+  const scopeKey = api.user()?.scopeKey;
   const isRecent = copy && Math.abs(Date.now() - copy.wholeAt) < WHOLE_AGAIN_MS;
-  return isRecent ? downloadChanges(api, copy) : downloadWhole(api);
+  const isWhole = !isRecent || copy.scopeKey !== scopeKey;
+  return { ...(await (isWhole ? downloadWhole(api) : downloadChanges(api, copy))), scopeKey };
 }

@@ -4,6 +4,7 @@ import { seedGovernment } from '../../../bench/support/seed.js';
 import { OFFLINE_PREMISES_LIMIT } from '../../../rules/premises/offlineDay.js';
 import { dueLines } from '../../../rules/premises/views.js';
 import { makeAppointment } from '../../../server/test/support/appointments.js';
+import { enrolmentsOf } from '../../../server/test/support/enrolments.js';
 import { makeReport } from '../../../server/test/support/reports.js';
 import { openServer } from '../../../server/test/support/server.js';
 import createOfflineCopy from '../../stores/offlineCopy/createOfflineCopy.js';
@@ -140,4 +141,19 @@ test('a premises leaves the copy when it closes, even one just opened, and retur
   await g.lead.patch(`/api/admin/premises/${id}`, { closedOn: null });
   await device.update();
   assert.ok(device.find(id));
+});
+
+test("a premises that is taken from a consultant leaves their device's copy", async () => {
+  const g = await server.government();
+  const { premises: kept } = await g.addPremises();
+  const consultant = await g.addConsultant(g.premises, kept);
+  const device = deviceOf({ ...g, officer: consultant });
+  async function idsAfterUpdate() {
+    device.user = (await consultant.get('/api/account')).body;
+    return new Set((await device.update()).premises.map(({ id }) => id));
+  }
+  assert.deepEqual(await idsAfterUpdate(), new Set([g.premises.id, kept.id]));
+  const [{ id }] = await enrolmentsOf(g);
+  await g.officer.patch(`/api/enrolments/${id}`, { officerId: g.officer.user.id });
+  assert.deepEqual(await idsAfterUpdate(), new Set([kept.id]));
 });

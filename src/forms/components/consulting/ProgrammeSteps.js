@@ -58,18 +58,23 @@ function Steps({ steps, onOpen }) {
   );
 }
 
+function roundName({ isFinished, steps }) {
+  if (isFinished) return 'finishedRound';
+  return steps[0].visit?.withdrawn ? 'withdrawnRound' : 'round';
+}
+
 /** A programme's visits, each of which opens its record, and then the steps to come. */
 export default function ProgrammeSteps({ progress, onOpen }) {
   const { t } = useTranslation('consulting');
   const rounds = programmeRounds(progress);
-  return rounds.map(({ isFinished, steps }, index) => (
+  return rounds.map((round, index) => (
     <View key={index}>
       {rounds.length > 1 && (
         <AppText variant="label">
-          {t(isFinished ? 'progress.finishedRound' : 'progress.round', { number: index + 1 })}
+          {t(`progress.${roundName(round)}`, { number: index + 1 })}
         </AppText>
       )}
-      <Steps steps={steps} onOpen={onOpen} />
+      <Steps steps={round.steps} onOpen={onOpen} />
     </View>
   ));
 }

@@ -81,7 +81,8 @@ export default function CorrectionCard({ correction, onMove, form }) {
   const [showHistory, setShowHistory] = useState(false);
   const { status, history, historyCount = history.length, reportId } = correction;
   const item = itemInLanguage(correction.item, i18n.language);
-  const moves = correctionMoves(useUser().role, status);
+  const { role, isConsultant } = useUser();
+  const moves = isConsultant ? [] : correctionMoves(role, status);
 
   return (
     <Card tone={correctionTone(correction, format.today())} role="group" aria-label={item.title}>
