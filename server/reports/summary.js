@@ -36,6 +36,7 @@ export const toSummary = (row) => ({
   type: row.type,
   authorId: row.authorId,
   authorName: row.authorName,
+  byConsultant: row.byConsultant === 1,
   templateVersion: row.templateVersion,
   basicCompliant: row.basicCompliant,
   basicCorrections: row.basicCorrections,
