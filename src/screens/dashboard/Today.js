@@ -81,7 +81,10 @@ export default function Today() {
       <QueryState quiet query={day}>
         {({ appointments, tasks }) => (
           <Halves>
-            <Part title={t(isEveryones ? 'today.visits' : 'today.myVisits')} action={plan}>
+            <Part
+              title={t(isEveryones && !user.isConsultant ? 'today.visits' : 'today.myVisits')}
+              action={plan}
+            >
               <QueryState quiet query={plans}>
                 {(planned) => (
                   <DayVisits
