@@ -15,9 +15,11 @@ import {
 import {
   expect,
   expectAccessible,
+  PHONE,
   readyForOffline,
   screenshot,
   signIn,
+  TABLET,
   test,
 } from '../support/test.js';
 import { answerItem, openStep, storeDraft, submitButton, submitWizard } from '../support/wizard.js';
@@ -50,7 +52,7 @@ test('a visit is signed with no connection, and handed over on one page', async 
   await openReview(page, g);
   await expect(button(page, /^B01/)).toContainText(/Repeat finding.*Correct by 31 Jan 2099/);
   await expect(shown(page, '1 corrected on site, 0 to correct')).toBeVisible();
-  await screenshot(page, 'closing-review');
+  await screenshot(page, 'closing-review', [PHONE, TABLET]);
   await readyForOffline(page);
   await context.setOffline(true);
 
