@@ -140,7 +140,7 @@ test.describe('in Korean', () => {
     await watchOutput(page);
     await signIn(page, g.officer, `/reports/${id}`);
     await expect(await printedPage(page, '한 장으로 인쇄')).toContainText(
-      `그 밖의 ${judged.length - 9}건`,
+      `그 밖의 ${judged.length - 8}건`,
     );
     expect(pageCount(await pdfOf(page, 'closing-one-page-ko'))).toBe(1);
     await screenshot(page, 'closing-report-ko');

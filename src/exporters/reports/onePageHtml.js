@@ -5,10 +5,10 @@ import { aside, scoresPart, toned } from './reportHtml';
 import signaturesHtml, { SIGNATURES_CSS } from './signaturesHtml';
 
 // The rows share what the page has left, and text that does not fit its share ends in an ellipsis.
-const ROOM_PT = 260;
+const ROOM_PT = 232;
 const LINE_PT = 11.5;
 const ROW_EDGES_PT = 5;
-const MOST_ROWS = 9;
+const MOST_ROWS = 8;
 
 export const ONE_PAGE_CSS = `${SIGNATURES_CSS}
   .to-fix td { padding: 2pt 4pt; line-height: ${LINE_PT}pt; }
