@@ -1,5 +1,5 @@
-// "fixed" is the operator's word and "verified" an officer's. "resolved" is a finding of the
-// operator's own, which a later self-assessment no longer showed.
+// "fixed" is the operator's word and "verified" an officer's. "resolved" is an operator's or
+// a consultant's finding, which a later assessment by either no longer showed.
 const MOVES = {
   operator: { open: ['fixed'] },
   officer: {

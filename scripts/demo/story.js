@@ -25,6 +25,7 @@ export const STORY = {
     report(-120, 'consulting', { lost: IMPROVING, bonus: ['C03'] }),
     session(-120, 'designation', 'diagnosis', { linksReport: true, read: true }),
     session(-100, 'designation', 'improvement', { read: true }),
+    report(-80, 'consulting', { lost: { G09: 1, G14: 4, G16: 2, G28: 2 }, bonus: ['C03'] }),
     session(-80, 'designation', 'recheck', { final: true, read: true }),
     designate(-70, 659),
     report(-40, 'self', { lost: { G09: 1, G14: 5, G16: 2, G28: 2 }, bonus: ['C03'] }),

@@ -8,11 +8,14 @@ import { scoredReports } from './scores.js';
 async function designationsAt(db, user, premisesIds) {
   const acts = await db
     .selectFrom('designationActs')
-    .select(['premisesId', 'decidedAt'])
+    .select(['premisesId', 'designatedFrom', 'decidedAt'])
     .where('premisesId', 'in', premisesIds)
     .where('act', '=', 'designate')
     .execute();
-  return acts.map((act) => ({ ...act, day: dayInZone(act.decidedAt, user.government.timeZone) }));
+  return acts.map((act) => ({
+    ...act,
+    day: act.designatedFrom ?? dayInZone(act.decidedAt, user.government.timeZone),
+  }));
 }
 
 /** A year's figures, in all and by programme. Premises that have closed since still count. */

@@ -1,8 +1,8 @@
 import { findingsOf } from '../../rules/reports/findings.js';
 
 /**
- * Of the items that a self-assessment now finds right, those that the officer's `evaluation` found
- * short and that no officer has verified since. They are only the operator's claim.
+ * Of the items that an operator or a consultant now finds right, those that the officer's `evaluation` found
+ * short and that no officer has verified since. They are only a claim.
  */
 export async function claimedAmong(db, premisesId, itemCodes, evaluation) {
   const found = findingsOf(evaluation);

@@ -1,4 +1,5 @@
 import { inOrderOfEvents } from '../../rules/history/order.js';
+import { isByOfficer } from '../../rules/reports/authority.js';
 import { changeSince, compareFindings, selfDifferences } from '../../rules/reports/findings.js';
 import { TREND_LENGTH } from '../../rules/reports/report.js';
 import { loadTemplate } from '../checklists/templates.js';
@@ -11,7 +12,7 @@ import { SUMMARY_COLUMNS } from './summary.js';
 async function reportsBefore(db, row) {
   const held = await db
     .selectFrom('reports')
-    .select(['id', 'type', 'submittedAt', 'createdAt'])
+    .select(['id', 'type', 'byConsultant', 'submittedAt', 'createdAt'])
     .where('premisesId', '=', row.premisesId)
     .where('arrival', '<', row.arrival)
     .where(notVoided('reports'))
@@ -46,7 +47,7 @@ async function withAnswers(db, localGovId, row) {
 async function findingsSince(db, row, current, { earlier, evaluation }) {
   const changes = compareFindings(current, earlier);
   const claimed =
-    row.type === 'self' && evaluation
+    !isByOfficer(row) && evaluation
       ? await claimedAmong(db, row.premisesId, changes.resolved, evaluation)
       : [];
   const resolved = changes.resolved.filter((code) => !claimed.includes(code));
@@ -56,24 +57,31 @@ async function findingsSince(db, row, current, { earlier, evaluation }) {
   return { since: heading(earlier.row), ...changes, resolved, claimed, droppedItems };
 }
 
+const isSelf = ({ type }) => type === 'self';
+
+function comparedWith(row, before) {
+  if (isSelf(row)) return before[0];
+  return before.find(isByOfficer(row) ? isByOfficer : (report) => !isSelf(report));
+}
+
 /**
  * A report beside the premises' earlier ones. An officer's findings are compared with the last
- * officer evaluation, and an operator's with the previous report of any type.
+ * officer evaluation, a consultant's with the last visit's, and an operator's with the previous
+ * report of any type.
  */
 export async function compareWithEarlier(db, row, current) {
   const before = await reportsBefore(db, row);
   const trend = before.slice(0, TREND_LENGTH - 1);
-  const isSelf = ({ type }) => type === 'self';
   const compared = [
-    before.find((report) => !isSelf(report)),
-    isSelf(row) ? before[0] : before.find(isSelf),
+    comparedWith(row, before),
+    !isByOfficer(row) && before.find(isByOfficer),
+    !isSelf(row) && before.find(isSelf),
   ];
   const rows = await rowsById(db, [...trend, ...compared].filter(Boolean));
   const recent = trend.map(({ id }) => rows.get(id));
-  const [evaluation, other] = await Promise.all(
+  const [earlier, evaluation, self] = await Promise.all(
     compared.map((report) => withAnswers(db, row.localGovId, rows.get(report?.id))),
   );
-  const [earlier, self] = isSelf(row) ? [other, null] : [evaluation, other];
   const [previous] = recent;
   return {
     previous: previous ? { ...heading(previous), change: changeSince(row, previous) } : null,

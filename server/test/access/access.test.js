@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { findPremises, maySee } from '../../access.js';
-import { accessRows, allowedMembers, leaksIn, sendAs } from '../support/accessRows.js';
+import { accessRows, allowedMembers, leaksIn, memberOf, sendAs } from '../support/accessRows.js';
 import { contentsOf } from '../support/contents.js';
 import { declaredRoutes } from '../support/declaredRoutes.js';
 import { onEachEngine } from '../support/engines.js';
@@ -96,10 +96,10 @@ onEachEngine('who may call what', (server) => {
       const isPublic = row.allow.includes('anyone');
       for (const owner of allowedMembers(row)) {
         const g = await server.government({ premises: { name: 'Private Pantry' } });
-        if (owner === 'consultant') g.consultant = await g.addConsultant(g.premises);
-        const call = await row.prepare(g, g[owner]);
+        const actor = await memberOf(g, owner);
+        const call = await row.prepare(g, actor);
         if (!isPublic) await checkRefusals(server, row, g, owner, call);
-        const { status, body } = await sendAs(isPublic ? server.anonymous : g[owner], row, call);
+        const { status, body } = await sendAs(isPublic ? server.anonymous : actor, row, call);
         const asExpected = row.status ? status === row.status : isSuccess(status);
         assert.ok(asExpected, `the ${owner} got ${status}: ${body.message}`);
       }

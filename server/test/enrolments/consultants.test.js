@@ -65,6 +65,8 @@ onEachEngine('consultants', (server) => {
       (await consultant.post(submitPath(), submission(g, { type: 'followUp' }))).status,
       403,
     );
+    const { comparison } = (await g.operator.get(`/api/reports/${passed.id}`)).body;
+    assert.deepEqual([comparison.resolved, comparison.claimed], [[], ['B01']]);
     const [correction] = await correctionsOf(g, 'current');
     assert.equal((await moveCorrection(consultant, correction, 'verified')).status, 403);
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
 import fc from 'fast-check';
-import { accessRows, allowedMembers, leaksIn, sendAs } from '../support/accessRows.js';
+import { accessRows, allowedMembers, memberOf, leaksIn, sendAs } from '../support/accessRows.js';
 import { onEachEngine } from '../support/engines.js';
 import { fillWithEveryRecord } from '../support/everyRecord.js';
 import { badValues, placesIn } from '../support/spoil.js';
@@ -36,7 +36,7 @@ onEachEngine('generated bad input', (server) => {
   async function validCall(row, turn) {
     const g = await server.government();
     const members = allowedMembers(row);
-    const actor = g[members[turn % members.length]];
+    const actor = await memberOf(g, members[turn % members.length]);
     return { actor, call: await row.prepare(g, actor), sentValues: new Set() };
   }
 

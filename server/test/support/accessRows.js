@@ -27,6 +27,10 @@ const MEMBERS = {
 /** Which of a test government's accounts may use the route. */
 export const allowedMembers = (row) => row.allow.flatMap((role) => MEMBERS[role]);
 
+/** That account. A consultant is made on asking, and put in charge at the first premises. */
+export const memberOf = (g, member) =>
+  member === 'consultant' ? g.addConsultant(g.premises) : g[member];
+
 export const sendAs = (actor, row, { url, body, headers }) =>
   actor[row.route.split(' ')[0].toLowerCase()](url, body, headers);
 

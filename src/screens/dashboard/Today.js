@@ -39,13 +39,13 @@ export default function Today() {
   const format = useFormat();
   const user = useUser();
   const plansVisits = usePlansVisits();
-  // Every visit that a consultant may see is at a premises of theirs, whoever proposed it.
-  const isEveryones =
-    useSettings((settings) => settings.everyonesDayFor === user.id) || user.isConsultant;
+  const isEveryones = useSettings((settings) => settings.everyonesDayFor === user.id);
   const forOfficer = isEveryones ? undefined : user.id;
   const day = useToday();
   const plans = useCurrentVisits();
-  const shown = (visits) => visits.filter(({ officerId }) => isEveryones || officerId === user.id);
+  // Every visit that a consultant may see is at a premises of theirs, whoever proposed it.
+  const showsAll = isEveryones || user.isConsultant;
+  const shown = (visits) => visits.filter(({ officerId }) => showsAll || officerId === user.id);
   const agendaWith = (planned, booked) =>
     agendaOf(inOrderOfVisits(shown(planned), shown(booked), format.timeZone), format.today());
 
@@ -81,10 +81,7 @@ export default function Today() {
       <QueryState quiet query={day}>
         {({ appointments, tasks }) => (
           <Halves>
-            <Part
-              title={t(isEveryones && !user.isConsultant ? 'today.visits' : 'today.myVisits')}
-              action={plan}
-            >
+            <Part title={t(isEveryones ? 'today.visits' : 'today.myVisits')} action={plan}>
               <QueryState quiet query={plans}>
                 {(planned) => (
                   <DayVisits

@@ -39,10 +39,11 @@ function describeFields(report, { t, format }) {
     .map(([key, value]) => ({ key, label: t(`fields.${key}`), value }));
 }
 
-function describeComparison({ type, items, comparison }, wording) {
+function describeComparison({ type, byConsultant, items, comparison }, wording) {
   const { t, language } = wording;
   const dropped = comparison.droppedItems.map((item) => itemInLanguage(item, language));
   const names = new Map([...dropped, ...items].map((item) => [item.code, itemName(item)]));
+  const nameOf = (key) => (key === 'claimed' && byConsultant ? 'claimedByConsultant' : key);
   return {
     title: t(type === 'self' ? 'comparison.sinceReport' : 'comparison.sinceEvaluation'),
     since: headingOf(comparison.since, wording),
@@ -50,7 +51,7 @@ function describeComparison({ type, items, comparison }, wording) {
       .filter(([key]) => comparison[key]?.length > 0)
       .map(([key, tone]) => ({
         tone,
-        label: `${t(`comparison.${key}`)} ${comparison[key].length}`,
+        label: `${t(`comparison.${nameOf(key)}`)} ${comparison[key].length}`,
         names: comparison[key].map((code) => names.get(code)),
       })),
   };
