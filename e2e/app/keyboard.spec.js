@@ -59,6 +59,7 @@ test('a consulting session is recorded by keyboard', async ({ page, government }
   await signIn(page, government.officer);
   await press(link(page, 'Premises'));
   await press(page.getByRole('button', { name: /Sample Kitchen/ }));
+  await press(button(page, 'Open the premises'));
   await press(button(page, 'Record consulting session'));
   await press(page.getByRole('checkbox', { name: /completes the programme/ }), 'Space');
   await type(textbox(page, 'Findings'), 'A greasy hood');

@@ -30,7 +30,8 @@ test('a failure is planned again in one tap, moved, and taken over', async ({
     button(main(page), /^Sample Kitchen 1 Basic item non-compliant.*Still designated/),
   ).toBeVisible();
 
-  await page.goto(`/reports/${report.id}`);
+  await shown(page, 'Re-visit to plan').click();
+  await expect(page).toHaveURL(`/reports/${report.id}`);
   await button(page, /^Plan the re-visit for/).dblclick();
   await expect(shown(page, /^Visit planned: .* Field Officer/)).toBeVisible();
   await screenshot(page, 'revisit');

@@ -4,7 +4,8 @@ import { dayInZone } from '../calendar.js';
 export function inOrderOfVisits(plans, appointments, timeZone) {
   const visits = [
     ...appointments.map((one) => ({ ...one, date: dayInZone(one.startsAt, timeZone) })),
-    ...plans,
+    // One that was made on another day than planned belongs to the day on which it was made.
+    ...plans.map((one) => (one.madeAt ? { ...one, date: dayInZone(one.madeAt, timeZone) } : one)),
   ];
   return visits
     .map((visit, place) => ({ visit, place }))

@@ -6,6 +6,7 @@ import { inScope } from '../access.js';
 import { isRecorded } from '../appointments/recorded.js';
 import { waitingApplications } from '../enrolments/read.js';
 import { matchingPremises } from '../premises/search.js';
+import { hasPlan } from '../visits/read.js';
 import { notVoided } from '../voids/visibility.js';
 
 const DAYS_AHEAD = 7;
@@ -17,6 +18,18 @@ const premisesWhere = (filters, since) => (db, user, forOfficer) =>
     ...['premises.id', 'premises.id as premisesId', 'premises.name'],
     `premises.${since} as since`,
   ]);
+
+// A failure that was found with no signal could not be planned for on the spot.
+const toRevisit = (db, user, forOfficer) =>
+  matchingPremises(db, user, { view: 'ineligible', designation: 'designated', forOfficer })
+    .select([
+      'officerReportId as id',
+      'premises.id as premisesId',
+      'name',
+      'officerSubmittedAt as since',
+    ])
+    .where('officerEligible', '=', 0)
+    .where((eb) => eb.not(hasPlan(eb)));
 
 const voidRequests = (db, user) =>
   user.isAdmin &&
@@ -36,6 +49,7 @@ const TASKS = {
   overdue: premisesWhere({ view: 'overdue' }, 'earliestCorrectionDue'),
   toVerify: premisesWhere({ view: 'toVerify' }, 'changedAt'),
   toDecide: premisesWhere({ view: 'toDecide' }, 'failedFollowUpAt'),
+  toRevisit,
   numberClaims: premisesWhere({ numberClaimed: true }, 'changedAt'),
   applications: waitingApplications,
   voidRequests,

@@ -8,20 +8,32 @@ import { fetchPage } from '../http/paging.js';
 import { isOpen } from '../premises/open.js';
 import { notVoided } from '../voids/visibility.js';
 
-const endingReports = (eb) =>
+const endingReports = (eb, column = 'reports.id') =>
   eb
     .selectFrom('reports')
-    .select('reports.id')
+    .select(column)
     .whereRef('reports.premisesId', '=', 'plannedVisits.premisesId')
     .whereRef('reports.arrival', '>', 'plannedVisits.reportsSeen')
     .where('reports.type', '!=', 'self')
     .where('reports.byConsultant', '=', 0)
     .where(notVoided('reports'));
 
+const endingReport = (eb, column) => endingReports(eb, column).orderBy('reports.arrival').limit(1);
+
 const notCancelled = (eb) => eb('plannedVisits.cancelledAt', 'is', null);
 
 /** For a query on `plannedVisits`: it has been neither made nor cancelled. */
 export const isUnended = (eb) => eb.and([notCancelled(eb), eb.not(eb.exists(endingReports(eb)))]);
+
+/** For a query on `premises`: a visit to it is still to be made. */
+export const hasPlan = (eb) =>
+  eb.exists(
+    eb
+      .selectFrom('plannedVisits')
+      .select('plannedVisits.id')
+      .whereRef('plannedVisits.premisesId', '=', 'premises.id')
+      .where(isUnended),
+  );
 
 // A plan that a void brings back after its premises closed was never cancelled.
 const isPlanned = (eb) => eb.and([isUnended(eb), isOpen(eb)]);
@@ -48,14 +60,17 @@ const visibleTo = (db, user) =>
     .selectAll('plannedVisits')
     .select(['premises.name as premisesName', 'users.displayName as officerName'])
     .select(['premises.address', 'premises.phone', 'neighbourhood', 'designation', 'closedOn'])
-    .select((eb) => endingReports(eb).orderBy('reports.arrival').limit(1).as('reportId'))
+    .select((eb) => [
+      endingReport(eb).as('reportId'),
+      endingReport(eb, 'reports.submittedAt').as('madeAt'),
+    ])
     .where(inScope(user, 'plannedVisits'));
 
 function present({ localGovId, place, reportsSeen, cancelledAt, closedOn, ...visit }) {
-  const reportId = cancelledAt ? null : visit.reportId;
+  const { reportId = null, madeAt = null } = cancelledAt ? {} : visit;
   const unmade = cancelledAt || closedOn ? 'cancelled' : 'planned';
   const type = isDesignated(visit) ? 'followUp' : 'consulting';
-  return { ...visit, type, reportId, status: reportId ? 'done' : unmade };
+  return { ...visit, type, reportId, madeAt, status: reportId ? 'done' : unmade };
 }
 
 const ORDER = ['plannedVisits.date', 'plannedVisits.place', 'plannedVisits.id'];

@@ -53,7 +53,7 @@ export async function planVisits(trx, user, { premisesIds, date, officerId: name
       const reportsSeen = premises.get(premisesId).reportsReceived;
       const { localGovId } = user;
       added.push({ id: randomUUID(), localGovId, premisesId, ...slot, reportsSeen, createdAt });
-    } else if (changesAnything(plan, { date, officerId })) await updateVisit(trx, user, plan, slot);
+    } else await updateVisit(trx, user, plan, slot);
   }
   if (added.length > 0) await trx.insertInto('plannedVisits').values(added).execute();
   return { items: await visitsPlannedAt(trx, user, premisesIds) };

@@ -6,6 +6,7 @@ import { RECENTLY_OPENED_LIMIT } from '../../rules/premises/offlineDay.js';
 import { dueLines } from '../../rules/premises/views.js';
 import { inOrderOfVisits } from '../../rules/visits/agenda.js';
 import { api, serverNow } from '../api/client';
+import { today } from '../api/dashboard';
 import { PREPARED_PHOTOS_KEY } from '../api/photos';
 import { OFFLINE_COPY_KEY, offlineFindingsKey, PREMISES_DETAILS_KEY } from '../api/premises';
 import { bulkStorage } from '../platform/cacheStorage';
@@ -15,6 +16,7 @@ import oneAtATime from '../utils/oneAtATime';
 import { templateQuery } from './checklists';
 import { programmesQuery } from './consulting';
 import { cacheThumbnails } from './photos';
+import { queryOf } from './queries';
 import { queryClient } from './queryClient';
 import { currentVisitsQuery } from './visits';
 
@@ -102,6 +104,7 @@ const refreshOfflineCopy = oneAtATime(async () => {
   const [copy] = await Promise.all([
     offline.refresh({ opened: recentlyOpened(), plannedIds, lines }),
     queryClient.fetchQuery({ ...templateQuery('current'), staleTime: FRESH_MS }),
+    queryClient.prefetchQuery(queryOf({ ...today, staleTime: FRESH_MS })),
   ]);
   // An earlier finding is read against the checklist that it was made with.
   const versions = new Set(Object.values(copy.findings).flatMap((one) => one.versions));

@@ -6,7 +6,11 @@ import { revisitDay } from '../../visits/revisit.js';
 test('a day has its appointments, its plans as picked, and then what was missed', () => {
   const plan = (id, date, status = 'planned') => ({ id, date, status });
   const plans = [
-    ...[plan('made yesterday', '2027-03-09', 'done'), plan('missed', '2027-03-09')],
+    ...[
+      plan('made yesterday', '2027-03-09', 'done'),
+      plan('missed', '2027-03-09'),
+      { ...plan('made late', '2027-03-09', 'done'), madeAt: '2027-03-10T01:00:00.000Z' },
+    ],
     ...[plan('z', '2027-03-10', 'done'), plan('a', '2027-03-10'), plan('later', '2027-03-12')],
   ];
   const appointments = [
@@ -19,7 +23,7 @@ test('a day has its appointments, its plans as picked, and then what was missed'
   );
   assert.deepEqual(
     visits.map(({ id }) => id),
-    ['early', 'z', 'a', 'missed'],
+    ['early', 'made late', 'z', 'a', 'missed'],
   );
   assert.deepEqual(next, { date: '2027-03-12', count: 1 });
 });

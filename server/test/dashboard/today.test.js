@@ -4,7 +4,7 @@ import { inDays, makeAppointment } from '../support/appointments.js';
 import { onEachEngine } from '../support/engines.js';
 import { everyPage } from '../support/everyPage.js';
 import { makeReport } from '../support/reports.js';
-import { dayFromToday } from '../support/visits.js';
+import { dayFromToday, planVisit } from '../support/visits.js';
 
 const add = async (g, name, profile) => ({ ...g, ...(await g.addPremises({ name, ...profile })) });
 const evaluate = (place, days, options) =>
@@ -59,13 +59,14 @@ onEachEngine('an officer’s day', (server) => {
       ...overdue(g),
     });
     await g.officer.post(`/api/reports/${report.id}/void-request`, { reason: 'Wrong premises' });
+    await planVisit(g);
     await makeAppointment(g, { startsAt: inDays(1) });
     await makeAppointment(g, { startsAt: inDays(20) });
 
     const counts = (tasks) => Object.fromEntries(tasks.map(({ kind, count }) => [kind, count]));
     const { tasks, appointments } = (await g.officer.get('/api/today')).body;
     assert.deepEqual(counts(tasks.mine), { toDecide: 1 });
-    assert.deepEqual(counts(tasks.everyone), { overdue: 1, toDecide: 2 });
+    assert.deepEqual(counts(tasks.everyone), { overdue: 1, toDecide: 2, toRevisit: 1 });
     assert.equal(appointments.length, 1);
     assert.equal(counts((await g.lead.get('/api/today')).body.tasks.mine).voidRequests, 1);
     const mine = await g.officer.get(`/api/premises?view=toDecide&forOfficer=${g.officer.user.id}`);

@@ -1,4 +1,5 @@
 const onPremises = (screen) => (task) => [screen, { id: task.premisesId }];
+const toReport = ({ id }) => ['Report', { id }];
 const inPremisesList = (filters) => (forOfficer) => ['PremisesList', { ...filters, forOfficer }];
 
 /**
@@ -23,6 +24,7 @@ export default {
     one: onPremises('Designation'),
     all: inPremisesList({ view: 'toDecide' }),
   },
+  toRevisit: { icon: 'calendar', one: toReport, all: () => ['PlanVisits'] },
   numberClaims: {
     icon: 'hash',
     one: onPremises('PremisesDetail'),
@@ -33,5 +35,5 @@ export default {
     one: ({ id }) => ['Enrolment', { id }],
     all: () => ['ConsultingList', { tab: 'applied' }],
   },
-  voidRequests: { icon: 'slash', one: ({ id }) => ['Report', { id }] },
+  voidRequests: { icon: 'slash', one: toReport },
 };

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
+import Notice from '../../components/Notice';
 import SlotDialog from '../../forms/visits/SlotDialog';
 import useFormat from '../../hooks/useFormat';
 import { usePlanVisits } from '../../hooks/visits';
@@ -9,7 +10,7 @@ import { showToast } from '../../stores/toast';
 const NAMED = 8;
 
 /** Gives these premises a day and an officer. */
-export default function PlanDialog({ premises, onPlanned, onClose }) {
+export default function PlanDialog({ premises, alreadyPlanned, onPlanned, onClose }) {
   const { t } = useTranslation('visits');
   const format = useFormat();
   const user = useUser();
@@ -41,6 +42,9 @@ export default function PlanDialog({ premises, onPlanned, onClose }) {
         {count > NAMED ? t('plan.andMore', { names, more: count - NAMED }) : names}
       </AppText>
       <AppText variant="secondary">{t('unannounced')}</AppText>
+      {alreadyPlanned > 0 && (
+        <Notice tone="attention">{t('plan.moves', { count: alreadyPlanned })}</Notice>
+      )}
     </SlotDialog>
   );
 }

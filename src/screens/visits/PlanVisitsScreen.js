@@ -74,7 +74,7 @@ export default function PlanVisitsScreen({ navigation, route: { params = {} } })
     else setPicked(isOn ? [...others, premises] : others);
   }
 
-  function onPlanned() {
+  function startAgain() {
     setAsking(false);
     setPicked([]);
   }
@@ -98,6 +98,9 @@ export default function PlanVisitsScreen({ navigation, route: { params = {} } })
   );
   const footer = (
     <ActionBar>
+      {picked.length > 0 && (
+        <Button variant="secondary" label={t('plan.clear')} onPress={startAgain} />
+      )}
       <Button
         icon="calendar"
         label={picked.length > 0 ? t('plan.title', { count: picked.length }) : t('plan.pick')}
@@ -121,7 +124,12 @@ export default function PlanVisitsScreen({ navigation, route: { params = {} } })
         }
       />
       {isAsking && (
-        <PlanDialog premises={picked} onPlanned={onPlanned} onClose={() => setAsking(false)} />
+        <PlanDialog
+          premises={picked}
+          alreadyPlanned={picked.filter(({ id }) => plans.has(id)).length}
+          onPlanned={startAgain}
+          onClose={() => setAsking(false)}
+        />
       )}
     </Page>
   );
