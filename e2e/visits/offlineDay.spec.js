@@ -1,4 +1,3 @@
-import { completeAnswers } from '../../rules/test/support/completeAnswers.js';
 import { inDays } from '../../server/test/support/appointments.js';
 import { makeReport } from '../../server/test/support/reports.js';
 import { PLANS } from '../../server/test/support/visits.js';
@@ -12,18 +11,24 @@ import {
   signIn,
   test,
 } from '../support/test.js';
-import { fillInWizard, submitWizard } from '../support/wizard.js';
+import { signVisit } from '../support/signatures.js';
+import { itemCard, openStep, submitWizard } from '../support/wizard.js';
 
 const STOPS = ['Quay Noodles', 'Anchor Bakery', 'Net Loft Grill'];
 
 const visits = (page) => main(page).getByRole('link', { name: /^\d / });
 
-async function evaluate(page, { items }) {
-  await fillInWizard(page, items, completeAnswers(items));
+async function evaluateAndSign(page) {
+  for (const next of ['G01', 'G09', 'G26', 'C01']) {
+    await page.getByRole('button', { name: /^The rest of this section/ }).click();
+    await expect(itemCard(page, next)).toBeFocused();
+  }
+  await openStep(page, 'Review');
+  await signVisit(page);
   await submitWizard(page);
 }
 
-test('a whole day offline: three plans become three reports', async ({
+test('a whole day offline: three plans become three signed reports', async ({
   page,
   context,
   server,
@@ -77,7 +82,11 @@ test('a whole day offline: three plans become three reports', async ({
   await page.goBack();
   for (const [index, name] of STOPS.entries()) {
     await button(page, `Start: ${name}`).click();
-    await evaluate(page, g.template);
+    if (name === grill.premises.name) {
+      await itemCard(page, 'B01').getByRole('radio').first().click();
+      await openStep(page, 'Basic');
+    }
+    await evaluateAndSign(page);
     await page.goto('/dashboard');
     await expect(visits(page).nth(index)).toContainText('Waiting to send');
   }
@@ -92,5 +101,9 @@ test('a whole day offline: three plans become three reports', async ({
   );
   expect(reports.map(({ premisesName }) => premisesName)).toEqual(STOPS);
   expect(reports.map(({ type }) => type)).toEqual(['followUp', 'followUp', 'consulting']);
+  const drawn = { kind: 'drawn' };
+  expect(reports).toMatchObject(
+    STOPS.map(() => ({ operatorSignature: drawn, officerSignature: drawn })),
+  );
   expect((await g.lead.get('/api/reports')).body.items).toHaveLength(4);
 });

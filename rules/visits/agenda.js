@@ -4,14 +4,17 @@ import { dayInZone } from '../calendar.js';
 export function inOrderOfVisits(plans, appointments, timeZone) {
   const visits = [
     ...appointments.map((one) => ({ ...one, date: dayInZone(one.startsAt, timeZone) })),
-    // One that was made on another day than planned belongs to the day on which it was made.
-    ...plans.map((one) => (one.madeAt ? { ...one, date: dayInZone(one.madeAt, timeZone) } : one)),
+    ...plans,
   ];
   return visits
     .map((visit, place) => ({ visit, place }))
     .sort((a, b) => Date.parse(a.visit.date) - Date.parse(b.visit.date) || a.place - b.place)
     .map(({ visit }) => visit);
 }
+
+/** The plans, with each that was made under the day on which it was, however early or late. */
+export const onDaysMade = (plans, timeZone) =>
+  plans.map((one) => (one.madeAt ? { ...one, date: dayInZone(one.madeAt, timeZone) } : one));
 
 export const isAppointment = (visit) => Boolean(visit.startsAt);
 

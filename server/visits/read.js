@@ -1,5 +1,6 @@
 // A plan is done while an officer's report that arrived after it stands. That is read from the
 // reports each time, so voiding one brings its plan back.
+import { sql } from 'kysely';
 import { addMonths, dayInZone, startOfDay } from '../../rules/calendar.js';
 import { isDesignated } from '../../rules/designation/decisions.js';
 import { inScope } from '../access.js';
@@ -8,14 +9,15 @@ import { fetchPage } from '../http/paging.js';
 import { isOpen } from '../premises/open.js';
 import { notVoided } from '../voids/visibility.js';
 
+// Its index is used only if the conditions stand here as they do there, values included.
 const endingReports = (eb, column = 'reports.id') =>
   eb
     .selectFrom('reports')
     .select(column)
     .whereRef('reports.premisesId', '=', 'plannedVisits.premisesId')
     .whereRef('reports.arrival', '>', 'plannedVisits.reportsSeen')
-    .where('reports.type', '!=', 'self')
-    .where('reports.byConsultant', '=', 0)
+    .where('reports.type', '!=', sql.lit('self'))
+    .where('reports.byConsultant', '=', sql.lit(0))
     .where(notVoided('reports'));
 
 const endingReport = (eb, column) => endingReports(eb, column).orderBy('reports.arrival').limit(1);
@@ -48,8 +50,7 @@ const WITH_STATUS = {
 function isCurrent(eb, timeZone) {
   const midnight = startOfDay(dayInZone(Date.now(), timeZone), timeZone);
   const earlier = endingReports(eb).where('reports.submittedAt', '<', midnight);
-  const stands = eb.or([isOpen(eb), eb.exists(endingReports(eb))]);
-  return eb.and([notCancelled(eb), eb.not(eb.exists(earlier)), stands]);
+  return eb.and([notCancelled(eb), eb.not(eb.exists(earlier)), isOpen(eb)]);
 }
 
 const visibleTo = (db, user) =>

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { agendaOf, inOrderOfVisits } from '../../visits/agenda.js';
+import { agendaOf, inOrderOfVisits, onDaysMade } from '../../visits/agenda.js';
 import { revisitDay } from '../../visits/revisit.js';
 
 test('a day has its appointments, its plans as picked, and then what was missed', () => {
@@ -18,7 +18,7 @@ test('a day has its appointments, its plans as picked, and then what was missed'
     { id: 'early', startsAt: '2027-03-09T23:00:00.000Z', status: 'confirmed' },
   ];
   const { visits, next } = agendaOf(
-    inOrderOfVisits(plans, appointments, 'Asia/Seoul'),
+    inOrderOfVisits(onDaysMade(plans, 'Asia/Seoul'), appointments, 'Asia/Seoul'),
     '2027-03-10',
   );
   assert.deepEqual(

@@ -39,6 +39,17 @@ export async function up(db, type) {
   const index = (name, table, columns) => db.schema.createIndex(name).on(table).columns(columns);
   await index('plannedVisitsByDay', 'plannedVisits', ['localGovId', 'date', 'place']).execute();
   await index('plannedVisitsByPremises', 'plannedVisits', ['premisesId', 'localGovId']).execute();
+  await index('reportsEndingPlans', 'reports', [
+    'premisesId',
+    'arrival',
+    'submittedAt',
+    'id',
+    'type',
+    'byConsultant',
+    'voidedAt',
+  ])
+    .where(sql`"type" != 'self' and "byConsultant" = 0 and "voidedAt" is null`)
+    .execute();
 
   for (const [name, [columns, condition]] of Object.entries(LIST_INDEXES)) {
     await db.schema.dropIndex(name).ifExists().execute();

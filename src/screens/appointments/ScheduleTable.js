@@ -48,7 +48,16 @@ export function ScheduleTableRow({ visit, isChosen, onPress }) {
         {officerName && <AppText variant="secondary">{officerName}</AppText>}
       </>
     ),
-    status: isBooked ? <AppointmentChip appointment={visit} /> : <PlanChip visit={visit} />,
+    status: (
+      <>
+        {isBooked ? <AppointmentChip appointment={visit} /> : <PlanChip visit={visit} />}
+        {visit.status === 'rescheduleRequested' && (
+          <AppText variant="secondary" numberOfLines={3}>
+            {visit.operatorNote}
+          </AppText>
+        )}
+      </>
+    ),
   };
   return (
     <TableRow columns={COLUMNS} row={cells} isChosen={isChosen} onPress={() => onPress(visit)} />

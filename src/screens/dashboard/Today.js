@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { agendaOf, inOrderOfVisits } from '../../../rules/visits/agenda.js';
+import { agendaOf, inOrderOfVisits, onDaysMade } from '../../../rules/visits/agenda.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Checkbox from '../../components/Checkbox';
@@ -45,9 +45,15 @@ export default function Today() {
   const plans = useCurrentVisits();
   // Every visit that a consultant may see is at a premises of theirs, whoever proposed it.
   const showsAll = isEveryones || user.isConsultant;
-  const shown = (visits) => visits.filter(({ officerId }) => showsAll || officerId === user.id);
-  const agendaWith = (planned, booked) =>
-    agendaOf(inOrderOfVisits(shown(planned), shown(booked), format.timeZone), format.today());
+
+  function agendaWith(planned, booked) {
+    const { timeZone } = format;
+    const visits = inOrderOfVisits(onDaysMade(planned, timeZone), booked, timeZone);
+    return agendaOf(
+      visits.filter(({ officerId }) => showsAll || officerId === user.id),
+      format.today(),
+    );
+  }
 
   const plan = plansVisits && (
     <Button
