@@ -38,6 +38,7 @@ import register from './premises/registerRoutes.js';
 import premises from './premises/routes.js';
 import reports from './reports/routes.js';
 import visits from './visits/routes.js';
+import summary from './summary/routes.js';
 import voids from './voids/routes.js';
 
 const SUBJECTS = [
@@ -56,6 +57,7 @@ const SUBJECTS = [
   assessments,
   reports,
   dashboard,
+  summary,
   corrections,
   consulting,
   enrolments,

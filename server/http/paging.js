@@ -20,7 +20,7 @@ export const encodeCursor = (keys) => Buffer.from(JSON.stringify(keys)).toString
 
 const textKey = freeText(4000);
 
-function decodeCursor(cursor, key, keyCount) {
+export function decodeCursor(cursor, keyCount, key = textKey) {
   try {
     const keys = JSON.parse(Buffer.from(cursor, 'base64url').toString());
     return z.array(key).length(keyCount).parse(keys);
@@ -35,8 +35,8 @@ function decodeCursor(cursor, key, keyCount) {
  * which is given the means to cut its subqueries down to the page as well.
  */
 export async function fetchPage(select, options) {
-  const { by, key = textKey, direction = 'asc', cursor, limit = PAGE_SIZE } = options;
-  const keys = cursor && decodeCursor(cursor, key, by.length);
+  const { by, key, direction = 'asc', cursor, limit = PAGE_SIZE } = options;
+  const keys = cursor && decodeCursor(cursor, by.length, key);
   const paged = (query) => orderedAfter(query, by, keys, direction).limit(limit + 1);
   const rows = await paged(typeof select === 'function' ? select(paged) : select).execute();
   const items = rows.slice(0, limit);

@@ -1,6 +1,7 @@
 import { photoIdsOf } from '../../rules/assessments/answers.js';
 import { sameAssessment } from '../../rules/assessments/parts.js';
 import { signaturesOf } from '../../rules/assessments/signatures.js';
+import { marksLost } from '../../rules/reports/marksLost.js';
 import { reportResult } from '../../rules/reports/report.js';
 import { acceptAssessment } from '../assessments/accept.js';
 import { endSubmittedDraft } from '../assessments/drafts.js';
@@ -31,6 +32,7 @@ function reportRow({ id, user, premises, template, assessment, now }) {
     reasonDetails: JSON.stringify(result.reasonDetails),
     reasons: JSON.stringify(result.reasons),
     answers: JSON.stringify(answers.map(({ updatedAt, ...answer }) => answer)),
+    marksLost: marksLost(template.items, answers),
     createdAt: now,
   };
 }

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
+import { marksLost } from '../../../rules/reports/marksLost.js';
+import { loadTemplate } from '../../checklists/templates.js';
 import { createSite, testOnEachEngine } from '../support/processes.js';
 import { openServer } from '../support/server.js';
 
@@ -57,6 +59,14 @@ testOnEachEngine('a database of the first format opens whole', async (t, engine)
   const terms = await db.selectFrom('designationActs').select(['act', 'termAssumed']).execute();
   assert.ok(terms.some(({ act }) => act === 'register'));
   assert.ok(terms.every(({ act, termAssumed }) => act !== 'register' || termAssumed === 1));
+
+  // The summary counts findings from a column that its reports did not have.
+  const reports = await db.selectFrom('reports').selectAll().execute();
+  assert.ok(reports.some((report) => /[^0]/.test(report.marksLost)));
+  for (const report of reports) {
+    const { items } = await loadTemplate(db, report.localGovId, report.templateVersion);
+    assert.equal(report.marksLost, marksLost(items, JSON.parse(report.answers)));
+  }
 
   const { madeAt, answers } = JSON.parse(fixture('format-1.json'), withUnmetSaid);
   t.mock.timers.enable({ apis: ['Date'], now: madeAt });
