@@ -16,6 +16,7 @@ import { watchDisk } from './db/room.js';
 import deliveries from './deliveries/routes.js';
 import designation from './designation/routes.js';
 import enrolments from './enrolments/routes.js';
+import exportRoutes from './exports/routes.js';
 import governments from './governments/routes.js';
 import history from './history/routes.js';
 import { boundBodies, USUAL_BODY_LIMIT } from './http/bodies.js';
@@ -53,6 +54,7 @@ const SUBJECTS = [
   premisesAdmin,
   register,
   imports,
+  exportRoutes,
   designation,
   assessments,
   reports,

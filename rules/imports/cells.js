@@ -3,8 +3,11 @@ import { addDays } from '../calendar.js';
 import * as field from '../fields.js';
 import { foldKey } from '../text.js';
 
+/** Text that a spreadsheet may take for a formula. */
+export const FORMULA_START = /^[=+\-@\t\r＝＋－＠]/;
+
 // The two ways in which a CSV file keeps Excel from taking text for a formula or a number.
-const APOSTROPHE_GUARD = /^'(?=[=+\-@\t\r＝＋－＠])/;
+const APOSTROPHE_GUARD = new RegExp(`^'(?=${FORMULA_START.source.slice(1)})`);
 const FORMULA_GUARD = /^="([^"]*)"$/;
 
 // Fixed-width exports pad with NUL.

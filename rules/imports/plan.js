@@ -30,6 +30,12 @@ const isPreviousOwners = (matcher, premises, { licenceNo, bizRegNo, closedOn = '
     ? matcher.withLicence(licenceNo).some((earlier) => earlier.bizRegNo === bizRegNo)
     : !bizRegNo && Boolean(premises.handedOverOn) && closedOn <= premises.handedOverOn;
 
+// A premises that closed may have left its numbers to another, which its row must not close too.
+const isKnownClosing = (matcher, { name, licenceNo, bizRegNo, closedOn }) =>
+  [...matcher.withLicence(licenceNo), ...matcher.withNumber(bizRegNo)].some(
+    (one) => closedOn && one.closedOn === closedOn && saysTheSame('name', one.name, name),
+  );
+
 function planClosings({ matcher, skip, refuse, today }, closedRows, openRows) {
   if (closedRows.length === 0) return [];
   const hasOpenRow = openRowTest(matcher, openRows);
@@ -38,6 +44,7 @@ function planClosings({ matcher, skip, refuse, today }, closedRows, openRows) {
     const premises = matcher.byKey(row.values);
     if (!premises || premises.closedOn || hasOpenRow(premises)) skip(row, 'closedRow');
     else if (isPreviousOwners(matcher, premises, row.values)) skip(row, 'beforeHandover');
+    else if (isKnownClosing(matcher, row.values)) skip(row, 'closedRow');
     else if (row.problems.length > 0) refuse(row);
     else if (hasOtherNumber(premises, row.values)) refuse(row, 'bizRegNo', 'anotherOwner');
     else {

@@ -21,6 +21,7 @@ import { saveSession } from './save.js';
 import {
   findSession,
   markSessionRead,
+  matchingSessions,
   readSession,
   readVersions,
   sessionPage,
@@ -28,7 +29,7 @@ import {
 } from './sessions.js';
 
 const recordsQuery = shortPageQuery(50);
-const sessionsQuery = recordsQuery.extend({
+export const sessionsQuery = recordsQuery.extend({
   premisesId: field.recordId.optional(),
   voided: onlyIfTrue,
 });
@@ -62,7 +63,7 @@ export default async function consultingRoutes(app) {
     { schema: { querystring: sessionsQuery, reply: pageOf(sessionReply) } },
     async ({ user, query }) => {
       if (query.premisesId) await findPremises(db, user, query.premisesId);
-      const page = await sessionPage(db, user, query);
+      const page = await sessionPage(matchingSessions(db, user, query), query);
       return { ...page, items: page.items.map((row) => sessionFor(user, row)) };
     },
   );

@@ -15,13 +15,13 @@ const visibleSessions = (db, user) =>
 export const findSession = (db, user, id) =>
   visibleSessions(db, user).where('id', '=', id).executeTakeFirstOrThrow(noSuchSession);
 
-export const sessionPage = (db, user, { premisesId, voided, cursor, limit }) =>
-  fetchPage(
-    visibleSessions(db, user)
-      .$if(Boolean(premisesId), (all) => all.where('premisesId', '=', premisesId))
-      .$if(!voided, (all) => all.where(notVoided('consultingSessions'))),
-    { by: ['occurredAt', 'id'], direction: 'desc', cursor, limit },
-  );
+export const matchingSessions = (db, user, { premisesId, voided }) =>
+  visibleSessions(db, user)
+    .$if(Boolean(premisesId), (all) => all.where('premisesId', '=', premisesId))
+    .$if(!voided, (all) => all.where(notVoided('consultingSessions')));
+
+export const sessionPage = (sessions, { cursor, limit }) =>
+  fetchPage(sessions, { by: ['occurredAt', 'id'], direction: 'desc', cursor, limit });
 
 export const earlierVersions = (db, row) =>
   db

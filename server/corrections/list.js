@@ -15,7 +15,7 @@ export function matchingCorrections(db, user, { premisesId, state }) {
 }
 
 /** A page of rows: one premises' current ones by item, and any others newest first. */
-export function correctionPage(db, user, { cursor, limit, ...filters }) {
+export function correctionPage(corrections, { cursor, limit, ...filters }) {
   const order = filters.premisesId && filters.state === 'current' ? BY_ITEM : NEWEST_FIRST;
-  return fetchPage(matchingCorrections(db, user, filters).selectAll(), { ...order, cursor, limit });
+  return fetchPage(corrections.selectAll(), { ...order, cursor, limit });
 }

@@ -4,7 +4,7 @@ import { pageQuery, shortPageQuery } from '../http/paging.js';
 import { pageOf } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
 import { historyPage } from './history.js';
-import { correctionFilters, correctionPage } from './list.js';
+import { correctionFilters, correctionPage, matchingCorrections } from './list.js';
 import { findCorrectionRow, moveCorrection } from './move.js';
 import { presentCorrections } from './present.js';
 import { correctionReply, entryReply } from './replies.js';
@@ -19,7 +19,8 @@ export default async function correctionsRoutes(app) {
     { schema: { params: idParams, querystring: listQuery, reply: pageOf(correctionReply) } },
     async ({ user, params, query }) => {
       const premises = await findPremises(db, user, params.id);
-      const page = await correctionPage(db, user, { ...query, premisesId: premises.id });
+      const filters = { ...query, premisesId: premises.id };
+      const page = await correctionPage(matchingCorrections(db, user, filters), filters);
       return { ...page, items: await presentCorrections(db, page.items) };
     },
   );

@@ -86,8 +86,7 @@ const atStep = (step) => (eb) => {
   return step === 'other' ? eb('step', 'not in', STANDARD_STEPS) : eb('step', '=', step);
 };
 
-/** A page of enrolments: one premises' newest first, and any others by the premises' name. */
-export async function enrolmentPage(db, user, { cursor, limit, status, step, stalled, ...exact }) {
+export function matchingEnrolments(db, user, { status, step, stalled, ...exact }) {
   let select = selectEnrolments(db, user);
   if (status) select = select.where('enrolments.status', 'in', status);
   if (step) select = select.where(atStep(step));
@@ -95,7 +94,13 @@ export async function enrolmentPage(db, user, { cursor, limit, status, step, sta
   for (const [name, value] of Object.entries(exact)) {
     if (value) select = select.where(`enrolments.${name}`, '=', value);
   }
-  const order = exact.premisesId
+  return select;
+}
+
+/** A page of enrolments: one premises' newest first, and any others by the premises' name. */
+export async function enrolmentPage(db, user, { cursor, limit, ...filters }) {
+  const select = matchingEnrolments(db, user, filters);
+  const order = filters.premisesId
     ? { by: ['enrolments.createdAt', 'enrolments.id'], direction: 'desc' }
     : { by: ['premises.searchKey', 'enrolments.id'] };
   const page = await fetchPage(select, { ...order, cursor, limit });

@@ -23,7 +23,7 @@ const yearQuery = z.object({
   year: z.coerce.number('invalidChoice').pipe(schemas.year).optional(),
 });
 
-const listQuery = pageQuery.extend({
+export const listQuery = pageQuery.extend({
   ...yearQuery.shape,
   // One or more, with commas between.
   status: z

@@ -18,11 +18,20 @@ async function readWhole(response) {
   return bytes;
 }
 
-/** A call that `wants` a file names the start of its content type. */
-async function readReply(response, wants) {
+async function readInChunks(response, onChunk) {
+  const reader = response.body.getReader();
+  for (let next = await reader.read(); !next.done; next = await reader.read()) onChunk(next.value);
+}
+
+/**
+ * A call that `wants` a file names the start of its content type. With `onChunk` it gets the bytes
+ * as they come, and must itself find out whether all did.
+ */
+async function readReply(response, wants, onChunk) {
   const { ok, status, headers } = response;
   const contentType = headers.get('content-type') ?? '';
   if (ok && wants && contentType.startsWith(wants)) {
+    if (onChunk) return readInChunks(response, onChunk);
     return { bytes: await readWhole(response), contentType };
   }
   if (status === 204 && headers.has('x-server-time')) return null;
@@ -39,7 +48,15 @@ export default function createTransport({ baseUrl, fetch, now, onServerTime, onR
     const { params, json, bytes, contentType, token, signal, wants } = options;
     const controller = new AbortController();
     const abort = () => controller.abort();
-    const timer = setTimeout(abort, options.timeout ?? TIMEOUT_MS);
+    const startTimer = () => setTimeout(abort, options.timeout ?? TIMEOUT_MS);
+    let timer = startTimer();
+    // A long download times out only when it stalls.
+    function onChunk(chunk) {
+      clearTimeout(timer);
+      timer = startTimer();
+      options.onChunk(chunk);
+    }
+    if (signal?.aborted) abort();
     signal?.addEventListener('abort', abort);
     const bodyType = json === undefined ? contentType : 'application/json';
     const sentAt = now();
@@ -57,7 +74,7 @@ export default function createTransport({ baseUrl, fetch, now, onServerTime, onR
       // An image may come from the browser's cache, with the time of its first visit.
       if (serverTime > 0 && !wants) onServerTime(serverTime, sentAt);
       if (serverTime > 0) onRestoreId(response.headers.get('x-restore-id'));
-      return await readReply(response, wants);
+      return await readReply(response, wants, options.onChunk && onChunk);
     } catch (cause) {
       if (cause instanceof ApiError) throw cause;
       if (cause?.name === 'SyntaxError') throw new ApiError('badReply', { cause });

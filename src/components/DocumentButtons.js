@@ -28,8 +28,8 @@ function useTask(task, failure) {
 }
 
 // Such a browser may ignore a print or a download, and does not say.
-function adviseInAppBrowser(t) {
-  if (inAppBrowser) showToast(t('inAppBrowser'), 'info');
+export function adviseInAppBrowser(t) {
+  if (inAppBrowser) showToast(t('documents:inAppBrowser'), 'info');
 }
 
 /** Shares what `text()` gives or resolves to, if anything. Other props go to the button. */

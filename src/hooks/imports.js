@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { api } from '../api/client';
 import * as imports from '../api/imports';
 import { useAdminChange } from './admin';
-import { queryOf } from './queries';
+import { queryOf, UNKEPT } from './queries';
 
 const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const PROGRESS_POLL_MS = 400;
@@ -18,8 +18,6 @@ const send = (path, file, params, options) =>
     params,
     ...options,
   });
-
-const UNKEPT = { gcTime: 0, retry: false, meta: { persist: false } };
 
 /** What importing `file`, which is `{id, bytes}`, would do with these choices. */
 export function useImportPreview(file, choices) {

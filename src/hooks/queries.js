@@ -7,6 +7,9 @@ import { errorText } from '../utils/i18n/errorText';
 
 export const POLL_MS = 15_000;
 
+/** Options for an answer that is of use only while it is shown. */
+export const UNKEPT = { gcTime: 0, retry: false, meta: { persist: false } };
+
 // `useIsFocused` would draw the screen being left once more before the new one could show.
 function useSettledFocus() {
   const navigation = useNavigation();

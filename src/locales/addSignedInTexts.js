@@ -12,6 +12,7 @@ const NAMESPACES = {
   designation: { en: require('./en/designation.json'), ko: require('./ko/designation.json') },
   documents: { en: require('./en/documents.json'), ko: require('./ko/documents.json') },
   enrolments: { en: require('./en/enrolments.json'), ko: require('./ko/enrolments.json') },
+  exports: { en: require('./en/exports.json'), ko: require('./ko/exports.json') },
   home: { en: require('./en/home.json'), ko: require('./ko/home.json') },
   imports: { en: require('./en/imports.json'), ko: require('./ko/imports.json') },
   letters: { en: require('./en/letters.json'), ko: require('./ko/letters.json') },

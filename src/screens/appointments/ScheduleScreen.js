@@ -11,6 +11,7 @@ import { usePlansVisits } from '../../hooks/visits';
 import { useUser } from '../../stores/session';
 import MonthList from './MonthList';
 import ShareProgress from '../consulting/ShareProgress';
+import ExportButton from '../exports/ExportButton';
 
 const MONTH = /^2\d{3}-(0[1-9]|1[0-2])$/;
 
@@ -32,7 +33,12 @@ export default function ScheduleScreen({ navigation, route }) {
   return (
     <Page
       title={t('common:routes.Schedule')}
-      actions={<ShareProgress variant="quiet" iconOnly />}
+      actions={
+        <>
+          <ExportButton names={['appointments']} filters={{ month }} />
+          <ShareProgress variant="quiet" iconOnly />
+        </>
+      }
       scroll={false}
       narrow={role !== 'officer'}
       toolbar={

@@ -16,6 +16,7 @@ import useWideScreen from '../../hooks/useWideScreen';
 import { useUser } from '../../stores/session';
 import EnrolmentFilters, { filtersIn } from '../enrolments/EnrolmentFilters';
 import UnenrolledVisits from '../enrolments/UnenrolledVisits';
+import ExportButton from '../exports/ExportButton';
 import ShareProgress from './ShareProgress';
 import UnsentConsulting from './UnsentConsulting';
 
@@ -44,10 +45,11 @@ export default function ConsultingListScreen({ navigation, route: { params = {} 
   const tab = tabIn(params, tabs);
   const filters = filtersIn(params, tab);
   const isFiltered = Object.values(filters).some(Boolean);
-  const query = useEnrolments({
+  const shown = {
     ...filters,
     status: filters.status ?? STATUSES_BY_TAB[tab].join(),
-  });
+  };
+  const query = useEnrolments(shown);
   const tasks = useEnrolmentTasks().data;
   const columns = enrolmentColumns(tab, t);
   const open = ({ id }) => navigation.navigate('Enrolment', { id });
@@ -84,7 +86,12 @@ export default function ConsultingListScreen({ navigation, route: { params = {} 
     <Page
       title={t('common:routes.ConsultingList')}
       scroll={false}
-      actions={<ShareProgress compact iconOnly={!wide} variant={wide ? 'secondary' : 'quiet'} />}
+      actions={
+        <>
+          <ExportButton names={['consulting']} filters={shown} />
+          <ShareProgress compact iconOnly={!wide} variant={wide ? 'secondary' : 'quiet'} />
+        </>
+      }
       toolbar={
         <PillTabs
           label={t('fields.status')}

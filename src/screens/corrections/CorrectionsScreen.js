@@ -11,6 +11,7 @@ import CorrectionCard from '../../forms/components/corrections/CorrectionCard';
 import { useCorrections } from '../../hooks/corrections';
 import { usePremises } from '../../hooks/premises';
 import { useUser } from '../../stores/session';
+import ExportButton from '../exports/ExportButton';
 import CorrectionBeingMoved from './CorrectionBeingMoved';
 
 const STATES = ['current', 'closed'];
@@ -61,6 +62,9 @@ export default function CorrectionsScreen({ route }) {
   return (
     <Page
       title={t('common:routes.Corrections')}
+      actions={
+        <ExportButton names={['corrections']} filters={{ premisesId: route.params.id, state }} />
+      }
       narrow
       toolbar={!move && tabs}
       onRefresh={query.refetch}

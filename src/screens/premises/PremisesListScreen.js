@@ -20,6 +20,7 @@ import { usePlansVisits } from '../../hooks/visits';
 import { useUser } from '../../stores/session';
 import { spacing } from '../../theme';
 import useWideScreen from '../../hooks/useWideScreen';
+import ExportButton from '../exports/ExportButton';
 import OutboxBanner from '../outbox/OutboxBanner';
 import OfflineCopyStatus from './OfflineCopyStatus';
 import PremisesFilters, { filtersIn } from './PremisesFilters';
@@ -130,9 +131,16 @@ export default function PremisesListScreen({ navigation, route: { params = {} } 
       <Button icon="calendar" label={t('common:routes.PlanVisits')} onPress={plan} />
     </ActionBar>
   );
+  const shown = { q: query.term, view, ...filters, closed: Boolean(filters.closed) };
 
   return (
-    <Page title={t('common:routes.PremisesList')} toolbar={toolbar} footer={footer} scroll={false}>
+    <Page
+      title={t('common:routes.PremisesList')}
+      actions={<ExportButton names={['premises', 'corrections']} filters={shown} />}
+      toolbar={toolbar}
+      footer={footer}
+      scroll={false}
+    >
       <WithDetail
         selection={selection}
         detail={

@@ -15,6 +15,7 @@ import underDayHeadings from '../../utils/underDayHeadings';
 import useSelection from '../../hooks/useSelection';
 import useWideScreen from '../../hooks/useWideScreen';
 import FilterDialog from '../../forms/FilterDialog';
+import ExportButton from '../exports/ExportButton';
 import OutboxBanner from '../outbox/OutboxBanner';
 import ReportFilters from './ReportFilters';
 import ReportPreview from './ReportPreview';
@@ -108,7 +109,12 @@ export default function ReportsScreen({ route, navigation }) {
   };
 
   return (
-    <Page title={t('common:routes.Reports')} scroll={false} narrow={!isOfficer}>
+    <Page
+      title={t('common:routes.Reports')}
+      actions={<ExportButton names={['reports', 'answers']} filters={filters} />}
+      scroll={false}
+      narrow={!isOfficer}
+    >
       <WithDetail
         selection={selection}
         detail={

@@ -1,0 +1,17 @@
+import { TABLES } from '../../../exports/tables.js';
+
+const row = (path, query = '') => ({
+  route: `GET /api/exports/${path}`,
+  allow: ['operator', 'officer'],
+  scope: 'list',
+  prepare: () => ({ url: `/api/exports/${path}${query}` }),
+});
+
+export default [
+  ...Object.keys(TABLES).flatMap((name) => [
+    row(`${name}/size`),
+    row(`${name}.csv`, '?language=ko&receipt=end'),
+    row(`${name}.xlsx`),
+  ]),
+  row('progress', '?receipt=end'),
+];
