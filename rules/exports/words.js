@@ -120,7 +120,7 @@ export const WORDS = {
     open: ['To fix', '시정 필요'],
     fixed: ['Fixed, awaiting verification', '시정 완료, 확인 대기'],
     verified: ['Verified', '확인 완료'],
-    resolved: ['Met in a later self-assessment', '이후 자가평가에서 충족'],
+    resolved: ['Met in a later assessment', '이후 평가에서 충족'],
   },
   step: {
     diagnosis: ['Diagnosis', '진단'],

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { strFromU8, unzipSync } from 'fflate';
-import { seedGovernment } from '../../../bench/support/seed.js';
 import { makeAppointment } from '../support/appointments.js';
 import { recordSession } from '../support/consulting.js';
 import { onEachEngine } from '../support/engines.js';
@@ -82,12 +82,18 @@ onEachEngine('exports', (server) => {
 
   test('a file holds what its list shows, in that order, through all pages', async () => {
     const g = await server.government();
-    const [{ name: q }] = await seedGovernment(server.db, g, { premises: 1100, reports: 600 });
+    const names = Array.from({ length: 1100 }, (_, at) => `${['국밥', 'Inn'][at % 2]} ${at}`);
+    await imported(g, ['Name', ...names].join('\n'), { encoding: 'utf-8' });
+    await makeReport(g, { type: 'followUp' });
+    const { id } = await makeReport(g, { general: 70 });
+    const [row] = await server.db.selectFrom('reports').selectAll().where('id', '=', id).execute();
+    const copies = Array.from({ length: 520 }, () => ({ ...row, id: randomUUID() }));
+    await server.db.insertInto('reports').values(copies).execute();
     await makeAppointment(g, { startsAt: '2030-04-30T15:00:00.000Z' });
     const cases = [
       ['premises', {}, 'Name', 'name'],
-      ['premises', { view: 'due' }, 'Name', 'name'],
-      ['premises', { q: q.slice(0, 2), designation: 'designated' }, 'Name', 'name'],
+      ['premises', { view: 'ineligible' }, 'Name', 'name'],
+      ['premises', { q: '국밥', designation: 'none' }, 'Name', 'name'],
       ['reports', {}, 'Report ID', 'id'],
       ['reports', { type: 'self', verdict: 'ineligible' }, 'Report ID', 'id'],
       ['appointments', { month: '2030-05' }, 'Note from the officer', 'note'],
