@@ -8,12 +8,14 @@ import appointments from './appointments/routes.js';
 import assessments from './assessments/routes.js';
 import { lastRestoreOf } from './backup/restores.js';
 import backup from './backup/routes.js';
+import chasing from './chasing/routes.js';
 import checklists from './checklists/routes.js';
 import consulting from './consulting/routes.js';
 import corrections from './corrections/routes.js';
 import dashboard from './dashboard/routes.js';
 import { watchDisk } from './db/room.js';
 import deliveries from './deliveries/routes.js';
+import designationRequests from './designation/requestRoutes.js';
 import designation from './designation/routes.js';
 import enrolments from './enrolments/routes.js';
 import exportRoutes from './exports/routes.js';
@@ -56,6 +58,8 @@ const SUBJECTS = [
   imports,
   exportRoutes,
   designation,
+  designationRequests,
+  chasing,
   assessments,
   reports,
   dashboard,

@@ -34,6 +34,15 @@ export const gradients = {
   signIn: [colors.mint, colors.blue],
 };
 
+export const certificateInk = {
+  navy: '#123f6e',
+  gold: '#b38b3a',
+  goldText: '#80601f',
+  watermark: '#f2ead8',
+  quiet: colors.muted,
+  paper: colors.surface,
+};
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radius = { chip: 8, card: 12, header: 24, pill: 999 };

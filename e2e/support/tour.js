@@ -48,6 +48,8 @@ const operatorScreens = ({ noodles }) => [
 
 const officerScreens = ({ noodles, grill }) => [
   screen('dashboard', 'OfficerDashboard', '/dashboard'),
+  screen('to-chase', 'Chase', '/to-chase'),
+  screen('designation-requests', 'DesignationRequests', '/designation-requests'),
   screen('premises-list', 'PremisesList', '/premises'),
   screen('plan-visits', 'PlanVisits', '/visits/plan'),
   screen('consulting-list', 'ConsultingList', '/consulting'),

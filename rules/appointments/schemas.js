@@ -8,6 +8,7 @@ const details = {
   premisesId: field.recordId,
   programme: field.choice(PROGRAMMES),
   startsAt: field.instant,
+  officerId: field.recordId.optional(),
   note: field.freeText(NOTE_LIMIT),
 };
 
@@ -35,6 +36,7 @@ export const statusChangeSchema = z.object({
 export const appointmentFormSchema = z.object({
   premisesId: details.premisesId,
   programme: details.programme,
+  officerId: z.string(),
   day: field.day,
   time: z.iso.time({ precision: -1, error: (issue) => (issue.input ? 'invalidTime' : 'required') }),
   note: details.note,

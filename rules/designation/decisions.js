@@ -20,6 +20,9 @@ export const isDesignated = (premises) => premises.designation === 'designated';
 export const hasExpired = (premises, today) =>
   isDesignated(premises) && Boolean(premises.validUntil) && premises.validUntil < today;
 
+export const hasCertificate = (premises, today) =>
+  isDesignated(premises) && !hasExpired(premises, today) && !premises.closedOn;
+
 /**
  * Whether a follow-up begun at that instant may be accepted: the premises is designated, or its
  * designation ended only afterwards. An expired designation stays due, and so still counts.

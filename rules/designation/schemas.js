@@ -23,6 +23,10 @@ export const designationSchema = z.object({
   revision: field.revision,
 });
 
+export const newRequestSchema = z.object({ note: field.freeText(NOTE_LIMIT).default('') });
+
+export const refusalSchema = designationSchema.pick({ reason: true });
+
 function requestOf({ choice, reason, vouches, ...term }, premises) {
   if (choice === 'revoke') return { designation: 'revoked', reason };
   const request = { designation: 'designated', act: choice, reason };

@@ -50,6 +50,9 @@ export const EVENTS = {
     scene.made.reportIds.push(id);
   },
 
+  askToRenew: ({ operator, premisesId, texts }) =>
+    operator.post(`/api/premises/${premisesId}/designation-requests`, { note: texts.renewal }),
+
   async draft(scene, { answered }) {
     const id = randomUUID();
     const answers = answersFor(scene, { lost: { G09: 1 } }).slice(0, answered);

@@ -62,6 +62,7 @@ export const STORY = {
     report(-400, 'followUp', { lost: WELL_KEPT, bonus: ['C01', 'C02', 'C05'] }),
     report(-12, 'self', { lost: WELL_KEPT, bonus: ['C01', 'C02', 'C03', 'C05'] }),
     enrol('designation'),
+    { event: 'askToRenew' },
     visit(1, '09:30', 'designation', 'confirmed'),
     plan(0),
   ],

@@ -4,7 +4,7 @@ export const upcomingReply = object(each(text, 'id', 'startsAt', 'programme', 's
 
 export const appointmentReply = extend(upcomingReply, {
   ...each(text, 'localGovId', 'premisesId', 'premisesName', 'officerId', 'note'),
-  ...each(text, 'createdAt', 'updatedAt'),
+  ...each(text, 'officerName', 'address', 'phone', 'createdAt', 'updatedAt'),
   ...each(nullable(text), 'operatorNote', 'operatorNoteAbout'),
   recorded: boolean,
   ...revisionFields,

@@ -5,10 +5,12 @@ import {
   statusChangeSchema,
 } from '../../rules/appointments/schemas.js';
 import * as field from '../../rules/fields.js';
+import { NAME_LIMIT } from '../../rules/limits.js';
 import { findPremises } from '../access.js';
 import { pageQuery } from '../http/paging.js';
-import { pageOf } from '../http/replies.js';
+import { bytes, pageOf } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
+import { calendarFile } from './calendar.js';
 import { findAppointment, listAppointments } from './read.js';
 import { appointmentReply as reply } from './replies.js';
 import { createAppointment, editAppointment, moveAppointment } from './write.js';
@@ -16,11 +18,18 @@ import { createAppointment, editAppointment, moveAppointment } from './write.js'
 export const listQuery = pageQuery.extend({
   premisesId: field.recordId.optional(),
   month: field.month.optional(),
+  day: field.day.optional(),
+  officerId: field.recordId.optional(),
   upcoming: z.stringbool('invalidChoice').optional(),
   past: z.stringbool('invalidChoice').optional(),
 });
 
 const list = { querystring: listQuery, reply: pageOf(reply) };
+const calendarEntry = {
+  params: idParams,
+  querystring: z.object({ purpose: field.freeText(NAME_LIMIT).optional() }),
+  reply: bytes,
+};
 const officers = { role: 'officer', consultants: true };
 
 export default async function appointmentRoutes(app) {
@@ -39,6 +48,13 @@ export default async function appointmentRoutes(app) {
   app.get('/api/appointments/:id', { schema: { params: idParams, reply } }, ({ user, params }) =>
     findAppointment(app.db, user, params.id),
   );
+
+  app.get('/api/appointments/:id/calendar.ics', { schema: calendarEntry }, async (request, out) => {
+    const { user, params, query } = request;
+    const appointment = await findAppointment(app.db, user, params.id);
+    out.type('text/calendar; charset=utf-8');
+    return calendarFile(user, appointment, query.purpose);
+  });
 
   app.post(
     '/api/appointments',

@@ -6,9 +6,10 @@ import {
   transitionProblem,
 } from '../../rules/appointments/transitions.js';
 import { changesAnything } from '../../rules/revisions.js';
-import { lockPremises } from '../access.js';
+import { lockPremises, maySee, withScope } from '../access.js';
 import { checkRevision, nextRevision } from '../db/revisions.js';
-import { conflict, forbidden } from '../http/errors.js';
+import { badInput, conflict, forbidden, notForConsultants } from '../http/errors.js';
+import { requireOfficer } from '../premises/inCharge.js';
 import { refuseClosed } from '../premises/open.js';
 import { findAppointment } from './read.js';
 
@@ -18,6 +19,17 @@ const answerOf = (note, startsAt) => ({
   operatorNote: note || null,
   operatorNoteAbout: note ? startsAt : null,
 });
+
+/** Whoever makes the visit must be able to open its premises. A consultant books only themselves. */
+async function requireVisitor(trx, user, { officerId, premisesId }) {
+  if (officerId === user.id) return;
+  if (user.isConsultant) throw notForConsultants();
+  const { isConsultant } = await requireOfficer(trx, user, officerId, { orConsultant: true });
+  const visitor = await withScope(trx, { ...user, id: officerId, isConsultant });
+  if (!maySee(visitor, { localGovId: user.localGovId, premisesId })) {
+    throw badInput({ officerId: 'notTheirPremises' });
+  }
+}
 
 async function lockAppointment(trx, user, id, movingTo) {
   const { premisesId } = await findAppointment(trx, user, id);
@@ -55,6 +67,10 @@ export async function editAppointment(trx, user, id, { revision, ...details }) {
   const changes = { ...details, status: statusAfterEdit(current, details) };
   if (!changesAnything(current, changes)) return { appointment: current, premisesIds };
   await checkRevision(current, revision, () => current);
+  const { officerId = current.officerId, premisesId = current.premisesId } = details;
+  if (officerId !== current.officerId || premisesId !== current.premisesId) {
+    await requireVisitor(trx, user, { officerId, premisesId });
+  }
   // One operator's words must not reach another.
   const note = premisesIds.length > 1 && answerOf(null);
   return { appointment: await update(trx, user, current, { ...changes, ...note }), premisesIds };
@@ -63,6 +79,7 @@ export async function editAppointment(trx, user, id, { revision, ...details }) {
 export async function createAppointment(trx, user, { id = randomUUID(), ...details }) {
   const premises = await lockPremises(trx, user, details.premisesId);
   refuseClosed(premises);
+  if (details.officerId) await requireVisitor(trx, user, details);
   const { localGovId } = premises;
   const now = new Date().toISOString();
   await trx
@@ -72,7 +89,7 @@ export async function createAppointment(trx, user, { id = randomUUID(), ...detai
       id,
       localGovId,
       status: 'proposed',
-      officerId: user.id,
+      officerId: details.officerId ?? user.id,
       createdAt: now,
       updatedAt: now,
     })

@@ -3,7 +3,9 @@
 import { isOfficial } from '../../rules/accounts/roles.js';
 import { addDays, dayInZone, startOfDay } from '../../rules/calendar.js';
 import { inScope } from '../access.js';
+import { isUpcoming } from '../appointments/next.js';
 import { isRecorded } from '../appointments/recorded.js';
+import { waitingRequests } from '../designation/requests.js';
 import { waitingApplications } from '../enrolments/read.js';
 import { matchingPremises } from '../premises/search.js';
 import { hasPlan } from '../visits/read.js';
@@ -40,6 +42,22 @@ const voidRequests = (db, user) =>
     .where('voidRequestedAt', 'is not', null)
     .where(notVoided('reports'));
 
+const designationRequests = (db, user, forOfficer) =>
+  waitingRequests(db, user, forOfficer).select([
+    ...['designationRequests.id', 'premisesId', 'premises.name'],
+    'designationRequests.createdAt as since',
+  ]);
+
+const otherTimes = (db, user, forOfficer) =>
+  db
+    .selectFrom('appointments')
+    .innerJoin('premises', 'premises.id', 'appointments.premisesId')
+    .select(['appointments.id', 'premisesId', 'premises.name', 'appointments.updatedAt as since'])
+    .where(inScope(user, 'appointments'))
+    .where('status', '=', 'rescheduleRequested')
+    .where(isUpcoming)
+    .$if(Boolean(forOfficer), (all) => all.where('appointments.officerId', '=', forOfficer));
+
 /**
  * Each kind of thing that waits for an officer: `(db, user, forOfficer)` gives a select of
  * `{id, premisesId, name, since}`, or false if it is not this user's to settle. `forOfficer` is
@@ -50,6 +68,8 @@ const TASKS = {
   toVerify: premisesWhere({ view: 'toVerify' }, 'changedAt'),
   toDecide: premisesWhere({ view: 'toDecide' }, 'failedFollowUpAt'),
   toRevisit,
+  designationRequests,
+  otherTimes,
   numberClaims: premisesWhere({ numberClaimed: true }, 'changedAt'),
   applications: waitingApplications,
   voidRequests,

@@ -1,11 +1,14 @@
 import { dayInZone } from '../../rules/calendar.js';
 import { designationDecision, registeredDecision } from '../../rules/designation/acts.js';
+import { isDesignated } from '../../rules/designation/decisions.js';
 import { lockPremises } from '../access.js';
 import { checkRevision, nextRevision } from '../db/revisions.js';
+import { lockGovernment } from '../governments/lock.js';
 import { badInput, conflict } from '../http/errors.js';
 import { presentPremisesInDetail } from '../premises/present.js';
 import { storeStanding } from '../standing/store.js';
 import { designationHistory } from './history.js';
+import { nextDesignationNo } from './numbers.js';
 
 const CONFLICTS = {
   notDesignated: 'This premises is not designated.',
@@ -55,6 +58,8 @@ const repeats = (request, last, { user, premises }) =>
 
 /** Designates, renews, keeps or revokes, and returns the row. */
 export async function decideDesignation(trx, user, premisesId, { revision, ...request }) {
+  // So that two officers cannot give out one number.
+  await lockGovernment(trx, user.localGovId);
   const premises = await lockPremises(trx, user, premisesId);
   const history = await designationHistory(trx, premisesId);
   // A sender who saw the last decision is not repeating it.
@@ -62,6 +67,8 @@ export async function decideDesignation(trx, user, premisesId, { revision, ...re
     return premises;
   }
   await checkRevision(premises, revision, () => presentPremisesInDetail(trx, user, premises));
-  const decision = designationDecision(premises, request, dayOf(Date.now(), user));
+  const today = dayOf(Date.now(), user);
+  const decision = designationDecision(premises, request, today);
+  if (isDesignated(decision)) decision.designationNo ??= await nextDesignationNo(trx, user, today);
   return storeDecision(trx, { user, premises, history, decision, reason: request.reason });
 }

@@ -10,3 +10,20 @@ export const decisionReply = object({
   ...each(text, 'act', 'designation', 'reason', 'officerName', 'decidedAt'),
   ...termFields,
 });
+
+export const requestReply = object({
+  ...each(text, 'id', 'status', 'note', 'createdAt'),
+  isRenewal: boolean,
+  ...each(nullable(text), 'answeredAt', 'answeredBy', 'reason'),
+});
+
+export const waitingRequestReply = object({
+  ...each(text, 'id', 'premisesId', 'premisesName', 'note', 'createdAt'),
+  ...each(nullable(text), 'renewsFrom', 'lastVerdict', 'lastType'),
+  lastTotal: nullable(number),
+});
+
+export const certificateReply = object({
+  ...each(text, 'name', 'address', 'issuedOn'),
+  ...each(nullable(text), 'designationNo', 'designatedFrom', 'validUntil'),
+});

@@ -5,9 +5,10 @@ import { pageOf } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
 import { presentPremisesInDetail } from '../premises/present.js';
 import { premisesDetailReply } from '../premises/replies.js';
+import { certificateOf } from './certificate.js';
 import { decideDesignation } from './decide.js';
 import { decisionsPage } from './history.js';
-import { decisionReply } from './replies.js';
+import { certificateReply, decisionReply } from './replies.js';
 
 export default async function designationRoutes(app) {
   app.get(
@@ -15,6 +16,12 @@ export default async function designationRoutes(app) {
     { schema: { params: idParams, querystring: pageQuery, reply: pageOf(decisionReply) } },
     async ({ user, params, query }) =>
       decisionsPage(app.db, (await findPremises(app.db, user, params.id)).id, query),
+  );
+
+  app.get(
+    '/api/premises/:id/certificate',
+    { config: { consultants: false }, schema: { params: idParams, reply: certificateReply } },
+    async ({ user, params }) => certificateOf(user, await findPremises(app.db, user, params.id)),
   );
 
   app.put(

@@ -4,6 +4,7 @@ import { cancelAppointments } from '../appointments/closing.js';
 import { inBatches } from '../db/batches.js';
 import { nextRevisions } from '../db/revisions.js';
 import { updateEach } from '../db/updateEach.js';
+import { closeRequests } from '../designation/requests.js';
 import { withdrawEnrolments } from '../enrolments/closing.js';
 import { badInput, conflict } from '../http/errors.js';
 import { cancelPlansAt } from '../visits/write.js';
@@ -13,6 +14,7 @@ import { refuseTakenNumbers } from './profile.js';
 /** What ends when premises close or are handed over: `(trx, user, premisesIds)`, by subject. */
 const ENDINGS = {
   appointments: cancelAppointments,
+  premises: closeRequests,
   enrolments: withdrawEnrolments,
   'planned-visits': cancelPlansAt,
 };

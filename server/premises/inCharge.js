@@ -9,6 +9,10 @@ import { isOpen } from './open.js';
 // A county has some hundreds of villages at most, and an office some dozens of officers.
 const LIST_LIMIT = 1000;
 
+/** For a query on `premises`. What is in no one's charge is everyone's, so nothing waits unseen. */
+export const inChargeOf = (officerId) => (eb) =>
+  eb('premises.officerId', '=', officerId).or('premises.officerId', 'is', null);
+
 const officersOf = (db, user) =>
   db
     .selectFrom('users')

@@ -3,6 +3,7 @@ import { dayInZone } from '../../rules/calendar.js';
 import { hasExpired } from '../../rules/designation/decisions.js';
 import { nextAppointments } from '../appointments/next.js';
 import { decisionsPage } from '../designation/history.js';
+import { latestRequest } from '../designation/requests.js';
 import { predecessorOf, successorsOf } from './lineage.js';
 import { holderOf } from './open.js';
 
@@ -60,4 +61,5 @@ export const presentPremisesInDetail = async (db, user, row) => ({
   ...(await presentPremises(db, user, row)),
   ...(isOfficial(user) && (await connectionsOf(db, row))),
   ...(await recentDecisions(db, row.id)),
+  designationRequest: await latestRequest(db, row.id),
 });

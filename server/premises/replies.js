@@ -1,6 +1,6 @@
 import { upcomingReply } from '../appointments/replies.js';
 import { answerReply } from '../assessments/replies.js';
-import { decisionReply, termFields } from '../designation/replies.js';
+import { decisionReply, requestReply, termFields } from '../designation/replies.js';
 import {
   boolean,
   each,
@@ -45,6 +45,7 @@ export const premisesDetailReply = extend(premisesReply, {
   ...each(nullable(link), 'predecessor', 'successor', 'numberHolder'),
   designationHistory: listOf(decisionReply),
   designationCursor: nullable(text),
+  designationRequest: nullable(requestReply),
   // For an offline copy that is too small to hold every premises.
   searchKey: text,
 });

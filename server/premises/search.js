@@ -8,6 +8,7 @@ import { scheduledPremises } from '../appointments/next.js';
 import { byIndex } from '../db/engine.js';
 import { unionOf } from '../db/unionOf.js';
 import { fetchPage } from '../http/paging.js';
+import { inChargeOf } from './inCharge.js';
 import { isClosed, isOpen } from './open.js';
 import { meets, rankBy } from './searchSql.js';
 import { URGENCY } from './urgency.js';
@@ -69,12 +70,7 @@ function matchingKeys(db, user, filters) {
     for (const name of EXACT_FILTERS) {
       if (filters[name]) query = query.where(`premises.${name}`, '=', filters[name]);
     }
-    // What is in no one's charge is everyone's, so that nothing waits unseen.
-    if (forOfficer) {
-      query = query.where((eb) =>
-        eb('premises.officerId', '=', forOfficer).or('premises.officerId', 'is', null),
-      );
-    }
+    if (forOfficer) query = query.where(inChargeOf(forOfficer));
     if (numberClaimed) query = query.where('claimedBizRegNo', 'is not', null);
     // Among the changes are the closings, by which a device learns to drop a premises.
     if (!changedSince) query = query.where(closed ? isClosed : isOpen);

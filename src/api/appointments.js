@@ -7,4 +7,6 @@ export const appointmentById = (id) => ({
   path: path`/api/appointments/${id}`,
 });
 
+export const calendarPath = (id) => path`/api/appointments/${id}/calendar.ics`;
+
 export const statusPath = (id) => path`/api/appointments/${id}/status`;

@@ -1,13 +1,13 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { isOver } from '../../rules/appointments/transitions.js';
-import { appointmentById, appointmentList, statusPath } from '../api/appointments';
+import { appointmentById, appointmentList, calendarPath, statusPath } from '../api/appointments';
 import { api, serverNow } from '../api/client';
 import { useOfflineCopy } from './offlineCopy';
 import { usePagedQuery, usePolledQuery } from './queries';
 import { refreshAfter } from './refreshAfter';
 import useClock from './useClock';
 
-/** Filters: `month` ('YYYY-MM'), `premisesId`, `upcoming`, `past`, `limit`. */
+/** Filters: `day`, `month` ('YYYY-MM'), `premisesId`, `officerId`, `upcoming`, `past`, `limit`. */
 export const useAppointments = (filters) =>
   usePagedQuery({ ...appointmentList, params: filters, poll: true });
 
@@ -21,6 +21,10 @@ export function useAppointmentsAt(premisesId) {
 }
 
 export const useAppointment = (id) => usePolledQuery(appointmentById(id));
+
+/** The bytes of its .ics file. */
+export const fetchCalendarEntry = async (id, purpose) =>
+  (await api.download(calendarPath(id), { params: { purpose }, wants: 'text/calendar' })).bytes;
 
 export const useIsOver = (appointment) => useClock(() => isOver(appointment, serverNow()));
 

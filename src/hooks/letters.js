@@ -25,8 +25,8 @@ export const useMakeLetters = () =>
   useAdminChange((run) => api.post(LETTERS_PATH, run, { timeout: MAKING_TIMEOUT_MS }));
 
 /** Who the letters are from, and the address that they lead to. */
-export function useSender() {
-  const government = { ...useUser().government, name: useGovernmentName() };
+export function useSender(language) {
+  const government = { ...useUser().government, name: useGovernmentName(language) };
   return { government, webAddress: api.origin() };
 }
 

@@ -16,6 +16,7 @@ const FOLLOWS = {
   enrolments: ['premises', 'dashboard', 'appointments'],
   appointments: ['premises', 'dashboard', 'enrolments'],
   'planned-visits': [],
+  chasing: [],
   corrections: ['premises', 'reports', 'dashboard'],
   premises: ['dashboard', 'admin', 'accounts', 'appointments', 'enrolments'],
   // Its time zone decides what is due, and which day or month a record falls in.
@@ -33,8 +34,8 @@ const isFirstFetch = ({ state }) => state.data === undefined && state.fetchStatu
 /** Marks each subject's queries stale, and all that follow from them. Those in use refetch once. */
 export async function refreshAfter(...changed) {
   const stale = new Set(changed.flatMap((subject) => [subject, ...(FOLLOWS[subject] ?? [])]));
-  // A plan shows its premises, and ends by its reports.
-  if (stale.has('premises')) stale.add('planned-visits');
+  // A plan and a row to chase show their premises, and end by its records.
+  if (stale.has('premises')) stale.add('planned-visits').add('chasing');
   const predicate = ({ queryKey }) => stale.has(queryKey[0]);
   // Not waited for: no screen shows it while the server answers.
   if (stale.has('planned-visits')) queryClient.invalidateQueries({ queryKey: OFFLINE_COPY_KEY });

@@ -5,6 +5,7 @@ const NAMESPACES = {
   admin: { en: require('./en/admin.json'), ko: require('./ko/admin.json') },
   appointments: { en: require('./en/appointments.json'), ko: require('./ko/appointments.json') },
   assessments: { en: require('./en/assessments.json'), ko: require('./ko/assessments.json') },
+  chasing: { en: require('./en/chasing.json'), ko: require('./ko/chasing.json') },
   checklists: { en: require('./en/checklists.json'), ko: require('./ko/checklists.json') },
   consulting: { en: require('./en/consulting.json'), ko: require('./ko/consulting.json') },
   corrections: { en: require('./en/corrections.json'), ko: require('./ko/corrections.json') },

@@ -12,6 +12,7 @@ const OFFICER_ROUTES = {
   OfficerDashboard: route('dashboard', () =>
     require('../screens/dashboard/OfficerDashboardScreen'),
   ),
+  Chase: route('to-chase', () => require('../screens/chasing/ChaseScreen')),
   PremisesList: route('premises', () => require('../screens/premises/PremisesListScreen')),
   ConsultingList: route('consulting', () => require('../screens/consulting/ConsultingListScreen')),
   ConsultingEdit: route('consulting/:id/edit', () =>
@@ -21,6 +22,9 @@ const OFFICER_ROUTES = {
 
 // Not for consultants.
 const OFFICIAL_ROUTES = {
+  DesignationRequests: route('designation-requests', () =>
+    require('../screens/designation/DesignationRequestsScreen'),
+  ),
   Enrol: route('enrol', () => require('../screens/enrolments/EnrolScreen')),
   EnrolmentFigures: route('enrolment-figures', () =>
     require('../screens/enrolments/EnrolmentFiguresScreen'),

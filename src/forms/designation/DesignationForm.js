@@ -116,6 +116,7 @@ export default function DesignationForm({ premises, onSaved }) {
           <TermFields
             control={control}
             optional={keeps}
+            numberHint={t('decision.numberHint')}
             onType={(name, value) => fillTerm(choice, { ...typed, [name]: value })}
           />
         )}

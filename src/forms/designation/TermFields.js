@@ -7,7 +7,7 @@ import useFormat from '../../hooks/useFormat';
 export const BLANK_TERM = { designatedFrom: '', validUntil: '', designationNo: '' };
 
 /** A designation's days and number. `onType(name, value)` hears of each that the user changes. */
-export default function TermFields({ control, hint, optional, onType }) {
+export default function TermFields({ control, hint, numberHint, optional, onType }) {
   const { t } = useTranslation('designation');
   const today = useFormat().today();
   const field = (name) => ({
@@ -19,7 +19,7 @@ export default function TermFields({ control, hint, optional, onType }) {
     <>
       <FormField {...field('designatedFrom')} as={DateField} optional max={today} hint={hint} />
       <FormField {...field('validUntil')} as={DateField} optional={optional} />
-      <FormField {...field('designationNo')} limit={NAME_LIMIT} />
+      <FormField {...field('designationNo')} limit={NAME_LIMIT} hint={numberHint} />
     </>
   );
 }

@@ -8,6 +8,7 @@ import Page from '../../components/Page';
 import Section from '../../components/Section';
 import FormPage from '../../forms/FormPage';
 import AppointmentFields from '../../forms/appointments/AppointmentFields';
+import ClashNotice from '../../forms/appointments/ClashNotice';
 import useAppointmentForm from '../../forms/appointments/useAppointmentForm';
 import AppointmentCard from '../../forms/components/appointments/AppointmentCard';
 import {
@@ -21,6 +22,7 @@ import { usePremises } from '../../hooks/premises';
 import { useUser } from '../../stores/session';
 import newId from '../../platform/newId';
 import AppointmentActions from './AppointmentActions';
+import AppointmentDetails from './AppointmentDetails';
 import WhenLoaded from '../../forms/WhenLoaded';
 
 /** Leaves for a screen on which the saved appointment shows. */
@@ -29,7 +31,7 @@ function useShowSaved() {
   const { dayOf } = useFormat();
   return ({ startsAt }) => {
     const cameFrom = navigation.getState().routes.at(-2)?.name;
-    if (['PremisesDetail', 'Enrolment'].includes(cameFrom)) navigation.goBack();
+    if (['PremisesDetail', 'Enrolment', 'Designation'].includes(cameFrom)) navigation.goBack();
     else navigation.popTo('Schedule', { month: dayOf(startsAt).slice(0, 7) });
   };
 }
@@ -49,7 +51,7 @@ function NewAppointment({ premises, programme }) {
       saveLabel={t('form.propose')}
       {...{ form, save, onSaved }}
     >
-      <AppointmentFields control={form.control} premises={premises} />
+      <AppointmentFields control={form.control} {...{ id, premises }} />
     </FormPage>
   );
 }
@@ -83,6 +85,7 @@ function LoadedAppointment({ title, query }) {
       <StaleDataNotice query={query} />
       <AppointmentCard appointment={appointment} named>
         <AppointmentActions {...{ appointment, onSaveConfirmed }} />
+        <AppointmentDetails appointment={appointment} />
       </AppointmentCard>
     </>
   );
@@ -101,11 +104,12 @@ function LoadedAppointment({ title, query }) {
     <FormPage ns="appointments" saveLabel={t('form.save')} {...{ title, form, save, onSaved }}>
       {(submitWith) => (
         <>
+          {!form.isEdited && <ClashNotice appointment={appointment} />}
           {summary(form.isEdited && (() => submitWith(saveConfirmed)))}
           <Section title={t('form.edit')}>
             <AppText variant="secondary">{t('form.editHint')}</AppText>
           </Section>
-          <AppointmentFields control={form.control} premises={premises} />
+          <AppointmentFields control={form.control} id={appointment.id} premises={premises} />
         </>
       )}
     </FormPage>

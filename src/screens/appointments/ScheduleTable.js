@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { isEditable } from '../../../rules/appointments/transitions.js';
 import { isAppointment } from '../../../rules/visits/agenda.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import { TableHeader, TableRow } from '../../components/Table';
 import { Detail } from '../../components/WithDetail';
+import ClashNotice from '../../forms/appointments/ClashNotice';
 import AppointmentCard, {
   AppointmentChip,
 } from '../../forms/components/appointments/AppointmentCard';
@@ -11,6 +13,7 @@ import useFormat from '../../hooks/useFormat';
 import { purposeOf } from '../../utils/i18n/visits';
 import { PlanChip, PlanParts } from '../visits/PlannedVisit';
 import AppointmentActions from './AppointmentActions';
+import AppointmentDetails from './AppointmentDetails';
 
 const COLUMNS = [
   { key: 'when', flex: 4 },
@@ -80,8 +83,10 @@ export function VisitPreview({ visit, onOpen, onClose }) {
   return (
     <>
       <Detail title={visit.premisesName} action={open} onClose={onClose} />
+      {isEditable(visit) && <ClashNotice appointment={visit} />}
       <AppointmentCard appointment={visit}>
         <AppointmentActions appointment={visit} />
+        <AppointmentDetails appointment={visit} />
       </AppointmentCard>
     </>
   );

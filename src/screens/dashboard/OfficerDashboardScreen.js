@@ -25,6 +25,7 @@ const PLACES = {
   PremisesList: 'map-pin',
   ConsultingList: 'message-square',
   Schedule: 'calendar',
+  Chase: 'phone',
   Reports: 'file-text',
 };
 

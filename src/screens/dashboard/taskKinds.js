@@ -25,6 +25,12 @@ export default {
     all: inPremisesList({ view: 'toDecide' }),
   },
   toRevisit: { icon: 'calendar', one: toReport, all: () => ['PlanVisits'] },
+  designationRequests: {
+    icon: 'award',
+    one: onPremises('Designation'),
+    all: (forOfficer) => ['DesignationRequests', { forOfficer }],
+  },
+  otherTimes: { icon: 'repeat', one: ({ id }) => ['Appointment', { id }] },
   numberClaims: {
     icon: 'hash',
     one: onPremises('PremisesDetail'),

@@ -20,6 +20,7 @@ import { actText, numberText, termText } from '../../utils/i18n/designation';
 import { errorText } from '../../utils/i18n/errorText';
 import DesignationPrompt from './DesignationPrompt';
 import DesignationSummary from './DesignationSummary';
+import RequestNotice from './RequestNotice';
 
 function Act({ entry, previous }) {
   const { t } = useTranslation('designation');
@@ -78,6 +79,7 @@ export default function DesignationScreen({ route }) {
           <>
             <DesignationSummary premises={premises} title={premises.name} plain />
             <DesignationPrompt premisesId={premises.id} plain />
+            <RequestNotice premises={premises} plain />
             {isOfficial(user) && (
               <Section title={t('decision.title')}>
                 <DesignationForm

@@ -9,6 +9,7 @@ import { usePremises } from '../../hooks/premises';
 import { useUser } from '../../stores/session';
 import useWideScreen from '../../hooks/useWideScreen';
 import DesignationPrompt from '../designation/DesignationPrompt';
+import RequestNotice from '../designation/RequestNotice';
 import DesignationSummary from '../designation/DesignationSummary';
 import OpenCorrections from '../corrections/OpenCorrections';
 import OpenDrafts from '../outbox/OpenDrafts';
@@ -31,6 +32,7 @@ function Sections({ premises, isOfficer }) {
       <PremisesProfile premises={premises} />
       {isOfficer && <OwnerNotices premises={premises} />}
       <DesignationPrompt premisesId={premisesId} />
+      {isOfficer && <RequestNotice premises={premises} />}
       {isOfficer && !premises.closedOn && <VisitActions premises={premises} />}
       <PremisesPlan premises={premises} />
       <OpenDrafts premisesId={premisesId} />

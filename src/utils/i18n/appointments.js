@@ -3,6 +3,7 @@ export const appointmentFacts = (t, format) => (appointment) => ({
   [t('appointments:form.premises')]: appointment.premisesName,
   [t('appointments:when')]: format.dateTime(appointment.startsAt),
   [t('appointments:form.programme')]: t(`common:programme.${appointment.programme}`),
+  [t('appointments:officer')]: appointment.officerName,
   [t('appointments:status')]: t(`common:appointmentStatus.${appointment.status}`),
   [t('appointments:officerNote')]: appointment.note,
   [t('appointments:operatorNote')]: appointment.operatorNote,

@@ -4,6 +4,7 @@ import i18n from './index';
 const LOCALES = { en: 'en-GB', ko: 'ko-KR' };
 const STYLES = {
   day: { year: 'numeric', month: 'short', day: 'numeric' },
+  longDay: { year: 'numeric', month: 'long', day: 'numeric' },
   dayOfYear: { month: 'short', day: 'numeric' },
   year: { year: 'numeric' },
   month: { year: 'numeric', month: 'long' },
@@ -23,6 +24,8 @@ function calendarText(style, day, language) {
 }
 
 export const dayText = (day, language) => calendarText('day', day, language);
+
+export const longDayText = (day, language) => calendarText('longDay', day, language);
 
 export function ageText(elapsedMs) {
   const minutes = elapsedMs / 60_000;

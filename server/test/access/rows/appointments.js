@@ -17,6 +17,14 @@ export default [
     prepare: async (g) => ({ url: `/api/appointments/${(await makeAppointment(g)).id}` }),
   },
   {
+    route: 'GET /api/appointments/:id/calendar.ics',
+    allow: ['operator', 'officer', 'consultant'],
+    scope: 'premises',
+    prepare: async (g) => ({
+      url: `/api/appointments/${(await makeAppointment(g)).id}/calendar.ics`,
+    }),
+  },
+  {
     route: 'POST /api/appointments',
     allow: ['officer', 'consultant'],
     scope: 'premises',

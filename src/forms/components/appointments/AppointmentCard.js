@@ -44,7 +44,7 @@ function noteLabel(appointment, t, format) {
 export default function AppointmentCard({ appointment, underDate, named, onPress, children }) {
   const { t } = useTranslation('appointments');
   const format = useFormat();
-  const { startsAt, programme, premisesName, note, operatorNote } = appointment;
+  const { startsAt, programme, premisesName, officerName, note, operatorNote } = appointment;
   const { tone } = lookOf(appointment, useIsOver(appointment));
   const time = format.time(startsAt);
   const when = underDate ? time : `${format.dayWithWeekday(format.dayOf(startsAt))} ${time}`;
@@ -57,6 +57,9 @@ export default function AppointmentCard({ appointment, underDate, named, onPress
         <AppointmentChip appointment={appointment} />
         <Chip label={t(`common:programme.${programme}`)} tone="action" icon={null} outlined />
       </Row>
+      {officerName ? (
+        <AppText variant="secondary">{t('withOfficer', { name: officerName })}</AppText>
+      ) : null}
       {note ? <Fact label={t('officerNote')} value={note} /> : null}
       {operatorNote ? (
         <Fact label={noteLabel(appointment, t, format)} value={operatorNote} />
