@@ -71,7 +71,14 @@ test('from an empty install: a register, its letters, and a first self-assessmen
   await button(phone, 'Sign in').click();
   await choosePassword(phone, 'kettle meadow violin 73');
   await phone.getByRole('button', { name: 'New assessment' }).click();
-  const nextAfter = { B10: 'General', G08: 'Kitchen', G25: 'Staff', G30: 'Common', C07: 'Review' };
+  const nextAfter = {
+    B10: 'General',
+    G08: 'Kitchen 1',
+    G17: 'Kitchen 2',
+    G25: 'Staff',
+    G30: 'Common',
+    C07: 'Review',
+  };
   const answers = completeAnswers(starter, { general: 76, bonus: 6 });
   for (const [index, item] of starter.entries()) {
     await answerItem(phone, item, answers[index]);

@@ -6,6 +6,7 @@ import { button, main, textbox } from '../support/locators.js';
 import { searchField } from '../support/premises.js';
 import { expect, signIn, test } from '../support/test.js';
 import {
+  dueDateField,
   itemCard,
   openStep,
   storeDraft,
@@ -136,7 +137,7 @@ test('a Correct by date that is half typed or has passed is asked for again', as
   });
   await signIn(page, g.officer, `${path}?step=basic`);
   const dateOf = (code) => itemCard(page, code).getByLabel('Correct by');
-  await unfold(itemCard(page, 'B01'));
+  await dueDateField(itemCard(page, 'B01'));
   await dateOf('B01').pressSequentially('11');
   await expect(itemCard(page, 'B01')).toContainText('Finish the date, or clear it.');
 

@@ -29,8 +29,13 @@ export async function showItem(page, item) {
   const isRecheck = await card.getByRole('radio', { name: 'Still open' }).isVisible();
   if (!isRecheck && (await card.isVisible())) return card;
   await openStep(page, STEPS[item.area]);
-  const sectionLink = page.getByRole('button', { name: new RegExp(`^${item.section} ?\\d+/`) });
-  if (item.section && (await sectionLink.isVisible())) await sectionLink.click();
+  // A long section comes in numbered parts.
+  const name = new RegExp(`^${item.section ?? STEPS[item.area]}( \\d+)? ?\\d+/`);
+  for (const part of await page.getByRole('button', { name }).all()) {
+    if (await card.isVisible()) break;
+    await part.click();
+    await expect(part).toHaveAttribute('aria-current', 'step');
+  }
   await card.waitFor();
   return card;
 }
@@ -42,6 +47,13 @@ export async function unfold(card) {
   await card.getByRole('button', { expanded: false }).last().click();
   await noteField(card).waitFor();
   return card;
+}
+
+/** The field for a due date that is none of the quick ones. */
+export async function dueDateField(card) {
+  const otherDay = (await unfold(card)).getByRole('button', { name: 'Another day' });
+  if (await otherDay.isVisible()) await otherDay.click();
+  return card.getByLabel('Correct by');
 }
 
 function choiceFor({ area, maxScore }, { verdict, score, bonusApplied }) {
@@ -58,7 +70,7 @@ export async function answerItem(page, item, answer) {
   else await scoreField(await unfold(card)).fill(String(answer.score));
 
   if (answer.note) await noteField(await unfold(card)).fill(answer.note);
-  if (answer.correctBy) await card.getByLabel('Correct by').fill(answer.correctBy);
+  if (answer.correctBy) await (await dueDateField(card)).fill(answer.correctBy);
   if (answer.correctedOnSite) await card.getByRole('checkbox').click();
 }
 

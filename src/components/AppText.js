@@ -1,6 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
 import { colors, tones, type } from '../theme';
 import { fontStyle } from '../platform/fonts';
+import inFlow from '../platform/inFlow';
 
 /** All text. With a `level` it is a heading. */
 export default function AppText({ variant = 'body', tone, bold, level, align, style, ...props }) {
@@ -22,7 +23,7 @@ export default function AppText({ variant = 'body', tone, bold, level, align, st
 }
 
 const styles = StyleSheet.create({
-  base: { ...fontStyle, color: colors.text, flexShrink: 1 },
+  base: { ...fontStyle, ...inFlow, color: colors.text, flexShrink: 1 },
   bold: { fontWeight: '700' },
   caption: { ...type.caption, color: colors.muted },
   secondary: { ...type.secondary, color: colors.muted },

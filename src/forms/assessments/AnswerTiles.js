@@ -4,6 +4,8 @@ import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import { colors, layout, radius, spacing, tones } from '../../theme';
 import arrowKeys from '../../platform/arrowKeys';
+import inFlow from '../../platform/inFlow';
+import { byTone } from './toneStyles';
 import { KeyCap } from './KeyGuide';
 import { useWizard } from './WizardContext';
 
@@ -20,7 +22,7 @@ const nameOf = ({ label, short }) =>
 function Tile({ choices, index, value, isSmall, onChoose }) {
   const { fontScale, showsKeys } = useWizard();
   const choice = choices[index];
-  const { text, icon } = tones[choice.tone];
+  const hasKeyCap = showsKeys && !isSmall;
   const isChosen = choice.value === value;
   const chooseValue = (wanted) => onChoose(choices.find((other) => other.value === wanted));
   return (
@@ -34,12 +36,19 @@ function Tile({ choices, index, value, isSmall, onChoose }) {
         styles.tile,
         isSmall ? styles.small : styles.roomy,
         !isSmall && !WORD_WIDTH && { minWidth: NARROWEST_TILE * fontScale },
+        (hasKeyCap || isChosen) && styles.marked,
         isChosen && chosenStyles[choice.tone],
       ]}
     >
-      {showsKeys && !isSmall && <KeyCap name={index + 1} aria-hidden style={styles.key} />}
-      <Icon name={icon} size={isSmall ? 16 : 20} color={isChosen ? colors.text : text} />
-      <AppText variant={isSmall ? 'caption' : 'label'} bold style={styles.words}>
+      {hasKeyCap && <KeyCap name={index + 1} aria-hidden style={styles.key} />}
+      {isChosen && (
+        <Icon name={tones[choice.tone].icon} size={16} style={!isSmall && styles.mark} />
+      )}
+      <AppText
+        variant={isSmall ? 'secondary' : 'label'}
+        bold
+        style={[styles.words, !isChosen && inks[choice.tone]]}
+      >
         {isSmall ? choice.short : choice.label}
       </AppText>
     </Touchable>
@@ -51,25 +60,26 @@ export default function AnswerTiles({ label, choices, value, isSmall, onChoose }
   return (
     <View role="radiogroup" aria-label={label} style={isSmall ? styles.smallTiles : styles.tiles}>
       {choices.map((choice, index) => (
-        <Tile key={choice.label} {...{ choices, index, value, isSmall, onChoose }} />
+        <Tile
+          key={choice.label}
+          {...{ choices, index, isSmall, onChoose }}
+          // The others need not be drawn again. The first is the Tab stop until one is chosen.
+          value={index === 0 || choice.value === value ? value : undefined}
+        />
       ))}
     </View>
   );
 }
 
-const chosenStyles = StyleSheet.create(
-  Object.fromEntries(
-    Object.entries(tones).map(([name, { fill, text }]) => [
-      name,
-      { backgroundColor: fill, borderColor: text },
-    ]),
-  ),
-);
+const chosenStyles = byTone(({ fill, text }) => ({ backgroundColor: fill, borderColor: text }));
+const inks = byTone(({ text }) => ({ color: text }));
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm - 2 },
-  smallTiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 2, maxWidth: '100%' },
+  tiles: { ...inFlow, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm - 2 },
+  smallTiles: { ...inFlow, flexDirection: 'row', flexWrap: 'wrap', gap: 2, maxWidth: '100%' },
   tile: {
+    ...inFlow,
+    justifyContent: 'center',
     alignItems: 'center',
     paddingHorizontal: 2,
     borderWidth: 1,
@@ -85,7 +95,9 @@ const styles = StyleSheet.create({
     minHeight: TILE_HEIGHT,
     paddingVertical: spacing.sm,
   },
-  small: { justifyContent: 'center', minWidth: SMALL_TILE_WIDTH, minHeight: layout.target },
+  small: { minWidth: SMALL_TILE_WIDTH, minHeight: layout.target },
+  marked: { position: 'relative' },
+  mark: { position: 'absolute', top: 2, right: 2 },
   key: { position: 'absolute', top: spacing.xs, left: spacing.xs },
   words: {
     color: colors.text,

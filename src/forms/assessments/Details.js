@@ -11,6 +11,8 @@ import ScoreField from './ScoreField';
 import useDraftForm from './useDraftForm';
 import { useWizard } from './WizardContext';
 
+// The room that is left is shown once it begins to matter.
+const COUNTED_FROM = NOTE_LIMIT * 0.8;
 const SHORT_NOTE_HEIGHT = 66;
 
 /** What goes with an answer: its exact score, note and photos, and an officer's due date. */
@@ -19,7 +21,8 @@ export default function Details({ item, isFinding, wrong, focus, onChange, onDon
   const answer = useDraft(id, (draft) => answerIn(draft, item.code));
   const { score, photoIds, correctBy, correctedOnSite } = answer ?? {};
   const schema = reader.schemaFor(item.maxScore);
-  const { control, setValue } = useDraftForm(schema, answerFormValues(item, answer), wrong);
+  const values = answerFormValues(item, answer);
+  const { control, setValue } = useDraftForm(schema, values, wrong);
 
   const scoreInput = useRef(null);
   const noteInput = useRef(null);
@@ -28,6 +31,7 @@ export default function Details({ item, isFinding, wrong, focus, onChange, onDon
   }, [focus]);
 
   const takesRemedy = byOfficer && isFinding;
+  const isLong = answer?.note?.length > COUNTED_FROM;
   const noteLabel = t(isFinding ? 'note.finding' : 'note.remark');
   const onSite = takesRemedy && (
     <Checkbox
@@ -55,10 +59,15 @@ export default function Details({ item, isFinding, wrong, focus, onChange, onDon
         placeholder={byOfficer ? noteLabel : undefined}
         inputStyle={byOfficer && styles.shortNote}
         multiline
-        limit={NOTE_LIMIT}
+        limit={isLong ? NOTE_LIMIT : undefined}
         onChange={(note) => onChange({ note })}
       />
-      {takesRemedy && !correctedOnSite && <DueDate {...{ control, correctBy, onChange }} />}
+      {takesRemedy && !correctedOnSite && (
+        <DueDate
+          {...{ control, correctBy, onChange }}
+          isMistyped={values.correctBy !== '' && wrong}
+        />
+      )}
       <PhotoField
         premisesId={premisesId}
         photoIds={photoIds}

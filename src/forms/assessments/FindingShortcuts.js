@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { typedCorrectBy } from '../../../rules/assessments/answerForm.js';
 import { DUE_IN_DAYS, hasLine, toggleLine } from '../../../rules/assessments/shortcuts.js';
@@ -6,20 +7,17 @@ import { usualFindingsOf } from '../../../rules/checklists/itemTexts.js';
 import AppText from '../../components/AppText';
 import DateField from '../../components/DateField';
 import FormField from '../../components/FormField';
-import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
+import inFlow from '../../platform/inFlow';
 import { colors, layout, radius, spacing } from '../../theme';
 import { useProgress, useWizard } from './WizardContext';
 
 const NARROWEST_DATE = 150;
 
-function Toggle({ label, icon, isOn, onPress }) {
+function Toggle({ label, isOn, onPress }) {
   return (
     <Touchable aria-pressed={isOn} onPress={onPress} style={[styles.toggle, isOn && styles.on]}>
-      {icon && (
-        <Icon name={isOn ? 'check' : icon} size={16} style={isOn ? styles.onInk : styles.ink} />
-      )}
       <AppText variant="secondary" style={isOn ? styles.onInk : styles.ink}>
         {label}
       </AppText>
@@ -40,7 +38,6 @@ export function UsualFindings({ item, onChange }) {
         <Toggle
           key={line}
           label={line}
-          icon="plus"
           isOn={chosen[index]}
           onPress={() => onChange({ note: toggleLine(noteIn(readProgress()), line) })}
         />
@@ -49,13 +46,15 @@ export function UsualFindings({ item, onChange }) {
   );
 }
 
-export function DueDate({ control, correctBy, onChange }) {
-  const { t, firstDay } = useWizard();
+export function DueDate({ control, correctBy, isMistyped, onChange }) {
+  const { t, format, firstDay } = useWizard();
+  const [isTyped, setTyped] = useState(false);
+  if (isMistyped && !isTyped) setTyped(true);
   const setDay = (text) => onChange(typedCorrectBy(text, firstDay));
   return (
     <View>
       <AppText variant="secondary" bold>
-        {t('finding.correctBy')}
+        {correctBy ? t('finding.dueOn', { day: format.day(correctBy) }) : t('finding.correctBy')}
       </AppText>
       <Row gap="xs" align="flex-start">
         {DUE_IN_DAYS.map((count) => {
@@ -69,18 +68,22 @@ export function DueDate({ control, correctBy, onChange }) {
             />
           );
         })}
-        <FormField
-          as={DateField}
-          control={control}
-          name="correctBy"
-          ns="assessments"
-          label={t('finding.correctBy')}
-          hideLabel
-          min={firstDay}
-          optional
-          onChange={setDay}
-          style={styles.date}
-        />
+        {isTyped ? (
+          <FormField
+            as={DateField}
+            control={control}
+            name="correctBy"
+            ns="assessments"
+            label={t('finding.correctBy')}
+            hideLabel
+            min={firstDay}
+            optional
+            onChange={setDay}
+            style={styles.date}
+          />
+        ) : (
+          <Toggle label={t('finding.otherDay')} onPress={() => setTyped(true)} />
+        )}
       </Row>
     </View>
   );
@@ -88,14 +91,13 @@ export function DueDate({ control, correctBy, onChange }) {
 
 const styles = StyleSheet.create({
   toggle: {
-    flexDirection: 'row',
+    ...inFlow,
     alignItems: 'center',
-    gap: spacing.xs,
     justifyContent: 'center',
     minWidth: layout.target,
     maxWidth: '100%',
     minHeight: layout.target,
-    paddingHorizontal: spacing.sm - 2,
+    paddingHorizontal: spacing.md - 2,
     borderWidth: 1,
     borderColor: colors.blue,
     borderRadius: radius.chip,

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import { cardStyle } from '../../components/Card';
+import inFlow from '../../platform/inFlow';
 import { layout, spacing } from '../../theme';
 import AnswerTiles from './AnswerTiles';
 import { isBetween, toneOf } from './choices';
@@ -12,7 +13,7 @@ import EarlierAnswers from './EarlierAnswers';
 import FocusTarget from './FocusTarget';
 import FoldLink from './FoldLink';
 import HowToJudge, { hasHelp } from './HowToJudge';
-import stripes from './stripes';
+import { stripes } from './toneStyles';
 import useItem from './useItem';
 import { useWizard } from './WizardContext';
 
@@ -20,16 +21,12 @@ const NARROWEST_HALF = 310;
 
 function Question({ item, earlier }) {
   const { t } = useWizard();
-  const { code, area, maxScore, improvementText } = item;
-  const worth = area !== 'basic' && t(`item.worth.${area}`, { count: maxScore });
+  const { code, area, improvementText } = item;
   const guidance = area === 'common' && improvementText;
   return (
     <View style={styles.half}>
-      <AppText variant="caption" bold>
-        {worth ? `${code} · ${worth}` : code}
-      </AppText>
       <AppText variant="cardTitle" level={3}>
-        {item.title}
+        {`${code} ${item.title}`}
       </AppText>
       <AppText>{item.criterion}</AppText>
       <AppText variant="secondary">{`${t('item.standard')} ${item.standard}`}</AppText>
@@ -111,8 +108,9 @@ const styles = StyleSheet.create({
     // When one card grows, a browser then moves those below it without painting them again.
     ...Platform.select({ web: { contain: 'content' } }),
   },
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: NARROWEST_HALF, gap: spacing.sm },
+  half: { ...inFlow, flexGrow: 1, flexShrink: 1, flexBasis: NARROWEST_HALF, gap: spacing.sm },
   links: {
+    ...inFlow,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

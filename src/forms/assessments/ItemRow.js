@@ -2,9 +2,9 @@ import { useLayoutEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Chip from '../../components/Chip';
-import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
+import inFlow from '../../platform/inFlow';
 import { colors, layout, spacing } from '../../theme';
 import { BASIC_TONES } from '../../utils/i18n/reports/verdictTones';
 import AnswerTiles from './AnswerTiles';
@@ -15,7 +15,7 @@ import EarlierAnswers from './EarlierAnswers';
 import FocusTarget from './FocusTarget';
 import HowToJudge, { hasHelp } from './HowToJudge';
 import { EARLIER } from './pages';
-import stripes from './stripes';
+import { stripes } from './toneStyles';
 import useItem from './useItem';
 import { useWizard } from './WizardContext';
 
@@ -30,8 +30,7 @@ function Question({ item, isUnfolded, onPress }) {
     <Touchable aria-expanded={isUnfolded} onPress={onPress} style={styles.question}>
       <AppText variant={variant} style={styles.criterion}>
         <AppText variant={wide ? variant : 'secondary'} bold style={styles.title}>
-          {`${item.code} ${item.title} `}
-          <Icon name={isUnfolded ? 'chevron-up' : 'chevron-down'} size={13} tone="action" />
+          {`${item.code} ${item.title}`}
         </AppText>
         {`${wide ? ' ' : '\n'}${item.criterion}`}
         {wide && <AppText variant={variant} style={styles.line}>{` ${item.standard}`}</AppText>}
@@ -152,16 +151,23 @@ const styles = StyleSheet.create({
     ...Platform.select({ web: { contain: 'content', outlineOffset: -2 } }),
   },
   padded: { paddingVertical: spacing.xs + 1, paddingRight: spacing.sm },
-  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  head: {
+    ...inFlow,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+  },
   question: {
+    ...inFlow,
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: NARROWEST_QUESTION,
     justifyContent: 'center',
     minHeight: layout.target,
   },
-  title: { color: colors.text, lineHeight: LINE_HEIGHT },
+  title: { color: colors.blue, lineHeight: LINE_HEIGHT },
   criterion: { color: colors.text, lineHeight: LINE_HEIGHT },
   line: { lineHeight: LINE_HEIGHT },
-  unfolded: { gap: spacing.xs + 2, paddingVertical: spacing.xs },
+  unfolded: { ...inFlow, gap: spacing.xs + 2, paddingVertical: spacing.xs },
 });

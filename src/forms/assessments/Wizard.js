@@ -35,15 +35,22 @@ function checklistOf({ id, template, drafts, format, language, t }) {
   const { premisesId, type, startedAt } = drafts.read(id).content;
   // Nothing can be due before the assessment's first day, nor be overdue as it is submitted.
   const firstDay = [format.dayOf(startedAt), format.today()].sort().at(-1);
-  const pages = pagesOf(template.items.map((item) => itemInLanguage(item, language)));
+  const byOfficer = type !== 'self';
+  const worded = template.items.map((item) => itemInLanguage(item, language));
+  const pages = pagesOf(worded, byOfficer);
   const items = pages.flatMap((page) => page.items);
   const reader = createProgressReader(items, firstDay);
   const readProgress = () => reader.read(drafts.read(id).content.answers);
-  const byOfficer = type !== 'self';
   const choicesOfKind = remembering((_kind, item) => choicesOf(item, t), new Map());
   const choicesFor = (item) => choicesOfKind(`${item.area} ${item.maxScore}`, item);
   const about = { id, drafts, premisesId, byOfficer, firstDay };
   return { ...about, items, pages, reader, readProgress, choicesFor };
+}
+
+// Every item asks for the same few labels.
+function rememberingPlain(t) {
+  const plain = remembering((key) => t(key), new Map());
+  return (key, values) => (values ? t(key, values) : plain(key));
 }
 
 // Made once, since pages are told apart by identity.
@@ -55,7 +62,7 @@ function useChecklist(id, template) {
   const format = useFormat();
   const [checklist] = useState(() => ({
     ...checklistOf({ id, template, drafts, format, language, t }),
-    ...{ t, reportText, format },
+    ...{ t: rememberingPlain(t), reportText, format },
   }));
   return checklist;
 }

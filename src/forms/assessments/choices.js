@@ -25,7 +25,9 @@ const CHOICES = {
   common: (item, t) =>
     [true, false].map((bonusApplied) => ({
       value: bonusApplied,
-      label: t(bonusApplied ? 'bonus.applied' : 'bonus.notApplied'),
+      label: bonusApplied
+        ? `${t('bonus.applied')}\n${t('bonus.worth', { count: item.maxScore })}`
+        : t('bonus.notApplied'),
       short: bonusApplied ? `+${item.maxScore}` : t('short.notApplied'),
       tone: bonusApplied ? 'good' : 'neutral',
       patch: { bonusApplied },

@@ -6,7 +6,7 @@ export const REVIEW = { key: 'review', step: 'review', items: [] };
 export const EARLIER = { key: 'earlier', step: 'basic' };
 
 // Every item of a page is drawn, none recycled, so a page is kept short.
-const PAGE_LIMIT = 20;
+const PAGE_LIMITS = { rows: 20, cards: 10 };
 
 function runsOfSection(items) {
   const runs = [];
@@ -18,8 +18,8 @@ function runsOfSection(items) {
   return runs;
 }
 
-function evenParts(items) {
-  const count = Math.ceil(items.length / PAGE_LIMIT);
+function evenParts(items, limit) {
+  const count = Math.ceil(items.length / limit);
   const size = Math.ceil(items.length / count);
   return Array.from({ length: count }, (_, index) => ({
     section: items[0].section || null,
@@ -29,10 +29,11 @@ function evenParts(items) {
 }
 
 /** The wizard's pages: one for each section of each area, then Review. `key` goes in the URL. */
-export function pagesOf(items) {
+export function pagesOf(items, byOfficer) {
+  const limit = PAGE_LIMITS[byOfficer ? 'rows' : 'cards'];
   const ofArea = (step) =>
     runsOfSection(items.filter(({ area }) => area === step))
-      .flatMap(evenParts)
+      .flatMap((run) => evenParts(run, limit))
       .map((page, index) => ({ ...page, step, key: index ? `${step}-${index + 1}` : step }));
   return [...AREAS.flatMap(ofArea), REVIEW];
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useDebounce } from 'use-debounce';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
@@ -7,6 +8,8 @@ import { useDraft, useSaveState } from '../../hooks/outbox';
 import { colors } from '../../theme';
 
 const ICON_SIZE = 16;
+// A spinner for every quick save would only flicker.
+const SLOW_MS = 500;
 
 const LOOKS = {
   everywhere: { icon: 'cloud', tone: 'good' },
@@ -28,14 +31,15 @@ export default function SaveStatus({ id }) {
   const kind = useDraft(id, (entry) => (entry?.state === 'draft' ? entry.kind : null));
   const isOvertaken = useDraft(id, (entry) => entry?.copies[0]?.reason === 'overtaken');
   const save = useSaveState(id);
+  const isBusy = kind === 'assessment' && (save.sending || save.checking);
+  const [wasBusy] = useDebounce(isBusy, SLOW_MS);
   if (!kind) return null;
 
   const place = placeOf(save, kind);
   const { icon, tone } = LOOKS[place];
-  const isBusy = kind === 'assessment' && (save.sending || save.checking);
   return (
     <Row wrap={false} gap="xs">
-      {isBusy ? (
+      {isBusy && wasBusy ? (
         <ActivityIndicator aria-label={t('saved.busy')} color={colors.blue} style={styles.busy} />
       ) : (
         <Icon name={icon} tone={tone} size={ICON_SIZE} />
