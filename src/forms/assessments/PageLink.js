@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
   },
   tile: {
     flexGrow: 1,
+    minWidth: layout.target,
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,
     paddingVertical: 1,
