@@ -1,5 +1,6 @@
 import jsQR from 'jsqr';
-import sharp from 'sharp';
+
+const SIDE = 240;
 
 /** The `{loginId, password}` on a printed sheet. */
 export async function keysIn(sheet) {
@@ -7,12 +8,18 @@ export async function keysIn(sheet) {
   return { loginId, password };
 }
 
+async function pixelsOf(svg, side) {
+  const image = new Image();
+  image.src = `data:image/svg+xml,${encodeURIComponent(new XMLSerializer().serializeToString(svg))}`;
+  await image.decode();
+  const paper = new OffscreenCanvas(side, side).getContext('2d');
+  paper.fillStyle = 'white';
+  paper.fillRect(0, 0, side, side);
+  paper.drawImage(image, 0, 0, side, side);
+  return paper.getImageData(0, 0, side, side).data;
+}
+
 /** The address that a camera reads from a printed sheet. */
 export async function scanQrCode(sheet) {
-  const svg = await sheet
-    .locator('svg')
-    .evaluate((one) => new XMLSerializer().serializeToString(one));
-  const picture = sharp(Buffer.from(svg)).resize(400).flatten({ background: 'white' });
-  const { data, info } = await picture.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
-  return jsQR(new Uint8ClampedArray(data), info.width, info.height).data;
+  return jsQR(await sheet.locator('svg').evaluate(pixelsOf, SIDE), SIDE, SIDE).data;
 }

@@ -6,13 +6,18 @@ import { Dimensions } from 'react-native';
 import NodeWebSocket from 'ws';
 import { startStandInProcess } from '../../server/test/support/standInProcess.cjs';
 import Workspace from '../navigation/Workspace';
-import { homeOf } from '../navigation/routes';
+import { homeOf, routesFor } from '../navigation/routes';
 import { signIn, signOut } from '../stores/session';
 import { changeSettings } from '../stores/settings';
 import serverAddress from '../platform/serverAddress';
 
 // Expo replaces this file's `fetch` with one that needs a phone.
 const nodeFetch = runInThisContext('fetch');
+
+// Jest compiles a screen when it is first opened, for long enough to time out a call in flight.
+for (const user of [{ role: 'operator' }, { role: 'officer', isAdmin: true }]) {
+  Object.values(routesFor(user)).forEach(({ getComponent }) => getComponent());
+}
 
 // Replies from a real server arrive when they will, and not inside an `act`.
 const OUTSIDE_ACT = /not wrapped in act|not configured to support act/;
