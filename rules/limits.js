@@ -7,12 +7,14 @@ export const LETTERS_PER_REQUEST = 1000;
 export const SECURITY_LOG_DAYS = 365;
 
 export const TEMPLATE_ITEM_LIMIT = 500;
+export const THINGS_PER_SESSION = 30;
 
 export const DAILY_WRITE_MEGABYTES = 500;
 
 export const PHOTOS_PER_ANSWER = 3;
 export const PHOTOS_PER_SESSION = 6;
 export const PHOTOS_PER_CORRECTION = 3;
+export const PHOTOS_PER_TICK = 3;
 export const PHOTO_LONGEST_SIDE = 1600;
 export const PHOTO_MEGABYTE_LIMIT = 20;
 export const PHOTO_MEGAPIXEL_LIMIT = 64;

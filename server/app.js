@@ -40,6 +40,7 @@ import premisesAdmin from './premises/adminRoutes.js';
 import register from './premises/registerRoutes.js';
 import premises from './premises/routes.js';
 import reports from './reports/routes.js';
+import toDo from './toDo/routes.js';
 import visits from './visits/routes.js';
 import summary from './summary/routes.js';
 import voids from './voids/routes.js';
@@ -68,6 +69,7 @@ const SUBJECTS = [
   consulting,
   enrolments,
   history,
+  toDo,
   voids,
   appointments,
   visits,

@@ -97,7 +97,8 @@ test('a finding is fixed and verified, and the next follow-up shows it resolved 
   });
   const firstReport = page.url();
 
-  await main(owner).getByText(LAPSED).click();
+  await expect(main(owner).getByText(LAPSED)).toBeVisible();
+  await button(owner, 'Open To do').click();
   for (const item of [B01, B02]) {
     await button(card(owner, item), 'Mark as fixed').click();
     await owner.getByLabel('What did you do?').fill(`Saw to ${item.code}`);

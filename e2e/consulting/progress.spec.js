@@ -40,7 +40,7 @@ test('what an officer typed is the same on screen, in print and in the shared te
   await expect(printed.getByText(typed, { exact: true })).toHaveCount(2);
 });
 
-test('Home shows the newest record, and an officer’s report is new until it is opened', async ({
+test('Home tells of unread records, and an officer’s report is new until it is opened', async ({
   page,
   government: g,
 }) => {
@@ -49,8 +49,9 @@ test('Home shows the newest record, and an officer’s report is new until it is
   await recordSession(g, { date: '2026-03-08', findings: 'The newer visit', photoIds: ['hood'] });
   await makeReport(g, { type: 'followUp' });
   await signIn(page, g.operator);
+  await expect(page.getByRole('link', { name: 'History, 3 new' })).toBeVisible();
+  await button(page, 'Read them').click();
   await expect(page.getByRole('button', { name: 'The newer visit' })).toBeVisible();
-  await button(page, 'Premises history (3 new)').click();
   const report = page.getByRole('button', { name: /^Follow-up/ });
   await expect(report).toContainText('New');
   await expectAccessible(page);

@@ -71,7 +71,7 @@ test('an evaluation of the wrong premises is voided and copied to the right one'
 
   await expect(main(wronged).getByText('Ineligible')).toHaveCount(0, AT_ONCE);
   await expect(shown(wronged, '93')).toBeVisible();
-  await expect(main(wronged).getByText('Corrections', { exact: true })).toHaveCount(0);
+  await expect(button(wronged, 'Open To do')).toHaveCount(0);
   await expect.poll(() => keptBy(wronged)).not.toMatch(new RegExp(`${FINDING}|data:image`));
 
   await button(page, 'Copy to the right premises').click(AT_ONCE);

@@ -26,7 +26,8 @@ export async function choosePassword(page, password, repeated = password) {
 /** Follows the main navigation, from a screen that shows it. */
 export async function openMainScreen(page, name) {
   const navigation = page.getByRole('navigation', { name: 'Main' });
-  const link = page.getByRole('link', { name, exact: true });
+  // A mark of what is new follows the name.
+  const link = page.getByRole('link', { name: new RegExp(`^${name}(,|$)`) });
   await navigation.waitFor();
   if (!(await link.isVisible())) await navigation.getByRole('button', { name: 'More' }).click();
   await link.click();

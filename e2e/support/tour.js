@@ -28,6 +28,7 @@ function sharedScreens({ id, reportIds, sessionIds, appointmentIds, enrolmentIds
     screen('consulting-record', 'ConsultingRecord', `/consulting/${sessionIds.at(-1)}`),
     screen('programmes', 'Programmes', `/programmes?premisesId=${id}`),
     screen('enrolment', 'Enrolment', `/enrolments/${enrolmentIds[0]}`),
+    screen('closing-report', 'ClosingReport', `/enrolments/${enrolmentIds[0]}/closing-report`),
     screen('schedule', 'Schedule', '/schedule'),
     screen('appointment', 'Appointment', `/appointments/${appointmentIds[1]}`),
   ];
@@ -38,6 +39,7 @@ const operatorScreens = ({ noodles }) => [
   ...['basic', 'general', 'common', 'review'].map((step) =>
     screen(`wizard-${step}`, 'Assessment', `/assessments/${noodles.draftIds[0]}?step=${step}`),
   ),
+  screen('to-do', 'ToDo', '/to-do'),
   screen('history', 'History', '/history'),
   ...sharedScreens(noodles),
   screen('outbox', 'Outbox', '/outbox'),

@@ -1,5 +1,6 @@
 import { inOrderOfEvents } from '../history/order.js';
 import { PROGRAMMES } from '../vocabulary.js';
+import { thingContent } from './thingsToDo.js';
 
 /** Stored as these codes and worded for each reader. Any other step is the officer's own words. */
 export const STANDARD_STEPS = ['diagnosis', 'improvement', 'recheck'];
@@ -17,10 +18,18 @@ export const SESSION_FIELDS = [
   'photoIds',
   'assessmentId',
   'appointmentId',
+  'thingsToDo',
+  'photoPairs',
 ];
 
-export const sessionContent = (session) =>
-  Object.fromEntries(SESSION_FIELDS.map((name) => [name, session[name]]));
+/** In one order of keys, so that two compare as text. A draft from release 1.0 lacks the two lists. */
+export const sessionContent = (session) => ({
+  ...Object.fromEntries(SESSION_FIELDS.map((name) => [name, session[name]])),
+  thingsToDo: (session.thingsToDo ?? []).map(thingContent),
+  photoPairs: (session.photoPairs ?? [])
+    .filter(({ afterId }) => session.photoIds.includes(afterId))
+    .map(({ beforeId, afterId }) => ({ beforeId, afterId })),
+});
 
 export const sameSession = (one, other) =>
   JSON.stringify(sessionContent(one)) === JSON.stringify(sessionContent(other));

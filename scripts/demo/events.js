@@ -2,6 +2,7 @@
 // `{premisesId, lead, officer, consultant, operator, template, texts, timeZone, made}`.
 import { randomUUID } from 'node:crypto';
 import { addDays, dayInZone, instantInZone } from '../../rules/calendar.js';
+import { thingKey } from '../../rules/consulting/thingsToDo.js';
 import { drawHood } from './drawHood.js';
 import { signaturesFor } from './signatures.js';
 
@@ -61,18 +62,35 @@ export const EVENTS = {
     scene.made.draftIds.push(id);
   },
 
-  async session(scene, { day, programme, step, final, linksReport, photo, amended, read }) {
+  async session(scene, { day, programme, step, final, linksReport, amended, read, ...more }) {
     const { premisesId, officer, operator, texts, made } = scene;
+    const { photo, pair, things = [], ticked = [] } = more;
+    const thingId = (name) => `${programme}-${name}`;
     const path = `/api/consulting-sessions/${randomUUID()}`;
     const record = {
       ...{ premisesId, programme, step, final },
       ...texts.sessions[step],
       date: dayAt(scene, day),
       assessmentId: linksReport ? made.reportIds.at(-1) : null,
-      photoIds: photo ? await uploadHood(scene, officer, true) : [],
+      photoIds: photo || pair ? await uploadHood(scene, officer, !pair) : [],
+      thingsToDo: things.map((name) => ({
+        id: thingId(name),
+        text: texts.things[name],
+        dueOn: dayAt(scene, day + 14),
+      })),
     };
+    if (pair) {
+      const { earlierPhotos } = await officer.get(`/api/premises/${premisesId}/programmes`);
+      record.photoPairs = [{ beforeId: earlierPhotos[0].id, afterId: record.photoIds[0] }];
+    }
     const { id, revision, enrolmentId } = await officer.put(path, record);
     if (read) await operator.post(`${path}/read`, { revision });
+    for (const name of ticked) {
+      await operator.put(`/api/premises/${premisesId}/ticks`, {
+        key: thingKey(thingId(name)),
+        ticked: true,
+      });
+    }
     if (amended) {
       const recommendations = `${record.recommendations}\n${texts.amendment}`;
       await officer.put(path, { ...record, recommendations });

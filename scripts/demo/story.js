@@ -23,10 +23,16 @@ export const STORY = {
   noodles: [
     report(-150, 'self', { lost: NEGLECTED, bonus: ['C03'] }),
     report(-120, 'consulting', { lost: IMPROVING, bonus: ['C03'] }),
-    session(-120, 'designation', 'diagnosis', { linksReport: true, read: true }),
+    session(-120, 'designation', 'diagnosis', {
+      linksReport: true,
+      read: true,
+      photo: true,
+      things: ['boards'],
+      ticked: ['boards'],
+    }),
     session(-100, 'designation', 'improvement', { read: true }),
     report(-80, 'consulting', { lost: { G09: 1, G14: 4, G16: 2, G28: 2 }, bonus: ['C03'] }),
-    session(-80, 'designation', 'recheck', { final: true, read: true }),
+    session(-80, 'designation', 'recheck', { final: true, read: true, pair: true }),
     designate(-70, 659),
     report(-40, 'self', { lost: { G09: 1, G14: 5, G16: 2, G28: 2 }, bonus: ['C03'] }),
     report(-6, 'followUp', {
@@ -40,7 +46,12 @@ export const STORY = {
     correct('G09', 'fixed'),
     correct('G14', 'fixed', 'open'),
     visit(-2, '15:00', 'cleaning', 'confirmed', 'done'),
-    session(-2, 'cleaning', 'diagnosis', { amended: true, photo: true }),
+    session(-2, 'cleaning', 'diagnosis', {
+      amended: true,
+      photo: true,
+      things: ['filters', 'range'],
+      ticked: ['filters'],
+    }),
     visit(3, '15:00', 'cleaning'),
     visit(17, '10:30', 'cleaning'),
     { event: 'draft', answered: 23 },

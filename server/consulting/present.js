@@ -1,16 +1,21 @@
 import { sessionContent } from '../../rules/consulting/progress.js';
 import { isWithheld, voidOf, withheld } from '../voids/visibility.js';
 
+const LISTS = ['photoIds', 'thingsToDo', 'photoPairs'];
+
+const withLists = (record, convert) => ({
+  ...record,
+  ...Object.fromEntries(LISTS.map((name) => [name, convert(record[name])])),
+});
+
 export const contentOf = (row) => ({
-  ...sessionContent(row),
+  ...sessionContent(withLists(row, JSON.parse)),
   final: row.final === 1,
-  photoIds: JSON.parse(row.photoIds),
 });
 
 export const contentColumns = (session) => ({
-  ...sessionContent(session),
+  ...withLists(sessionContent(session), JSON.stringify),
   final: Number(session.final),
-  photoIds: JSON.stringify(session.photoIds),
 });
 
 export const toVersion = (row) => ({

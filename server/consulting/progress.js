@@ -1,6 +1,7 @@
 import { lastVisit, programmeProgress } from '../../rules/consulting/progress.js';
 import { enrolmentsAt } from '../enrolments/rows.js';
 import { notVoided } from '../voids/visibility.js';
+import { thingsAt } from './things.js';
 
 const VISIT_COLUMNS = [
   'id',
@@ -48,7 +49,15 @@ export async function progressOf(db, premisesIds) {
   return new Map([...visits].map(([id, own]) => [id, programmeProgress(own)]));
 }
 
-/** One premises' progress, with each programme's running enrolment and last recommendations. */
+// Still open, or ticked since the programme's last visit set it.
+const isCurrentIn =
+  (entry) =>
+  ({ programme, withdrawn, status, recordId }) =>
+    programme === entry.programme &&
+    !withdrawn &&
+    (status === 'open' || (status === 'ticked' && recordId === lastVisit(entry)?.id));
+
+/** One premises' progress, with each programme's running enrolment, last advice and things to do. */
 export async function progressWithAdvice(db, premisesId) {
   const progress = (await progressOf(db, [premisesId])).get(premisesId);
   const lastIds = progress.flatMap((entry) => lastVisit(entry)?.id ?? []);
@@ -66,8 +75,10 @@ export async function progressWithAdvice(db, premisesId) {
   const enrolments = new Map(
     running.map(({ programme, id, officerId }) => [programme, { id, officerId }]),
   );
+  const things = await thingsAt(db, premisesId);
   return progress.map((entry) => ({
     ...entry,
+    thingsToDo: things.filter(isCurrentIn(entry)),
     enrolment: enrolments.get(entry.programme) ?? null,
     recommendations:
       advice.find(({ programme }) => programme === entry.programme)?.recommendations ?? '',

@@ -12,11 +12,26 @@ import {
 } from '../http/replies.js';
 import { voidFields } from '../voids/visibility.js';
 
+const thingFields = { ...each(text, 'id', 'text'), dueOn: nullable(text) };
+
+/** A thing to do as it now stands. */
+export const thingReply = object({
+  ...thingFields,
+  ...each(text, 'status', 'recordId', 'programme', 'setOn', 'lastNamedOn'),
+  tickedAt: nullable(text),
+  withdrawn: boolean,
+  photoIds: listOf(text),
+});
+
+export const pairReply = object(each(text, 'beforeId', 'afterId'));
+
 export const versionReply = object({
   ...each(text, 'programme', 'date', 'step', 'findings', 'recommendations', 'updatedAt'),
   ...each(nullable(text), 'assessmentId', 'appointmentId'),
   final: boolean,
   photoIds: listOf(text),
+  thingsToDo: listOf(object({ ...thingFields, carried: boolean, state: text })),
+  photoPairs: listOf(pairReply),
   ...revisionFields,
 });
 
@@ -30,6 +45,7 @@ export const sessionReply = extend(versionReply, {
 
 export const wholeSessionReply = extend(sessionReply, {
   authorHasLeft: boolean,
+  outcomes: listOf(thingReply),
   versions: listOf(versionReply),
   versionsCursor: nullable(text),
   report: nullable(object({ id: text, total: number, verdict: text })),
@@ -47,9 +63,11 @@ export const programmesReply = object({
   programmes: listOf(
     extend(progress, {
       recommendations: text,
+      thingsToDo: listOf(thingReply),
       enrolment: nullable(object({ id: text, officerId: nullable(text) })),
     }),
   ),
+  earlierPhotos: listOf(object(each(text, 'id', 'date'))),
 });
 
 export const overviewReply = object({

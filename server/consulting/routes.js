@@ -8,6 +8,7 @@ import { pageQuery, shortPageQuery } from '../http/paging.js';
 import { okReply, pageOf } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
 import { overviewPage } from './overview.js';
+import { earlierPhotos } from './pairs.js';
 import { sessionFor } from './present.js';
 import { progressWithAdvice } from './progress.js';
 import {
@@ -100,7 +101,11 @@ export default async function consultingRoutes(app) {
     async ({ user, params }) => {
       const premises = await findPremises(db, user, params.id);
       const programmes = await progressWithAdvice(db, premises.id);
-      return { consultingStatus: consultingStatus(programmes), programmes };
+      return {
+        consultingStatus: consultingStatus(programmes),
+        programmes,
+        earlierPhotos: await earlierPhotos(db, premises.id),
+      };
     },
   );
 

@@ -103,8 +103,8 @@ async function checkAssessment(trx, { assessmentId, premisesId }) {
 }
 
 /** Publishes or amends. Returns the stored row, and the subjects to announce after commit. */
-export async function saveSession(trx, user, id, input) {
-  const premises = await lockPremises(trx, user, input.premisesId);
+export async function saveSession(trx, user, id, sent) {
+  const premises = await lockPremises(trx, user, sent.premisesId);
   const now = new Date().toISOString();
   const stored = await trx
     .selectFrom('consultingSessions')
@@ -118,6 +118,7 @@ export async function saveSession(trx, user, id, input) {
       'notAuthor',
     );
   }
+  const input = { ...(stored && contentOf(stored)), ...sent };
   if (stored && sameSession(contentOf(stored), input)) return { row: stored, changed: [] };
   if (stored?.voidedAt) throw conflict('voided', 'This record has been voided.');
   if (input.date > dayInZone(now, user.government.timeZone)) {

@@ -2,7 +2,9 @@ import { inScope } from '../access.js';
 import { notFound } from '../http/errors.js';
 import { fetchNumberedPage, fetchPage } from '../http/paging.js';
 import { isWithheld, notVoided } from '../voids/visibility.js';
+import { standingPairs } from './pairs.js';
 import { sessionFor, toSession, toVersion } from './present.js';
+import { outcomesOf } from './things.js';
 
 const RECENT_VERSIONS = 5;
 const NO_VERSIONS = { items: [], nextCursor: null };
@@ -66,16 +68,19 @@ export async function authorHasLeft(db, { officerId }) {
   return !(await author.executeTakeFirstOrThrow()).active;
 }
 
-/** A record as it is read by id: with its latest earlier versions and its report. */
+/** A record as it is read by id: with its latest earlier versions, its report, and what has been done. */
 export async function wholeSession(db, row) {
-  const [versions, report, hasLeft] = await Promise.all([
+  const session = toSession(row);
+  const [versions, report, hasLeft, outcomes, photoPairs] = await Promise.all([
     versionsPage(db, row, { limit: RECENT_VERSIONS }),
     row.assessmentId && linkedReport(db, row),
     authorHasLeft(db, row),
+    outcomesOf(db, [row]),
+    standingPairs(db, row.premisesId, session.photoPairs),
   ]);
   const isUnlinked = row.assessmentId && !report && (await isDiscarded(db, row.assessmentId));
   return {
-    ...toSession(row),
+    ...{ ...session, outcomes, photoPairs },
     versions: versions.items,
     versionsCursor: versions.nextCursor,
     report: report ?? null,

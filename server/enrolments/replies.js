@@ -1,5 +1,5 @@
 import { upcomingReply } from '../appointments/replies.js';
-import { visitReply } from '../consulting/replies.js';
+import { pairReply, thingReply, visitReply } from '../consulting/replies.js';
 import {
   boolean,
   each,
@@ -28,6 +28,16 @@ const score = nullable(object({ ...each(text, 'id', 'type', 'submittedAt'), tota
 export const wholeEnrolmentReply = extend(enrolmentReply, {
   visits: listOf(visitReply),
   scores: object(each(score, 'first', 'last')),
+});
+
+export const closingReportReply = object({
+  enrolment: enrolmentReply,
+  scores: wholeEnrolmentReply.properties.scores,
+  visits: listOf(
+    object(each(text, 'id', 'date', 'step', 'officerName', 'findings', 'recommendations')),
+  ),
+  things: listOf(thingReply),
+  pairs: listOf(pairReply),
 });
 
 export const enrolledReply = object({

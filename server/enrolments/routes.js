@@ -7,10 +7,12 @@ import { pageQuery } from '../http/paging.js';
 import { pageOf } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
 import { editEnrolment, moveEnrolment } from './change.js';
+import { closingReport } from './closingReport.js';
 import { applyForProgramme, enrolPremises } from './enrol.js';
 import { yearFigures } from './figures.js';
 import { enrolmentPage, enrolmentTasks, wholeEnrolment } from './read.js';
 import {
+  closingReportReply,
   enrolledReply,
   enrolmentReply,
   tasksReply,
@@ -42,6 +44,7 @@ const OFFICIALS = { role: 'officer' };
 
 const listing = { schema: { querystring: listQuery, reply: pageOf(enrolmentReply) } };
 const reading = { schema: { params: idParams, reply } };
+const closing = { schema: { params: idParams, reply: closingReportReply } };
 const writing = (config, body) => ({ config, schema: { ...reading.schema, body } });
 const applying = writing({ role: 'operator' }, schemas.applicationSchema);
 const editing = writing(OFFICIALS, schemas.enrolmentEditSchema);
@@ -78,6 +81,10 @@ export default async function enrolmentRoutes(app) {
 
   app.get('/api/enrolments/:id', reading, ({ user, params }) =>
     wholeEnrolment(db, user, params.id),
+  );
+
+  app.get('/api/enrolments/:id/closing-report', closing, ({ user, params }) =>
+    closingReport(db, user, params.id),
   );
 
   app.post('/api/enrolments', enrolling, async ({ user, body }) => {

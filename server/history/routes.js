@@ -2,7 +2,8 @@ import { findPremises } from '../access.js';
 import { shortPageQuery } from '../http/paging.js';
 import { idParams } from '../http/validation.js';
 import { historyReply } from './replies.js';
-import { timelinePage, unreadCount } from './timeline.js';
+import { timelinePage } from './timeline.js';
+import { unreadAt } from './unread.js';
 
 export default async function historyRoutes(app) {
   const { db } = app;
@@ -12,11 +13,11 @@ export default async function historyRoutes(app) {
     { schema: { params: idParams, querystring: shortPageQuery(50), reply: historyReply } },
     async ({ user, params, query }) => {
       const { id: premisesId } = await findPremises(db, user, params.id);
-      const [page, unread] = await Promise.all([
+      const [page, { reports, records }] = await Promise.all([
         timelinePage(db, user, { ...query, premisesId }),
-        unreadCount(db, premisesId),
+        unreadAt(db, premisesId),
       ]);
-      return { ...page, unread };
+      return { ...page, unread: reports.count + records.count };
     },
   );
 }

@@ -4,13 +4,7 @@ import { sessionFor } from '../consulting/present.js';
 import { sessionPage } from '../consulting/sessions.js';
 import { encodeCursor, fetchPage } from '../http/paging.js';
 import { SUMMARY_COLUMNS, summaryFor } from '../reports/summary.js';
-import { notVoided } from '../voids/visibility.js';
-
-const reportsWithReads = (db, premisesId) =>
-  db
-    .selectFrom('reports')
-    .leftJoin('reportReads', 'reportReads.reportId', 'reports.id')
-    .where('premisesId', '=', premisesId);
+import { reportsWithReads } from './unread.js';
 
 // A self-assessment is the operator's own work, and so never news to them.
 const reportEntry = (row, user) => ({
@@ -56,19 +50,4 @@ export async function timelinePage(db, user, { premisesId, cursor, limit }) {
   const items = merged.slice(0, limit);
   const hasMore = merged.length > limit || reports.nextCursor || sessions.nextCursor;
   return { items, nextCursor: hasMore ? encodeCursor([items.at(-1).at, items.at(-1).id]) : null };
-}
-
-export async function unreadCount(db, premisesId) {
-  const unread = (select) =>
-    select.where('readAt', 'is', null).select((eb) => eb.fn.countAll().as('count'));
-  const [reports, sessions] = await unread(reportsWithReads(db, premisesId))
-    .where('type', '!=', 'self')
-    .where(notVoided('reports'))
-    .unionAll(
-      unread(db.selectFrom('consultingSessions').where('premisesId', '=', premisesId)).where(
-        notVoided('consultingSessions'),
-      ),
-    )
-    .execute();
-  return reports.count + sessions.count;
 }

@@ -10,12 +10,6 @@ export const versionsOf = (id) => ({
   path: path`/api/consulting-sessions/${id}/versions`,
 });
 
-export const latestSessionAt = (premisesId) => ({
-  queryKey: ['consulting-sessions', 'latest', premisesId],
-  path: '/api/consulting-sessions',
-  params: { premisesId, limit: 1 },
-});
-
 export const sessionReadPath = (id) => path`/api/consulting-sessions/${id}/read`;
 
 export const OVERVIEW_PATH = '/api/consulting-progress';

@@ -13,6 +13,12 @@ export const enrolmentById = (id) => ({
   path: path`/api/enrolments/${id}`,
 });
 
+// Keyed as the records that it is made of, which ticks and reports refresh too.
+export const closingReportOf = (id) => ({
+  queryKey: ['consulting-sessions', 'closingReport', id],
+  path: path`/api/enrolments/${id}/closing-report`,
+});
+
 export const enrolmentTasks = { queryKey: ['enrolments', 'tasks'], path: '/api/enrolment-tasks' };
 
 export const yearFigures = (year) => ({

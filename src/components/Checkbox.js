@@ -4,12 +4,24 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
+export const BOX_SIDE = 26;
+
 /** The whole row is the target. A switch acts at once; a checkbox waits for its form. */
-export default function Checkbox({ label, description, value, onChange, asSwitch, style }) {
+export default function Checkbox({
+  label,
+  description,
+  value,
+  onChange,
+  asSwitch,
+  bold,
+  disabled,
+  style,
+}) {
   return (
     <Touchable
       role={asSwitch ? 'switch' : 'checkbox'}
       aria-checked={Boolean(value)}
+      disabled={disabled}
       onPress={() => onChange(!value)}
       style={[styles.row, style]}
     >
@@ -23,7 +35,7 @@ export default function Checkbox({ label, description, value, onChange, asSwitch
         </View>
       )}
       <View style={styles.words}>
-        <AppText>{label}</AppText>
+        <AppText bold={bold}>{label}</AppText>
         {description ? <AppText variant="secondary">{description}</AppText> : null}
       </View>
     </Touchable>
@@ -40,8 +52,8 @@ const styles = StyleSheet.create({
   },
   words: { flexShrink: 1 },
   box: {
-    width: 26,
-    height: 26,
+    width: BOX_SIDE,
+    height: BOX_SIDE,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,

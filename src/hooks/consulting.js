@@ -6,7 +6,6 @@ import { PROGRAMMES } from '../../rules/vocabulary.js';
 import { appointmentList } from '../api/appointments';
 import { api } from '../api/client';
 import {
-  latestSessionAt,
   OVERVIEW_PATH,
   programmesAt,
   sessionById,
@@ -21,9 +20,6 @@ import useFormat from './useFormat';
 
 const LARGEST_PAGE = 500;
 const APPOINTMENTS_IN_SUMMARY = 10;
-
-export const useLatestSession = (premisesId) =>
-  usePolledQuery({ ...latestSessionAt(premisesId), select: ({ items }) => items[0] ?? null });
 
 /** The query for a record. While a save of it waits on this device, its data is that save. */
 export function useConsultingRecord(id) {
@@ -101,6 +97,10 @@ export const programmesQuery = (premisesId) =>
 
 export const useProgrammes = (premisesId) => usePolledQuery(programmesQuery(premisesId));
 
+/** The photos of a premises' last few visits. */
+export const useEarlierPhotos = (premisesId) =>
+  useQuery(queryOf(programmesAt(premisesId))).data?.earlierPhotos ?? [];
+
 const BLANK = {
   programme: PROGRAMMES[0],
   step: STANDARD_STEPS[0],
@@ -108,6 +108,8 @@ const BLANK = {
   recommendations: '',
   final: false,
   photoIds: [],
+  thingsToDo: [],
+  photoPairs: [],
   assessmentId: null,
   appointmentId: null,
 };

@@ -18,6 +18,8 @@ export const useEnrolmentsAt = (premisesId) =>
     enabled: Boolean(premisesId),
   });
 
+export const useClosingReport = (id) => usePolledQuery(enrolments.closingReportOf(id));
+
 export const useEnrolment = (id) => usePolledQuery(enrolments.enrolmentById(id));
 
 export const useEnrolmentTasks = () => usePolledQuery(enrolments.enrolmentTasks);

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { isOfficial } from '../../rules/accounts/roles.js';
 import { photoIdsOf } from '../../rules/assessments/answers.js';
+import { PHOTOS_PER_SESSION } from '../../rules/limits.js';
 import { RECENTLY_OPENED_LIMIT } from '../../rules/premises/offlineDay.js';
 import { dueLines } from '../../rules/premises/views.js';
 import { inOrderOfVisits } from '../../rules/visits/agenda.js';
@@ -79,9 +80,14 @@ async function prepareVisits(offline, copy, ownPlans, timeZone) {
   const soonest = inOrderOfVisits(ownPlans, booked, timeZone).map(({ premisesId }) => premisesId);
   const prepared = [];
   for (const id of [...new Set(soonest)].slice(0, VISITS_PREPARED)) {
-    await queryClient.prefetchQuery({ ...programmesQuery(id), staleTime: VISIT_FRESH_MS });
+    const programmes = { ...programmesQuery(id), staleTime: VISIT_FRESH_MS };
+    await queryClient.prefetchQuery(programmes);
+    const toPairWith = queryClient.getQueryData(programmes.queryKey)?.earlierPhotos ?? [];
     const findings = await offline.readFindings(id);
-    const photoIds = photoIdsOf(findings?.officer?.answers ?? []);
+    const photoIds = [
+      ...photoIdsOf(findings?.officer?.answers ?? []),
+      ...toPairWith.slice(0, PHOTOS_PER_SESSION).map((photo) => photo.id),
+    ];
     await cacheThumbnails(photoIds);
     prepared.push(...photoIds);
   }

@@ -22,6 +22,7 @@ const FOLLOWS = {
   // Its time zone decides what is due, and which day or month a record falls in.
   government: ['accounts', 'admin', 'premises', 'dashboard', 'reports', 'appointments'],
   accounts: ['admin', 'enrolments'],
+  ticks: ['premises', 'consulting-sessions'],
   photos: [],
   voids: [],
   templates: ['admin'],

@@ -21,6 +21,7 @@ const NAMESPACES = {
   photos: { en: require('./en/photos.json'), ko: require('./ko/photos.json') },
   premises: { en: require('./en/premises.json'), ko: require('./ko/premises.json') },
   reports: { en: require('./en/reports.json'), ko: require('./ko/reports.json') },
+  toDo: { en: require('./en/toDo.json'), ko: require('./ko/toDo.json') },
   visits: { en: require('./en/visits.json'), ko: require('./ko/visits.json') },
   signatures: { en: require('./en/signatures.json'), ko: require('./ko/signatures.json') },
   voids: { en: require('./en/voids.json'), ko: require('./ko/voids.json') },

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Dialog from '../components/Dialog';
 import PageWidth from '../components/PageWidth';
+import { useNews } from '../hooks/toDo';
 import { useUser } from '../stores/session';
 import { colors, layout, spacing } from '../theme';
 import DestinationLink from './DestinationLink';
@@ -16,14 +17,17 @@ export default function MainNavigation({ currentName, onOpen, asTabs }) {
   const [menuOpen, setMenuOpen] = useState(false);
   const roomForAll = useWindowDimensions().width >= layout.maxWidth;
   const { tabs, more } = destinationsFor(useUser(), roomForAll);
+  const news = useNews().data;
 
   const link = (asTab) =>
-    function toLink({ name, icon }) {
+    function toLink({ name, icon, marks }) {
+      const count = news ? marks.reduce((sum, kind) => sum + news[kind].count, 0) : 0;
       return (
         <DestinationLink
           key={name}
           {...{ icon, asTab }}
           label={t([`navigation.${name}`, `routes.${name}`])}
+          mark={count > 0 && t(`toDo:marks.${name}`, { number: count })}
           current={name === currentName}
           onPress={() => {
             setMenuOpen(false);

@@ -1,13 +1,15 @@
 const TAB_COUNT = 4;
 
-const place = (name, icon) => ({ name, icon });
+// `marks` are the kinds of an operator's news that are found there.
+const place = (name, icon, marks = []) => ({ name, icon, marks });
 
 const PLACES = {
   operator: [
     place('OperatorHome', 'home'),
+    place('ToDo', 'check-square', ['sentBack']),
+    place('Schedule', 'calendar', ['visits']),
+    place('History', 'clock', ['records', 'reports']),
     place('Reports', 'file-text'),
-    place('Schedule', 'calendar'),
-    place('History', 'clock'),
     place('Programmes', 'gift'),
   ],
   officer: [

@@ -5,6 +5,7 @@ const route = (path, load) => ({ path, getComponent: () => load().default });
 
 const OPERATOR_ROUTES = {
   OperatorHome: route('home', () => require('../screens/home/OperatorHomeScreen')),
+  ToDo: route('to-do', () => require('../screens/toDo/ToDoScreen')),
   History: route('history', () => require('../screens/history/HistoryScreen')),
 };
 
@@ -76,6 +77,9 @@ const SHARED_ROUTES = {
   ),
   Programmes: route('programmes', () => require('../screens/consulting/ProgrammesScreen')),
   Enrolment: route('enrolments/:id', () => require('../screens/enrolments/EnrolmentScreen')),
+  ClosingReport: route('enrolments/:id/closing-report', () =>
+    require('../screens/enrolments/ClosingReportScreen'),
+  ),
   Schedule: route('schedule', () => require('../screens/appointments/ScheduleScreen')),
   Appointment: route('appointments/:id', () =>
     require('../screens/appointments/AppointmentScreen'),

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { CompiledQuery } from 'kysely';
-import { timelinePage, unreadCount } from '../../history/timeline.js';
+import { timelinePage } from '../../history/timeline.js';
+import { unreadAt } from '../../history/unread.js';
 import { recordSession, sessionUrl } from '../support/consulting.js';
 import { correctionsOf, moveCorrection, raiseCorrection } from '../support/corrections.js';
 import { onEachEngine } from '../support/engines.js';
@@ -78,7 +79,7 @@ test("a premises' history reads no other premises' records", async (t) => {
     transformResult: ({ result }) => result,
   });
   await timelinePage(watched, officer.user, { premisesId: premises.id, limit: 50 });
-  await unreadCount(watched, premises.id);
+  await unreadAt(watched, premises.id);
   const steps = [];
   for (const { sql, parameters } of queries) {
     const plan = await db.executeQuery(CompiledQuery.raw(`explain query plan ${sql}`, parameters));

@@ -1,8 +1,8 @@
-import { lastStepText } from '../../utils/i18n/consulting';
+import { lastStepText, thingLine } from '../../utils/i18n/consulting';
 
 const lines = (...parts) => parts.flat().filter(Boolean).join('\n');
 
-export const sessionText = ({ title, edited, fields, passages }) =>
+export const sessionText = ({ title, edited, fields, passages, thingsTitle, things }) =>
   [
     lines(
       title,
@@ -10,6 +10,7 @@ export const sessionText = ({ title, edited, fields, passages }) =>
       edited,
     ),
     ...passages.map(({ label, value }) => lines(`[${label}]`, value)),
+    ...(things.length > 0 ? [lines(`[${thingsTitle}]`, things.map(thingLine))] : []),
   ].join('\n\n');
 
 function appointmentText({ startsAt, programme, status }, t, format) {

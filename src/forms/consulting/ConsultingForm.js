@@ -6,12 +6,14 @@ import { LONG_TEXT_LIMIT, PHOTOS_PER_SESSION } from '../../../rules/limits.js';
 import Card from '../../components/Card';
 import FormField from '../../components/FormField';
 import { useAppointmentsAt } from '../../hooks/appointments';
-import { useProgrammes } from '../../hooks/consulting';
+import { useEarlierPhotos, useProgrammes } from '../../hooks/consulting';
 import { spacing } from '../../theme';
 import useWideScreen from '../../hooks/useWideScreen';
 import AssessmentLink from './AssessmentLink';
 import LastAdvice from './LastAdvice';
+import PairsField from './PairsField';
 import Shortfalls from './Shortfalls';
+import ThingsField from './ThingsField';
 import useSuggestions from './useSuggestions';
 import VisitFields from './VisitFields';
 import PhotoField from '../photos/PhotoField';
@@ -30,6 +32,7 @@ export default function ConsultingForm({ form, premises, amending }) {
   const wide = useWideScreen();
   const known = useProgrammes(premises.id).data;
   const progress = known ?? UNKNOWN_PROGRESS;
+  const earlierPhotos = useEarlierPhotos(premises.id);
   const items = useAppointmentsAt(premises.id);
   const appointments = items.filter(isEditable).sort(soonestFirst);
   useSuggestions(form, { progress, appointments });
@@ -58,6 +61,7 @@ export default function ConsultingForm({ form, premises, amending }) {
         <Shortfalls form={form} premisesId={premises.id} />
         {passage('findings')}
         {passage('recommendations')}
+        <ThingsField form={form} progress={amending ? undefined : known} />
         <FormField
           {...form.field('photoIds')}
           as={Photos}
@@ -65,6 +69,7 @@ export default function ConsultingForm({ form, premises, amending }) {
           premisesId={premises.id}
           limit={PHOTOS_PER_SESSION}
         />
+        <PairsField form={form} earlierPhotos={earlierPhotos} />
         <AssessmentLink form={form} premises={premises} />
       </Card>
     </View>

@@ -22,7 +22,9 @@ import VoidedNotice from '../voids/VoidedNotice';
 import WithheldRecord from '../voids/WithheldRecord';
 import ConsultingActions from './ConsultingActions';
 import DraftNotice from '../outbox/DraftNotice';
+import ToDoButton from '../toDo/ToDoButton';
 import EarlierVersions from './EarlierVersions';
+import NextVisitOffer from './NextVisitOffer';
 
 const SUBJECT = 'consulting-sessions';
 
@@ -97,16 +99,28 @@ export default function ConsultingRecordScreen({ route, navigation }) {
         isEmpty={({ withheld }) => withheld}
         empty={<WithheldRecord subject={SUBJECT} />}
       >
-        {({ unsent, readAt, photoIds, later }) => (
+        {({ unsent, readAt, later }) => (
           <>
             {!stands && <VoidedNotice subject={SUBJECT} record={session} mayUndo={mayVoid} />}
-            {user.role === 'officer' && stands && !unsent && <Receipt readAt={readAt} />}
-            <ConsultingSheet title={sessionTitle(session, t)} {...{ words, photoIds, controls }} />
+            {user.role === 'officer' && stands && !unsent && (
+              <>
+                <Receipt readAt={readAt} />
+                <NextVisitOffer session={session} />
+              </>
+            )}
+            <ConsultingSheet
+              title={sessionTitle(session, t)}
+              {...{ words, controls }}
+              underThings={
+                <ToDoButton
+                  isAbout={({ thing }) => words.things.some(({ id }) => id === thing?.id)}
+                />
+              }
+            />
             {later && (
               <ConsultingSheet
                 title={t('record.later')}
                 words={describeSession(later, t, format)}
-                photoIds={later.photoIds}
               />
             )}
             <EarlierVersions session={session} />

@@ -33,7 +33,6 @@ export default function EarlierVersions({ session }) {
               time: format.dateTime(version.updatedAt),
             })}
             words={describeSession(version, t, format, session.officerName)}
-            photoIds={version.photoIds}
           />
         ))}
       {open && <MoreButton query={older} />}

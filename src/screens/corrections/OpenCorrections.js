@@ -28,15 +28,14 @@ function LatestNote({ correction }) {
   );
 }
 
-/** The most pressing corrections. With none it draws nothing, unless it is to show `always`. */
-export default function OpenCorrections({ premisesId, always }) {
+/** A premises' most pressing corrections. */
+export default function OpenCorrections({ premisesId }) {
   const { t, i18n } = useTranslation('corrections');
   const format = useFormat();
   const navigation = useNavigation();
   const { role } = useUser();
   const query = useCorrections(premisesId, 'current');
   const { items } = query;
-  if (items.length === 0 && !always) return null;
 
   const open = () => navigation.navigate('Corrections', { id: premisesId });
   const seeAll = items.length > SHOWN ? t('seeAll', { total: items.length }) : t('seeEvery');

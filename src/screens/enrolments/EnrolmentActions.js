@@ -23,7 +23,17 @@ export default function EnrolmentActions({ enrolment }) {
   const { premisesId, programme, status, nextAppointment } = enrolment;
   const plan = () => navigation.navigate('Appointment', { id: 'new', premisesId, programme });
   const needsVisit = user.role === 'officer' && status === 'enrolled' && !nextAppointment;
+  const toReport = () => navigation.navigate('ClosingReport', { id: enrolment.id });
   const buttons = [
+    status === 'completed' && (
+      <Button
+        key="report"
+        variant="secondary"
+        icon="file-text"
+        label={t('common:routes.ClosingReport')}
+        onPress={toReport}
+      />
+    ),
     needsVisit && <Button key="plan" icon="calendar" label={t('planVisit')} onPress={plan} />,
     ...actsOn(enrolment, user).map((act) => <ChangeButton key={act} {...{ act, enrolment }} />),
   ].filter(Boolean);

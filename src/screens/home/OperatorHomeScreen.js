@@ -13,17 +13,14 @@ import { useReports } from '../../hooks/reports';
 import { useUser } from '../../stores/session';
 import useWideScreen from '../../hooks/useWideScreen';
 import useGovernmentName from '../../hooks/useGovernmentName';
-import DesignationSummary from '../designation/DesignationSummary';
+import HomePrompt from './HomePrompt';
 import NextStep from './NextStep';
 import PremisesHeader from './PremisesHeader';
 import Shortcuts from './Shortcuts';
-import LatestConsulting from '../consulting/LatestConsulting';
 import NextAppointment from '../appointments/NextAppointment';
-import OpenCorrections from '../corrections/OpenCorrections';
-import NumberRequest from '../premises/NumberRequest';
 import OutboxBanner from '../outbox/OutboxBanner';
 
-const RECENT_REPORTS = 3;
+const RECENT_REPORTS = 2;
 
 const refresh = () => refreshAfter('reports', 'appointments', 'consulting-sessions', 'corrections');
 
@@ -50,7 +47,6 @@ export default function OperatorHomeScreen({ navigation }) {
   const premises = usePremises(premisesId);
   const reports = useReports({ limit: RECENT_REPORTS });
   const name = premises.data?.name ?? premisesName;
-  const hasDesignation = premises.data && premises.data.designation !== 'none';
 
   const recent = <RecentReports query={reports} onSeeAll={() => navigation.navigate('Reports')} />;
 
@@ -65,20 +61,17 @@ export default function OperatorHomeScreen({ navigation }) {
       <Column gap="xl" style={wide && styles.sideBySide}>
         <Column gap="xl" style={wide && styles.main}>
           <NextStep
-            premises={{ id: premisesId, name }}
+            premisesId={premisesId}
             hasNoReports={Boolean(reports.data) && reports.items.length === 0}
           />
-          <OpenCorrections premisesId={premisesId} />
+          <HomePrompt premises={premises.data} />
           {wide && recent}
         </Column>
 
         <Column gap="xl" style={wide && styles.side}>
           <NextAppointment premisesId={premisesId} />
-          <LatestConsulting />
           {!wide && recent}
-          {hasDesignation && <DesignationSummary premises={premises.data} />}
-          <NumberRequest premises={premises.data} />
-          <Shortcuts />
+          <Shortcuts premisesId={premisesId} />
         </Column>
       </Column>
     </Page>

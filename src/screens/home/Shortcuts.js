@@ -11,9 +11,10 @@ const ICONS = {
   Reports: 'file-text',
   Schedule: 'calendar',
   Programmes: 'gift',
+  Designation: 'award',
 };
 
-export default function Shortcuts() {
+export default function Shortcuts({ premisesId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -21,7 +22,9 @@ export default function Shortcuts() {
       {Object.entries(ICONS).map(([route, icon], index) => (
         <Touchable
           key={route}
-          onPress={() => navigation.navigate(route)}
+          onPress={() =>
+            navigation.navigate(route, route === 'Designation' ? { id: premisesId } : undefined)
+          }
           style={[styles.row, index > 0 && styles.ruled]}
         >
           <Icon name={icon} tone="action" />

@@ -30,10 +30,11 @@ export function LeaveNumberButton({ premisesId, label }) {
   return <Button compact variant="quiet" label={label} busy={leave.isPending} onPress={press} />;
 }
 
+export const asksForNumber = ({ bizRegNo, bizRegNoAsked }) => bizRegNo === null && !bizRegNoAsked;
+
 /** Asks the owner of an imported premises for its registration number, once. */
 export default function NumberRequest({ premises }) {
   const { t } = useTranslation('premises');
-  if (premises?.bizRegNo !== null || premises.bizRegNoAsked) return null;
   const actions = (
     <>
       <EnterNumberButton premisesId={premises.id} />

@@ -21,6 +21,7 @@ import VisitActions, { EvaluationBar } from './VisitActions';
 import PremisesAppointments from '../appointments/PremisesAppointments';
 import PremisesTimeline from '../history/PremisesTimeline';
 import PremisesPlan from '../visits/PremisesPlan';
+import PremisesThings from '../consulting/PremisesThings';
 import ProgrammeProgress from '../consulting/ProgrammeProgress';
 
 function Sections({ premises, isOfficer }) {
@@ -40,7 +41,8 @@ function Sections({ premises, isOfficer }) {
         <Column gap="xl" style={columnStyle}>
           <PremisesResults premises={premises} />
           {isOfficer && <LastFindings premisesId={premisesId} />}
-          <OpenCorrections premisesId={premisesId} always />
+          <OpenCorrections premisesId={premisesId} />
+          <PremisesThings premisesId={premisesId} />
         </Column>
         <Column gap="xl" style={columnStyle}>
           <DesignationSummary premises={premises} />

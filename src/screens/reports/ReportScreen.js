@@ -18,6 +18,7 @@ import describeReport from '../../utils/i18n/reports/document';
 import DesignationPrompt from '../designation/DesignationPrompt';
 import DraftNotice from '../outbox/DraftNotice';
 import RevisitOffer from '../visits/RevisitOffer';
+import ToDoButton from '../toDo/ToDoButton';
 import { ReportVoidAction, ReportVoidNotice } from '../voids/ReportVoiding';
 import WithheldRecord from '../voids/WithheldRecord';
 import OnePageResult from './OnePageResult';
@@ -90,6 +91,11 @@ export default function ReportScreen({ route, navigation }) {
                     <DesignationPrompt premisesId={report.premisesId} />
                   )}
                   <RevisitOffer report={report} />
+                  <ToDoButton
+                    isAbout={({ item, correction }, list) =>
+                      (item && list.report.id === id) || correction?.reportId === id
+                    }
+                  />
                 </>
               }
             />

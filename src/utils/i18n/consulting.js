@@ -19,14 +19,34 @@ function assessmentText({ report }, t) {
   return `${total} · ${t(`common:verdict.${report.verdict}`)}`;
 }
 
+/** What has become of a thing to do, or by when it is to be done. */
+export function thingRemark({ status, dueOn, tickedAt, lastNamedOn }, t, format) {
+  if (status === 'open' && dueOn) return t('consulting:things.openBy', { day: format.day(dueOn) });
+  const day = status === 'ticked' ? format.date(tickedAt) : format.day(lastNamedOn);
+  return t(`consulting:things.status.${status}`, { day });
+}
+
+export const thingLine = ({ text, remark }) => `- ${text} (${remark})`;
+
+export const describeThings = (things, t, format) =>
+  things.map((thing) => ({ ...thing, remark: thingRemark(thing, t, format) }));
+
+// In the record's own words. An earlier version, or a save that waits, has no `outcomes`.
+const thingsIn = ({ date, thingsToDo, outcomes = [] }) =>
+  thingsToDo.map(({ id, text, dueOn, state }) => ({
+    ...{ status: state, lastNamedOn: date, photoIds: [] },
+    ...outcomes.find((outcome) => outcome.id === id),
+    ...{ id, text, dueOn },
+  }));
+
 const labelled = (values, t) =>
   Object.entries(values)
     .filter(([, value]) => value)
     .map(([name, value]) => ({ label: t(`consulting:fields.${name}`), value }));
 
 /**
- * A record or one of its earlier versions, as short `fields` and long `passages`. A version
- * does not name the record's author, so is given `authorName`.
+ * A record or one of its earlier versions, as short `fields`, long `passages`, `things` to do and
+ * photos. A version does not name the record's author, so is given `authorName`.
  */
 export function describeSession(session, t, format, authorName) {
   const finalMark = session.final ? ` (${t('consulting:marks.final')})` : '';
@@ -39,11 +59,12 @@ export function describeSession(session, t, format, authorName) {
     date: format.day(session.date),
     assessment: session.id && session.assessmentId && assessmentText(session, t),
   };
+  const { thingsToDo, photoPairs: pairs, photoIds } = sessionContent(session);
   const passages = {
     findings: session.findings,
     recommendations: session.recommendations.trim()
       ? session.recommendations
-      : t('consulting:record.noRecommendations'),
+      : thingsToDo.length === 0 && t('consulting:record.noRecommendations'),
   };
   return {
     title: t('common:routes.ConsultingRecord'),
@@ -52,14 +73,24 @@ export function describeSession(session, t, format, authorName) {
       t('consulting:record.editedOn', { time: format.dateTime(session.updatedAt) }),
     fields: labelled(fields, t),
     passages: labelled(passages, t),
+    thingsTitle: t('consulting:things.title'),
+    things: describeThings(thingsIn({ ...session, thingsToDo }), t, format),
+    pairs,
+    photoIds: photoIds.filter((id) => !pairs.some(({ afterId }) => afterId === id)),
   };
 }
 
 /** What an amendment would replace, for a conflict's notice. */
 export function sessionFacts(session, t, format) {
-  const { fields, passages } = describeSession(sessionContent(session), t, format);
+  const { fields, passages, thingsTitle, things, pairs } = describeSession(
+    sessionContent(session),
+    t,
+    format,
+  );
   return {
     ...Object.fromEntries([...fields, ...passages].map(({ label, value }) => [label, value])),
+    [thingsTitle]: things.map(thingLine).join('\n'),
+    [t('photos:pair.title')]: String(pairs.length),
     [t('consulting:fields.photos')]: String(session.photoIds.length),
   };
 }

@@ -1,4 +1,5 @@
-import { apply, enrol } from '../../support/enrolments.js';
+import { recordSession } from '../../support/consulting.js';
+import { apply, daysAgo, enrol } from '../../support/enrolments.js';
 
 const EVERYONE = ['operator', 'officer', 'consultant'];
 
@@ -21,6 +22,15 @@ export default [
     allow: EVERYONE,
     scope: 'premises',
     prepare: async (g) => ({ url: `/api/enrolments/${(await enrol(g)).id}` }),
+  },
+  {
+    route: 'GET /api/enrolments/:id/closing-report',
+    allow: EVERYONE,
+    scope: 'premises',
+    async prepare(g) {
+      const { enrolmentId } = await recordSession(g, { date: daysAgo(g, 0), final: true });
+      return { url: `/api/enrolments/${enrolmentId}/closing-report` };
+    },
   },
   {
     route: 'POST /api/enrolments',

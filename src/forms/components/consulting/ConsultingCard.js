@@ -25,7 +25,12 @@ export default function ConsultingCard({ session, underDayHeading, onPress }) {
     const title = session.withheld ? t('common:routes.ConsultingRecord') : sessionTitle(session, t);
     return <VoidedCard record={session} details={session.officerName} {...{ title, onPress }} />;
   }
-  const passages = ['findings', 'recommendations'].filter((name) => session[name].trim());
+  const toDo = (session.thingsToDo ?? []).filter(({ state }) => state === 'open');
+  const passages = [
+    [t('fields.findings'), session.findings.trim()],
+    [t('fields.recommendations'), session.recommendations.trim()],
+    [t('things.title'), toDo.map(({ text }) => `• ${text}`).join('\n')],
+  ].filter(([, text]) => text);
   return (
     <Card tone={session.final ? 'good' : 'info'}>
       <Touchable onPress={() => onPress()} style={styles.summary}>
@@ -36,9 +41,9 @@ export default function ConsultingCard({ session, underDayHeading, onPress }) {
             {!underDayHeading && wholeDates(` · ${format.day(session.date)}`)}
           </AppText>
         </Column>
-        {passages.map((name) => (
-          <Fact key={name} label={t(`fields.${name}`)}>
-            <AppText numberOfLines={PREVIEW_LINES}>{session[name].trim()}</AppText>
+        {passages.map(([label, text]) => (
+          <Fact key={label} label={label}>
+            <AppText numberOfLines={PREVIEW_LINES}>{text}</AppText>
           </Fact>
         ))}
         <Row>

@@ -1,26 +1,29 @@
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
-import Card from '../../../components/Card';
-import Column from '../../../components/Column';
 import DocumentSheet from '../../../components/DocumentSheet';
-import useWideScreen from '../../../hooks/useWideScreen';
 import PhotoStrip from '../photos/PhotoStrip';
+import PairsPart from './PairsPart';
+import SheetPart from './SheetPart';
+import ThingList from './ThingList';
 
 /** The consulting form's read-only twin, from what `describeSession` gives. */
-export default function ConsultingSheet({ title, words, photoIds, controls }) {
+export default function ConsultingSheet({ title, words, controls, underThings }) {
   const { t } = useTranslation('consulting');
-  const Part = useWideScreen() ? Column : Card;
   return (
     <DocumentSheet title={title} fields={words.fields} controls={controls}>
       {words.passages.map(({ label, value }) => (
-        <Part key={label}>
-          <AppText variant="cardTitle" tone="action" level={3}>
-            {label}
-          </AppText>
+        <SheetPart key={label} title={label}>
           <AppText selectable>{value}</AppText>
-        </Part>
+        </SheetPart>
       ))}
-      <PhotoStrip photoIds={photoIds} label={t('common:routes.ConsultingRecord')} />
+      {words.things.length > 0 && (
+        <SheetPart title={words.thingsTitle}>
+          <ThingList things={words.things} />
+          {underThings}
+        </SheetPart>
+      )}
+      <PairsPart pairs={words.pairs} />
+      <PhotoStrip photoIds={words.photoIds} label={t('common:routes.ConsultingRecord')} />
     </DocumentSheet>
   );
 }

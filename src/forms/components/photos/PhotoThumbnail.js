@@ -10,19 +10,22 @@ import { colors, radius, spacing } from '../../../theme';
 import PhotoViewer from './PhotoViewer';
 
 const SIDE = 92;
+// Two fit in a card on the narrowest phone.
+const LARGE_SIDE = 124;
 const ICONS = { loading: 'image', onItsWay: 'clock', missing: 'slash', unavailable: 'cloud-off' };
 const SILENT_STATUSES = ['stored', 'loading'];
 
-export default function PhotoThumbnail({ id, name, onRemove }) {
+/** A press opens it at full size, or calls `onChoose` instead. */
+export default function PhotoThumbnail({ id, name, large, onChoose, onRemove }) {
   const { t } = useTranslation('photos');
   const { uri, status } = usePhoto(id, 'thumbnail');
   const [isOpen, setOpen] = useState(false);
   return (
-    <View style={styles.tile}>
+    <View style={[styles.tile, large && styles.largeTile]}>
       <Touchable
         aria-label={name}
-        disabled={!uri}
-        onPress={() => setOpen(true)}
+        disabled={!uri && !onChoose}
+        onPress={onChoose ?? (() => setOpen(true))}
         style={styles.frame}
       >
         {uri ? (
@@ -52,8 +55,9 @@ export default function PhotoThumbnail({ id, name, onRemove }) {
 
 const styles = StyleSheet.create({
   tile: { width: SIDE, gap: spacing.xs },
+  largeTile: { width: LARGE_SIDE },
   frame: {
-    height: SIDE,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
