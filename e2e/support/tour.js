@@ -52,6 +52,8 @@ const officerScreens = ({ noodles, grill }) => [
   screen('dashboard', 'OfficerDashboard', '/dashboard'),
   screen('to-chase', 'Chase', '/to-chase'),
   screen('designation-requests', 'DesignationRequests', '/designation-requests'),
+  screen('summary', 'Summary', '/summary'),
+  screen('summary-list', 'SummaryList', '/summary/list?figure=assessed'),
   screen('premises-list', 'PremisesList', '/premises'),
   screen('plan-visits', 'PlanVisits', '/visits/plan'),
   screen('consulting-list', 'ConsultingList', '/consulting'),

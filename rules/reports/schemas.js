@@ -13,9 +13,9 @@ export const REPORT_FILTERS = {
 };
 
 /** The filters that are set and make sense, which a half-typed date does not. */
-export const usableFilters = (given) =>
+export const usableFilters = (given, schemas = REPORT_FILTERS) =>
   Object.fromEntries(
-    Object.entries(REPORT_FILTERS)
+    Object.entries(schemas)
       .filter(([name, schema]) => given[name] && schema.safeParse(given[name]).success)
       .map(([name]) => [name, given[name]]),
   );

@@ -24,6 +24,7 @@ const NAMESPACES = {
   toDo: { en: require('./en/toDo.json'), ko: require('./ko/toDo.json') },
   visits: { en: require('./en/visits.json'), ko: require('./ko/visits.json') },
   signatures: { en: require('./en/signatures.json'), ko: require('./ko/signatures.json') },
+  summary: { en: require('./en/summary.json'), ko: require('./ko/summary.json') },
   voids: { en: require('./en/voids.json'), ko: require('./ko/voids.json') },
 };
 

@@ -26,6 +26,8 @@ const OFFICIAL_ROUTES = {
   DesignationRequests: route('designation-requests', () =>
     require('../screens/designation/DesignationRequestsScreen'),
   ),
+  Summary: route('summary', () => require('../screens/summary/SummaryScreen')),
+  SummaryList: route('summary/list', () => require('../screens/summary/SummaryListScreen')),
   Enrol: route('enrol', () => require('../screens/enrolments/EnrolScreen')),
   EnrolmentFigures: route('enrolment-figures', () =>
     require('../screens/enrolments/EnrolmentFiguresScreen'),

@@ -11,12 +11,10 @@ import Row from '../../components/Row';
 import Section from '../../components/Section';
 import Touchable from '../../components/Touchable';
 import { layout, spacing } from '../../theme';
+import { averageText } from '../../utils/i18n/summary/words';
 
 const VIEW_TONES = { due: 'attention', ineligible: 'fail', toVerify: 'info' };
 const STATUS_TONES = { notStarted: 'action', inProgress: 'info', completed: 'good' };
-
-// `toFixed` alone rounds the binary fraction, by which 94.05 is a little under its half.
-const toTenths = (value) => (Math.round(value * 10) / 10).toFixed(1);
 
 export function KeyFigures({ figures }) {
   const { t } = useTranslation('dashboard');
@@ -34,7 +32,7 @@ export function KeyFigures({ figures }) {
         />
       ))}
       <FigureTile
-        figure={averageTotal === null ? '–' : toTenths(averageTotal)}
+        figure={averageText(averageTotal)}
         label={t('average.title', { days: averageDays })}
         detail={reportCount ? t('average.reports', { count: reportCount }) : t('average.none')}
         tone="action"

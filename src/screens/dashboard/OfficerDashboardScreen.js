@@ -20,6 +20,7 @@ import Today from './Today';
 import ServerNotices from '../admin/ServerNotices';
 import OpenDrafts from '../outbox/OpenDrafts';
 import OutboxBanner from '../outbox/OutboxBanner';
+import SummaryButton from '../summary/SummaryButton';
 
 const PLACES = {
   PremisesList: 'map-pin',
@@ -87,7 +88,7 @@ export default function OfficerDashboardScreen({ navigation }) {
         empty={<NoPremises {...{ user, navigation }} />}
       >
         {(figures) => (
-          <Section title={t('area')}>
+          <Section title={t('area')} action={<SummaryButton />}>
             <KeyFigures figures={figures} />
             <Halves>
               <IneligiblePremises figures={figures} />
