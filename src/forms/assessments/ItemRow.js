@@ -122,9 +122,10 @@ export default function ItemRow({ item, page, earlier, wasVerified, isAimedAt, o
               )}
             </Row>
           )}
-          {area === 'common' ? (
+          {area === 'common' && Boolean(item.improvementText) && (
             <AppText variant="secondary">{`${t('item.guidance')} ${item.improvementText}`}</AppText>
-          ) : (
+          )}
+          {area !== 'common' && (
             <Details
               {...{ item, isFinding, wrong, focus }}
               onChange={state.edit}
