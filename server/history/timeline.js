@@ -1,7 +1,7 @@
 import { dayInZone } from '../../rules/calendar.js';
 import { inScope } from '../access.js';
 import { sessionFor } from '../consulting/present.js';
-import { sessionPage } from '../consulting/sessions.js';
+import { matchingSessions, sessionPage } from '../consulting/sessions.js';
 import { encodeCursor, fetchPage } from '../http/paging.js';
 import { SUMMARY_COLUMNS, summaryFor } from '../reports/summary.js';
 import { reportsWithReads } from './unread.js';
@@ -41,7 +41,7 @@ export async function timelinePage(db, user, { premisesId, cursor, limit }) {
         limit,
       },
     ),
-    sessionPage(db, user, { premisesId, voided: true, cursor, limit }),
+    sessionPage(matchingSessions(db, user, { premisesId, voided: true }), { cursor, limit }),
   ]);
   const merged = [
     ...reports.items.map((row) => reportEntry(row, user)),
