@@ -125,7 +125,7 @@ test('a finding is fixed and verified, and the next follow-up shows it resolved 
     await button(page, 'Confirm as verified').click();
     await expect(card(page, item)).toBeHidden();
   }
-  await expect(main(owner).getByText('Nothing to correct')).toBeVisible();
+  await expect(main(owner).getByText('Nothing is waiting for you')).toBeVisible();
   await page.goto(firstReport);
   await expect(main(page).getByText('Corrections verified')).toBeVisible();
   await expect(main(page).getByText('Ineligible', { exact: true }).first()).toBeVisible();

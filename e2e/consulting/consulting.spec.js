@@ -54,13 +54,11 @@ for (const path of ['/history', '/home']) {
   }) => {
     server.fault('offline', { path: '^/api/live' });
     await page.clock.install();
-    const firstLoad = page.waitForResponse(
-      path === '/home' ? /consulting-sessions/ : /api.*history/,
-    );
+    const firstLoad = page.waitForResponse(path === '/home' ? /\/news$/ : /api.*history/);
     await signIn(page, g.operator, path);
     await firstLoad;
     await recordSession(g, { findings: FINDINGS });
-    const card = page.getByRole('button', { name: FINDINGS });
+    const card = page.getByRole('button', { name: path === '/home' ? 'Read it' : FINDINGS });
     await expect(card).toBeHidden();
     await page.clock.runFor(15_000);
     await expect(card).toBeVisible();

@@ -10,11 +10,13 @@ import AssessButton from './AssessButton';
 export default function OutlookBar({ list }) {
   const { t } = useTranslation('toDo');
   const { report, outlook } = list;
-  const isBetter = outlook.total > report.total || outlook.verdict !== report.verdict;
+  const gains = outlook.total > report.total;
+  const isBetter = gains || outlook.verdict !== report.verdict;
+  const ifBetter = gains ? 'outlook.wouldBe' : 'outlook.sameTotal';
   const totals = { now: report.total, then: outlook.total };
   const status = (
     <Row role="status" aria-live="polite">
-      <AppText bold>{isBetter ? t('outlook.wouldBe', totals) : t('outlook.now', totals)}</AppText>
+      <AppText bold>{t(isBetter ? ifBetter : 'outlook.now', totals)}</AppText>
       {isBetter ? (
         <AppText variant="secondary">{t(`outlook.${outlook.verdict}`)}</AppText>
       ) : (
