@@ -17,10 +17,9 @@ function formatterFor(timeZone) {
 
 /** What the calendar and the clock on the wall show in that zone at that instant. */
 export function wallClock(instant, timeZone) {
-  const parts = formatterFor(timeZone).formatToParts(new Date(instant));
-  const { year, month, day, hour, minute } = Object.fromEntries(
-    parts.map(({ type, value }) => [type, value]),
-  );
+  // `formatToParts` takes several times as long, which a long export feels.
+  const shown = formatterFor(timeZone).format(new Date(instant));
+  const [month, day, year, hour, minute] = shown.match(/\d+/g);
   return { day: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 

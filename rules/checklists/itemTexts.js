@@ -29,6 +29,9 @@ export function itemInLanguage(item, language) {
   return { ...item, ...Object.fromEntries(translated.filter(([, text]) => text)) };
 }
 
+export const titleInLanguage = (item, language) =>
+  item.translations?.[language]?.title || item.title;
+
 /** An item's usual findings are one text, with a finding on each line. */
 export const usualFindingsOf = ({ usualFindings }) => [
   ...new Set(

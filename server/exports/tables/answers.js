@@ -1,7 +1,7 @@
 // A row for each item of each report, in two parts: the report's cells, and the item's with its
 // answer. A year has over a million rows but few different parts, so rows share them.
 import { answersByCode, fallsShort } from '../../../rules/assessments/answers.js';
-import { itemInLanguage } from '../../../rules/checklists/itemTexts.js';
+import { titleInLanguage } from '../../../rules/checklists/itemTexts.js';
 import { loadTemplate } from '../../checklists/templates.js';
 import { matchingReports, reportPage } from '../../reports/list.js';
 import { listQuery } from '../../reports/routes.js';
@@ -26,7 +26,7 @@ const REPORT_COLUMNS = [
 export const ITEM_COLUMNS = [
   word('area', 'area', ({ item }) => item.area),
   text('itemCode', ({ item }) => item.code),
-  longText('itemTitle', ({ item }, { language }) => itemInLanguage(item, language).title),
+  longText('itemTitle', ({ item }, { language }) => titleInLanguage(item, language)),
   word('result', 'result', resultOf),
   number('score', scoreOf),
   number('maxScore', ({ item }) => (item.area === 'basic' ? null : item.maxScore)),
