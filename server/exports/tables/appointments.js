@@ -1,6 +1,6 @@
 import { listAppointments, matchingAppointments } from '../../appointments/read.js';
 import { listQuery } from '../../appointments/routes.js';
-import { flag, longText, rowEach, time, word } from '../columns.js';
+import { flag, longText, rowEach, text, time, word } from '../columns.js';
 import { countOf, filtersOf, PREMISES_COLUMNS, withPremises } from '../records.js';
 
 export default {
@@ -13,6 +13,7 @@ export default {
     ...PREMISES_COLUMNS,
     word('programme', 'programme'),
     word('appointmentStatus', 'status'),
+    text('officerName'),
     flag('recorded'),
     longText('officerNote', ({ note }) => note),
     longText('operatorNote'),

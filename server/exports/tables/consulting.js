@@ -24,6 +24,13 @@ function chosenSessions(db, user, filters) {
   return sessions.where('enrolmentId', 'in', enrolments);
 }
 
+// As the visit left them, one to a line. A withheld record has none.
+const thingsLeft = ({ thingsToDo = [] }) =>
+  thingsToDo
+    .filter(({ state }) => state === 'open')
+    .map((thing) => (thing.dueOn ? `${thing.text} (${thing.dueOn})` : thing.text))
+    .join('\n');
+
 export default {
   filters: filtersOf(sessionsQuery).extend(enrolmentFilters.shape),
   pageSize: 200,
@@ -44,6 +51,7 @@ export default {
     text('officerName'),
     longText('findings'),
     longText('recommendations'),
+    longText('thingsToDo', thingsLeft),
     time('recordedAt'),
     ...VOID_COLUMNS,
   ]),

@@ -114,7 +114,13 @@ onEachEngine('exports', (server) => {
   test('the filters of enrolments and of premises choose their records and corrections', async () => {
     const g = await server.government();
     const { premises } = await g.addPremises({ name: 'Quay Inn' });
-    await recordSession(g, { programme: 'organising' });
+    const thingsToDo = [
+      { id: randomUUID(), text: 'Label the shelves', dueOn: '2026-03-09' },
+      { id: randomUUID(), text: 'Buy bins' },
+    ];
+    await recordSession(g, { programme: 'organising', thingsToDo });
+    const [record] = await exportedRows(g.officer, 'consulting.csv');
+    assert.equal(record['Things to do'], 'Label the shelves (2026-03-09)\nBuy bins');
     await recordSession(g, { premises, final: true });
     const basic = { B01: 'correction' };
     await makeReport(g, { basic });
