@@ -1,7 +1,7 @@
 // What a file would do to a government's premises. The preview shows this plan; the import stores it.
 import { PROFILE_FIELDS, profileChanges, saysTheSame, termToRecord } from './changes.js';
 import { createMatcher, hasOtherNumber, onlyOne } from './matching.js';
-import { agreeRepeats } from './repeats.js';
+import { agreeRepeats, refuseContested } from './repeats.js';
 
 const BLANK = {
   ...Object.fromEntries(PROFILE_FIELDS.map((field) => [field, null])),
@@ -159,7 +159,9 @@ export function planImport(rows, stored, { designated = false, create = true, to
       problems.push(...(field ? [{ row, field, code }] : own)),
   };
   const isRevoked = (row) => designated && !row.term;
-  const openRows = agreeRepeats(rows.filter((row) => !row.closed && !isRevoked(row)));
+  const openRows = agreeRepeats(
+    refuseContested(rows.filter((row) => !row.closed && !isRevoked(row))),
+  );
   const closedRows = rows.filter((row) => row.closed);
 
   // A list of designations is older than the register, so it closes nothing.

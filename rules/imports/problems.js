@@ -43,6 +43,10 @@ const TEXTS = {
     'Another open premises, or another row, has this registration number.',
     '영업 중인 다른 업소나 다른 행에 같은 사업자등록번호가 있습니다.',
   ],
+  twoNumbers: [
+    'Another row gives this licence a different registration number. Keep the right one.',
+    '다른 행에 같은 관리번호가 다른 사업자등록번호로 적혀 있습니다. 맞는 행만 남겨 주세요.',
+  ],
   anotherOwner: [
     'This premises has another registration number. If it has a new owner, record a handover on its page.',
     '이 업소에는 다른 사업자등록번호가 등록되어 있습니다. 영업자가 바뀌었다면 업소 화면에서 양도·양수를 등록해 주세요.',

@@ -13,6 +13,24 @@ function keysOf(rows) {
   return new Map(rows.map((row) => [row, keyOf(row.values)]).filter(([, key]) => key));
 }
 
+/** The rows, with a problem for each that gives a number to a licence that is given several. */
+export function refuseContested(rows) {
+  const isNumbered = ({ values, problems }) =>
+    problems.length === 0 && values.licenceNo && values.bizRegNo;
+  const numbers = new Map();
+  const contested = new Set();
+  for (const { values } of rows.filter(isNumbered)) {
+    const licence = licenceKey(values.licenceNo);
+    if ((numbers.get(licence) ?? values.bizRegNo) !== values.bizRegNo) contested.add(licence);
+    numbers.set(licence, values.bizRegNo);
+  }
+  return rows.map((row) =>
+    isNumbered(row) && contested.has(licenceKey(row.values.licenceNo))
+      ? { ...row, problems: [{ row: row.row, field: 'bizRegNo', code: 'twoNumbers' }] }
+      : row,
+  );
+}
+
 const startOf = (row) => row.term?.designatedFrom ?? '';
 
 /**
