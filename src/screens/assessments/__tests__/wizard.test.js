@@ -115,7 +115,8 @@ test.each([47, 300])('of %i items, an answer redraws its own and the totals', as
   const tile = (await card(items[9].code)).getByRole('radio', { name: /Compliant/ });
   await screen.findByText('Saved on this device and the server');
 
-  expect(mockDrawn).toContain(items[9].title);
+  const headings = items.map(({ code, title }) => `${code} ${title}`);
+  expect(mockDrawn).toContain(headings[9]);
   mockDrawn.length = 0;
   fireEvent.press(tile);
   expect(tile).toBeChecked();
@@ -123,7 +124,7 @@ test.each([47, 300])('of %i items, an answer redraws its own and the totals', as
 
   const drawn = mockDrawn.filter((text) => typeof text === 'string');
   expect(drawn.filter((text) => text === 'Compliant').length).toBeLessThanOrEqual(1);
-  expect(items.filter(({ title }) => drawn.includes(title))).toEqual([]);
+  expect(headings.filter((heading) => drawn.includes(heading))).toEqual([]);
   // Neither the title nor Home, which stays mounted underneath.
   expect(drawn.filter((text) => /Self-assessment|Continue|New assessment/.test(text))).toEqual([]);
   expect(drawn.length).toBeLessThan(15);
