@@ -1,35 +1,23 @@
-import { readFile } from 'node:fs/promises';
 import { DEFAULT_TIME_ZONE } from '../../rules/calendar.js';
 import { LANGUAGES } from '../../rules/vocabulary.js';
 import { newTemporaryPassword } from '../../server/accounts/passwords.js';
 import { createGovernment } from '../../server/governments/create.js';
+import { callerOf } from './callerOf.js';
 import { EVENTS } from './events.js';
+import { newRecordIds } from './newRecordIds.js';
 import { STORY } from './story.js';
-
-/** Calls the API in this process, and throws on any refusal. */
-function callerOf(app, accessToken) {
-  const call = (method, headers) => async (url, body) => {
-    const signedIn = accessToken && { authorization: `Bearer ${accessToken}` };
-    const reply = await app.inject({ method, url, body, headers: { ...signedIn, ...headers } });
-    if (reply.statusCode >= 400) throw new Error(`${method} ${url}: ${reply.body}`);
-    return reply.json();
-  };
-  return {
-    get: call('GET'),
-    post: call('POST'),
-    put: call('PUT'),
-    patch: call('PATCH'),
-    upload: call('PUT', { 'content-type': 'image/jpeg' }),
-  };
-}
+import { textsIn } from './textsIn.js';
 
 async function firstSignIn(app, { user: { loginId }, temporaryPassword }, newPassword) {
   const first = await callerOf(app).post('/auth/login', { loginId, password: temporaryPassword });
-  const { accessToken, user } = await callerOf(app, first.accessToken).post('/auth/password', {
-    currentPassword: temporaryPassword,
-    newPassword,
-  });
-  return { ...callerOf(app, accessToken), user };
+  const { accessToken, user } = await callerOf(app, () => first.accessToken).post(
+    '/auth/password',
+    {
+      currentPassword: temporaryPassword,
+      newPassword,
+    },
+  );
+  return { ...callerOf(app, () => accessToken), user };
 }
 
 // As the command line does: no route makes a government.
@@ -42,7 +30,7 @@ async function addGovernment(app, texts) {
 }
 
 async function seedGovernment(app, language, password) {
-  const texts = JSON.parse(await readFile(new URL(`${language}.json`, import.meta.url)));
+  const texts = await textsIn(language);
   const { government, template, ...leadAccount } = await addGovernment(app, texts);
   const lead = await firstSignIn(app, leadAccount, password);
   const issue = async (list, body) => {
@@ -67,13 +55,7 @@ async function seedGovernment(app, language, password) {
       address: texts.street.replace('{{number}}', 10 + index * 7),
     });
     const { premisesId, loginId } = operator.user;
-    const made = {
-      reportIds: [],
-      draftIds: [],
-      sessionIds: [],
-      appointmentIds: [],
-      enrolmentIds: [],
-    };
+    const made = newRecordIds();
     const { timeZone } = government;
     const scene = {
       premisesId,

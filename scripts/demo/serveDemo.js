@@ -1,6 +1,7 @@
 import { buildApp } from '../../server/app.js';
 import { openDatabase } from '../../server/db/open.js';
 import { readSettings } from '../../server/settings.js';
+import { seedBackdrop } from './backdrop/seedBackdrop.js';
 import { seedDemo } from './seedDemo.js';
 
 function describe({ name, lead, officer, consultant, premises: { noodles, grill, cafe } }) {
@@ -16,10 +17,12 @@ function describe({ name, lead, officer, consultant, premises: { noodles, grill,
 }
 
 /** Serves the sample data from memory, on loopback. Of the settings it takes only PORT. */
-export async function serveDemo() {
+export async function serveDemo({ premisesCount } = {}) {
   const { port } = readSettings({ PORT: process.env.PORT });
   const app = await buildApp({ db: await openDatabase({ file: ':memory:' }) });
+  console.log('Living through a year in two sample districts…');
   const { password, governments } = await seedDemo(app);
+  await seedBackdrop(app, governments, premisesCount);
   const url = await app.listen({ host: '127.0.0.1', port });
   const paragraphs = [
     ...Object.values(governments).map(describe),

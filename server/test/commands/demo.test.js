@@ -8,6 +8,7 @@ import {
   DESIGNATIONS,
   REPORT_VERDICTS,
 } from '../../../rules/vocabulary.js';
+import { seedBackdrop } from '../../../scripts/demo/backdrop/seedBackdrop.js';
 import { seedDemo } from '../../../scripts/demo/seedDemo.js';
 import { onEachEngine } from '../support/engines.js';
 
@@ -63,11 +64,24 @@ onEachEngine('the demo', (server) => {
     const photo = await read(`/api/photos/${newest.photoIds[0]}`);
     assert.equal(photo.headers['content-type'], 'image/jpeg');
   });
+
+  test('its backdrop leaves a year of reports, closed premises and a voided report', async () => {
+    const { en } = demo.governments;
+    await seedBackdrop(server.app, { en }, 150);
+    const read = await readerFor(en.officer);
+    const list = async (url) => (await read(url)).body.items;
+
+    assert.equal((await list('/api/neighbourhoods')).length, 12);
+    assert.notEqual((await list('/api/premises?closed=true')).length, 0);
+    const reports = await list('/api/reports?voided=true&limit=500');
+    assert.equal(reports.filter((report) => report.voided).length, 1);
+    assert.ok(new Set(reports.map(({ createdAt }) => createdAt.slice(0, 7))).size >= 10);
+  });
 });
 
 test('the demo prints sign-ins that work, on loopback and on its own data whatever is set', async (t) => {
   const entry = new URL('../../../scripts/demo/serveDemo.js', import.meta.url);
-  const script = `import(${JSON.stringify(entry)}).then((demo) => demo.serveDemo())`;
+  const script = `import(${JSON.stringify(entry)}).then((demo) => demo.serveDemo({ premisesCount: 60 }))`;
   const env = { ...process.env, PORT: '0', HOST: '127.0.0.2', DATABASE_URL: 'not a database' };
   const child = spawn(process.execPath, ['-e', script], {
     env,
