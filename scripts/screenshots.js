@@ -13,6 +13,7 @@ import { buttonOf, TOURS, visit } from '../e2e/support/tour.js';
 import { DEFAULT_TIME_ZONE } from '../rules/calendar.js';
 import { LANGUAGES } from '../rules/vocabulary.js';
 import { startStandIn } from '../server/test/support/standIn.js';
+import { seedBackdrop } from './demo/backdrop/seedBackdrop.js';
 import { seedDemo } from './demo/seedDemo.js';
 
 const MANUAL_FOLDER = fileURLToPath(new URL('../docs/screenshots', import.meta.url));
@@ -33,9 +34,11 @@ const DIALOGS = {
   'lead-accounts': ['admin:accounts.disable'],
 };
 
+const [chosenFolder] = process.argv.slice(2);
 await buildWebApp();
-const server = await startStandIn();
+const server = await startStandIn({ timed: true });
 const { password, governments } = await seedDemo(server.app);
+await seedBackdrop(server.app, chosenFolder ? governments : { en: governments.en });
 const browser = await chromium.launch({ executablePath: findChromium() });
 
 async function openAs(role, language, viewport) {
@@ -50,10 +53,10 @@ async function openAs(role, language, viewport) {
   return { page, screens };
 }
 
-async function picture(role, name, language, viewport) {
+async function picture(role, name, language, viewport, query = '') {
   const { page, screens } = await openAs(role, language, viewport);
   const screen = screens.find((each) => each.name === name);
-  await visit(page, screen, language);
+  await visit(page, { ...screen, path: screen.path + query }, language);
   const image = await page.screenshot();
   await page.close();
   return image;
@@ -72,13 +75,15 @@ async function writeManualPictures(folder) {
   const phones = [
     await picture('operator', 'home', 'en', PHONE),
     await picture('operator', 'wizard-general', 'en', PHONE),
-    await picture('operator', 'report', 'en', PHONE),
+    await picture('operator', 'to-do', 'en', PHONE),
     await picture('operator', 'report', 'ko', PHONE),
   ];
   await save('overview', sideBySide(phones));
-  for (const name of ['premises', 'evaluation']) {
+  for (const name of ['dashboard', 'evaluation', 'summary']) {
     await save(name, sharp(await picture('officer', name, 'en', DESKTOP)));
   }
+  const due = await picture('officer', 'premises-list', 'en', DESKTOP, '?view=due');
+  await save('premises', sharp(due));
 }
 
 // A page scrolls inside the window, so the window is made as tall as what it hides.
@@ -140,7 +145,6 @@ async function writeEveryScreen(folder) {
   }
 }
 
-const [chosenFolder] = process.argv.slice(2);
 const folder = chosenFolder ?? MANUAL_FOLDER;
 try {
   await mkdir(folder, { recursive: true });

@@ -7,6 +7,8 @@ export const FIRST_DAY = -365;
 export const TERM_DAYS = 730;
 const DAYS_TO_CORRECT = 14;
 const DAYS_PLANNED_AHEAD = 7;
+// Nobody looks at older plans, and making them would slow the start.
+const FIRST_PLANNED_DAY = -45;
 const DAYS_BETWEEN_VISITS = 20;
 const PROGRAMMES = ['designation', 'designation', 'cleaning', 'organising', 'foodPoisoning'];
 const VISIT_TIMES = ['09:30', '10:30', '14:30', '15:30', '16:30'];
@@ -33,7 +35,9 @@ function followUp(on, findings, { chance }) {
   const dated = codes.slice(0, chance.between(0, 1) + Object.keys(findings.basic).length);
   const due = Object.fromEntries(dated.map((code) => [code, DAYS_TO_CORRECT]));
   const steps = [
-    step(on - DAYS_PLANNED_AHEAD, 'plan', { day: DAYS_PLANNED_AHEAD }),
+    ...(on > FIRST_PLANNED_DAY
+      ? [step(on - DAYS_PLANNED_AHEAD, 'plan', { day: DAYS_PLANNED_AHEAD })]
+      : []),
     report(on, 'followUp', { ...findings, due }),
     ...(chance.happens(0.98) ? [step(on + chance.between(1, 3), 'read')] : []),
   ];
