@@ -30,20 +30,35 @@ async function columnsOf(db) {
     .sort();
 }
 
-testOnEachEngine('a database of the first format opens whole', async (t, engine) => {
+/** Opens a fixture in place on SQLite, and restores it as a backup into PostgreSQL. */
+async function openFormat(t, engine, format) {
   const site = await createSite(t, engine);
   if (engine === 'SQLite') {
     mkdirSync(site.dataDir);
-    writeFileSync(site.file, fixture('format-1.db'));
+    writeFileSync(site.file, fixture(`${format}.db`));
   } else {
-    writeFileSync(join(site.folder, 'old.db'), fixture('format-1.db'));
+    writeFileSync(join(site.folder, 'old.db'), fixture(`${format}.db`));
     assert.equal((await site.run(['restore', 'old.db'])).stderr, '');
   }
-  const { db, anonymous } = await site.open();
+  const server = await site.open();
   const fresh = await openServer();
   t.after(fresh.close);
   const advice = 'A migration was edited. Add a new one instead.';
-  assert.deepEqual(await columnsOf(db), await columnsOf(fresh.db), advice);
+  assert.deepEqual(await columnsOf(server.db), await columnsOf(fresh.db), advice);
+  return server;
+}
+
+async function expectSameAnswers(t, anonymous, { madeAt, answers }) {
+  t.mock.timers.enable({ apis: ['Date'], now: madeAt });
+  for (const { loginId, password, url, body } of answers) {
+    const { accessToken } = (await anonymous.post('/auth/login', { loginId, password })).body;
+    const reply = await anonymous.get(url, undefined, { authorization: `Bearer ${accessToken}` });
+    assert.deepEqual(cutDownTo(body, JSON.parse(JSON.stringify(reply.body))), body, url);
+  }
+}
+
+testOnEachEngine('a database of format 1 opens whole', async (t, engine) => {
+  const { db, anonymous } = await openFormat(t, engine, 'format-1');
 
   const failed = await db
     .selectFrom('premises')
@@ -68,11 +83,10 @@ testOnEachEngine('a database of the first format opens whole', async (t, engine)
     assert.equal(report.marksLost, marksLost(items, JSON.parse(report.answers)));
   }
 
-  const { madeAt, answers } = JSON.parse(fixture('format-1.json'), withUnmetSaid);
-  t.mock.timers.enable({ apis: ['Date'], now: madeAt });
-  for (const { loginId, password, url, body } of answers) {
-    const { accessToken } = (await anonymous.post('/auth/login', { loginId, password })).body;
-    const reply = await anonymous.get(url, undefined, { authorization: `Bearer ${accessToken}` });
-    assert.deepEqual(cutDownTo(body, JSON.parse(JSON.stringify(reply.body))), body, url);
-  }
+  await expectSameAnswers(t, anonymous, JSON.parse(fixture('format-1.json'), withUnmetSaid));
+});
+
+testOnEachEngine('a database of format 2 opens whole', async (t, engine) => {
+  const { anonymous } = await openFormat(t, engine, 'format-2');
+  await expectSameAnswers(t, anonymous, JSON.parse(fixture('format-2.json')));
 });
