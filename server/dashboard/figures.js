@@ -1,6 +1,6 @@
 import { addDays, dayInZone, startOfDay } from '../../rules/calendar.js';
 import { inScope } from '../access.js';
-import { atOpenPremises } from '../premises/open.js';
+import { atClosedPremises } from '../premises/open.js';
 import { presentPremisesList } from '../premises/present.js';
 import { countPremises, premisesPage } from '../premises/search.js';
 import { notVoided } from '../voids/visibility.js';
@@ -31,15 +31,20 @@ const countAll = (db, user) =>
 async function recentAverage(db, user) {
   const { timeZone } = user.government;
   const averageFrom = addDays(dayInZone(Date.now(), timeZone), 1 - AVERAGE_DAYS);
-  const { average, count } = await db
+  const recent = db
     .selectFrom('reports')
-    .select(({ fn }) => [fn.avg('total').as('average'), fn.countAll().as('count')])
+    .select(({ fn }) => [fn.sum('total').as('sum'), fn.countAll().as('count')])
     .where(inScope(user, 'reports'))
     .where(notVoided('reports'))
-    .where(atOpenPremises(user, 'reports'))
-    .where('submittedAt', '>=', startOfDay(averageFrom, timeZone))
+    .where('submittedAt', '>=', startOfDay(averageFrom, timeZone));
+  // Few have closed, so taking theirs off is much quicker than asking it of every report.
+  const { sum, count, closedSum, closedCount } = await db
+    .selectFrom([recent.as('every'), recent.where(atClosedPremises(user, 'reports')).as('closed')])
+    .select(['every.sum', 'every.count', 'closed.sum as closedSum', 'closed.count as closedCount'])
     .executeTakeFirstOrThrow();
-  return { averageTotal: average, reportCount: count, averageDays: AVERAGE_DAYS, averageFrom };
+  const reportCount = count - closedCount;
+  const averageTotal = reportCount > 0 ? (sum - (closedSum ?? 0)) / reportCount : null;
+  return { averageTotal, reportCount, averageDays: AVERAGE_DAYS, averageFrom };
 }
 
 /** `ineligible` holds the worst of the `ineligibleCount` premises; the premises list has them all. */

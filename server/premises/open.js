@@ -6,17 +6,19 @@ export const isOpen = (eb) => eb('premises.closedOn', 'is', null);
 
 export const isClosed = (eb) => eb('premises.closedOn', 'is not', null);
 
+const closedIds = (eb, user) =>
+  eb
+    .selectFrom('premises')
+    .select('premises.id')
+    .where('premises.localGovId', '=', user.localGovId)
+    .where(isClosed);
+
 /** A filter for any table with `premisesId`: `.where(atOpenPremises(user, 'reports'))`. */
 export const atOpenPremises = (user, table) => (eb) =>
-  eb(
-    `${table}.premisesId`,
-    'not in',
-    eb
-      .selectFrom('premises')
-      .select('premises.id')
-      .where('premises.localGovId', '=', user.localGovId)
-      .where(isClosed),
-  );
+  eb(`${table}.premisesId`, 'not in', closedIds(eb, user));
+
+export const atClosedPremises = (user, table) => (eb) =>
+  eb(`${table}.premisesId`, 'in', closedIds(eb, user));
 
 /** For acts that look ahead. Work that may have waited on a device is still accepted. */
 export function refuseClosed(premises) {

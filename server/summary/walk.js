@@ -4,8 +4,8 @@ import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { addDays, startOfDay } from '../../rules/calendar.js';
 import { inScope } from '../access.js';
-import { byPremises } from '../consulting/progress.js';
 import { orderedAfter } from '../db/keyset.js';
+import { manyRows } from '../db/manyRows.js';
 import { isOpen } from '../premises/open.js';
 import { notVoided } from '../voids/visibility.js';
 
@@ -54,30 +54,31 @@ export async function* walkDistrict(db, user, filters, { startKeys, correctionCo
   const premises = premisesSelect(db, user, filters, startKeys).limit(PREMISES_AT_ONCE);
   const reports = db
     .selectFrom('reports')
-    .select(REPORT_COLUMNS)
     .where(notVoided('reports'))
     .where(during(filters, user.government, 'submittedAt'));
   const corrections = db
     .selectFrom('corrections')
-    .select([...CORRECTION_COLUMNS, ...correctionColumns])
     .where(during(filters, user.government, 'openedAt'))
     .$if(Boolean(filters.type), (select) => select.where('reportType', '=', filters.type));
 
-  for (let keys; ;) {
-    const rows = await orderedAfter(premises, ORDER, keys).execute();
-    if (rows.length === 0) return;
-    const ids = rows.map(({ id }) => id);
-    const [reportsAt, correctionsAt] = await Promise.all(
-      [reports, corrections].map(async (select) =>
-        byPremises(ids, await select.where('premisesId', 'in', ids).execute()),
-      ),
+  const kinds = Object.entries({
+    reports: [reports, REPORT_COLUMNS],
+    corrections: [corrections, [...CORRECTION_COLUMNS, ...correctionColumns]],
+  });
+  const premisesAfter = (last) =>
+    orderedAfter(premises, ORDER, last && [last.searchKey, last.id]).execute();
+
+  for (let rows = await premisesAfter(); rows.length > 0;) {
+    const records = new Map(
+      rows.map((row) => [row.id, { premises: row, reports: [], corrections: [] }]),
     );
-    yield rows.map((row) => ({
-      premises: row,
-      reports: reportsAt.get(row.id),
-      corrections: correctionsAt.get(row.id),
-    }));
-    keys = [rows.at(-1).searchKey, rows.at(-1).id];
+    const fill = async ([kind, [select, columns]]) => {
+      const own = select.where('premisesId', 'in', [...records.keys()]);
+      for (const row of await manyRows(db, own, columns))
+        records.get(row.premisesId)[kind].push(row);
+    };
+    [rows] = await Promise.all([premisesAfter(rows.at(-1)), ...kinds.map(fill)]);
+    yield [...records.values()];
     await setImmediate();
   }
 }

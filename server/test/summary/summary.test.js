@@ -104,7 +104,11 @@ onEachEngine('the area summary', (server) => {
     const { reportCount, district } = await summaryOf(g);
     assert.equal(reportCount, reports.length);
     assert.deepEqual(await sortedIds(urlOf('/list', { figure: 'reports', limit: 101 })), reports);
-    assert.equal(district.premises, (await g.officer.get('/api/dashboard')).body.premisesCount);
+    const { body: dashboard } = await g.officer.get('/api/dashboard');
+    assert.equal(district.premises, dashboard.premisesCount);
+    const { months } = await summaryOf(g, { from: dashboard.averageFrom });
+    const sum = months.reduce((all, month) => all + month.averageTotal * month.reports, 0);
+    assert.ok(Math.abs(sum - dashboard.averageTotal * dashboard.reportCount) < 1e-6);
     assert.equal((await rebuildStandings(server.db)).changed, 0);
   });
 
