@@ -54,9 +54,11 @@ export async function listBehind(db, user, { figure, key, cursor, limit, ...filt
   const page = [];
   let total = 0;
   for await (const cases of readCases(db, user, filters, setting, options)) {
-    const entries = cases.flatMap(entriesOf);
-    page.push(...entries.slice(0, limit - page.length));
-    total += entries.length;
+    for (const one of cases) {
+      const entries = page.length < limit ? entriesOf(one) : MEMBERS[figure](one, setting, key);
+      page.push(...entries.slice(0, limit - page.length));
+      total += entries.length;
+    }
     if (cursor && total > limit) break;
   }
   const last = page.at(-1);
