@@ -3,8 +3,13 @@ import { updateEach } from '../updateEach.js';
 
 const REPORTS_AT_ONCE = 500;
 
-// Each gains the columns with which the summary reads it alone.
+// Each gains the columns with which the dashboard's average, or the summary, reads it alone.
 const INDEXES = {
+  reportsByTime: [
+    'reports',
+    ['localGovId', 'submittedAt', 'id', 'total', 'voidedAt'],
+    ['premisesId'],
+  ],
   reportsByPremises: [
     'reports',
     [
@@ -57,14 +62,6 @@ export async function up(db, type) {
     await db.schema.dropIndex(name).execute();
     await db.schema.createIndex(name).on(table).columns(columns.flat()).execute();
   }
-  // SQLite passes over a partial index that lacks the column of its condition.
-  await db.schema.dropIndex('premisesClosed').execute();
-  await db.schema
-    .createIndex('premisesClosed')
-    .on('premises')
-    .columns(['localGovId', 'id', 'closedOn'])
-    .where('closedOn', 'is not', null)
-    .execute();
   await db.schema
     .createIndex('premisesByCategory')
     .on('premises')
