@@ -6,17 +6,25 @@ import { useUser } from '../../stores/session';
 import { appointmentFacts } from '../../utils/i18n/appointments';
 import useRecordForm from '../useRecordForm';
 
-const BLANK = { officerId: '', note: '', day: '', time: '' };
+const BLANK = { note: '', day: '', time: '' };
 
-/** Changes `appointment`, or proposes a visit, at `premises` and for `programme` if given. */
-export default function useAppointmentForm({ appointment, premises, programme: offered = null }) {
+/** Changes `appointment`, or proposes a visit, at `premises` and with the `{programme, officerId}` `offered`. */
+export default function useAppointmentForm({ appointment, premises, offered }) {
   const { t } = useTranslation('appointments');
   const user = useUser();
   const format = useFormat();
   const { timeZone } = format;
+  // The field's blank is the user, and a consultant can choose no other.
+  const colleague = (officerId) => (officerId === user.id ? '' : officerId);
+  const blank = {
+    ...BLANK,
+    premisesId: premises?.id ?? '',
+    programme: offered?.programme ?? null,
+    officerId: user.isConsultant ? '' : colleague(offered?.officerId ?? ''),
+  };
   const valuesOf = ({ premisesId, programme, officerId, note, startsAt }) => ({
     ...{ premisesId, programme, note },
-    officerId: officerId === user.id ? '' : officerId,
+    officerId: colleague(officerId),
     ...wallClock(startsAt, timeZone),
   });
   return useRecordForm({
@@ -26,8 +34,7 @@ export default function useAppointmentForm({ appointment, premises, programme: o
       startsAt: instantInZone(day, time, timeZone),
     })),
     record: appointment,
-    valuesOf: (stored) =>
-      stored ? valuesOf(stored) : { ...BLANK, programme: offered, premisesId: premises?.id ?? '' },
+    valuesOf: (stored) => (stored ? valuesOf(stored) : blank),
     factsOf: appointmentFacts(t, format),
   });
 }

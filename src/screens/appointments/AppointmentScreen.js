@@ -36,14 +36,14 @@ function useShowSaved() {
   };
 }
 
-function NewAppointment({ premises, programme }) {
+function NewAppointment({ premises, offered }) {
   const { t } = useTranslation('appointments');
   const create = useCreateAppointment();
   const onSaved = useShowSaved();
   // One id for the life of the form, so that pressing again after a lost reply makes no second.
   const [id] = useState(newId);
   const save = (details) => create.mutateAsync({ ...details, id });
-  const form = useAppointmentForm({ premises, programme });
+  const form = useAppointmentForm({ premises, offered });
   return (
     <FormPage
       title={t('form.new')}
@@ -56,11 +56,11 @@ function NewAppointment({ premises, programme }) {
   );
 }
 
-function NewAppointmentAt({ premisesId, programme }) {
+function NewAppointmentAt({ premisesId, offered }) {
   const { t } = useTranslation('appointments');
   return (
     <WhenLoaded title={t('form.new')} query={usePremises(premisesId)}>
-      {(premises) => <NewAppointment {...{ premises, programme }} />}
+      {(premises) => <NewAppointment {...{ premises, offered }} />}
     </WhenLoaded>
   );
 }
@@ -128,8 +128,8 @@ function SavedAppointment({ id }) {
 }
 
 export default function AppointmentScreen({ route }) {
-  const { id, premisesId, programme } = route.params;
+  const { id, premisesId, ...offered } = route.params;
   const { role } = useUser();
   if (id !== 'new' || role !== 'officer') return <SavedAppointment key={id} id={id} />;
-  return premisesId ? <NewAppointmentAt {...{ premisesId, programme }} /> : <NewAppointment />;
+  return premisesId ? <NewAppointmentAt {...{ premisesId, offered }} /> : <NewAppointment />;
 }
