@@ -50,6 +50,7 @@ test('an owner applies, is declined, applies again and is accepted, each seen at
 
   await button(page, 'Schedule a visit').click();
   await expect(page.getByRole('radio', { name: 'Kitchen cleaning' })).toBeChecked();
+  await expect(page.getByRole('button', { name: /^Visiting officer: Hired/ })).toBeVisible();
   await button(page, 'Back').click();
   await button(page, 'Withdraw').click();
   await dialog(page).getByRole('textbox').fill('Refitting');

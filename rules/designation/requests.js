@@ -29,12 +29,12 @@ export function currentRequest(premises, today) {
 
 /**
  * What Home has to say: a request's status, a ground to apply, or null. After a refusal, it
- * suggests applying again only once there is a newer result.
+ * suggests applying again only once there is a newer result, or while a term is running out.
  */
 export function designationNews(premises, today) {
   const request = currentRequest(premises, today);
   const ground = groundToApply(premises, today);
   if (request?.status !== 'declined') return request?.status ?? ground;
   if (premises.lastEligible && premises.lastSubmittedAt > request.answeredAt) return ground;
-  return isFresh(request, today) ? 'declined' : null;
+  return isFresh(request, today) || ground === 'renewal' ? 'declined' : null;
 }

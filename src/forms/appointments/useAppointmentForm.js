@@ -8,7 +8,7 @@ import useRecordForm from '../useRecordForm';
 
 const BLANK = { note: '', day: '', time: '' };
 
-/** Changes `appointment`, or proposes a visit, at `premises` and with the `{programme, officerId}` `offered`. */
+/** Changes `appointment`, or proposes a visit at `premises`. `offered` is `{programme, officerId}`. */
 export default function useAppointmentForm({ appointment, premises, offered }) {
   const { t } = useTranslation('appointments');
   const user = useUser();

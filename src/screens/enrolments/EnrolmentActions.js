@@ -20,8 +20,9 @@ export default function EnrolmentActions({ enrolment }) {
   const { t } = useTranslation('enrolments');
   const navigation = useNavigation();
   const user = useUser();
-  const { premisesId, programme, status, nextAppointment } = enrolment;
-  const plan = () => navigation.navigate('Appointment', { id: 'new', premisesId, programme });
+  const { premisesId, programme, officerId, status, nextAppointment } = enrolment;
+  const visit = { id: 'new', premisesId, programme, ...(officerId && { officerId }) };
+  const plan = () => navigation.navigate('Appointment', visit);
   const needsVisit = user.role === 'officer' && status === 'enrolled' && !nextAppointment;
   const toReport = () => navigation.navigate('ClosingReport', { id: enrolment.id });
   const buttons = [

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { dueReasons } from '../../../rules/premises/views.js';
+import { designationNews } from '../../../rules/designation/requests.js';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
-import { useDueLines } from '../../hooks/premises';
 import { useNews } from '../../hooks/toDo';
+import useFormat from '../../hooks/useFormat';
+import OwnRequest from '../designation/OwnRequest';
 import NumberRequest, { asksForNumber } from '../premises/NumberRequest';
 
 function Pointer({ label, route, params, ...notice }) {
@@ -44,25 +45,7 @@ function LaterVisit({ news }) {
   );
 }
 
-const endingOf = ({ premises, lines }) =>
-  dueReasons(premises, lines).find((reason) =>
-    ['designationEnding', 'designationExpired'].includes(reason),
-  );
-
-function DesignationEnding(facts) {
-  const { t } = useTranslation('designation');
-  return (
-    <Pointer
-      tone="attention"
-      title={t('title')}
-      label={t('operator.open')}
-      route="Designation"
-      params={{ id: facts.premises.id }}
-    >
-      {t(`operator.${endingOf(facts)}`)}
-    </Pointer>
-  );
-}
+const designationOf = ({ premises, today }) => designationNews(premises, today);
 
 // The most pressing first. The next visit is answered on its own card.
 const PROMPTS = [
@@ -72,14 +55,16 @@ const PROMPTS = [
       news?.visits.id && news.visits.id !== premises.nextAppointment?.id,
     Prompt: LaterVisit,
   },
-  { applies: endingOf, Prompt: DesignationEnding },
+  { applies: (facts) => ![null, 'result'].includes(designationOf(facts)), Prompt: OwnRequest },
   { applies: ({ premises }) => asksForNumber(premises), Prompt: NumberRequest },
+  // An eligible result may stand for years, so its offer holds up nothing else.
+  { applies: designationOf, Prompt: OwnRequest },
 ];
 
 /** At most one prompt. The others wait their turn. */
 export default function HomePrompt({ premises }) {
   const { data: news, isLoading } = useNews();
-  const facts = { premises, news, lines: useDueLines() };
+  const facts = { premises, news, today: useFormat().today() };
   const Prompt = premises && !isLoading && PROMPTS.find(({ applies }) => applies(facts))?.Prompt;
   return Prompt ? <Prompt {...facts} /> : null;
 }
