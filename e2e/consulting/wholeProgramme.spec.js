@@ -1,4 +1,4 @@
-// A whole programme, with the owner's phone and the officer's computer open side by side. How long
+// A whole programme, with the owner's and the officer's screens open side by side. How long
 // each step took to show on the other screen is noted on the test: `--reporter=json` lists it.
 import { makeReport } from '../../server/test/support/reports.js';
 import {
@@ -111,6 +111,7 @@ test('from an application for a programme to the certificate on the wall', async
     await textbox(officer, 'Reason').fill('Met the criteria at the last visit.');
     const decide = press(officer, 'Save the decision');
     await crosses('designation', decide, shown(owner, 'Your request was granted'));
+    await expect(button(owner, 'Print in Korean')).toBeInViewport({ ratio: 1 });
     await screenshot(owner, 'home-granted', [PHONE]);
   });
 

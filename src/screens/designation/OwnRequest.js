@@ -27,8 +27,11 @@ export default function OwnRequest({ premises, plain }) {
     );
   }
   if (request?.status === 'granted') {
-    const actions = !plain && <CertificateButtons premises={premises} />;
-    return <Notice tone="good" icon="award" title={t('request.granted')} actions={actions} />;
+    return (
+      <Notice tone="good" icon="award" title={t('request.granted')}>
+        {!plain && <CertificateButtons premises={premises} />}
+      </Notice>
+    );
   }
   const actions = ground && (
     <RequestButton step="apply" field="note" change={apply} variant="secondary" />
