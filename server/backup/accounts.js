@@ -1,6 +1,10 @@
 // Records go back with a restore. Who may sign in, with what password and as what, does not.
+import { pauseAccounts } from '../premises/closing.js';
+import { isClosed } from '../premises/open.js';
+
 const ACCESS_COLUMNS = [
   'active',
+  'pausedByClosing',
   'isAdmin',
   'isConsultant',
   'passwordHash',
@@ -51,6 +55,8 @@ async function keepALead(trx, laterUsers) {
 export async function settleAccounts(trx, { later = { users: [], signIns: [] }, keepSignIns }) {
   await keepDisablingAndPasswords(trx, later.users);
   await keepALead(trx, later.users);
+  // A premises that was reopened since the backup is closed again.
+  await pauseAccounts(trx, trx.selectFrom('premises').select('id').where(isClosed));
 
   const { users, signIns } = await readAccounts(trx);
   const knownLater = idsOf(later.users);

@@ -25,6 +25,18 @@ export function refuseFutureDay(user, field, day) {
   }
 }
 
+/** Disables the accounts of these premises until they reopen. Returns the accounts' ids. */
+export async function pauseAccounts(trx, premisesIds) {
+  const paused = await trx
+    .updateTable('users')
+    .set({ active: 0, pausedByClosing: 1 })
+    .where('premisesId', 'in', premisesIds)
+    .where('active', '=', 1)
+    .returning('id')
+    .execute();
+  return paused.map(({ id }) => id);
+}
+
 /**
  * Closes locked premises, each `{id, closedOn}`: their accounts stop working and all that is open
  * at them ends. Returns the ids of those accounts.
@@ -35,14 +47,7 @@ export async function closePremises(trx, user, closings) {
   const userIds = [];
   for (const ids of inBatches(closings.map(({ id }) => id))) {
     for (const end of Object.values(ENDINGS)) await end(trx, user, ids);
-    const paused = await trx
-      .updateTable('users')
-      .set({ active: 0, pausedByClosing: 1 })
-      .where('premisesId', 'in', ids)
-      .where('active', '=', 1)
-      .returning('id')
-      .execute();
-    userIds.push(...paused.map(({ id }) => id));
+    userIds.push(...(await pauseAccounts(trx, ids)));
   }
   return userIds;
 }

@@ -75,6 +75,15 @@ testOnEachEngine('keeping sign-ins brings back none that had ended', async (t, e
   assert.equal((await refresh(caller, g.officer)).status, 401);
 });
 
+test('a restore undoes no change of who leads', async (t) => {
+  const { g, restore } = await backedUp(t, 'SQLite');
+  await g.lead.patch(`/api/admin/users/${g.officer.user.id}`, { isAdmin: true });
+  await g.officer.patch(`/api/admin/users/${g.lead.user.id}`, { isAdmin: false });
+  const caller = await restore();
+  const leads = async (one) => (await signIn(caller, one, one.password)).body.user.isAdmin;
+  assert.deepEqual([await leads(g.lead), await leads(g.officer)], [false, true]);
+});
+
 test('a lead officer who took over since the backup is still there', async (t) => {
   const { g, restore } = await backedUp(t, 'SQLite');
   const successor = await g.addOfficer({ isAdmin: true });

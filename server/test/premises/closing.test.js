@@ -6,6 +6,7 @@ import { onEachEngine } from '../support/engines.js';
 import { newBizRegNo } from '../support/government.js';
 import { listed } from '../support/imports.js';
 import { makeReport } from '../support/reports.js';
+import { restorePoint } from '../support/restorePoint.js';
 
 const adminPath = ({ id }) => `/api/admin/premises/${id}`;
 const close = (g, premises = g.premises) =>
@@ -19,6 +20,22 @@ const lastActs = async (g, count) =>
 onEachEngine('closing, reopening and handing over', (server) => {
   const signIn = ({ loginId, password }) =>
     server.anonymous.post('/auth/login', { loginId, password });
+
+  test('a restore opens no account of a closed premises, and reopening still does', async () => {
+    const g = await server.government();
+    const reopenedSince = await g.addPremises();
+    await close(g, reopenedSince.premises);
+    const restore = await restorePoint(server);
+    await reopen(g, reopenedSince.premises);
+    await close(g);
+    await restore({ keepSignIns: true });
+    await close(g);
+    for (const { premises, operator } of [g, reopenedSince]) {
+      assert.equal((await signIn(operator)).body.error, 'disabled');
+      await reopen(g, premises);
+      assert.equal((await signIn(operator)).status, 200);
+    }
+  });
 
   test('a closed premises leaves lists and figures, and keeps its history', async () => {
     const g = await server.government();
