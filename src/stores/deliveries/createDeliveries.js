@@ -44,8 +44,9 @@ export default function createDeliveries({ userId, storage, photoFiles, api }) {
     for (const record of records) await remove(record);
   }
 
-  async function add(entry, { updatedAt }, restoreId) {
-    const { copies, earlier, ...sent } = entry;
+  async function add({ copies, earlier, ...entry }, { updatedAt, submittedAt }, restoreId) {
+    // The server may have dated it otherwise: a copy of a voided report has the original's time.
+    const sent = { ...entry, sentAt: submittedAt ?? entry.sentAt };
     const deliveredAt = api.serverNow();
     const record = { key: keyOf(entry.id), entry: sent, updatedAt, restoreId, deliveredAt };
     if (api.user()?.id !== userId) return remove(record);

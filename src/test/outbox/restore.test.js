@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { carryAnswers, itemDigests } from '../../../rules/assessments/carryOver.js';
 import { sessionBody } from '../../../server/test/support/consulting.js';
+import { makeReport } from '../../../server/test/support/reports.js';
+import { voidRecord } from '../../../server/test/support/voids.js';
 import scenes, { freezeClock, later } from './scene.js';
 
 const scene = scenes();
@@ -46,6 +49,32 @@ test('after a restore a device sends what the server lacks, once, and nothing el
   assert.deepEqual([writes(tablet), tab.store.getState().resent], [[], 2]);
   await tab.dismissResent();
   assert.equal((await tablet.open()).store.getState().resent, 0);
+});
+
+test('a copy of a voided report, sent again, does not hide a later failure', async (t) => {
+  freezeClock(t);
+  const { g, device, restorePoint } = await scene();
+  const right = { ...g, ...(await g.addPremises()) };
+  const daysAgo = (days) => new Date(Date.now() - days * DAY_MS).toISOString();
+  const misplaced = await makeReport(g, { type: 'followUp', general: 95, at: daysAgo(2) });
+  await makeReport(right, { type: 'followUp', general: 60, at: daysAgo(1) });
+  await voidRecord(g.lead, misplaced);
+  const restore = await restorePoint();
+
+  const tablet = device(g.officer);
+  let tab = await tablet.open();
+  const copy = { id: randomUUID(), premisesId: right.premises.id };
+  await tab.api.post(`/api/reports/${misplaced.id}/copy`, copy);
+  await tab.checkDrafts();
+  await tab.send(copy.id);
+  await tab.sync();
+  tab.kill();
+  await restore(KEEP);
+
+  tab = await tablet.open();
+  await tab.fireTimers();
+  const { lastTotal, reportCount } = await tab.api.get(`/api/premises/${copy.premisesId}`);
+  assert.deepEqual([lastTotal, reportCount], [60, 2]);
 });
 
 test('deliveries go after 14 days, and their photos give way to unsent work', async (t) => {
