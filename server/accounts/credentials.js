@@ -34,8 +34,8 @@ const lockUnchanged = (trx, { loginId, passwordHash }) =>
 const opens = (account, typed) =>
   passwordMatches(account?.passwordHash, account?.mustChangePassword ? asIssued(typed) : typed);
 
-const guess = async (db, loginId, caller, check) =>
-  throttled(db, { loginId, ...(await sourceOf(db, loginId, caller)) }, check);
+const guess = async (db, loginId, caller, check, onWrong) =>
+  throttled(db, { loginId, ...(await sourceOf(db, loginId, caller)) }, check, onWrong);
 
 function refusalOf(account) {
   if (!account) return wrongCredentials();
@@ -46,13 +46,17 @@ function refusalOf(account) {
 /** Returns the id of the new sign-in. `caller` is `{address, deviceId}`. */
 export async function signInWithPassword(db, { loginId, password }, caller) {
   const account = await accountNamed(db, loginId).executeTakeFirst();
-  const isRight = await guess(db, loginId, caller, () => opens(account, password));
-  if (!account) throw wrongCredentials();
+  const log = (trx, refusal) => {
+    const event = refusal ? { kind: 'failure', detail: refusal.code } : { kind: 'signIn' };
+    return logSecurityEvent(trx, account, { ...event, address: caller.address });
+  };
+  const logWrong = (trx) => account && log(trx, wrongCredentials());
+  const isRight = await guess(db, loginId, caller, () => opens(account, password), logWrong);
+  if (!isRight) throw wrongCredentials();
   // The refusal is thrown afterwards, so that its entry in the log is not rolled back.
   const { refusal, signInId } = await db.transaction().execute(async (trx) => {
-    const refusal = refusalOf(isRight && (await lockUnchanged(trx, account)));
-    const event = refusal ? { kind: 'failure', detail: refusal.code } : { kind: 'signIn' };
-    await logSecurityEvent(trx, account, { ...event, address: caller.address });
+    const refusal = refusalOf(await lockUnchanged(trx, account));
+    await log(trx, refusal);
     if (refusal) return { refusal };
     await rememberSource(trx, account.id, caller);
     return { signInId: await beginSignIn(trx, account.id) };

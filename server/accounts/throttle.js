@@ -56,13 +56,24 @@ async function countAttempt(trx, { key, weigh }) {
     .execute();
 }
 
-async function attempt(db, counters, check) {
+// One transaction that always writes, so that an ID with a failure to log is answered no later
+// than an unknown one.
+async function noteWrong(trx, keys, onWrong) {
+  const lastAt = new Date().toISOString();
+  for (const key of keys) {
+    await trx.updateTable('passwordAttempts').set({ lastAt }).where('key', '=', key).execute();
+  }
+  await onWrong?.(trx);
+}
+
+async function attempt(db, counters, { check, onWrong }) {
   await db.transaction().execute(async (trx) => {
     for (const counter of counters) await countAttempt(trx, counter);
   });
   const isRight = await check();
   const longAgo = new Date(Date.now() - FORGET_AFTER_SECONDS * 1000).toISOString();
   const keys = counters.map(({ key }) => key);
+  if (!isRight) await db.transaction().execute((trx) => noteWrong(trx, keys, onWrong));
   const forgotten = isRight ? ['key', 'in', keys] : ['lastAt', '<', longAgo];
   await db
     .deleteFrom('passwordAttempts')
@@ -73,11 +84,14 @@ async function attempt(db, counters, check) {
 
 const lastInLine = new Map();
 
-/** The result of a password `check`, or a 429. They take turns, so that right ones never add up. */
-export async function throttled(db, guesser, check) {
+/**
+ * The result of a password `check`, or a 429. They take turns, so that right ones never add up.
+ * `onWrong(trx)` may store more about a wrong one.
+ */
+export async function throttled(db, guesser, check, onWrong) {
   const counters = countersFor(guesser);
   const [{ key }] = counters;
-  const run = () => attempt(db, counters, check);
+  const run = () => attempt(db, counters, { check, onWrong });
   const turn = lastInLine.get(key)?.then(run, run) ?? run();
   lastInLine.set(key, turn);
   try {
