@@ -31,7 +31,7 @@ export async function setVoided(trx, { user, kind, id, reason }) {
     : { voidedAt: null, voidedBy: null, voidReason: null };
   const action = kind.actions[reason ? 'voided' : 'restored'];
   await mark(trx, { user, kind, row, action, columns: { ...columns, ...kind.alsoCleared } });
-  await markVoidedPhotos(trx, row.premisesId);
+  await markVoidedPhotos(trx, row);
   await storeStanding(trx, row.premisesId);
   return row;
 }

@@ -1,39 +1,42 @@
 import { photoIdsOf } from '../../rules/assessments/answers.js';
 import { inBatches } from '../db/batches.js';
 
-/** Each use of a photo at a premises, as `{voidedAt, photoIds}`. */
-async function usesOfPhotos(trx, premisesId) {
-  const from = (table) => trx.selectFrom(table).where('premisesId', '=', premisesId);
-  const reports = await from('reports').select(['voidedAt', 'answers']).execute();
-  const sessions = await from('consultingSessions').select(['voidedAt', 'photoIds']).execute();
-  const versions = await from('consultingSessions')
-    .innerJoin('consultingVersions', 'sessionId', 'consultingSessions.id')
-    .select(['voidedAt', 'consultingVersions.photoIds'])
+const listed = ({ photoIds }) => JSON.parse(photoIds);
+const inAnswers = ({ answers }) => photoIdsOf(JSON.parse(answers));
+
+/** The photos of those reports and consulting records, with earlier versions, that are `chosen`. */
+async function photosOfRecords(trx, premisesId, chosen) {
+  const from = (table) => trx.selectFrom(table).where('premisesId', '=', premisesId).where(chosen);
+  const reports = await from('reports').select('answers').execute();
+  const sessions = await from('consultingSessions').select('photoIds').execute();
+  const versions = await trx
+    .selectFrom('consultingVersions')
+    .select('photoIds')
+    .where('sessionId', 'in', from('consultingSessions').select('id'))
     .execute();
-  const moves = await from('correctionMoves').select('photoIds').execute();
-  return [
-    ...reports.map((row) => ({ ...row, photoIds: photoIdsOf(JSON.parse(row.answers)) })),
-    ...[...sessions, ...versions, ...moves].map((row) => ({
-      ...row,
-      photoIds: JSON.parse(row.photoIds),
-    })),
-  ];
+  return [...reports.flatMap(inAnswers), ...[...sessions, ...versions].flatMap(listed)];
 }
 
-/** Marks those of a premises' photos that only voided records use, and no others. */
-export async function markVoidedPhotos(trx, premisesId) {
-  const uses = await usesOfPhotos(trx, premisesId);
-  const idsIn = (some) => new Set(some.flatMap(({ photoIds }) => photoIds));
-  const standing = idsIn(uses.filter(({ voidedAt }) => !voidedAt));
-  const all = [...idsIn(uses)];
+async function standingPhotos(trx, premisesId) {
+  const moves = trx.selectFrom('correctionMoves').where('premisesId', '=', premisesId);
+  return new Set([
+    ...(await photosOfRecords(trx, premisesId, (eb) => eb('voidedAt', 'is', null))),
+    ...(await moves.select('photoIds').execute()).flatMap(listed),
+  ]);
+}
+
+/** After a record is voided or restored: marks those of its photos that only voided records use. */
+export async function markVoidedPhotos(trx, { id, premisesId }) {
+  const own = await photosOfRecords(trx, premisesId, (eb) => eb('id', '=', id));
+  if (own.length === 0) return;
+  const standing = await standingPhotos(trx, premisesId);
   for (const voided of [0, 1]) {
-    for (const ids of inBatches(all.filter((id) => Number(!standing.has(id)) === voided))) {
+    for (const ids of inBatches(own.filter((one) => Number(!standing.has(one)) === voided))) {
       await trx
         .updateTable('photos')
         .set({ voided })
         .where('id', 'in', ids)
         .where('premisesId', '=', premisesId)
-        .where('voided', '!=', voided)
         .execute();
     }
   }
