@@ -1,6 +1,6 @@
 import { experimental_createQueryPersister as createPersister } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
-import { PREPARED_PHOTOS_KEY } from '../api/photos';
+import dropOldest from '../stores/dropOldest';
 import { useSession } from '../stores/session';
 import cacheStorage from '../platform/cacheStorage';
 import { reportError } from '../platform/crashReports';
@@ -8,19 +8,6 @@ import { queryClient } from './queryClient';
 
 // Raise this when a reply changes its shape: older replies are then dropped.
 const CACHE_FORMAT = '1';
-const MOST_QUERIES = { premises: 2000, templates: 2000, other: 60 };
-
-function dropOldest(cache) {
-  const counts = {};
-  const newestFirst = cache.getAll().sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
-  const prepared = new Set(queryClient.getQueryData(PREPARED_PHOTOS_KEY));
-  for (const query of newestFirst) {
-    const [subject, id] = query.queryKey;
-    if (subject === 'photos' && prepared.has(id)) continue;
-    counts[subject] = (counts[subject] ?? 0) + 1;
-    if (counts[subject] > (MOST_QUERIES[subject] ?? MOST_QUERIES.other)) cache.remove(query);
-  }
-}
 
 function persistCache(userId) {
   const prefix = `query-${userId}`;
@@ -50,7 +37,7 @@ function persistCache(userId) {
     .then(() => {
       if (stopped) return;
       unsubscribe = cache.subscribe(follow);
-      dropOldest(cache);
+      dropOldest(queryClient);
     });
 
   // What was cached before the server was restored may no longer exist.
