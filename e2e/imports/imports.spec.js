@@ -1,4 +1,5 @@
 import { readSheet } from 'read-excel-file/node';
+import { IMPORT_PATH } from '../../server/test/support/imports.js';
 import { chooseFile, select } from '../support/imports.js';
 import { button, main, shown } from '../support/locators.js';
 import { savedFile } from '../support/output.js';
@@ -65,4 +66,24 @@ test('unknown columns can be chosen, and problem rows downloaded', async ({ page
   await screenshot(page, 'import-problems');
   const { bytes } = await savedFile(page, 'Download these rows');
   expect((await readSheet(Buffer.from(bytes)))[1].slice(0, 2)).toEqual(['Mill Inn', '12']);
+});
+
+test('when the reply to an import is lost, the preview shows that nothing is left', async ({
+  page,
+  government,
+}) => {
+  await signIn(page, government.lead, '/admin/import');
+  await chooseFile(page, 'register.csv');
+  await expect(shown(page, '8 to create')).toBeVisible();
+  const isStoring = ({ pathname, searchParams }) =>
+    pathname === IMPORT_PATH && searchParams.get('dryRun') !== 'true';
+  await page.route(isStoring, async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await button(page, 'Import').click();
+  await expect(shown(page, /The preview shows what is left to do/)).toBeVisible();
+  await expect(shown(page, '0 to create')).toBeVisible();
+  await expect(button(page, 'Import')).toBeDisabled();
+  expect((await government.lead.get('/api/premises')).body.total).toBe(9);
 });
