@@ -63,5 +63,8 @@ export const alreadySubmitted = (current) =>
     current,
   });
 
+// Apps of release 1.0 read the `answers` of any `current`.
 export const discarded = ({ id, status, edits }) =>
-  conflict('discarded', 'This draft has been discarded.', { current: { id, status, edits } });
+  conflict('discarded', 'This draft has been discarded.', {
+    current: { id, status, edits, answers: [], attendees: '' },
+  });

@@ -26,6 +26,7 @@ onEachEngine('signing in', (server) => {
       ...{ id: operator.user.id, loginId: operator.loginId, role: 'operator', isAdmin: false },
       ...{ localGovId: id, premisesId: premises.id, active: true, mustChangePassword: false },
       ...{ displayName: premises.name, premisesName: premises.name, passwordIssuedAt: null },
+      isConsultant: false,
       government: {
         id,
         name: 'Riverside District',

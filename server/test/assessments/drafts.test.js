@@ -87,7 +87,7 @@ onEachEngine('drafts', (server) => {
       assert.equal((await g.operator.delete(url)).status, 200);
       assert.equal((await g.operator.delete(url)).status, 200);
       const { status, body } = await g.operator.put(url, draftFor(g, { updatedAt: at(30) }));
-      assert.deepEqual([status, body.error], [409, 'discarded']);
+      assert.deepEqual([status, body.error, body.current.answers], [409, 'discarded', []]);
       assert.equal((await g.operator.get(url)).status, 404);
     }
     assert.deepEqual((await g.operator.get('/api/assessments')).body.items, []);
