@@ -3,7 +3,7 @@ import { sameSession, SESSION_FIELDS } from '../../rules/consulting/progress.js'
 import { mayAmend } from '../../rules/consulting/amendments.js';
 import { lockPremises } from '../access.js';
 import { logAction } from '../admin/auditLog.js';
-import { fulfilAppointment } from '../appointments/complete.js';
+import { fulfilAppointment, isLostInRestore } from '../appointments/complete.js';
 import { nextNumber } from '../db/nextNumber.js';
 import { checkRevision } from '../db/revisions.js';
 import { enrolRecord } from '../enrolments/forRecord.js';
@@ -119,6 +119,7 @@ export async function saveSession(trx, user, id, sent) {
     );
   }
   const input = { ...(stored && contentOf(stored)), ...sent };
+  if (await isLostInRestore(trx, input.appointmentId)) input.appointmentId = null;
   if (stored && sameSession(contentOf(stored), input)) return { row: stored, changed: [] };
   if (stored?.voidedAt) throw conflict('voided', 'This record has been voided.');
   if (input.date > dayInZone(now, user.government.timeZone)) {

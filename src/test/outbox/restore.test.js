@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { carryAnswers, itemDigests } from '../../../rules/assessments/carryOver.js';
+import { makeAppointment } from '../../../server/test/support/appointments.js';
 import { sessionBody } from '../../../server/test/support/consulting.js';
 import { makeReport } from '../../../server/test/support/reports.js';
 import { voidRecord } from '../../../server/test/support/voids.js';
@@ -49,6 +50,25 @@ test('after a restore a device sends what the server lacks, once, and nothing el
   assert.deepEqual([writes(tablet), tab.store.getState().resent], [[], 2]);
   await tab.dismissResent();
   assert.equal((await tablet.open()).store.getState().resent, 0);
+});
+
+test('a record is sent again though the restore took its appointment away', async (t) => {
+  freezeClock(t);
+  const { g, device, restorePoint } = await scene();
+  const restore = await restorePoint();
+  const { id: appointmentId } = await makeAppointment(g, { programme: 'cleaning' });
+  const tablet = device(g.officer);
+  let tab = await tablet.open();
+  const record = tab.begin('consulting', sessionBody(g.premises, { appointmentId }));
+  await tab.send(record);
+  await tab.sync();
+  tab.kill();
+  await restore(KEEP);
+
+  tab = await tablet.open();
+  await tab.fireTimers();
+  const [stored] = await itemsAt(tab, '/api/consulting-sessions');
+  assert.deepEqual([stored?.id, stored?.appointmentId, tablet.kept()], [record, null, []]);
 });
 
 test('a copy of a voided report, sent again, does not hide a later failure', async (t) => {
