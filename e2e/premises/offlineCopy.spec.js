@@ -43,8 +43,30 @@ test('a copy that says it is ready holds the latest decision, corrections and to
       .getByText(/revoked/i)
       .first(),
   ).toBeVisible();
+  await expect(main(page).getByText(/Pests/)).toBeVisible();
   await expect(page.getByText(/Kept after review/)).toHaveCount(0);
   await expect(button(page, /^Staff health checks.*To fix/)).toBeVisible();
+  await button(page, 'Record consulting session').click();
+  await expect(radio(page, 'Kitchen organising')).toBeChecked();
+});
+
+test('a record written offline finds today’s visit, hours after its time', async ({
+  page,
+  server,
+  government: g,
+}) => {
+  const hourIn = (timeZone) =>
+    Number(new Date().toLocaleTimeString('en-GB', { timeZone, hour: '2-digit' }));
+  const timeZone = ['Asia/Seoul', 'America/Sao_Paulo'].find(
+    (one) => hourIn(one) >= 8 && hourIn(one) < 22,
+  );
+  await g.lead.patch('/api/admin/government', { timeZone });
+  const startsAt = new Date(Date.now() - 5 * 3_600_000).toISOString();
+  await makeAppointment(g, { programme: 'organising', startsAt });
+  await signIn(page, g.officer, '/premises');
+  await expect(page.getByText(READY)).toBeVisible();
+  server.fault('offline');
+  await openPremises(page, g.premises.name);
   await button(page, 'Record consulting session').click();
   await expect(radio(page, 'Kitchen organising')).toBeChecked();
 });

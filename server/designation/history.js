@@ -17,3 +17,17 @@ export async function decisionsPage(db, premisesId, query) {
   const page = await fetchNumberedPage(decisionsOf(db, premisesId), 'number', query);
   return { ...page, items: page.items.map(toDecision) };
 }
+
+/** Why each of these premises that stands revoked was, as a Map by id. */
+export async function revocationReasons(db, premisesRows) {
+  const ids = premisesRows.filter((row) => row.designation === 'revoked').map(({ id }) => id);
+  if (ids.length === 0) return new Map();
+  const decisions = await db
+    .selectFrom('designationActs')
+    .select(['premisesId', 'reason'])
+    .where('premisesId', 'in', ids)
+    .orderBy('number')
+    .execute();
+  // A later entry replaces an earlier one.
+  return new Map(decisions.map(({ premisesId, reason }) => [premisesId, reason]));
+}

@@ -2,7 +2,7 @@ import { isOfficial } from '../../rules/accounts/roles.js';
 import { dayInZone } from '../../rules/calendar.js';
 import { hasExpired } from '../../rules/designation/decisions.js';
 import { nextAppointments } from '../appointments/next.js';
-import { decisionsPage } from '../designation/history.js';
+import { decisionsPage, revocationReasons } from '../designation/history.js';
 import { latestRequest } from '../designation/requests.js';
 import { predecessorOf, successorsOf } from './lineage.js';
 import { holderOf } from './open.js';
@@ -19,6 +19,7 @@ export async function presentPremisesList(db, user, rows) {
   const today = dayInZone(Date.now(), user.government.timeZone);
   const ids = rows.map((row) => row.id);
   const appointments = await nextAppointments(db, ids);
+  const reasons = await revocationReasons(db, rows);
   for (const row of rows) {
     row.lastEligible = asBoolean(row.lastEligible);
     row.officerEligible = asBoolean(row.officerEligible);
@@ -28,6 +29,7 @@ export async function presentPremisesList(db, user, rows) {
     row.termAssumed = asBoolean(row.termAssumed);
     row.decisionAwaited = row.decisionAwaited === 1;
     row.designationExpired = hasExpired(row, today);
+    row.revocationReason = reasons.get(row.id) ?? null;
     row.nextAppointment = appointments.get(row.id) ?? null;
   }
   return rows;

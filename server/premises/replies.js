@@ -27,7 +27,7 @@ export const premisesReply = object({
   ...each(text, 'designation', 'consultingStatus', 'createdAt', 'changedAt'),
   ...termFields,
   ...revisionFields,
-  ...each(nullable(text), 'designationDecidedAt', 'designationEndedAt'),
+  ...each(nullable(text), 'designationDecidedAt', 'designationEndedAt', 'revocationReason'),
   designationExpired: boolean,
   ...each(number, 'reportCount', 'openCorrections', 'correctionsToVerify'),
   ...each(nullable(text), 'earliestCorrectionDue', 'lastFollowUpAt', 'failedFollowUpAt'),

@@ -1,9 +1,10 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { isOver } from '../../rules/appointments/transitions.js';
 import { appointmentById, appointmentList, calendarPath, statusPath } from '../api/appointments';
 import { api, serverNow } from '../api/client';
+import { today } from '../api/dashboard';
 import { useOfflineCopy } from './offlineCopy';
-import { usePagedQuery, usePolledQuery } from './queries';
+import { queryOf, usePagedQuery, usePolledQuery } from './queries';
 import { refreshAfter } from './refreshAfter';
 import useClock from './useClock';
 
@@ -11,13 +12,21 @@ import useClock from './useClock';
 export const useAppointments = (filters) =>
   usePagedQuery({ ...appointmentList, params: filters, poll: true });
 
-/** A premises' appointments. While those cannot be fetched, the offline copy knows the next one. */
+/**
+ * A premises' appointments. While those cannot be fetched, the offline copy knows the next one, and
+ * the officer's day knows today's, also hours after its time.
+ */
 export function useAppointmentsAt(premisesId) {
   const { items, dataUpdatedAt } = useAppointments({ premisesId });
   const copy = useOfflineCopy();
+  const day = useQuery({ ...queryOf(today), enabled: false });
   const next = copy?.premises.find(({ id }) => id === premisesId)?.nextAppointment;
-  if (!next || copy.savedAt <= dataUpdatedAt) return items;
-  return [next, ...items.filter(({ id }) => id !== next.id)];
+  const ofDay = day.dataUpdatedAt > dataUpdatedAt ? day.data.appointments : [];
+  const newer = [
+    ...ofDay.filter((one) => one.premisesId === premisesId),
+    ...(next && copy.savedAt > dataUpdatedAt ? [next] : []),
+  ];
+  return [...new Map([...items, ...newer].map((one) => [one.id, one])).values()];
 }
 
 export const useAppointment = (id) => usePolledQuery(appointmentById(id));

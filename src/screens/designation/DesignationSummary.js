@@ -28,7 +28,7 @@ export default function DesignationSummary({ premises, title, plain }) {
     ['designationEnding', 'designationExpired'].includes(reason),
   );
   const term = termText(premises, t, format);
-  const reason = premises.designation === 'revoked' && premises.designationHistory?.[0]?.reason;
+  const reason = premises.revocationReason;
 
   return (
     <Card tone={warning ? 'attention' : DESIGNATION_TONES[premises.designation]}>
