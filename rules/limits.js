@@ -35,5 +35,7 @@ export const DELIVERIES_PER_REQUEST = 500;
 
 /** How long a consultant still sees a premises after their enrolment there has ended. */
 export const CONSULTANT_GRACE_DAYS = 30;
+/** How many of a programme's visits a reply lists: a year of weekly ones. */
+export const VISITS_LISTED = 52;
 export const STALLED_AFTER_DAYS = 30;
 export const ENROLLED_AT_ONCE = 1000;

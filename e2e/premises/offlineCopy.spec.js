@@ -20,7 +20,7 @@ test('a copy that says it is ready holds the latest decision, corrections and to
   await signIn(page, g.officer, `/premises/${g.premises.id}`);
   await expect(button(page, 'Manage designation')).toBeVisible();
   await page.goto('/premises');
-  await expect(page.getByText(READY)).toBeVisible();
+  await expect(main(page).getByText(READY)).toBeVisible();
 
   const finding = {
     basic: { B01: 'correction' },
@@ -33,7 +33,7 @@ test('a copy that says it is ready holds the latest decision, corrections and to
   });
   await decide('revoked', 'Pests');
   await expect(premisesRow(page, g.premises.name)).toContainText(/revoked/i);
-  await expect(page.getByText(READY)).toBeVisible();
+  await expect(main(page).getByText(READY)).toBeVisible();
   server.fault('offline');
   await page.reload();
 
@@ -64,7 +64,7 @@ test('a record written offline finds today’s visit, hours after its time', asy
   const startsAt = new Date(Date.now() - 5 * 3_600_000).toISOString();
   await makeAppointment(g, { programme: 'organising', startsAt });
   await signIn(page, g.officer, '/premises');
-  await expect(page.getByText(READY)).toBeVisible();
+  await expect(main(page).getByText(READY)).toBeVisible();
   server.fault('offline');
   await openPremises(page, g.premises.name);
   await button(page, 'Record consulting session').click();

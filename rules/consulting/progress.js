@@ -1,4 +1,5 @@
 import { inOrderOfEvents } from '../history/order.js';
+import { VISITS_LISTED } from '../limits.js';
 import { PROGRAMMES } from '../vocabulary.js';
 import { thingContent } from './thingsToDo.js';
 
@@ -71,6 +72,17 @@ function roundsOf(visits) {
     rounds.at(-1).push(visit);
   }
   return rounds;
+}
+
+/** A programme's progress cut to its latest visits, with how many visits and whole rounds came before. */
+export function withLatestVisits(progress) {
+  const visits = progress.visits.slice(-VISITS_LISTED);
+  return {
+    ...progress,
+    visits,
+    earlierVisits: progress.visits.length - visits.length,
+    earlierRounds: roundsOf(progress.visits).length - roundsOf(visits).length,
+  };
 }
 
 function stepsAhead(round) {

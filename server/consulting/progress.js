@@ -1,4 +1,4 @@
-import { lastVisit, programmeProgress } from '../../rules/consulting/progress.js';
+import { lastVisit, programmeProgress, withLatestVisits } from '../../rules/consulting/progress.js';
 import { enrolmentsAt } from '../enrolments/rows.js';
 import { notVoided } from '../voids/visibility.js';
 import { thingsAt } from './things.js';
@@ -46,7 +46,9 @@ export async function visitsAt(db, premisesIds, { withVoided = false } = {}) {
 /** The progress of the four programmes, as a Map by premises id. */
 export async function progressOf(db, premisesIds) {
   const visits = byPremises(premisesIds, await visitsAt(db, premisesIds));
-  return new Map([...visits].map(([id, own]) => [id, programmeProgress(own)]));
+  return new Map(
+    [...visits].map(([id, own]) => [id, programmeProgress(own).map(withLatestVisits)]),
+  );
 }
 
 // Still open, or ticked since the programme's last visit set it.

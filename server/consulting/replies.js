@@ -51,12 +51,17 @@ export const wholeSessionReply = extend(sessionReply, {
   report: nullable(object({ id: text, total: number, verdict: text })),
 });
 
-export const visitReply = object({
+const visitReply = object({
   ...each(text, 'id', 'programme', 'date', 'step', 'recordedAt', 'createdAt'),
   ...each(boolean, 'final', 'withdrawn'),
   enrolmentId: nullable(text),
 });
-const progress = object({ programme: text, status: text, visits: listOf(visitReply) });
+
+export const visitsFields = {
+  visits: listOf(visitReply),
+  ...each(number, 'earlierVisits', 'earlierRounds'),
+};
+const progress = object({ programme: text, status: text, ...visitsFields });
 
 export const programmesReply = object({
   consultingStatus: text,

@@ -1,5 +1,9 @@
 import { addDays } from '../../rules/calendar.js';
-import { programmeProgress, STANDARD_STEPS } from '../../rules/consulting/progress.js';
+import {
+  programmeProgress,
+  STANDARD_STEPS,
+  withLatestVisits,
+} from '../../rules/consulting/progress.js';
 import { STALLED_AFTER_DAYS } from '../../rules/limits.js';
 import { inScope } from '../access.js';
 import { isUpcoming, upcomingAt } from '../appointments/next.js';
@@ -69,14 +73,13 @@ export async function findEnrolment(db, user, id) {
   return (await present(db, [row]))[0];
 }
 
-/** An enrolment as it is read by id: with its visits, oldest first, and its scores. */
+/** An enrolment as it is read by id: with its latest visits, oldest first, and its scores. */
 export async function wholeEnrolment(db, user, id) {
   const enrolment = await findEnrolment(db, user, id);
   const own = (await visitsAt(db, [enrolment.premisesId])).filter((one) => one.enrolmentId === id);
   const visits = programmeProgress(own).flatMap((progress) => progress.visits);
   return {
-    ...enrolment,
-    visits: visits.map(({ premisesId, ...visit }) => visit),
+    ...withLatestVisits({ ...enrolment, visits: visits.map(({ premisesId, ...visit }) => visit) }),
     scores: await scoresOf(db, user, enrolment),
   };
 }

@@ -1,5 +1,5 @@
 import { upcomingReply } from '../appointments/replies.js';
-import { pairReply, thingReply, visitReply } from '../consulting/replies.js';
+import { pairReply, thingReply, visitsFields } from '../consulting/replies.js';
 import {
   boolean,
   each,
@@ -26,7 +26,7 @@ export const enrolmentReply = object({
 const score = nullable(object({ ...each(text, 'id', 'type', 'submittedAt'), total: number }));
 
 export const wholeEnrolmentReply = extend(enrolmentReply, {
-  visits: listOf(visitReply),
+  ...visitsFields,
   scores: object(each(score, 'first', 'last')),
 });
 

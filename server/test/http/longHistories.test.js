@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { CompiledQuery } from 'kysely';
+import { addDays } from '../../../rules/calendar.js';
+import { VISITS_LISTED } from '../../../rules/limits.js';
 import { timelinePage } from '../../history/timeline.js';
 import { unreadAt } from '../../history/unread.js';
 import { recordSession, sessionUrl } from '../support/consulting.js';
@@ -18,6 +20,26 @@ async function restOf(actor, url, cursor) {
 }
 
 onEachEngine('a long history comes as its latest entries, and the rest in pages', (server) => {
+  test('of a programme', async () => {
+    const g = await server.government();
+    let last;
+    for (let day = 0; day < VISITS_LISTED + 3; day += 1) {
+      last = await recordSession(g, { date: addDays('2026-01-01', day), final: day === 0 });
+    }
+    const read = async (url) => (await g.operator.get(url)).body;
+    const outline = (one) => [one.visits.length, one.visits.at(-1).id, one.earlierVisits];
+    const { programmes } = await read(`/api/premises/${g.premises.id}/programmes`);
+    const [listed] = (await read('/api/consulting-progress')).items[0].programmes;
+    for (const progress of [programmes[1], listed]) {
+      assert.deepEqual(
+        [...outline(progress), progress.earlierRounds],
+        [VISITS_LISTED, last.id, 3, 1],
+      );
+    }
+    const enrolment = await read(`/api/enrolments/${last.enrolmentId}`);
+    assert.deepEqual(outline(enrolment), [VISITS_LISTED, last.id, 2]);
+  });
+
   test('of a correction', async () => {
     const g = await server.government();
     const { correction } = await raiseCorrection(g);

@@ -67,11 +67,15 @@ function roundName({ isFinished, steps }) {
 export default function ProgrammeSteps({ progress, onOpen }) {
   const { t } = useTranslation('consulting');
   const rounds = programmeRounds(progress);
+  const { earlierVisits = 0, earlierRounds = 0 } = progress;
   return rounds.map((round, index) => (
     <View key={index}>
-      {rounds.length > 1 && (
+      {index === 0 && earlierVisits > 0 && (
+        <AppText variant="secondary">{t('progress.earlierVisits')}</AppText>
+      )}
+      {earlierRounds + rounds.length > 1 && (
         <AppText variant="label">
-          {t(`progress.${roundName(round)}`, { number: index + 1 })}
+          {t(`progress.${roundName(round)}`, { number: earlierRounds + index + 1 })}
         </AppText>
       )}
       <Steps steps={round.steps} onOpen={onOpen} />
