@@ -3,7 +3,6 @@ import { foldUnhyphenated } from '../../rules/text.js';
 import { inScope } from '../access.js';
 import { isUnused, presentUser, USER_COLUMNS } from '../accounts/users.js';
 import { byIndex, contains } from '../db/engine.js';
-import { unionOf } from '../db/unionOf.js';
 import { notFound } from '../http/errors.js';
 import { fetchPage } from '../http/paging.js';
 import { meets } from '../premises/searchSql.js';
@@ -29,38 +28,30 @@ export const findAccount = async (db, actor, id) =>
       .executeTakeFirstOrThrow(() => notFound('account')),
   );
 
-/** A select of the IDs of accounts found by their ID or name, or by all that finds their premises. */
-function matching(db, actor, q, narrowed) {
-  const byOwn = db
-    .selectFrom('users')
-    .where('users.localGovId', '=', actor.localGovId)
-    .where(contains(db, 'users.searchKey', foldUnhyphenated(q)));
-  const byPremises = db
+/** A filter for accounts by their ID or name, or by all that finds their premises. */
+function matches(db, actor, q) {
+  const premises = db
     .selectFrom('premises')
-    .innerJoin('users', 'users.premisesId', 'premises.id')
+    .select('premises.id')
     .where(inScope(actor, 'premises'))
     .where(meets(db, searchFor(q).conditions));
-  // Joined by `or`, the two could not be read from their indexes alone.
-  const parts = [byOwn, byPremises].map((part) => narrowed(part.select('users.loginId')));
-  return db.selectFrom(unionOf(db, parts).as('found')).select('found.loginId');
+  return (eb) =>
+    eb.or([
+      contains(db, 'users.searchKey', foldUnhyphenated(q)),
+      eb('users.premisesId', 'in', premises),
+    ]);
 }
 
 export async function listAccounts(db, actor, { q = '', role, premisesId, unused, ...page }) {
-  const filtered = (select) =>
-    select
-      .$if(Boolean(role), (all) => all.where('users.role', '=', role))
-      .$if(Boolean(premisesId), (all) => all.where('users.premisesId', '=', premisesId))
-      .$if(Boolean(unused), (all) => all.where(isUnused));
-  const read = (reader) => {
-    const accounts = accountsOf(reader, actor);
-    const found = (paged) =>
-      accounts.where(
-        'users.loginId',
-        'in',
-        matching(reader, actor, q, (part) => paged(filtered(part))),
-      );
-    return fetchPage(searchFor(q) ? found : filtered(accounts), { ...page, by: ['users.loginId'] });
-  };
-  const { items, nextCursor } = await byIndex(db, read);
+  // The page's IDs are found first, which an index can do alone.
+  let ids = db.selectFrom('users').select('loginId').where('localGovId', '=', actor.localGovId);
+  if (searchFor(q)) ids = ids.where(matches(db, actor, q));
+  if (role) ids = ids.where('role', '=', role);
+  if (premisesId) ids = ids.where('premisesId', '=', premisesId);
+  if (unused) ids = ids.where(isUnused);
+  const { items, nextCursor } = await byIndex(db, (reader) => {
+    const rows = (paged) => accountsOf(reader, actor).where('loginId', 'in', paged(ids));
+    return fetchPage(rows, { ...page, by: ['loginId'] });
+  });
   return { items: items.map(present), nextCursor };
 }

@@ -71,8 +71,16 @@ async function createSecurityTables(db, type) {
   await index('securityEventsByKind', 'localGovId', 'kind');
 }
 
+// A search of accounts also asks which premises each belongs to.
+async function widenAccountIndex(db) {
+  const columns = ['localGovId', 'loginId', 'searchKey', 'premisesId'];
+  await db.schema.dropIndex('usersByLoginId').execute();
+  await db.schema.createIndex('usersByLoginId').on('users').columns(columns).execute();
+}
+
 export async function up(db, type) {
   await addColumns(db, type);
+  await widenAccountIndex(db);
   await describeExistingAccounts(db);
   await createSecurityTables(db, type);
 }
