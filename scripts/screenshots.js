@@ -53,13 +53,21 @@ async function openAs(role, language, viewport) {
   return { page, screens };
 }
 
-async function picture(role, name, language, viewport, query = '') {
+async function picture(role, name, language, viewport, prepare) {
   const { page, screens } = await openAs(role, language, viewport);
   const screen = screens.find((each) => each.name === name);
-  await visit(page, { ...screen, path: screen.path + query }, language);
+  await visit(page, screen, language);
+  await prepare?.(page);
   const image = await page.screenshot();
   await page.close();
   return image;
+}
+
+async function chooseFirstDue(page) {
+  await page.getByText('Ready for work offline').waitFor();
+  await visit(page, { path: '/premises?view=due' });
+  await page.getByText('Corrections overdue').first().click();
+  await page.waitForLoadState('networkidle');
 }
 
 function sideBySide(phones) {
@@ -82,7 +90,7 @@ async function writeManualPictures(folder) {
   for (const name of ['dashboard', 'evaluation', 'summary']) {
     await save(name, sharp(await picture('officer', name, 'en', DESKTOP)));
   }
-  const due = await picture('officer', 'premises-list', 'en', DESKTOP, '?view=due');
+  const due = await picture('officer', 'premises-list', 'en', DESKTOP, chooseFirstDue);
   await save('premises', sharp(due));
 }
 

@@ -16,7 +16,7 @@ async function uploadHood({ premisesId }, author, greasy) {
   return [id];
 }
 
-function answersFor(scene, { basic = {}, lost = {}, bonus = [], due = {} }) {
+export function answersFor(scene, { basic = {}, lost = {}, bonus = [], due = {} }) {
   return scene.template.items.map(({ code, area, maxScore }) => ({
     itemCode: code,
     note: code in basic || code in lost ? scene.texts.findings[code] : '',

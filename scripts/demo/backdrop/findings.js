@@ -1,3 +1,6 @@
+import { reportResult } from '../../../rules/reports/report.js';
+import { answersFor } from '../events.js';
+
 // What kitchens get wrong most often.
 const USUAL_BASIC = ['B01', 'B01', 'B02', 'B02', 'B02', 'B03', 'B04', 'B09', 'B09'];
 const USUAL_GENERAL = ['G03', 'G07', 'G09', 'G10', 'G14', 'G15', 'G16', 'G24', 'G28'];
@@ -28,3 +31,7 @@ export function findingsOf(state, { items, chance }) {
       .map(({ code }) => code),
   };
 }
+
+export const isFailure = (findings, items) =>
+  !reportResult(items, answersFor({ template: { items }, texts: { findings: {} } }, findings))
+    .eligible;

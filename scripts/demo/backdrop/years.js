@@ -1,7 +1,7 @@
 // A year at one premises, as steps that each happen `on` a day counted from today. The steps that
 // would come after now are never taken, which is what leaves work waiting. A step's other days
 // count from its own.
-import { findingsOf } from './findings.js';
+import { findingsOf, isFailure } from './findings.js';
 
 export const FIRST_DAY = -365;
 export const TERM_DAYS = 730;
@@ -10,6 +10,8 @@ const DAYS_PLANNED_AHEAD = 7;
 // Nobody looks at older plans, and making them would slow the start.
 const FIRST_PLANNED_DAY = -45;
 const DAYS_BETWEEN_VISITS = 20;
+const LAST_REVISIT_DAY = 25;
+const DESIGNATED_KITCHENS = [...Array(14).fill('good'), ...Array(5).fill('fair'), 'poor'];
 const PROGRAMMES = ['designation', 'designation', 'cleaning', 'organising', 'foodPoisoning'];
 const VISIT_TIMES = ['09:30', '10:30', '14:30', '15:30', '16:30'];
 
@@ -46,7 +48,7 @@ function followUp(on, findings, { chance }) {
 
 function afterFailure(on, luck) {
   const { chance } = luck;
-  const later = on + chance.between(DAYS_TO_CORRECT, 25);
+  const later = on + chance.between(DAYS_TO_CORRECT, LAST_REVISIT_DAY);
   if (chance.happens(0.2)) return [step(later, 'revoke')];
   return followUp(later, { ...findingsOf('good', luck), basic: {} }, luck).steps;
 }
@@ -58,14 +60,12 @@ export function designatedYear(endsOn, luck) {
   if (renews && chance.happens(0.02)) return [];
   const wanted = renews ? endsOn - chance.between(8, 45) : chance.between(FIRST_DAY, 30);
   const on = Math.max(wanted, FIRST_DAY + 2 * DAYS_PLANNED_AHEAD);
-  const fails = chance.happens(0.06);
-  const findings = fails
-    ? { ...findingsOf('poor', luck), basic: { B05: 'noncompliant' } }
-    : findingsOf(chance.oneOf(['good', 'good', 'good', 'fair']), luck);
+  const findings = findingsOf(chance.oneOf(DESIGNATED_KITCHENS), luck);
+  const fails = isFailure(findings, luck.items);
   const { steps, dated } = followUp(on, findings, luck);
   const before = chance.happens(0.4) ? [selfAssessment(on - chance.between(8, 13), luck)] : [];
-  if (fails) return [...before, ...steps, ...afterFailure(on, luck)];
-  const renewal = renews ? [step(on + 3, 'renewIfEligible')] : [];
+  const renewal = renews ? [step(on + (fails ? LAST_REVISIT_DAY : 0) + 3, 'renewIfEligible')] : [];
+  if (fails) return [...before, ...steps, ...afterFailure(on, luck), ...renewal];
   return [...before, ...steps, ...dated.flatMap((code) => putRight(on, code, luck)), ...renewal];
 }
 
