@@ -66,7 +66,7 @@ async function picture(role, name, language, viewport, prepare) {
 async function chooseFirstDue(page) {
   await page.getByText('Ready for work offline').waitFor();
   await visit(page, { path: '/premises?view=due' });
-  await page.getByText('Corrections overdue').first().click();
+  await page.getByText('Corrections overdue').filter({ visible: true }).first().click();
   await page.waitForLoadState('networkidle');
 }
 
