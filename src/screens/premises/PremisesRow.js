@@ -22,7 +22,7 @@ function Identity({ premises, inTable }) {
       <AppText variant={inTable ? undefined : 'cardTitle'} bold>
         {premises.name}
       </AppText>
-      <AppText variant="secondary">{details.join(inTable ? '\n' : ' · ')}</AppText>
+      <AppText variant="secondary">{details.filter(Boolean).join(inTable ? '\n' : ' · ')}</AppText>
     </Column>
   );
 }
