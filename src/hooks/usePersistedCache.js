@@ -7,7 +7,13 @@ import { reportError } from '../platform/crashReports';
 import { queryClient } from './queryClient';
 
 // Raise this when a reply changes its shape: older replies are then dropped.
-const CACHE_FORMAT = '1';
+const CACHE_FORMAT = '2';
+
+// Checklists outlast a new format, since a draft cannot be opened offline without its own.
+function deserialize(text) {
+  const stored = JSON.parse(text);
+  return stored.queryKey[0] === 'templates' ? { ...stored, buster: CACHE_FORMAT } : stored;
+}
 
 function persistCache(userId) {
   const prefix = `query-${userId}`;
@@ -16,6 +22,7 @@ function persistCache(userId) {
     storage: cacheStorage,
     prefix,
     buster: CACHE_FORMAT,
+    deserialize,
     maxAge: Infinity,
   });
   let stopped = false;
