@@ -26,13 +26,15 @@ export function wallClock(instant, timeZone) {
 export const dayInZone = (instant, timeZone) => wallClock(instant, timeZone).day;
 
 const asIfUtc = ({ day, time }) => Date.parse(`${day}T${time}:00Z`);
+const offsetAt = (ms, timeZone) => asIfUtc(wallClock(ms, timeZone)) - ms;
 
 /** The instant of a wall-clock time. One that comes twice is the first; a skipped one moves on. */
 export function instantInZone(day, time, timeZone) {
   const wanted = asIfUtc({ day, time });
-  const offsetAt = (ms) => asIfUtc(wallClock(ms, timeZone)) - ms;
-  const candidates = [wanted - DAY_MS, wanted + DAY_MS].map((near) => wanted - offsetAt(near));
-  const exact = candidates.find((ms) => ms + offsetAt(ms) === wanted);
+  const candidates = [wanted - DAY_MS, wanted + DAY_MS].map(
+    (near) => wanted - offsetAt(near, timeZone),
+  );
+  const exact = candidates.find((ms) => ms + offsetAt(ms, timeZone) === wanted);
   return new Date(exact ?? candidates[0]).toISOString();
 }
 
@@ -41,6 +43,21 @@ export const startOfDay = (day, timeZone) => instantInZone(day, '00:00', timeZon
 const dayOf = (ms) => new Date(ms).toISOString().slice(0, 10);
 
 export const addDays = (day, count) => dayOf(Date.parse(day) + count * DAY_MS);
+
+/** `dayInZone` for thousands of instants: it asks the zone once for each day, unless clocks change. */
+export function daysInZone(timeZone) {
+  const offsets = new Map();
+  function offsetOn(dayNumber) {
+    if (!offsets.has(dayNumber)) offsets.set(dayNumber, offsetAt(dayNumber * DAY_MS, timeZone));
+    return offsets.get(dayNumber);
+  }
+  return (instant) => {
+    const ms = Date.parse(instant);
+    const dayNumber = Math.floor(ms / DAY_MS);
+    const offset = offsetOn(dayNumber);
+    return offset === offsetOn(dayNumber + 1) ? dayOf(ms + offset) : dayInZone(ms, timeZone);
+  };
+}
 
 /** 31 January plus a month is the last day of February. */
 export function addMonths(day, count) {

@@ -4,6 +4,7 @@ import { isOfficial } from '../rules/accounts/roles.js';
 import { addDays, dayInZone } from '../rules/calendar.js';
 import { ACCEPTED_STATUSES } from '../rules/enrolments/standing.js';
 import { CONSULTANT_GRACE_DAYS } from '../rules/limits.js';
+import { unindexed } from './db/unindexed.js';
 import { notFound } from './http/errors.js';
 
 /** A select of the premises of a consultant's own enrolments, running or lately ended. */
@@ -37,12 +38,14 @@ export const takesConsultants = ({ role, consultants = !role }) => consultants;
 
 /**
  * A filter for `premises`, or any table with `localGovId` and `premisesId`:
- * `.where(inScope(user, 'reports'))`.
+ * `.where(inScope(user, 'reports'))`. Say `named` if the query names its premises by their ids.
  */
-export function inScope(user, table) {
+export function inScope(user, table, { named = false } = {}) {
   const premisesColumn = table === 'premises' ? 'premises.id' : `${table}.premisesId`;
+  const government = `${table}.localGovId`;
+  const isFew = named || user.isConsultant;
   return (eb) => {
-    const inGovernment = eb(`${table}.localGovId`, '=', user.localGovId);
+    const inGovernment = eb(isFew ? unindexed(government) : government, '=', user.localGovId);
     if (isOfficial(user)) return inGovernment;
     if (user.isConsultant)
       return inGovernment.and(premisesColumn, 'in', consultedPremises(eb, user));

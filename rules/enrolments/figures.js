@@ -5,7 +5,7 @@ import { addDays } from '../calendar.js';
 const DESIGNATED_WITHIN_DAYS = 365;
 
 const spans = ({ startedOn, endedOn }, day, daysAfter = 0) =>
-  day >= startedOn && (!endedOn || day <= addDays(endedOn, daysAfter));
+  day >= startedOn && (!endedOn || day <= (daysAfter ? addDays(endedOn, daysAfter) : endedOn));
 
 /**
  * The first and last scores of one premises during these enrolments of its own, or linked to their

@@ -30,11 +30,16 @@ function followUpResult(report, designation, decisions) {
   };
 }
 
+const selfResult = (report) => ({
+  selfReportId: report?.id ?? null,
+  selfSubmittedAt: report?.submittedAt ?? null,
+});
+
 /** For each kind of report, what the latest one gives the standing. */
 const LATEST = [
   [() => true, (report) => resultAs('last', report)],
   [isByOfficer, (report) => resultAs('officer', report)],
-  [({ type }) => type === 'self', (report) => ({ selfReportId: report?.id ?? null })],
+  [({ type }) => type === 'self', selfResult],
   [({ type }) => type === 'followUp', followUpResult],
 ];
 

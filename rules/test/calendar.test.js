@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { addDays, addMonths, dayInZone, instantInZone, startOfDay } from '../calendar.js';
+import {
+  addDays,
+  addMonths,
+  dayInZone,
+  daysInZone,
+  instantInZone,
+  startOfDay,
+} from '../calendar.js';
 
 test('a day in Seoul starts at 15:00 UTC the day before', () => {
   assert.equal(startOfDay('2027-03-01', 'Asia/Seoul'), '2027-02-28T15:00:00.000Z');
@@ -24,6 +31,15 @@ test('every instant lies between the start of its day and the start of the next'
     assert.ok(startOfDay(day, zone) <= instant && instant < startOfDay(addDays(day, 1), zone));
   });
   fc.assert(property, { seed: 9, numRuns: 500 });
+});
+
+test('days worked out in bulk are the same, on every hour of a year in which clocks change', () => {
+  for (const zone of ['Asia/Seoul', 'America/Santiago', 'Australia/Lord_Howe']) {
+    const dayOf = daysInZone(zone);
+    for (let ms = Date.parse('2027-01-01'); ms < Date.parse('2028-01-01'); ms += 3_600_000) {
+      assert.equal(dayOf(new Date(ms).toISOString()), dayInZone(ms, zone));
+    }
+  }
 });
 
 test('months are added without running over into the next', () => {

@@ -5,25 +5,9 @@ import { CHASE_LISTS } from '../../rules/chasing/lists.js';
 import { inScope } from '../access.js';
 import { isRecorded } from '../appointments/recorded.js';
 import { fetchPage } from '../http/paging.js';
-import { inChargeOf } from '../premises/inCharge.js';
 import { isOpen } from '../premises/open.js';
-import { matchingPremises } from '../premises/search.js';
-import { notVoided } from '../voids/visibility.js';
+import { indexedPremises } from '../premises/search.js';
 import { latestContacts } from './contacts.js';
-
-const openPremises = (db, user, forOfficer) =>
-  db
-    .selectFrom('premises')
-    .where(inScope(user, 'premises'))
-    .where(isOpen)
-    .$if(Boolean(forOfficer), (all) => all.where(inChargeOf(forOfficer)));
-
-/** The premises that have any of these `{premisesId, at}`, each with its earliest. */
-const havingAny = (premises, records) =>
-  premises
-    .innerJoin(records.as('waiting'), 'waiting.premisesId', 'premises.id')
-    .select((eb) => ['premises.id', eb.fn.min('waiting.at').as('since')])
-    .groupBy('premises.id');
 
 // A request for another time waits for the officer, not for the operator.
 function unconfirmed(db, user, forOfficer) {
@@ -35,37 +19,21 @@ function unconfirmed(db, user, forOfficer) {
     .where('status', '=', 'proposed')
     .where((eb) => eb.not(isRecorded(eb)))
     .$if(Boolean(forOfficer), (all) => all.where('officerId', '=', forOfficer));
-  return havingAny(openPremises(db, user), proposals);
+  return db
+    .selectFrom(proposals.as('waiting'))
+    .innerJoin('premises', 'premises.id', 'waiting.premisesId')
+    .select((eb) => ['premises.id', eb.fn.min('waiting.at').as('since')])
+    .where(isOpen)
+    .groupBy('premises.id');
 }
 
-function unread(db, user, forOfficer) {
-  const premises = openPremises(db, user, forOfficer);
-  const reports = db
-    .selectFrom('reports')
-    .select(['premisesId', 'submittedAt as at'])
-    .where(inScope(user, 'reports'))
-    // Premises by premises, an index answers alone, and no report has to be opened.
-    .where('premisesId', 'in', premises.select('premises.id'))
-    .where('type', '!=', 'self')
-    .where(notVoided('reports'))
-    .where((eb) =>
-      eb.not(
-        eb.exists(
-          eb.selectFrom('reportReads').select('reportId').whereRef('reportId', '=', 'reports.id'),
-        ),
-      ),
-    );
-  const sessions = db
-    .selectFrom('consultingSessions')
-    .select(['premisesId', 'occurredAt as at'])
-    .where(inScope(user, 'consultingSessions'))
-    .where('readAt', 'is', null)
-    .where(notVoided('consultingSessions'));
-  return havingAny(premises, reports.unionAll(sessions));
-}
+const unread = (db, user, forOfficer) =>
+  indexedPremises(db, user, { forOfficer })
+    .select(['premises.id', 'unreadSince as since'])
+    .where('unreadSince', 'is not', null);
 
 const overdue = (db, user, forOfficer) =>
-  matchingPremises(db, user, { view: 'overdue', forOfficer }).select([
+  indexedPremises(db, user, { view: 'overdue', forOfficer }).select([
     'premises.id',
     'premises.earliestCorrectionDue as since',
   ]);
@@ -73,15 +41,8 @@ const overdue = (db, user, forOfficer) =>
 function unassessed(db, user, forOfficer) {
   const { timeZone } = user.government;
   const newYear = startOfDay(`${dayInZone(Date.now(), timeZone).slice(0, 4)}-01-01`, timeZone);
-  const assessed = db
-    .selectFrom('reports')
-    .select('premisesId')
-    .where(inScope(user, 'reports'))
-    .where('type', '=', 'self')
-    .where('submittedAt', '>=', newYear)
-    .where(notVoided('reports'));
-  return openPremises(db, user, forOfficer)
-    .where('premises.id', 'not in', assessed)
+  return indexedPremises(db, user, { forOfficer })
+    .where((eb) => eb('selfSubmittedAt', 'is', null).or('selfSubmittedAt', '<', newYear))
     .select(['premises.id', 'premises.searchKey', sql`null`.as('since')]);
 }
 

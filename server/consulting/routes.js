@@ -89,7 +89,9 @@ export default async function consultingRoutes(app) {
     },
     async ({ user, params, body }) => {
       const row = await findSession(db, user, params.id);
-      const isNews = await markSessionRead(db, { id: row.id, revision: body.revision });
+      const isNews = await db
+        .transaction()
+        .execute((trx) => markSessionRead(trx, user, row, body.revision));
       if (isNews) announce('consulting-sessions', row);
       return { ok: true };
     },

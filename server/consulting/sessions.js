@@ -1,6 +1,7 @@
-import { inScope } from '../access.js';
+import { inScope, lockPremises } from '../access.js';
 import { notFound } from '../http/errors.js';
 import { fetchNumberedPage, fetchPage } from '../http/paging.js';
+import { storeUnread } from '../standing/lookups.js';
 import { isWithheld, notVoided } from '../voids/visibility.js';
 import { standingPairs } from './pairs.js';
 import { sessionFor, toSession, toVersion } from './present.js';
@@ -95,13 +96,15 @@ export async function readSession(db, user, id) {
 }
 
 /** Only the version that the operator saw is marked. Returns whether that is news. */
-export async function markSessionRead(db, { id, revision }) {
-  const { numUpdatedRows } = await db
+export async function markSessionRead(trx, user, { id, premisesId }, revision) {
+  await lockPremises(trx, user, premisesId);
+  const { numUpdatedRows } = await trx
     .updateTable('consultingSessions')
     .set({ readAt: new Date().toISOString() })
     .where('id', '=', id)
     .where('revision', '=', revision)
     .where('readAt', 'is', null)
     .executeTakeFirst();
+  await storeUnread(trx, [premisesId]);
   return numUpdatedRows > 0;
 }

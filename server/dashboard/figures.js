@@ -2,30 +2,39 @@ import { addDays, dayInZone, startOfDay } from '../../rules/calendar.js';
 import { inScope } from '../access.js';
 import { atClosedPremises } from '../premises/open.js';
 import { presentPremisesList } from '../premises/present.js';
-import { countPremises, premisesPage } from '../premises/search.js';
+import { countPremises, indexedPremises, isDue, premisesPage } from '../premises/search.js';
 import { notVoided } from '../voids/visibility.js';
 import { withIneligibility } from './ineligibility.js';
 
 const AVERAGE_DAYS = 90;
 const INELIGIBLE_LIMIT = 100;
 
-const COUNTS = {
-  premisesCount: {},
-  inProgress: { consultingStatus: 'inProgress' },
-  completed: { consultingStatus: 'completed' },
-  dueCount: { view: 'due' },
+const OWN_INDEX_COUNTS = {
   toVerifyCount: { view: 'toVerify' },
   numberClaimCount: { numberClaimed: true },
   ineligibleCount: { view: 'ineligible' },
 };
 
-/** Each count reads its own index, and one statement gives them all as of the same moment. */
-const countAll = (db, user) =>
-  db
-    .selectNoFrom(
-      Object.entries(COUNTS).map(([name, filters]) => countPremises(db, user, filters).as(name)),
-    )
+/** One statement gives them all as of the same moment. Those that read every premises share a pass. */
+function countAll(db, user) {
+  const inOnePass = indexedPremises(db, user, {}).select((eb) => {
+    const count = eb.fn.countAll();
+    const withStatus = (status) => count.filterWhere('consultingStatus', '=', status).as(status);
+    return [
+      count.as('premisesCount'),
+      count.filterWhere(isDue(eb, user)).as('dueCount'),
+      ...['inProgress', 'completed'].map(withStatus),
+    ];
+  });
+  const others = Object.entries(OWN_INDEX_COUNTS).map(([name, filters]) =>
+    countPremises(db, user, filters).as(name),
+  );
+  return db
+    .selectFrom(inOnePass.as('counted'))
+    .selectAll()
+    .select(others)
     .executeTakeFirstOrThrow();
+}
 
 /** Whole days, today included, so that the Reports list from `averageFrom` holds the same ones. */
 async function recentAverage(db, user) {

@@ -1,13 +1,15 @@
 // An officer's morning in one reply. It holds their own work and everyone's, and some days ahead,
 // so that a device with no connection can still switch between them, and turn the day.
+import { sql } from 'kysely';
 import { isOfficial } from '../../rules/accounts/roles.js';
 import { addDays, dayInZone, startOfDay } from '../../rules/calendar.js';
 import { inScope } from '../access.js';
 import { isUpcoming } from '../appointments/next.js';
 import { isRecorded } from '../appointments/recorded.js';
+import { unindexed } from '../db/unindexed.js';
 import { waitingRequests } from '../designation/requests.js';
 import { waitingApplications } from '../enrolments/read.js';
-import { matchingPremises } from '../premises/search.js';
+import { indexedPremises } from '../premises/search.js';
 import { hasPlan } from '../visits/read.js';
 import { notVoided } from '../voids/visibility.js';
 
@@ -15,44 +17,41 @@ const DAYS_AHEAD = 7;
 const APPOINTMENT_LIMIT = 500;
 const TASKS_NAMED = 5;
 
+// In this order, SQLite would walk every premises to find the few that wait.
+const LAST_CHANGE = unindexed('changedAt');
+
 const premisesWhere = (filters, since) => (db, user, forOfficer) =>
-  matchingPremises(db, user, { ...filters, forOfficer }).select([
-    ...['premises.id', 'premises.id as premisesId', 'premises.name'],
-    `premises.${since} as since`,
+  indexedPremises(db, user, { ...filters, forOfficer }).select([
+    ...['premises.id', 'premises.id as premisesId'],
+    since.as('since'),
   ]);
 
 // A failure that was found with no signal could not be planned for on the spot.
 const toRevisit = (db, user, forOfficer) =>
-  matchingPremises(db, user, { view: 'ineligible', designation: 'designated', forOfficer })
-    .select([
-      'officerReportId as id',
-      'premises.id as premisesId',
-      'name',
-      'officerSubmittedAt as since',
-    ])
-    .where('officerEligible', '=', 0)
+  indexedPremises(db, user, { designation: 'designated', forOfficer })
+    .select(['officerReportId as id', 'premises.id as premisesId', 'officerSubmittedAt as since'])
+    .where('officerEligible', '=', sql.lit(0))
     .where((eb) => eb.not(hasPlan(eb)));
 
 const voidRequests = (db, user) =>
   user.isAdmin &&
   db
     .selectFrom('reports')
-    .select(['id', 'premisesId', 'premisesName as name', 'voidRequestedAt as since'])
+    .select(['id', 'premisesId', 'voidRequestedAt as since'])
     .where(inScope(user, 'reports'))
     .where('voidRequestedAt', 'is not', null)
     .where(notVoided('reports'));
 
 const designationRequests = (db, user, forOfficer) =>
   waitingRequests(db, user, forOfficer).select([
-    ...['designationRequests.id', 'premisesId', 'premises.name'],
+    ...['designationRequests.id', 'premisesId'],
     'designationRequests.createdAt as since',
   ]);
 
 const otherTimes = (db, user, forOfficer) =>
   db
     .selectFrom('appointments')
-    .innerJoin('premises', 'premises.id', 'appointments.premisesId')
-    .select(['appointments.id', 'premisesId', 'premises.name', 'appointments.updatedAt as since'])
+    .select(['appointments.id', 'premisesId', 'appointments.updatedAt as since'])
     .where(inScope(user, 'appointments'))
     .where('status', '=', 'rescheduleRequested')
     .where(isUpcoming)
@@ -60,20 +59,33 @@ const otherTimes = (db, user, forOfficer) =>
 
 /**
  * Each kind of thing that waits for an officer: `(db, user, forOfficer)` gives a select of
- * `{id, premisesId, name, since}`, or false if it is not this user's to settle. `forOfficer` is
+ * `{id, premisesId, since}`, or false if it is not this user's to settle. `forOfficer` is
  * the user's id for their own work, and undefined for everyone's.
  */
 const TASKS = {
-  overdue: premisesWhere({ view: 'overdue' }, 'earliestCorrectionDue'),
-  toVerify: premisesWhere({ view: 'toVerify' }, 'changedAt'),
-  toDecide: premisesWhere({ view: 'toDecide' }, 'failedFollowUpAt'),
+  overdue: premisesWhere({ view: 'overdue' }, sql.ref('earliestCorrectionDue')),
+  toVerify: premisesWhere({ view: 'toVerify' }, LAST_CHANGE),
+  toDecide: premisesWhere({ view: 'toDecide' }, sql.ref('failedFollowUpAt')),
   toRevisit,
   designationRequests,
   otherTimes,
-  numberClaims: premisesWhere({ numberClaimed: true }, 'changedAt'),
+  numberClaims: premisesWhere({ numberClaimed: true }, LAST_CHANGE),
   applications: waitingApplications,
   voidRequests,
 };
+
+function longestWaiting(db, select) {
+  const waiting = db.selectFrom(select.as('waiting'));
+  const first = waiting.selectAll().orderBy('since').orderBy('id').limit(TASKS_NAMED);
+  return db
+    .selectFrom(first.as('first'))
+    .innerJoin('premises as named', 'named.id', 'first.premisesId')
+    .select(['first.id', 'first.premisesId', 'named.name', 'first.since'])
+    .select(waiting.select((eb) => eb.fn.countAll().as('count')).as('count'))
+    .orderBy('first.since')
+    .orderBy('first.id')
+    .execute();
+}
 
 /** The kinds that have any, each with its count and those that have waited longest. */
 async function tasksOf(db, user, forOfficer) {
@@ -81,15 +93,7 @@ async function tasksOf(db, user, forOfficer) {
   const tasks = [];
   for (const [kind, selectOf] of Object.entries(TASKS)) {
     const select = selectOf(db, user, forOfficer);
-    if (!select) continue;
-    const rows = await db
-      .selectFrom(select.as('waiting'))
-      .selectAll()
-      .select((eb) => eb.fn.countAll().over().as('count'))
-      .orderBy('since')
-      .orderBy('id')
-      .limit(TASKS_NAMED)
-      .execute();
+    const rows = select ? await longestWaiting(db, select) : [];
     const items = rows.map(({ count, ...task }) => task);
     if (rows.length > 0) tasks.push({ kind, count: rows[0].count, items });
   }

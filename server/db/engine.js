@@ -9,6 +9,12 @@ export function columnTypes(db) {
     : { text: 'text', integer: 'integer', real: 'real', blob: 'blob' };
 }
 
+/** `addDays` for a column of days. */
+export const daysAfter = (db, column, count) =>
+  isPostgres(db)
+    ? sql`to_char(${sql.ref(column)}::date + ${sql.lit(count)}, 'YYYY-MM-DD')`
+    : sql`date(${sql.ref(column)}, ${`${count} days`})`;
+
 const UNIQUE_VIOLATIONS = ['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'];
 
 export const isUniqueViolation = (error) => UNIQUE_VIOLATIONS.includes(error.code);

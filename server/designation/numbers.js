@@ -1,3 +1,5 @@
+import { unindexed } from '../db/unindexed.js';
+
 const SERIAL = /^\d{4}-(\d{1,6})$/;
 
 /**
@@ -10,8 +12,10 @@ export async function nextDesignationNo(trx, { localGovId }, today) {
     .selectFrom('designationActs')
     .innerJoin('premises', 'premises.id', 'designationActs.premisesId')
     .select('designationActs.designationNo')
-    .where('premises.localGovId', '=', localGovId)
-    .where('designationActs.designationNo', 'like', `${year}-%`)
+    .where(unindexed('premises.localGovId'), '=', localGovId)
+    // The full stop sorts right after the hyphen.
+    .where('designationActs.designationNo', '>=', `${year}-`)
+    .where('designationActs.designationNo', '<', `${year}.`)
     .execute();
   const last = used.reduce(
     (most, { designationNo }) => Math.max(most, Number(SERIAL.exec(designationNo)?.[1] ?? 0)),

@@ -7,7 +7,7 @@ import { nextRevisions } from '../db/revisions.js';
 import { conflict, notFound } from '../http/errors.js';
 import { requireOfficer } from '../premises/inCharge.js';
 import { refuseClosed } from '../premises/open.js';
-import { storeStanding, storeStandings } from '../standing/store.js';
+import { storeStanding, storeStandingsAfterEnrolling } from '../standing/store.js';
 import { enrolmentsAt, todayOf, yearOf } from './rows.js';
 
 const newRow = (user, columns) => ({
@@ -70,7 +70,7 @@ export async function enrolPremises(
     );
     await trx.insertInto('enrolments').values(rows).execute();
   }
-  await storeStandings(trx, ids);
+  await storeStandingsAfterEnrolling(trx, ids);
   const skipped = premises
     .filter(obstacleAt)
     .map((one) => ({ premisesId: one.premisesId, name: one.name, why: obstacleAt(one) }));

@@ -1,4 +1,4 @@
-import { dayInZone } from '../../rules/calendar.js';
+import { daysInZone } from '../../rules/calendar.js';
 import { figuresOf } from '../../rules/enrolments/figures.js';
 import { ACCEPTED_STATUSES } from '../../rules/enrolments/standing.js';
 import { PROGRAMMES } from '../../rules/vocabulary.js';
@@ -12,9 +12,10 @@ async function designationsAt(db, user, premisesIds) {
     .where('premisesId', 'in', premisesIds)
     .where('act', '=', 'designate')
     .execute();
+  const dayOf = daysInZone(user.government.timeZone);
   return acts.map((act) => ({
     ...act,
-    day: act.designatedFrom ?? dayInZone(act.decidedAt, user.government.timeZone),
+    day: act.designatedFrom ?? dayOf(act.decidedAt),
   }));
 }
 
@@ -28,7 +29,7 @@ export async function yearFigures(db, user, year) {
   const [years, enrolments, reports, designations] = await Promise.all([
     accepted.select('year').distinct().orderBy('year', 'desc').execute(),
     ofYear.select(['id', 'premisesId', 'programme', 'status', 'startedOn', 'endedOn']).execute(),
-    scoredReports(db, user, ofYear.select('premisesId')),
+    scoredReports(db, user, ofYear),
     designationsAt(db, user, ofYear.select('premisesId')),
   ]);
   const facts = { reports, designations };

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { addDays } from '../../rules/calendar.js';
 import {
   programmeProgress,
@@ -21,16 +22,24 @@ const isSameProgramme = (eb) =>
     eb('appointments.programme', '=', eb.ref('enrolments.programme')),
   ]);
 
+const programmeKey = (table) =>
+  sql`${sql.ref(`${table}.premisesId`)} || ${sql.ref(`${table}.programme`)}`;
+
 /** A filter: no visit is planned, and none has been made for a long while, nor did it begin lately. */
 function isStalled(user) {
   const line = addDays(todayOf(user), -STALLED_AFTER_DAYS);
   return (eb) => {
-    const planned = eb.selectFrom('appointments').select('appointments.id');
+    // As one list, made once: asked row by row, PostgreSQL compares every pair.
+    const planned = eb
+      .selectFrom('appointments')
+      .select(programmeKey('appointments').as('key'))
+      .where(inScope(user, 'appointments'))
+      .where(isUpcoming);
     return eb.and([
       eb('enrolments.status', '=', 'enrolled'),
       eb('enrolledOn', '<=', line),
       eb('lastVisitOn', 'is', null).or('lastVisitOn', '<=', line),
-      eb.not(eb.exists(planned.where(isSameProgramme).where(isUpcoming))),
+      eb(programmeKey('enrolments'), 'not in', planned),
     ]);
   };
 }
@@ -153,7 +162,7 @@ export async function enrolmentTasks(db, user) {
 export const waitingApplications = (db, user, forOfficer) =>
   visibleEnrolments(db, user)
     .innerJoin('premises', 'premises.id', 'enrolments.premisesId')
-    .select(['enrolments.id', 'premisesId', 'premises.name', 'enrolments.createdAt as since'])
+    .select(['enrolments.id', 'premisesId', 'enrolments.createdAt as since'])
     .where('enrolments.status', '=', 'applied')
     .$if(Boolean(forOfficer), (all) =>
       all.where((eb) =>

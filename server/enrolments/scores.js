@@ -1,31 +1,62 @@
-import { dayInZone } from '../../rules/calendar.js';
+import { sql } from 'kysely';
+import { daysInZone } from '../../rules/calendar.js';
 import { firstAndLastScores } from '../../rules/enrolments/figures.js';
+import { daysAfter } from '../db/engine.js';
+import { unindexed } from '../db/unindexed.js';
 import { notVoided } from '../voids/visibility.js';
 
-/** These premises' reports, as the rules for figures take them. `premisesIds` may be a select. */
-export async function scoredReports(db, user, premisesIds) {
-  const reports = await db
-    .selectFrom('reports')
-    .select(['id', 'premisesId', 'type', 'total', 'submittedAt'])
-    .where('premisesId', 'in', premisesIds)
-    .where(notVoided('reports'))
-    .orderBy('submittedAt')
-    .orderBy('arrival')
-    .execute();
-  const links = await db
+const NEVER = '9999';
+
+const COLUMNS = ['id', 'premisesId', 'type', 'total', 'submittedAt', 'arrival'].map(
+  (name) => `reports.${name}`,
+);
+
+const oldestFirst = (one, other) =>
+  one.submittedAt === other.submittedAt
+    ? one.arrival - other.arrival
+    : one.submittedAt < other.submittedAt
+      ? -1
+      : 1;
+
+/** A day wider at each end, since an enrolment's days are its government's and instants are UTC. */
+const reportsAround = (db, enrolments) =>
+  enrolments
+    .innerJoin('reports', (join) =>
+      join
+        .onRef('reports.premisesId', '=', 'enrolments.premisesId')
+        .onRef('reports.localGovId', '=', 'enrolments.localGovId')
+        .on('submittedAt', '>=', daysAfter(db, 'startedOn', -1))
+        .on('submittedAt', '<', db.fn.coalesce(daysAfter(db, 'endedOn', 2), sql.lit(NEVER))),
+    )
+    .select(COLUMNS)
+    .where(notVoided('reports'));
+
+const linkedReports = (db, enrolments) =>
+  db
     .selectFrom('consultingSessions')
-    .select(['assessmentId', 'enrolmentId'])
-    .where('premisesId', 'in', premisesIds)
+    .innerJoin('reports', 'reports.id', 'assessmentId')
+    .select([...COLUMNS, 'enrolmentId'])
+    .where('enrolmentId', 'in', enrolments.select('enrolments.id'))
     .where('assessmentId', 'is not', null)
+    .where(unindexed('reports.premisesId'), '=', sql.ref('consultingSessions.premisesId'))
     .where(notVoided('consultingSessions'))
-    .execute();
-  const linked = new Map(reports.map(({ id }) => [id, []]));
-  for (const { assessmentId, enrolmentId } of links) linked.get(assessmentId)?.push(enrolmentId);
-  return reports.map((report) => ({
-    ...report,
-    day: dayInZone(report.submittedAt, user.government.timeZone),
-    enrolmentIds: linked.get(report.id),
-  }));
+    .where(notVoided('reports'));
+
+/** The reports that may count for a select of enrolments, as the rules for figures take them. */
+export async function scoredReports(db, user, enrolments) {
+  const found = await Promise.all(
+    [reportsAround, linkedReports].map((selectOf) => selectOf(db, enrolments).execute()),
+  );
+  const dayOf = daysInZone(user.government.timeZone);
+  const reports = new Map();
+  for (const { id, premisesId, type, total, submittedAt, arrival, enrolmentId } of found.flat()) {
+    if (!reports.has(id)) {
+      const day = dayOf(submittedAt);
+      reports.set(id, { id, premisesId, type, total, submittedAt, arrival, day, enrolmentIds: [] });
+    }
+    if (enrolmentId) reports.get(id).enrolmentIds.push(enrolmentId);
+  }
+  return [...reports.values()].sort(oldestFirst);
 }
 
 const shown = (report) => {
@@ -36,7 +67,8 @@ const shown = (report) => {
 
 /** An enrolment's `first` and `last` scores, either of which may be null. */
 export async function scoresOf(db, user, enrolment) {
-  const reports = enrolment.startedOn ? await scoredReports(db, user, [enrolment.premisesId]) : [];
+  const own = db.selectFrom('enrolments').where('enrolments.id', '=', enrolment.id);
+  const reports = enrolment.startedOn ? await scoredReports(db, user, own) : [];
   const { first, last } = firstAndLastScores([enrolment], reports);
   return { first: shown(first), last: shown(last) };
 }

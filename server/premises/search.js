@@ -6,6 +6,7 @@ import { dueLines, EXACT_FILTERS } from '../../rules/premises/views.js';
 import { inScope } from '../access.js';
 import { scheduledPremises } from '../appointments/next.js';
 import { byIndex } from '../db/engine.js';
+import { unindexed } from '../db/unindexed.js';
 import { unionOf } from '../db/unionOf.js';
 import { fetchPage } from '../http/paging.js';
 import { inChargeOf } from './inCharge.js';
@@ -18,7 +19,7 @@ const ORDER = ['premises.searchKey', 'premises.id'];
 // A view's index is used only if its condition stands here as it does there, values included.
 const ZERO = sql.lit(0);
 
-function isDue(eb, user) {
+export function isDue(eb, user) {
   const { today, followUpSince, endingBy } = dueLines(Date.now(), user.government.timeZone);
   const isDesignated = eb('designation', '=', sql.lit('designated'));
   const needsVisit = eb.or([
@@ -37,11 +38,7 @@ function isDue(eb, user) {
 const IN_VIEW = {
   due: isDue,
   overdue: (eb, user) =>
-    isDue(eb, user).and(
-      'earliestCorrectionDue',
-      '<',
-      dayInZone(Date.now(), user.government.timeZone),
-    ),
+    eb('earliestCorrectionDue', '<', dayInZone(Date.now(), user.government.timeZone)),
   toDecide: (eb) => eb('decisionAwaited', '=', sql.lit(1)),
   toVerify: (eb) => eb('correctionsToVerify', '>', ZERO),
   ineligible: (eb) => eb('lastEligible', '=', ZERO).or('officerEligible', '=', ZERO),
@@ -54,8 +51,10 @@ function sources(db, user, { view, changedSince }) {
   if (view === 'scheduled') return [scheduled];
   if (!changedSince) return [listed];
   // An appointment leaves no mark on the row, so scheduled premises always count as changed.
+  // A view's own index is the shorter way.
+  const changedAt = IN_VIEW[view] ? unindexed('changedAt') : 'changedAt';
   return [
-    listed.where('changedAt', '>=', changedSince),
+    listed.where(changedAt, '>=', changedSince),
     scheduled.where('changedAt', '<', changedSince),
   ];
 }
@@ -89,6 +88,10 @@ export const matchingPremises = (db, user, filters) =>
   db
     .selectFrom(unionOf(db, matchingKeys(db, user, filters)).as('matching'))
     .innerJoin('premises', 'premises.id', 'matching.id');
+
+/** The same for filters that need no union. If it selects only what an index holds, no row is read. */
+export const indexedPremises = (db, user, filters) =>
+  matchingKeys(db, user, filters)[0].clearSelect();
 
 /** A page of rows by name. Its keys are found first, which an index can do alone. */
 function pageByName(db, user, { cursor, limit, ...filters }) {

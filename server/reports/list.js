@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { addDays, startOfDay } from '../../rules/calendar.js';
 import { findPremises, inScope } from '../access.js';
+import { unindexed } from '../db/unindexed.js';
 import { forbidden } from '../http/errors.js';
 import { fetchPage } from '../http/paging.js';
 import { atOpenPremises } from '../premises/open.js';
@@ -8,9 +9,6 @@ import { notVoided } from '../voids/visibility.js';
 import { nameNow, SUMMARY_COLUMNS, summaryFor } from './summary.js';
 
 const NEWEST_FIRST = { by: ['submittedAt', 'id'], direction: 'desc' };
-
-// For one premises, SQLite would otherwise walk the whole government's index on this column.
-const unindexed = (column) => sql`${sql.ref(column)} || ''`;
 
 /** `from` and `to` are days in the government's zone, both included. */
 export function matchingReports(db, user, query) {
@@ -24,7 +22,7 @@ export function matchingReports(db, user, query) {
   if (!withVoided) select = select.where(notVoided('reports'));
   if (query.openOnly) select = select.where(atOpenPremises(user, 'reports'));
   if (voidRequested) select = select.where('voidRequestedAt', 'is not', null);
-  const columnOf = premisesId || user.premisesId ? unindexed : sql.ref;
+  const columnOf = premisesId || user.premisesId || user.isConsultant ? unindexed : sql.ref;
   if (type) select = select.where(columnOf('type'), '=', type);
   if (verdict) select = select.where(columnOf('verdict'), '=', verdict);
   if (from) select = select.where('submittedAt', '>=', startOfDay(from, timeZone));

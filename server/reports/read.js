@@ -1,11 +1,12 @@
 import { repeatsIn } from '../../rules/corrections/repeats.js';
 import { reportItems } from '../../rules/reports/report.js';
-import { inScope } from '../access.js';
+import { inScope, lockPremises } from '../access.js';
 import { signaturesIn } from '../assessments/signatures.js';
 import { loadTemplate } from '../checklists/templates.js';
 import { correctionsSummary } from '../corrections/summary.js';
 import { verifiedItems } from '../corrections/verified.js';
 import { notFound } from '../http/errors.js';
+import { storeUnread } from '../standing/lookups.js';
 import { isWithheld } from '../voids/visibility.js';
 import { compareWithEarlier } from './comparisons.js';
 import { nameNow, summaryFor, toSummary } from './summary.js';
@@ -19,13 +20,15 @@ export const findReport = (db, user, id) =>
     .where(inScope(user, 'reports'))
     .executeTakeFirstOrThrow(() => notFound('report'));
 
-export async function markReportRead(db, user, id) {
-  await findReport(db, user, id);
-  await db
+export async function markReportRead(trx, user, id) {
+  const { premisesId } = await findReport(trx, user, id);
+  await lockPremises(trx, user, premisesId);
+  await trx
     .insertInto('reportReads')
     .values({ reportId: id, readAt: new Date().toISOString() })
     .onConflict((readBefore) => readBefore.doNothing())
     .execute();
+  await storeUnread(trx, [premisesId]);
   return { ok: true };
 }
 

@@ -44,6 +44,7 @@ export default async function reportsRoutes(app) {
   app.post(
     '/api/reports/:id/read',
     { config: { role: 'operator' }, schema: { params: idParams, reply: okReply } },
-    ({ user, params }) => markReportRead(app.db, user, params.id),
+    ({ user, params }) =>
+      app.db.transaction().execute((trx) => markReportRead(trx, user, params.id)),
   );
 }

@@ -1,21 +1,31 @@
 // The one writer of what is derived from a premises' records. Whoever changes a record holds the
 // premises' lock, and calls this in the same transaction.
+import { enrolmentStandings } from '../../rules/enrolments/standing.js';
 import { followsOn, standingAfterReport, standingOf } from '../../rules/premises/standing.js';
+import { changesAnything } from '../../rules/revisions.js';
+import { byPremises, visitsAt } from '../consulting/progress.js';
 import { unclosedCorrections } from '../corrections/rows.js';
 import { inBatches } from '../db/batches.js';
+import { updateAlike } from '../db/updateAlike.js';
+import { enrolmentsAt } from '../enrolments/rows.js';
 import { extendCorrections, knownCorrections, replaceCorrections } from './corrections.js';
-import { updateEnrolments } from './enrolments.js';
 import { loadFacts } from './facts.js';
+import { storePlanEnds, storeUnread } from './lookups.js';
 
 const PREMISES_PER_BATCH = 200;
 
 const asStored = (value) => (typeof value === 'boolean' ? Number(value) : value);
+
+const earlier = (...times) => times.filter(Boolean).sort()[0] ?? null;
 
 const toColumns = ({ corrections, enrolments, ...standing }) =>
   Object.fromEntries(Object.entries(standing).map(([name, value]) => [name, asStored(value)]));
 
 const update = (trx, ids, columns) =>
   trx.updateTable('premises').set(columns).where('id', 'in', ids).execute();
+
+const changedEnrolments = (stored, replayed) =>
+  replayed.filter((standing, index) => changesAnything(stored[index], standing));
 
 /** Gives `{row, changed, correctionsChanged}` for each premises. */
 async function replayBatch(trx, premisesIds, stamp) {
@@ -24,25 +34,22 @@ async function replayBatch(trx, premisesIds, stamp) {
   const facts = await loadFacts(trx, premisesIds);
   const known = await knownCorrections(trx, premisesIds);
   const outcomes = [];
-  // An import changes thousands alike, and those share a statement.
-  const idsByChanges = new Map();
+  const updates = { premises: [], enrolments: [] };
   for (const row of rows) {
     const standing = standingOf(facts.get(row.id));
     const { corrections } = standing;
     const correctionsChanged = await replaceCorrections(trx, row, corrections, known.get(row.id));
-    const enrolmentsChanged = await updateEnrolments(
-      trx,
-      facts.get(row.id).enrolments,
-      standing.enrolments,
-    );
+    const enrolments = changedEnrolments(facts.get(row.id).enrolments, standing.enrolments);
     const differing = Object.entries(toColumns(standing)).filter(([name, to]) => row[name] !== to);
-    const changed = correctionsChanged || enrolmentsChanged || differing.length > 0;
+    const changed = correctionsChanged || enrolments.length > 0 || differing.length > 0;
     const changes = changed ? { ...Object.fromEntries(differing), ...stamp(row) } : {};
-    const key = JSON.stringify(changes);
-    if (changed) idsByChanges.set(key, [...(idsByChanges.get(key) ?? []), row.id]);
+    if (changed) updates.premises.push({ id: row.id, ...changes });
+    updates.enrolments.push(...enrolments);
     outcomes.push({ row: { ...row, ...changes }, changed, correctionsChanged });
   }
-  for (const [changes, ids] of idsByChanges) await update(trx, ids, JSON.parse(changes));
+  for (const [table, changes] of Object.entries(updates)) await updateAlike(trx, table, changes);
+  await storeUnread(trx, premisesIds);
+  await storePlanEnds(trx, premisesIds);
   return outcomes;
 }
 
@@ -77,8 +84,25 @@ export async function storeStandingAfterReport(trx, premises, report) {
     return correctionsChanged;
   }
   const standing = standingAfterReport(premises, await unclosedCorrections(trx, premises), report);
-  await update(trx, [premises.id], { ...toColumns(standing), ...received });
+  const isOwn = report.type === 'self';
+  const unreadSince = earlier(premises.unreadSince, isOwn ? null : report.submittedAt);
+  await update(trx, [premises.id], { ...toColumns(standing), ...received, unreadSince });
+  if (!isOwn) await storePlanEnds(trx, [premises.id]);
   return extendCorrections(trx, premises, standing.corrections);
+}
+
+/** As `storeStandings`, for premises just enrolled. That changes nothing but their enrolments. */
+export async function storeStandingsAfterEnrolling(trx, premisesIds) {
+  const stamp = changedNow();
+  for (const ids of inBatches(premisesIds, PREMISES_PER_BATCH)) {
+    const stored = byPremises(ids, await enrolmentsAt(trx, ids));
+    const visits = byPremises(ids, await visitsAt(trx, ids));
+    const changes = [...stored].flatMap(([id, own]) =>
+      changedEnrolments(own, enrolmentStandings(own, visits.get(id))),
+    );
+    await updateAlike(trx, 'enrolments', changes);
+    await update(trx, ids, stamp());
+  }
 }
 
 const everyPremisesId = async (db) =>

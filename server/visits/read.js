@@ -1,5 +1,5 @@
-// A plan is done while an officer's report that arrived after it stands. That is read from the
-// reports each time, so voiding one brings its plan back.
+// A plan is done while an officer's report that arrived after it stands. The standing's
+// writer keeps `endedAt` in step with those, so voiding one brings its plan back.
 import { sql } from 'kysely';
 import { addMonths, dayInZone, startOfDay } from '../../rules/calendar.js';
 import { isDesignated } from '../../rules/designation/decisions.js';
@@ -10,36 +10,36 @@ import { isOpen } from '../premises/open.js';
 import { notVoided } from '../voids/visibility.js';
 
 // Its index is used only if the conditions stand here as they do there, values included.
-const endingReports = (eb, column = 'reports.id') =>
+export const endingReports = (eb) =>
   eb
     .selectFrom('reports')
-    .select(column)
     .whereRef('reports.premisesId', '=', 'plannedVisits.premisesId')
     .whereRef('reports.arrival', '>', 'plannedVisits.reportsSeen')
     .where('reports.type', '!=', sql.lit('self'))
     .where('reports.byConsultant', '=', sql.lit(0))
     .where(notVoided('reports'));
 
-const endingReport = (eb, column) => endingReports(eb, column).orderBy('reports.arrival').limit(1);
+const endingReport = (eb, column) =>
+  endingReports(eb).select(column).orderBy('reports.arrival').limit(1);
 
 const notCancelled = (eb) => eb('plannedVisits.cancelledAt', 'is', null);
 
 /** For a query on `plannedVisits`: it has been neither made nor cancelled. */
-export const isUnended = (eb) => eb.and([notCancelled(eb), eb.not(eb.exists(endingReports(eb)))]);
+export const isUnended = (eb) => notCancelled(eb).and('plannedVisits.endedAt', 'is', null);
 
 /** For a query on `premises`: a visit to it is still to be made. */
 export const hasPlan = (eb) =>
   eb.exists(
     eb
       .selectFrom('plannedVisits')
-      .select('plannedVisits.id')
+      .select('plannedVisits.premisesId')
       .whereRef('plannedVisits.premisesId', '=', 'premises.id')
       .where(isUnended),
   );
 
 // A plan that a void brings back after its premises closed was never cancelled.
 const isPlanned = (eb) => eb.and([isUnended(eb), isOpen(eb)]);
-const isDone = (eb) => eb.and([notCancelled(eb), eb.exists(endingReports(eb))]);
+const isDone = (eb) => notCancelled(eb).and('plannedVisits.endedAt', 'is not', null);
 
 const WITH_STATUS = {
   planned: isPlanned,
@@ -49,8 +49,8 @@ const WITH_STATUS = {
 
 function isCurrent(eb, timeZone) {
   const midnight = startOfDay(dayInZone(Date.now(), timeZone), timeZone);
-  const earlier = endingReports(eb).where('reports.submittedAt', '<', midnight);
-  return eb.and([notCancelled(eb), eb.not(eb.exists(earlier)), isOpen(eb)]);
+  const notEndedBefore = eb('endedAt', 'is', null).or('endedAt', '>=', midnight);
+  return eb.and([notCancelled(eb), notEndedBefore, isOpen(eb)]);
 }
 
 const visibleTo = (db, user) =>
@@ -62,12 +62,12 @@ const visibleTo = (db, user) =>
     .select(['premises.name as premisesName', 'users.displayName as officerName'])
     .select(['premises.address', 'premises.phone', 'neighbourhood', 'designation', 'closedOn'])
     .select((eb) => [
-      endingReport(eb).as('reportId'),
+      endingReport(eb, 'reports.id').as('reportId'),
       endingReport(eb, 'reports.submittedAt').as('madeAt'),
     ])
     .where(inScope(user, 'plannedVisits'));
 
-function present({ localGovId, place, reportsSeen, cancelledAt, closedOn, ...visit }) {
+function present({ localGovId, place, reportsSeen, cancelledAt, endedAt, closedOn, ...visit }) {
   const { reportId = null, madeAt = null } = cancelledAt ? {} : visit;
   const unmade = cancelledAt || closedOn ? 'cancelled' : 'planned';
   const type = isDesignated(visit) ? 'followUp' : 'consulting';

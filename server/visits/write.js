@@ -4,6 +4,7 @@ import { changesAnything } from '../../rules/revisions.js';
 import { visitDayProblem } from '../../rules/visits/schemas.js';
 import { inScope, lockPremises } from '../access.js';
 import { checkRevision, nextRevision, nextRevisions } from '../db/revisions.js';
+import { updateEach } from '../db/updateEach.js';
 import { badInput, conflict, notFound } from '../http/errors.js';
 import { requireOfficer } from '../premises/inCharge.js';
 import { refuseClosed } from '../premises/open.js';
@@ -21,7 +22,7 @@ async function lockOpenPremises(trx, user, ids) {
     .selectFrom('premises')
     .select(['id', 'closedOn', 'reportsReceived'])
     .where('id', 'in', ids)
-    .where(inScope(user, 'premises'))
+    .where(inScope(user, 'premises', { named: true }))
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
@@ -46,6 +47,7 @@ export async function planVisits(trx, user, { premisesIds, date, officerId: name
   const plans = new Map(planned.map((visit) => [visit.premisesId, visit]));
   const createdAt = new Date().toISOString();
   const added = [];
+  const moved = [];
   for (const [index, premisesId] of premisesIds.entries()) {
     const plan = plans.get(premisesId);
     const slot = { date, officerId, place: placeInDay(createdAt, index) };
@@ -53,8 +55,9 @@ export async function planVisits(trx, user, { premisesIds, date, officerId: name
       const reportsSeen = premises.get(premisesId).reportsReceived;
       const { localGovId } = user;
       added.push({ id: randomUUID(), localGovId, premisesId, ...slot, reportsSeen, createdAt });
-    } else await updateVisit(trx, user, plan, slot);
+    } else moved.push({ id: plan.id, ...slot });
   }
+  await updateEach(trx, 'plannedVisits', moved, nextRevisions(user));
   if (added.length > 0) await trx.insertInto('plannedVisits').values(added).execute();
   return { items: await visitsPlannedAt(trx, user, premisesIds) };
 }

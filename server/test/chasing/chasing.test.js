@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startOfDay } from '../../../rules/calendar.js';
 import { inDays, makeAppointment } from '../support/appointments.js';
-import { recordSession } from '../support/consulting.js';
+import { recordSession, sessionUrl } from '../support/consulting.js';
 import { moveCorrection, raiseCorrection } from '../support/corrections.js';
 import { dayIn } from '../support/designation.js';
 import { onEachEngine } from '../support/engines.js';
@@ -44,6 +44,26 @@ onEachEngine('lists to chase', (server) => {
     assert.equal(await unread(), 1);
     await voidRecord(g.lead, session);
     assert.equal(await unread(), 0);
+  });
+
+  test('a premises is unread since its oldest unread record, however that changes', async () => {
+    const g = await server.government();
+    const since = async () => (await rowsOf(g.officer, 'unread'))[0]?.since;
+    const first = await makeReport(g, { type: 'followUp', at: inDays(-5) });
+    const second = await makeReport(g, { type: 'followUp', at: inDays(-2) });
+    assert.equal(await since(), first.submittedAt);
+    const late = await makeReport(g, { type: 'followUp', at: inDays(-8) });
+    assert.equal(await since(), late.submittedAt);
+    await voidRecord(g.lead, late);
+    await g.operator.post(`/api/reports/${first.id}/read`);
+    assert.equal(await since(), second.submittedAt);
+    await g.operator.post(`/api/reports/${second.id}/read`);
+
+    const { id, revision } = await recordSession(g);
+    await g.operator.post(`${sessionUrl(id)}/read`, { revision });
+    assert.equal(await since(), undefined);
+    await recordSession(g, { id, findings: 'Amended' });
+    assert.ok(await since());
   });
 
   test('an overdue correction is chased until the operator marks it as fixed', async () => {

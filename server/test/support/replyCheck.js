@@ -5,6 +5,8 @@ const INTERNAL_FIELDS = new Set([
   'replayedTo',
   'lastReceivedAt',
   'reportsReceived',
+  'selfSubmittedAt',
+  'unreadSince',
   'searchKey',
   'consultedIds',
 ]);
