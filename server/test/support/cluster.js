@@ -22,6 +22,9 @@ export async function freePort() {
   return port;
 }
 
+// Node's own copy would lose the owner, which PostgreSQL checks.
+const copyFolder = (from, to) => execFileSync('cp', ['-a', from, to]);
+
 // PostgreSQL refuses to run as root.
 function unprivilegedOwner() {
   if (process.getuid?.() !== 0) return undefined;
@@ -29,29 +32,32 @@ function unprivilegedOwner() {
   return { uid: id('-u'), gid: id('-g') };
 }
 
-/** A throw-away PostgreSQL on a free loopback port. It skips fsync unless `durable`. */
-export async function startCluster({ durable = false } = {}) {
+/**
+ * A throw-away PostgreSQL on a free loopback port. It skips fsync unless `durable`. It starts empty,
+ * or `from` a folder that another's `stop` saved.
+ */
+export async function startCluster({ durable = false, from } = {}) {
   const programs = findPostgres();
   if (!programs) throw new Error('PostgreSQL is not installed.');
   const folder = mkdtempSync(join(tmpdir(), 'food-hygiene-pg-'));
   const owner = unprivilegedOwner();
   if (owner) chownSync(folder, owner.uid, owner.gid);
+  const data = join(folder, 'data');
   const run = (program, ...args) =>
-    execFileSync(join(programs, program), ['-D', join(folder, 'data'), ...args], {
-      cwd: folder,
-      ...owner,
-    });
+    execFileSync(join(programs, program), ['-D', data, ...args], { cwd: folder, ...owner });
   const port = await freePort();
   const settings = `-h 127.0.0.1 -p ${port} -k ${folder} -N 300 ${durable ? '' : '-F'}`;
   const control = (...args) => run('pg_ctl', '-w', '-l', join(folder, 'log'), ...args);
 
-  run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  if (from) copyFolder(from, data);
+  else run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
   control('-o', settings, 'start');
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     restart: () => control('-m', 'fast', 'restart'),
-    stop() {
-      control('-m', 'immediate', 'stop');
+    stop({ saveTo } = {}) {
+      control('-m', saveTo ? 'fast' : 'immediate', 'stop');
+      if (saveTo) copyFolder(data, saveTo);
       rmSync(folder, { recursive: true });
     },
   };

@@ -1,5 +1,5 @@
 import { randomBytes, randomInt } from 'node:crypto';
-import { hash } from '@node-rs/argon2';
+import { hashSync } from '@node-rs/argon2';
 import { DEFAULT_TIME_ZONE } from '../../../rules/calendar.js';
 import { beginSignIn, signInReply } from '../../accounts/signIns.js';
 import { insertUser } from '../../accounts/users.js';
@@ -9,7 +9,7 @@ import { createPremises } from '../../premises/profile.js';
 import { asActor } from './actor.cjs';
 
 export const PASSWORD = 'steamed barley on tuesday';
-const cheapHash = () => hash(PASSWORD, { memoryCost: 8, timeCost: 1 });
+const passwordHash = hashSync(PASSWORD, { memoryCost: 8, timeCost: 1 });
 
 export const newLoginId = (prefix) => `${prefix}-${randomBytes(4).toString('hex')}`;
 export const newBizRegNo = () => String(randomInt(1e9, 1e10));
@@ -30,8 +30,16 @@ export const sendTo = (app) => async (call) => {
 /** A new government with a signed-in lead, officer and operator, and a designated premises. */
 export async function buildGovernment(app, options = {}) {
   const { name = 'Riverside District', timeZone = DEFAULT_TIME_ZONE, items } = options;
+  const founded = await createGovernment(app.db, {
+    ...{ name, level: 'district', timeZone, items },
+    lead: { loginId: newLoginId('lead'), displayName: 'Lead Officer', passwordHash },
+  });
+  return joinGovernment(app, founded, options.premises);
+}
+
+/** The same for a stored government, whose lead is `user`. */
+export async function joinGovernment(app, { government, template, user }, firstProfile) {
   const { db } = app;
-  const passwordHash = await cheapHash();
 
   async function signIn({ id, loginId }) {
     await db
@@ -43,10 +51,6 @@ export async function buildGovernment(app, options = {}) {
     return asActor({ ...reply, loginId, password: PASSWORD }, sendTo(app));
   }
 
-  const { government, template, user } = await createGovernment(db, {
-    ...{ name, level: 'district', timeZone, items },
-    lead: { loginId: newLoginId('lead'), displayName: 'Lead Officer', passwordHash },
-  });
   const lead = await signIn(user);
   const addUser = async (account) =>
     signIn(await insertUser(db, { localGovId: government.id, passwordHash, ...account }));
@@ -79,7 +83,7 @@ export async function buildGovernment(app, options = {}) {
   }
 
   const officer = await addOfficer();
-  const first = await addPremises(options.premises);
+  const first = await addPremises(firstProfile);
   return {
     ...government,
     template,
@@ -90,5 +94,6 @@ export async function buildGovernment(app, options = {}) {
     addConsultant,
     addPremises,
     enrol,
+    signIn,
   };
 }
