@@ -7,7 +7,7 @@ import TextField from '../../components/TextField';
 import { showToast } from '../../stores/toast';
 import { errorText } from '../../utils/i18n/errorText';
 import { problemText } from '../../utils/i18n/problems';
-import ChangeDialog from '../voids/ChangeDialog';
+import ChangeDialog from '../ChangeDialog';
 
 /**
  * A step of a request, `apply`, `decline` or `withdraw`, behind a dialog. `change` is its mutation,

@@ -8,7 +8,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import FormField from '../../components/FormField';
 import { useApply } from '../../hooks/enrolments';
-import ChangeDialog from '../voids/ChangeDialog';
+import ChangeDialog from '../ChangeDialog';
 
 export default function ApplyButton({ premisesId, programme, again }) {
   const { t } = useTranslation('enrolments');

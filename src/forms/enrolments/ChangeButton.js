@@ -11,7 +11,7 @@ import { showToast } from '../../stores/toast';
 import { officerText } from '../../utils/i18n/enrolments';
 import ConflictNotice from '../ConflictNotice';
 import useRecordForm from '../useRecordForm';
-import ChangeDialog from '../voids/ChangeDialog';
+import ChangeDialog from '../ChangeDialog';
 import TermsFields from './TermsFields';
 
 const ACTS = {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { NOTE_LIMIT } from '../../../rules/limits.js';
 import { voidSchema } from '../../../rules/voids/schemas.js';
 import FormField from '../../components/FormField';
-import ChangeDialog from './ChangeDialog';
+import ChangeDialog from '../ChangeDialog';
 
 /** Asks why. It stays mounted while hidden, so that closing it loses nothing that was typed. */
 export default function ReasonDialog({ suggested = '', button, onSend, children, ...dialog }) {
@@ -16,7 +16,7 @@ export default function ReasonDialog({ suggested = '', button, onSend, children,
   });
   const onPress = handleSubmit(({ reason }) => onSend(reason));
   return (
-    <ChangeDialog {...dialog} button={{ ...button, onPress }}>
+    <ChangeDialog ns="voids" {...dialog} button={{ ...button, onPress }}>
       {children}
       <FormField
         {...{ control, name: 'reason', ns: 'voids' }}

@@ -7,7 +7,7 @@ import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import wholeDates from '../../components/wholeDates';
 import PremisesPicker from '../../forms/premises/PremisesPicker';
-import ChangeDialog from '../../forms/voids/ChangeDialog';
+import ChangeDialog from '../../forms/ChangeDialog';
 import useFormat from '../../hooks/useFormat';
 import { useCopyReport } from '../../hooks/voids';
 
@@ -43,6 +43,7 @@ export default function CopyButton({ report }) {
     <>
       <Button compact icon="copy" label={t('copy.action')} onPress={() => setVisible(true)} />
       <ChangeDialog
+        ns="voids"
         {...{ visible, change }}
         title={t('copy.action')}
         button={{ label: t('copy.open'), onPress: copy }}

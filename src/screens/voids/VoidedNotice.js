@@ -4,7 +4,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import wholeDates from '../../components/wholeDates';
-import ChangeDialog from '../../forms/voids/ChangeDialog';
+import ChangeDialog from '../../forms/ChangeDialog';
 import useFormat from '../../hooks/useFormat';
 import { useVoid } from '../../hooks/voids';
 import { showToast } from '../../stores/toast';
@@ -24,6 +24,7 @@ function UndoButton({ subject, record }) {
         onPress={() => setVisible(true)}
       />
       <ChangeDialog
+        ns="voids"
         {...{ visible, change }}
         title={t('undo')}
         button={{ label: t('restore'), onPress: () => change.mutate() }}

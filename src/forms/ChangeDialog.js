@@ -1,19 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
-import Dialog from '../../components/Dialog';
-import Notice from '../../components/Notice';
-import { errorText } from '../../utils/i18n/errorText';
+import Button from '../components/Button';
+import Dialog from '../components/Dialog';
+import Notice from '../components/Notice';
+import { errorText } from '../utils/i18n/errorText';
 
 /** A dialog around one call to the server, the mutation `change`. `button` is the one that makes it. */
-export default function ChangeDialog({
-  visible,
-  title,
-  change,
-  button,
-  ns = 'voids',
-  onClose,
-  children,
-}) {
+export default function ChangeDialog({ visible, title, change, button, ns, onClose, children }) {
   const { t } = useTranslation();
   function close() {
     change.reset();
