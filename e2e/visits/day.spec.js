@@ -52,6 +52,16 @@ test('a failure is planned again in one tap, moved, and taken over', async ({
   await lead.getByRole('switch', { name: 'Everyone’s' }).click();
   await expect(visitTo(lead, 'Sample Kitchen')).toContainText('Field Officer');
   await lead.goto('/admin/accounts?role=officer');
+  await button(lead, 'Edit profile: Field Officer').click();
+  await lead.getByRole('checkbox', { name: /^Consultant/ }).click();
+  await button(lead, 'Save').click();
+  await expect(lead.getByRole('dialog')).toContainText(/Who takes over\?.*1 planned visit/);
+  await button(lead.getByRole('dialog'), 'Make a consultant').click();
+  await expect.poll(() => plansOf(g)).toMatchObject([{ officerName: 'Lead Officer' }]);
+
+  const { id: officerId } = g.officer.user;
+  await g.lead.patch(`/api/admin/users/${officerId}`, { isConsultant: false });
+  await planVisit(g, { officerId });
   await button(lead, 'Disable: Field Officer').click();
   await expect(lead.getByRole('dialog')).toContainText(/Who takes over\?.*1 planned visit/);
   await screenshot(lead, 'takeover');

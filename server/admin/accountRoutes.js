@@ -38,7 +38,11 @@ const accountChange = forLeads({
     .extend({ active: z.boolean(), successorId: field.recordId, revision: field.revision })
     .partial(),
 });
-const workload = forLeads({ params: idParams, reply: object(each(number, ...WORK_KINDS)) });
+const workload = forLeads({
+  params: idParams,
+  querystring: z.object({ asConsultant: z.stringbool('invalidChoice').optional() }),
+  reply: object(each(number, ...WORK_KINDS)),
+});
 const passwordReset = forLeads({ params: idParams, reply: credentialsReply });
 const auditLog = forLeads({ querystring: pageQuery, reply: pageOf(auditEntryReply) });
 const securityLog = forLeads({
@@ -65,14 +69,16 @@ export default async function accountAdminRoutes(app) {
     findAccount(db, user, params.id),
   );
 
-  app.get('/api/admin/users/:id/workload', workload, async ({ user, params }) =>
-    workloadOf(db, await findAccount(db, user, params.id)),
+  app.get('/api/admin/users/:id/workload', workload, async ({ user, params, query }) =>
+    workloadOf(db, user, await findAccount(db, user, params.id), query),
   );
 
   app.patch('/api/admin/users/:id', accountChange, async (request) => {
     const account = await changeAccount(editAccount, request, request.body);
     if (account.role === 'officer') app.announce('accounts', { localGovId: account.localGovId });
-    for (const subject of request.body.successorId ? ['premises', 'enrolments'] : []) {
+    const { successorId } = request.body;
+    if (successorId) app.recheckSockets(successorId);
+    for (const subject of successorId ? ['premises', 'enrolments', 'appointments'] : []) {
       app.announce(subject, { localGovId: account.localGovId });
     }
     return account;

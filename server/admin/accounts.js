@@ -66,8 +66,8 @@ function actionsBetween(before, after) {
 }
 
 /**
- * Changes `active`, or an officer's `displayName`, `isAdmin` or `isConsultant`. A disabled officer's
- * work goes to `successorId`.
+ * Changes `active`, or an officer's `displayName`, `isAdmin` or `isConsultant`. The work of one who
+ * is disabled or made a consultant goes to `successorId`.
  */
 export async function editAccount(trx, actor, id, { revision, successorId, ...changes }) {
   await lockGovernment(trx, actor.localGovId);
@@ -88,8 +88,13 @@ export async function editAccount(trx, actor, id, { revision, successorId, ...ch
   if (leads(before) && !leads(after)) await requireAnotherLead(trx, before);
   // Sign-ins stay while it is disabled, so that a refresh can say why. None comes back to life.
   if (after.active && !before.active) await endSignInsOf(trx, id);
-  if (successorId && before.active && !after.active && !before.premisesId) {
-    await takeOver(trx, actor, before, successorId);
+  const leaves = before.active && !after.active;
+  if (
+    successorId &&
+    !before.premisesId &&
+    (leaves || (after.isConsultant && !before.isConsultant))
+  ) {
+    await takeOver(trx, actor, before, { successorId, asConsultant: !leaves });
   }
   for (const action of actionsBetween(before, after)) await logAction(trx, actor, ...action);
   return updateAccount(trx, actor, id, {

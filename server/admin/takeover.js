@@ -1,5 +1,7 @@
-// What an officer has in hand, and its passing to a colleague when their account is disabled.
+// What an officer has in hand, and its passing to a colleague when they are disabled or made
+// a consultant.
 import { OPEN_STATUSES } from '../../rules/enrolments/standing.js';
+import { inScope, withScope } from '../access.js';
 import { isUpcoming } from '../appointments/next.js';
 import { nextRevisions } from '../db/revisions.js';
 import { badInput } from '../http/errors.js';
@@ -23,27 +25,46 @@ const heldBy =
   (eb) =>
     eb.and({ localGovId, officerId: id });
 
-export const workloadOf = (db, officer) =>
-  db
-    .selectNoFrom(
-      Object.entries(WORK).map(([table, [isWork]]) =>
-        db
-          .selectFrom(table)
-          .select((eb) => eb.fn.countAll().as('count'))
-          .where(heldBy(officer))
-          .where(isWork)
-          .as(table),
-      ),
-    )
-    .executeTakeFirstOrThrow();
+/** A filter for `appointments`: those that this officer could not open as a consultant. */
+async function beyondReachOf(db, actor, { id }) {
+  const consultant = await withScope(db, { ...actor, id, isConsultant: true });
+  return (eb) => eb.not(inScope(consultant, 'appointments')(eb));
+}
 
-export async function takeOver(trx, actor, officer, officerId) {
+/** One who stays on as a consultant keeps their enrolments, and their appointments at those. */
+async function workToPass(db, actor, officer, asConsultant) {
+  if (!asConsultant) return WORK;
+  const { enrolments, ...work } = WORK;
+  const beyondReach = await beyondReachOf(db, actor, officer);
+  return {
+    ...work,
+    appointments: [(eb) => eb.and([isUpcoming(eb), beyondReach(eb)]), 'updatedAt'],
+  };
+}
+
+async function countWork(db, officer, work) {
+  const counts = Object.entries(work).map(([table, [isWork]]) =>
+    db
+      .selectFrom(table)
+      .select((eb) => eb.fn.countAll().as('count'))
+      .where(heldBy(officer))
+      .where(isWork)
+      .as(table),
+  );
+  return { enrolments: 0, ...(await db.selectNoFrom(counts).executeTakeFirstOrThrow()) };
+}
+
+export const workloadOf = async (db, actor, officer, { asConsultant }) =>
+  countWork(db, officer, await workToPass(db, actor, officer, asConsultant));
+
+export async function takeOver(trx, actor, officer, { successorId: officerId, asConsultant }) {
   if (officerId === officer.id) throw badInput({ successorId: 'notAnOfficer' });
-  const held = await workloadOf(trx, officer);
-  const orConsultant = held.premises + held.plannedVisits === 0;
+  const work = await workToPass(trx, actor, officer, asConsultant);
+  const held = await countWork(trx, officer, work);
+  const orConsultant = !asConsultant && held.premises + held.plannedVisits === 0;
   const successor = await requireOfficer(trx, actor, officerId, { orConsultant });
   const revised = nextRevisions(actor);
-  for (const [table, [isWork, stamp]] of Object.entries(WORK)) {
+  for (const [table, [isWork, stamp]] of Object.entries(work)) {
     await trx
       .updateTable(table)
       .set({ officerId, ...revised, ...(stamp && { [stamp]: revised.revisedAt }) })

@@ -12,8 +12,9 @@ export const serverStatus = { queryKey: ['admin', 'server'], path: '/api/admin/s
 export const auditLog = { queryKey: ['admin', 'log'], path: '/api/admin/log' };
 export const securityLog = { queryKey: ['admin', 'securityLog'], path: '/api/admin/security-log' };
 export const accountById = (id) => ({ queryKey: ['admin', 'account', id], path: userPath(id) });
-export const workloadOf = (id) => ({
-  queryKey: ['admin', 'workload', id],
+export const workloadOf = (id, asConsultant) => ({
+  queryKey: ['admin', 'workload', id, asConsultant],
   path: `${userPath(id)}/workload`,
+  params: { asConsultant },
 });
 export const government = { queryKey: ['admin', 'government'], path: '/api/admin/government' };

@@ -22,8 +22,8 @@ export const useServerStatus = () =>
 export const useAccount = (id) => useQuery(queryOf(admin.accountById(id)));
 
 /** How many premises, plans and appointments an officer has in hand. Never an old count. */
-export const useWorkload = (id) =>
-  useQuery(queryOf({ ...admin.workloadOf(id), gcTime: 0, meta: { persist: false } }));
+export const useWorkload = (id, asConsultant) =>
+  useQuery(queryOf({ ...admin.workloadOf(id, asConsultant), gcTime: 0, meta: { persist: false } }));
 
 /** The log of changes or, given a `kind` of SECURITY_EVENTS, of those. */
 export const useAdminLog = (kind) =>

@@ -3,12 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { unpackRows } from '../../../rules/premises/offlineDay.js';
 import { rebuildStandings } from '../../standing/store.js';
+import { makeAppointment } from '../support/appointments.js';
 import { recordSession, sessionBody, sessionUrl } from '../support/consulting.js';
 import { correctionsOf, moveCorrection } from '../support/corrections.js';
 import { onEachEngine } from '../support/engines.js';
 import { daysAgo, enrol, enrolmentsOf, withdraw } from '../support/enrolments.js';
 import { listenAs } from '../support/liveSocket.js';
 import { makeReport, submission, submitPath } from '../support/reports.js';
+import { planVisit } from '../support/visits.js';
 import { voidRecord } from '../support/voids.js';
 
 const opens = async (actor, { id }) => (await actor.get(`/api/premises/${id}`)).status === 200;
@@ -101,6 +103,31 @@ onEachEngine('consultants', (server) => {
     const change = { active: false, successorId: coming.user.id };
     await g.lead.patch(`/api/admin/users/${leaving.user.id}`, change);
     assert.equal(await opens(coming, g.premises), true);
+  });
+
+  test('an officer who becomes one passes on all but their enrolments and the appointments there', async () => {
+    const g = await server.government();
+    const other = { ...g, ...(await g.addPremises()) };
+    const [id, successorId] = [g.officer.user.id, g.lead.user.id];
+    await g.lead.patch(`/api/admin/premises/${g.premises.id}`, { officerId: id });
+    await enrol(g, { officerId: id });
+    await planVisit(g);
+    await makeAppointment(g);
+    await makeAppointment(other);
+    const workload = async (whose, query = '') =>
+      (await g.lead.get(`/api/admin/users/${whose}/workload${query}`)).body;
+    const passed = { premises: 1, plannedVisits: 1, appointments: 1, enrolments: 0 };
+    assert.deepEqual(await workload(id, '?asConsultant=true'), passed);
+
+    await g.lead.patch(`/api/admin/users/${id}`, { isConsultant: true, successorId });
+    assert.deepEqual(await workload(successorId), passed);
+    assert.deepEqual(await workload(id), {
+      premises: 0,
+      plannedVisits: 0,
+      appointments: 1,
+      enrolments: 1,
+    });
+    assert.equal((await g.officer.get('/api/appointments')).body.items[0].officerId, id);
   });
 
   test('an open socket follows what its user may see, from the moment that it changes', async () => {

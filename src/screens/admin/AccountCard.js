@@ -76,6 +76,14 @@ export default function AccountCard({ account, onIssued }) {
     await setActive.mutateAsync({ id, active: !active }).then(() => showToast(done), showFailure);
   }
 
+  function disableOfficer(takeover) {
+    function onSuccess() {
+      showToast(t('accounts.nowDisabled'));
+      setLeavingId(null);
+    }
+    setActive.mutate({ id, active: false, ...takeover }, { onSuccess });
+  }
+
   async function issuePassword() {
     if (await agreesTo('reset')) await reset.mutateAsync(id).then(onIssued, showFailure);
   }
@@ -120,7 +128,14 @@ export default function AccountCard({ account, onIssued }) {
             onPress: toggle,
           })}
       </ButtonRow>
-      {leavingId === id && <TakeoverDialog officer={account} onClose={() => setLeavingId(null)} />}
+      {leavingId === id && (
+        <TakeoverDialog
+          officer={account}
+          change={setActive}
+          onConfirm={disableOfficer}
+          onClose={() => setLeavingId(null)}
+        />
+      )}
     </Card>
   );
 }

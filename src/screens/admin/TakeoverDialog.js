@@ -1,56 +1,45 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import Dialog from '../../components/Dialog';
-import Notice from '../../components/Notice';
 import QueryState from '../../components/QueryState';
+import ChangeDialog from '../../forms/ChangeDialog';
 import OfficerField from '../../forms/premises/OfficerField';
-import { useEditAccount, useWorkload } from '../../hooks/admin';
+import { useWorkload } from '../../hooks/admin';
 import { useUser } from '../../stores/session';
-import { showToast } from '../../stores/toast';
-import { errorText } from '../../utils/i18n/errorText';
 
-/** Disables an officer, and asks who takes over what they have in hand. */
-export default function TakeoverDialog({ officer: { id, displayName: name }, onClose }) {
+/**
+ * Asks who takes over from an officer who is being disabled, or who stays on `asConsultant`.
+ * `onConfirm` gets `{successorId}`, or `{}` if there is nothing to pass on, and starts `change`.
+ */
+export default function TakeoverDialog({ officer, asConsultant, change, onConfirm, onClose }) {
   const { t } = useTranslation('admin');
-  const workload = useWorkload(id);
-  const edit = useEditAccount();
-  const [successorId, setSuccessorId] = useState(useUser().id);
+  const { id, displayName: name } = officer;
+  const workload = useWorkload(id, asConsultant);
+  const ownId = useUser().id;
+  const [successorId, setSuccessorId] = useState(ownId === id ? '' : ownId);
   const held = Object.entries(workload.data ?? {}).filter(([, count]) => count > 0);
+  const act = asConsultant ? 'makeConsultant' : 'disable';
+  const button = {
+    variant: 'danger',
+    label: t(`accounts.${act}`),
+    disabled: !workload.data || (held.length > 0 && !successorId),
+    onPress: () => onConfirm(held.length > 0 ? { successorId } : {}),
+  };
 
-  function onSuccess() {
-    showToast(t('accounts.nowDisabled'));
-    onClose();
-  }
-
-  const change = { id, active: false, ...(held.length > 0 && { successorId }) };
-  const actions = (
-    <>
-      <Button variant="secondary" label={t('common:actions.cancel')} onPress={onClose} />
-      <Button
-        variant="danger"
-        label={t('accounts.disable')}
-        busy={edit.isPending}
-        disabled={!workload.data}
-        onPress={() => edit.mutate(change, { onSuccess })}
-      />
-    </>
-  );
   return (
-    <Dialog
+    <ChangeDialog
       visible
-      title={t('accounts.disableTitle', { name })}
-      onClose={onClose}
-      actions={actions}
+      ns="admin"
+      title={t(`accounts.${act}Title`, { name })}
+      {...{ change, button, onClose }}
     >
-      <AppText>{t('accounts.disableMessage')}</AppText>
+      <AppText>{t(`accounts.${act}Message`)}</AppText>
       <QueryState quiet query={workload} isEmpty={() => held.length === 0}>
-        {() => (
+        {({ premises, plannedVisits }) => (
           <OfficerField
             required
             except={id}
-            withConsultants={workload.data.premises + workload.data.plannedVisits === 0}
+            withConsultants={!asConsultant && premises + plannedVisits === 0}
             label={t('takeover.question')}
             hint={held.map(([kind, count]) => t(`takeover.${kind}`, { count })).join(' · ')}
             value={successorId}
@@ -58,7 +47,6 @@ export default function TakeoverDialog({ officer: { id, displayName: name }, onC
           />
         )}
       </QueryState>
-      {edit.error && <Notice tone="fail">{errorText(edit.error, 'admin')}</Notice>}
-    </Dialog>
+    </ChangeDialog>
   );
 }
