@@ -28,6 +28,7 @@ test('each list downloads what its filters show', async ({ page, government }) =
 
   const lists = {
     '/schedule': 'Appointments',
+    '/summary/list?figure=overdue': 'Summary list',
     '/consulting': 'Consulting records',
     [`/premises/${government.premises.id}/corrections`]: 'Corrections',
   };

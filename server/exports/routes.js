@@ -9,7 +9,7 @@ import { findPremises } from '../access.js';
 import { recordDownload } from '../accounts/securityLog.js';
 import { bytes, number, object } from '../http/replies.js';
 import csvFile from './csv.js';
-import { rowBatches, TABLES } from './tables.js';
+import { OFFICIALS_TABLES, rowBatches, TABLES } from './tables.js';
 import workbookFile from './workbook.js';
 
 const FILES = {
@@ -17,7 +17,8 @@ const FILES = {
   xlsx: { write: workbookFile, type: EXPORT_TYPES.xlsx },
 };
 
-const config = { consultants: false };
+const ALL_TABLES = { ...TABLES, ...OFFICIALS_TABLES };
+const NOT_CONSULTANTS = { consultants: false };
 const rowsReply = object({ rows: number });
 
 // A streamed file has no Content-Length, and neither Android nor every proxy reports a cut. So a
@@ -59,27 +60,29 @@ export default async function exportRoutes(app) {
   async function beginFile(request, name, format) {
     const { user, query } = request;
     const { language, receipt: lastBytes, ...filters } = query;
+    const table = { ...ALL_TABLES[name], ...ALL_TABLES[name].layoutFor?.(filters) };
     // Once the file has begun, it is too late to refuse its filters.
-    await TABLES[name].page(db, user, { ...filters, limit: 1 });
+    await table.page(db, user, { ...filters, limit: 1 });
     const { timeZone } = user.government;
     const reader = { language, timeZone, today: dayInZone(Date.now(), timeZone) };
-    const batches = counted(request, rowBatches(db, user, TABLES[name], { filters, reader }));
+    const batches = counted(request, rowBatches(db, user, table, { filters, reader }));
     const sheet = {
       name: wordFor('table', name, language),
-      columns: TABLES[name].columns,
+      columns: table.columns,
       language,
     };
     return followedBy(FILES[format].write(sheet, batches), lastBytes);
   }
 
-  for (const [name, table] of Object.entries(TABLES)) {
+  for (const [name, table] of Object.entries(ALL_TABLES)) {
+    const config = name in OFFICIALS_TABLES ? { role: 'officer' } : NOT_CONSULTANTS;
     app.get(
       `/api/exports/${name}/size`,
       { config, preHandler, schema: { querystring: table.filters, reply: rowsReply } },
       async ({ user, query }) => ({ rows: await table.count(db, user, query) }),
     );
 
-    const schema = { querystring: table.filters.extend(fileOptions), reply: bytes };
+    const schema = { querystring: table.filters.safeExtend(fileOptions), reply: bytes };
     for (const [format, { type }] of Object.entries(FILES)) {
       const fileName = `${name}.${format}`;
       const options = { config, preHandler, schema, exposeHeadRoute: false };
@@ -94,7 +97,7 @@ export default async function exportRoutes(app) {
 
   app.get(
     '/api/exports/progress',
-    { config, schema: { querystring: z.object({ receipt }), reply: rowsReply } },
+    { config: NOT_CONSULTANTS, schema: { querystring: z.object({ receipt }), reply: rowsReply } },
     async (request) => ({ rows: rowsWritten.get(keyOf(request)) ?? 0 }),
   );
 }

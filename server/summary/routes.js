@@ -18,10 +18,11 @@ const inOrder = (query) =>
   query.refine((period) => !endsBeforeStart(period), { path: ['to'], error: 'invalidDate' });
 
 const summaryQuery = inOrder(z.object(SUMMARY_FILTERS));
-const listQuery = inOrder(pageQuery.extend({ ...SUMMARY_FILTERS, ...FIGURE_CHOICE })).refine(
+export const figureQuery = inOrder(z.object({ ...SUMMARY_FILTERS, ...FIGURE_CHOICE })).refine(
   (choice) => !lacksKey(choice),
   { path: ['key'], error: 'required' },
 );
+const listQuery = figureQuery.safeExtend(pageQuery.shape);
 
 async function categoriesOf(db, user) {
   const rows = await db

@@ -89,10 +89,10 @@ export async function visitsPlannedAt(db, user, premisesIds) {
 }
 
 /**
- * In calendar order. With no `status`, those still to make; `current` adds those made today, and
+ * With no `status`, those still to make; `current` adds those made today, and
  * a `month` with no status holds all but the cancelled.
  */
-export async function listVisits(db, user, { status, current, month, cursor, limit, ...named }) {
+export function matchingVisits(db, user, { status, current, month, ...named }) {
   let select = visibleTo(db, user);
   for (const [name, id] of Object.entries(named)) {
     if (id) select = select.where(`plannedVisits.${name}`, '=', id);
@@ -104,6 +104,11 @@ export async function listVisits(db, user, { status, current, month, cursor, lim
   if (status) select = select.where(WITH_STATUS[status]);
   else if (current) select = select.where((eb) => isCurrent(eb, user.government.timeZone));
   else select = select.where((eb) => (month ? eb.or([isPlanned(eb), isDone(eb)]) : isPlanned(eb)));
-  const page = await fetchPage(select, { by: ORDER, cursor, limit });
+  return select;
+}
+
+/** In calendar order. */
+export async function listVisits(db, user, { cursor, limit, ...filters }) {
+  const page = await fetchPage(matchingVisits(db, user, filters), { by: ORDER, cursor, limit });
   return { ...page, items: page.items.map(present) };
 }

@@ -13,16 +13,15 @@ const URL = '/api/planned-visits';
 
 const forOfficers = (schema) => ({ config: { role: 'officer' }, schema });
 
-const list = forOfficers({
-  querystring: pageQuery.extend({
-    premisesId: field.recordId.optional(),
-    officerId: field.recordId.optional(),
-    status: field.choice(VISIT_STATUSES).optional(),
-    current: z.stringbool('invalidChoice').optional(),
-    month: field.month.optional(),
-  }),
-  reply: pageOf(reply),
+export const listQuery = pageQuery.extend({
+  premisesId: field.recordId.optional(),
+  officerId: field.recordId.optional(),
+  status: field.choice(VISIT_STATUSES).optional(),
+  current: z.stringbool('invalidChoice').optional(),
+  month: field.month.optional(),
 });
+
+const list = forOfficers({ querystring: listQuery, reply: pageOf(reply) });
 const planning = forOfficers({ body: planSchema, reply: object({ items: listOf(reply) }) });
 const cancelling = forOfficers({ params: idParams, reply });
 const moving = forOfficers({ ...cancelling.schema, body: visitEditSchema });

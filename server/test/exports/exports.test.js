@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { strFromU8, unzipSync } from 'fflate';
+import { FIGURES } from '../../../rules/summary/figures.js';
 import { makeAppointment } from '../support/appointments.js';
 import { recordSession } from '../support/consulting.js';
 import { onEachEngine } from '../support/engines.js';
@@ -9,6 +10,7 @@ import { everyPage } from '../support/everyPage.js';
 import { exported, exportedRows } from '../support/exports.js';
 import { imported, sample } from '../support/imports.js';
 import { makeReport } from '../support/reports.js';
+import { dayFromToday, planVisit } from '../support/visits.js';
 
 const AWKWARD = ['=1+1', '+82 2 123', '@cook', '-5', '＝1', '=a\n"b", c', '새벽별 <국밥> & 🍜'];
 const picked = (row, ...headers) => headers.map((header) => row[header]);
@@ -29,6 +31,54 @@ onEachEngine('exports', (server) => {
     assert.deepEqual(picked(report, '평가 유형', '판정', '총점'), ['자가평가', '지정 가능', 84.5]);
     const csv = await exported(g.officer, 'reports.csv', { language: 'ko' });
     assert.match(csv.toString(), /^\ufeff제출 일시,업소명,.*\r\n2026-03-01 00:30,Sample Kitchen,/);
+  });
+
+  test("a month's planned visits are those made and those still to make", async () => {
+    const g = await server.government();
+    await planVisit(g);
+    const report = await makeReport(g, { type: 'followUp' });
+    await planVisit(g);
+    const month = dayFromToday(g).slice(0, 7);
+    const rows = await exportedRows(g.officer, 'visits.csv', { month });
+    assert.deepEqual(
+      rows.map((row) => picked(row, 'Date of visit', 'Status', 'Report ID')),
+      [
+        [dayFromToday(g), 'Done', report.id],
+        [dayFromToday(g), 'Planned', ''],
+      ],
+    );
+    assert.equal(await sizeOf(g.officer, 'visits', { month }), 2);
+    assert.equal(await sizeOf(g.officer, 'visits', { month: '2020-01' }), 0);
+  });
+
+  test('each list of the summary has a row for each thing that its figure counts', async () => {
+    const g = await server.government();
+    await g.addPremises({ name: 'Sample Diner' });
+    await makeReport(g, { at: '2026-03-01T01:00:00.000Z', general: 95 });
+    const basic = { B01: 'noncompliant' };
+    await makeReport(g, { at: '2026-03-02T01:00:00.000Z', type: 'followUp', basic, general: 70 });
+    const keys = {
+      verdict: 'ineligible',
+      band: 70,
+      month: '2026-03',
+      short: 'B01',
+      overrated: 'B01',
+    };
+    const files = {};
+    for (const figure of FIGURES) {
+      const query = { figure, key: keys[figure] ?? '' };
+      const { body } = await g.officer.get(`/api/summary/list?${new URLSearchParams(query)}`);
+      files[figure] = await exportedRows(g.officer, 'summary.xlsx', query);
+      assert.deepEqual(
+        files[figure].map((row) => row.Premises),
+        body.items.map(({ name }) => name),
+      );
+      assert.equal(await sizeOf(g.officer, 'summary', query), body.total);
+    }
+    assert.deepEqual(picked(files.higher[0], 'Operator’s total', 'Officer’s total'), [95, 70]);
+    assert.deepEqual(picked(files.short[0], 'Verdict', 'Total'), ['Ineligible', 70]);
+    assert.ok(files.raised.some((row) => row['Item code'] === 'B01' && row.Status === 'To fix'));
+    assert.equal((await g.officer.get('/api/exports/summary.csv?figure=short')).status, 400);
   });
 
   test('what people typed stays text in both formats', async () => {

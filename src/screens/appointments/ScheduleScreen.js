@@ -35,7 +35,10 @@ export default function ScheduleScreen({ navigation, route }) {
       title={t('common:routes.Schedule')}
       actions={
         <>
-          <ExportButton names={['appointments']} filters={{ month }} />
+          <ExportButton
+            names={plansVisits ? ['appointments', 'visits'] : ['appointments']}
+            filters={{ month }}
+          />
           <ShareProgress variant="quiet" iconOnly />
         </>
       }

@@ -8,6 +8,7 @@ import PagedList from '../../components/PagedList';
 import FigureEntry from '../../forms/components/summary/FigureEntry';
 import { useFigureList } from '../../hooks/summary';
 import { listTitle, numberText, scopeText, unitOf } from '../../utils/i18n/summary/words';
+import ExportButton from '../exports/ExportButton';
 import NotFoundScreen from '../NotFoundScreen';
 import useSummaryView from './useSummaryView';
 
@@ -29,7 +30,12 @@ function FigureList({ params, reader }) {
     </Column>
   );
   return (
-    <Page title={t('common:routes.SummaryList')} scroll={false} narrow>
+    <Page
+      title={t('common:routes.SummaryList')}
+      actions={<ExportButton names={['summary']} filters={params} />}
+      scroll={false}
+      narrow
+    >
       <PagedList
         {...{ query, header }}
         renderItem={({ item: entry }) => <FigureEntry entry={entry} />}

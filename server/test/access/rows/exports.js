@@ -13,5 +13,8 @@ export default [
     row(`${name}.csv`, '?language=ko&receipt=end'),
     row(`${name}.xlsx`),
   ]),
+  ...['/size', '.csv', '.xlsx']
+    .flatMap((ending) => [row(`visits${ending}`), row(`summary${ending}`, '?figure=premises')])
+    .map((one) => ({ ...one, allow: ['officer'] })),
   row('progress', '?receipt=end'),
 ];
