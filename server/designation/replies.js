@@ -24,6 +24,6 @@ export const waitingRequestReply = object({
 });
 
 export const certificateReply = object({
-  ...each(text, 'name', 'address', 'issuedOn'),
-  ...each(nullable(text), 'designationNo', 'designatedFrom', 'validUntil'),
+  ...each(text, 'name', 'address', 'issuedOn', 'designationNo'),
+  ...each(nullable(text), 'designatedFrom', 'validUntil'),
 });

@@ -5,7 +5,7 @@ import { pageOf } from '../http/replies.js';
 import { idParams } from '../http/validation.js';
 import { presentPremisesInDetail } from '../premises/present.js';
 import { premisesDetailReply } from '../premises/replies.js';
-import { certificateOf } from './certificate.js';
+import { issueCertificate } from './certificate.js';
 import { decideDesignation } from './decide.js';
 import { decisionsPage } from './history.js';
 import { certificateReply, decisionReply } from './replies.js';
@@ -18,10 +18,15 @@ export default async function designationRoutes(app) {
       decisionsPage(app.db, (await findPremises(app.db, user, params.id)).id, query),
   );
 
-  app.get(
+  app.post(
     '/api/premises/:id/certificate',
     { config: { consultants: false }, schema: { params: idParams, reply: certificateReply } },
-    async ({ user, params }) => certificateOf(user, await findPremises(app.db, user, params.id)),
+    async ({ user, params }) => {
+      const { certificate, wasNumbered } = await issueCertificate(app.db, user, params.id);
+      if (wasNumbered)
+        app.announce('premises', { localGovId: user.localGovId, premisesId: params.id });
+      return certificate;
+    },
   );
 
   app.put(

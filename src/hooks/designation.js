@@ -32,7 +32,8 @@ export const decideDesignation = (premisesId, decision) =>
   });
 
 /** Never from the cache, which may be older than a revocation. */
-export const fetchCertificate = (premisesId) => api.get(certificatePath(premisesId));
+export const fetchCertificate = (premisesId) =>
+  resendIfLost(() => api.post(certificatePath(premisesId), {}));
 
 export const useWaitingRequests = (forOfficer) =>
   usePagedQuery({ ...waitingRequests, params: { forOfficer }, poll: true });

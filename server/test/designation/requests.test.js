@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { designationNews } from '../../../rules/designation/requests.js';
 import { registerDesignation } from '../../designation/decide.js';
+import { rebuildStandings } from '../../standing/store.js';
 import { applyForDesignation, dayIn, decide, endingDesignation } from '../support/designation.js';
 import { onEachEngine } from '../support/engines.js';
 import { makeReport } from '../support/reports.js';
@@ -17,7 +18,7 @@ const tryApplying = (g) =>
   g.operator.post(`/api/premises/${g.premises.id}/designation-requests`, {});
 const decline = (g, { id }, reason) =>
   g.officer.post(`/api/designation-requests/${id}/decline`, { reason });
-const certificate = (g) => g.operator.get(`/api/premises/${g.premises.id}/certificate`);
+const certificate = (g) => g.operator.post(`/api/premises/${g.premises.id}/certificate`, {});
 
 onEachEngine('requests for designation', (server) => {
   async function withRequest() {
@@ -126,6 +127,21 @@ onEachEngine('requests for designation', (server) => {
     assert.equal((await decide(g, { premises })).body.designationNo, `${YEAR}-045`);
     const elsewhere = await server.government(UNDESIGNATED);
     assert.equal((await decide(elsewhere)).body.designationNo, `${YEAR}-001`);
+  });
+
+  test('a designation with no number gets one with its first certificate, and keeps it', async () => {
+    const g = await server.government();
+    const before = await premisesOf(g);
+    assert.equal(before.designationNo, null);
+    const printed = await Promise.all([certificate(g), certificate(g)]);
+    assert.deepEqual(
+      printed.map(({ body }) => body.designationNo),
+      [`${YEAR}-001`, `${YEAR}-001`],
+    );
+    await rebuildStandings(server.db);
+    const after = await premisesOf(g);
+    assert.equal(after.designationNo, `${YEAR}-001`);
+    assert.equal(after.designationDecidedAt, before.designationDecidedAt);
   });
 
   test('a certificate has only known dates, and is refused once expired or revoked', async () => {

@@ -49,7 +49,7 @@ export default function certificateHtml(certificate, { governmentName, language 
   return html`<div class="certificate">
     ${frameSvg()}
     <div class="face" lang="${language}">
-      <p class="number">${designationNo && t('certificate.number', { number: designationNo })}</p>
+      <p class="number">${t('certificate.number', { number: designationNo })}</p>
       <div>
         ${emblemSvg()}
         <h1>${t('certificate.title')}</h1>

@@ -13,7 +13,7 @@ const ending = (step, allow, body) => ({
 
 export default [
   {
-    route: 'GET /api/premises/:id/certificate',
+    route: 'POST /api/premises/:id/certificate',
     allow: ['operator', 'officer'],
     scope: 'premises',
     prepare: async (g) => ({ url: `/api/premises/${g.premises.id}/certificate` }),
