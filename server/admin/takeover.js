@@ -1,8 +1,8 @@
 // What an officer has in hand, and its passing to a colleague when they are disabled or made
 // a consultant.
 import { OPEN_STATUSES } from '../../rules/enrolments/standing.js';
-import { inScope, withScope } from '../access.js';
 import { isUpcoming } from '../appointments/next.js';
+import { passOnStranded, strandedWith } from '../appointments/stranded.js';
 import { nextRevisions } from '../db/revisions.js';
 import { badInput } from '../http/errors.js';
 import { requireOfficer } from '../premises/inCharge.js';
@@ -25,21 +25,11 @@ const heldBy =
   (eb) =>
     eb.and({ localGovId, officerId: id });
 
-/** A filter for `appointments`: those that this officer could not open as a consultant. */
-async function beyondReachOf(db, actor, { id }) {
-  const consultant = await withScope(db, { ...actor, id, isConsultant: true });
-  return (eb) => eb.not(inScope(consultant, 'appointments')(eb));
-}
-
 /** One who stays on as a consultant keeps their enrolments, and their appointments at those. */
 async function workToPass(db, actor, officer, asConsultant) {
   if (!asConsultant) return WORK;
   const { enrolments, ...work } = WORK;
-  const beyondReach = await beyondReachOf(db, actor, officer);
-  return {
-    ...work,
-    appointments: [(eb) => eb.and([isUpcoming(eb), beyondReach(eb)]), 'updatedAt'],
-  };
+  return { ...work, appointments: [await strandedWith(db, actor, officer.id), 'updatedAt'] };
 }
 
 async function countWork(db, officer, work) {
@@ -71,6 +61,9 @@ export async function takeOver(trx, actor, officer, { successorId: officerId, as
       .where(heldBy(officer))
       .where(isWork)
       .execute();
+  }
+  if (successor.isConsultant) {
+    await passOnStranded(trx, actor, { consultantId: officerId, officerId: actor.id });
   }
   await trx
     .updateTable('neighbourhoodOfficers')

@@ -2,6 +2,7 @@ import { enrolmentMoves, mayEverMoveTo } from '../../rules/enrolments/moves.js';
 import { changesAnything } from '../../rules/revisions.js';
 import { lockPremises } from '../access.js';
 import { cancelAppointments } from '../appointments/closing.js';
+import { passOnStranded } from '../appointments/stranded.js';
 import { checkRevision, nextRevision } from '../db/revisions.js';
 import { conflict, forbidden } from '../http/errors.js';
 import { requireOfficer } from '../premises/inCharge.js';
@@ -33,6 +34,14 @@ const hasMovedOn = async (trx, user, { id, status }) =>
     current: await wholeEnrolment(trx, user, id),
   });
 
+const isConsultant = (db, id) =>
+  db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', id)
+    .where('isConsultant', '=', 1)
+    .executeTakeFirst();
+
 /** Changes its officer or its year. Returns the enrolment as it was. */
 export async function editEnrolment(trx, user, id, { revision, ...terms }) {
   const current = await lockEnrolment(trx, user, id);
@@ -40,6 +49,11 @@ export async function editEnrolment(trx, user, id, { revision, ...terms }) {
   if (!changesAnything(current, terms)) return current;
   await checkRevision(current, revision, () => wholeEnrolment(trx, user, id));
   await update(trx, user, current, terms);
+  const { premisesId, officerId: formerId } = current;
+  if (await isConsultant(trx, formerId)) {
+    const officerId = terms.officerId ?? user.id;
+    await passOnStranded(trx, user, { consultantId: formerId, officerId, premisesId });
+  }
   return current;
 }
 

@@ -130,6 +130,26 @@ onEachEngine('consultants', (server) => {
     assert.equal((await g.officer.get('/api/appointments')).body.items[0].officerId, id);
   });
 
+  test('no appointment is left with one who cannot open it', async () => {
+    const g = await server.government();
+    const [first, second] = [await g.addConsultant(g.premises), await g.addConsultant()];
+    const visitorOf = async ({ id }) =>
+      (await g.lead.get(`/api/appointments/${id}`)).body.officerId;
+    const booked = await makeAppointment(g, { officerId: first.user.id });
+    const [{ id }] = await enrolmentsOf(g);
+    await g.lead.patch(`/api/enrolments/${id}`, { officerId: second.user.id });
+    assert.equal(await visitorOf(booked), second.user.id);
+
+    const own = await makeAppointment(g);
+    const outside = await makeAppointment({ ...g, ...(await g.addPremises()) });
+    const change = { active: false, successorId: second.user.id };
+    await g.lead.patch(`/api/admin/users/${g.officer.user.id}`, change);
+    assert.deepEqual(
+      [await visitorOf(own), await visitorOf(outside)],
+      [second.user.id, g.lead.user.id],
+    );
+  });
+
   test('an open socket follows what its user may see, from the moment that it changes', async () => {
     const g = await server.government();
     const other = { ...g, ...(await g.addPremises()) };
