@@ -1,3 +1,4 @@
+import { correctionsOf, moveCorrection } from '../../server/test/support/corrections.js';
 import { completeAnswers } from '../../rules/test/support/completeAnswers.js';
 import { makeReport } from '../../server/test/support/reports.js';
 import { expectFitsLargeText } from '../support/largeText.js';
@@ -138,6 +139,15 @@ test('a failed follow-up shows what changed, and asks the officer for a decision
   await expect(itemCard(page, 'B05')).toContainText('Correct by 31 Jan 2099');
   await screenshot(page, 'report');
   await expectAccessible(page);
+
+  const corrections = await correctionsOf(government, 'current');
+  await moveCorrection(
+    government.officer,
+    corrections.find(({ itemCode }) => itemCode === 'B05'),
+    'verified',
+  );
+  await expect(itemCard(page, 'B05')).toContainText('Verified');
+  await expect(page.getByText('Correct by 31 Jan 2099')).toHaveCount(0);
   await expectFitsLargeText(page);
 
   const decide = /Decide/;

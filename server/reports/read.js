@@ -57,7 +57,7 @@ export async function readReport(db, user, id) {
     answers,
     items: reportItems(items, answers),
     ...comparisons,
-    corrections,
+    ...corrections,
     repeats: repeatsIn({ items, answers }, verified.get(row.premisesId), row.submittedAt),
     voidRequest: voidRequestOf(row, user),
   };

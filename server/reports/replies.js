@@ -38,6 +38,7 @@ export const reportReply = extend(reportSummaryReply, {
   comparison: nullable(comparison),
   selfComparison: nullable(object({ since: heading, differences })),
   corrections: object(each(number, 'total', 'verified', 'resolved')),
+  mended: listOf(object(each(text, 'itemCode', 'status'))),
   repeats: listOf(text),
   voidRequest: nullable(object(each(text, 'at', 'reason'))),
 });

@@ -80,6 +80,10 @@ onEachEngine('reading reports', (server) => {
 
     await moveCorrection(g.officer, (await correctionsOf(g, 'current'))[0], 'verified');
     assert.deepEqual(await changes(), { resolved: ['B01', 'B02'], claimed: [] });
+    assert.deepEqual((await read(g.operator, own)).mended, [
+      { itemCode: 'B01', status: 'verified' },
+      { itemCode: 'B02', status: 'resolved' },
+    ]);
   });
 
   test('a report reads the same after a late arrival, a new name and a new checklist', async () => {

@@ -55,18 +55,29 @@ function remarksOn(item, t) {
 
 const repeatMark = (t) => ({ label: t('items.repeat'), tone: 'fail', icon: 'repeat' });
 
-/** The chips of a finding: whether it has been seen before, and when it is due. */
-export function marksOn({ code, answer }, { repeats, comparison }, { t, format }) {
+/** What has become of a finding's correction since the report, if it is no longer open. */
+function mendedText({ code, answer }, { mended }, t) {
+  const status = mended?.find(({ itemCode }) => itemCode === code)?.status;
+  return status && !answer.correctedOnSite ? t(`corrections:status.${status}`) : null;
+}
+
+/** The chips of a finding: whether it has been seen before, and when it is due or that it is done. */
+export function marksOn(item, report, { t, format }) {
+  const { code, answer } = item;
+  const { repeats, comparison } = report;
+  const mended = mendedText(item, report, t);
   return [
     repeats?.includes(code) && repeatMark(t),
     comparison?.stillOpen.includes(code) &&
       !repeats?.includes(code) && { label: t('items.foundBefore'), tone: 'fail', icon: 'clock' },
     answer.correctedOnSite && { label: t('items.correctedOnSite'), tone: 'good', icon: 'tool' },
-    answer.correctBy && {
-      label: t('items.correctBy', { day: format.day(answer.correctBy) }),
-      tone: 'attention',
-      icon: 'calendar',
-    },
+    mended && { label: mended, tone: 'good', icon: 'check' },
+    !mended &&
+      answer.correctBy && {
+        label: t('items.correctBy', { day: format.day(answer.correctBy) }),
+        tone: 'attention',
+        icon: 'calendar',
+      },
   ].filter(Boolean);
 }
 
@@ -82,6 +93,7 @@ export function describeItems(report, wording) {
       groups.at(-1).rows.push({
         item,
         isProblem,
+        mended: isProblem && mendedText(item, report, t),
         answer: describeAnswer(item, t),
         remarks: remarksOn(item, t).filter((remark) => remark?.text),
         marks: isProblem ? marksOn(item, report, wording) : [],
@@ -98,9 +110,9 @@ export const problemsIn = (groups) =>
     .filter((group) => group.rows.length > 0);
 
 // What is left to do comes first: non-compliance, then the earliest date, then Basic items.
-const urgencyOf = ({ item: { answer } }) =>
+const urgencyOf = ({ item: { answer }, mended }) =>
   [
-    Boolean(answer.correctedOnSite),
+    Boolean(answer.correctedOnSite || mended),
     answer.verdict !== 'noncompliant',
     answer.correctBy ?? '9',
     !answer.verdict,
@@ -119,7 +131,7 @@ export function describeProblems(groups, { repeats }, { t, format }) {
     .map((row) => ({
       ...row,
       finding: findingText(row.item, { note: row.item.answer.note }, t),
-      due: dueText(row.item.answer),
+      due: row.mended || dueText(row.item.answer),
       repeat: repeats?.includes(row.item.code) && repeatMark(t),
     }));
 }
