@@ -51,7 +51,7 @@ test('from an empty install: a register, its letters, and a first self-assessmen
   await importFile(office, 'designations.csv', '2 updated');
 
   await office.goto('/admin/letters');
-  await button(office, "Add the office's phone").click();
+  await button(office, 'Add the office’s phone').click();
   await office.getByRole('textbox', { name: /phone/ }).fill('02-000-0100');
   await button(office, 'Save').click();
   await expect(button(office, 'Make 8 letters')).toBeVisible();

@@ -20,7 +20,7 @@ test('a lead officer is told of an old backup, a full disk and a restore', async
   server.app.disk.state = async () => 'full';
   await page.reload();
   await expect(main(page).getByText('5 Jan 2026 03:10', { exact: true })).toBeVisible();
-  await expect(main(page).getByRole('alert')).toContainText("The server's disk is full");
+  await expect(main(page).getByRole('alert')).toContainText('The server’s disk is full');
   await expect(main(page).getByText('The last backup is old')).toBeVisible();
   await expectAccessible(page, [DESKTOP, SMALL_PHONE]);
 

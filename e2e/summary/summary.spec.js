@@ -29,8 +29,8 @@ test('each kind of figure opens a list of as many', async ({ page, server, gover
     ['Corrections', /^Fixed/, /(\d+) of/, 'corrections'],
     ['Items that fall short most often', /./, /(\d+) of/, 'premises'],
     ['Average total by month', /./, /(\d+) reports?/, 'reports?'],
-    ['Owners beside officers', /^Owner’s total was/, /(\d+) of/, 'premises'],
-    ['Items that owners rate above officers', /./, /(\d+) of/, 'premises'],
+    ['Operators beside officers', /^Operator’s total was/, /(\d+) of/, 'premises'],
+    ['Items that operators rate above officers', /./, /(\d+) of/, 'premises'],
     ['Neighbourhoods', /^나루동, Evaluated/, /(\d+)$/, 'premises'],
     ['Neighbourhoods', /^No neighbourhood, Premises/, /(\d+)$/, 'premises'],
   ];

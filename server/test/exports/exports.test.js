@@ -28,7 +28,7 @@ onEachEngine('exports', (server) => {
     );
     const [report] = await exportedRows(g.officer, 'reports.xlsx', { language: 'ko' });
     assert.ok(Math.abs(report['제출 일시'] - new Date('2026-03-01T00:30Z')) < 5);
-    assert.deepEqual(picked(report, '평가 유형', '판정', '총점'), ['자가평가', '지정 가능', 84.5]);
+    assert.deepEqual(picked(report, '평가 종류', '판정', '총점'), ['자가평가', '지정 가능', 84.5]);
     const csv = await exported(g.officer, 'reports.csv', { language: 'ko' });
     assert.match(csv.toString(), /^\ufeff제출 일시,업소명,.*\r\n2026-03-01 00:30,Sample Kitchen,/);
   });
