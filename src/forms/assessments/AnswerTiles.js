@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     minHeight: TILE_HEIGHT,
     paddingVertical: spacing.sm,
   },
-  small: { minWidth: SMALL_TILE_WIDTH, minHeight: layout.target },
+  small: { minWidth: SMALL_TILE_WIDTH, minHeight: layout.target, paddingHorizontal: spacing.xs },
   marked: { position: 'relative' },
   mark: { position: 'absolute', top: 2, right: 2 },
   key: { position: 'absolute', top: spacing.xs, left: spacing.xs },

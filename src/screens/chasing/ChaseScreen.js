@@ -26,7 +26,7 @@ export default function ChaseScreen({ route: { params = {} }, navigation }) {
   const tabs = CHASE_LISTS.map((value) => ({
     value,
     label: t(`lists.${value}`),
-    detail: counts ? String(counts[value]) : '…',
+    detail: counts ? counts[value].toLocaleString(i18n.language) : '…',
   }));
 
   const header = (

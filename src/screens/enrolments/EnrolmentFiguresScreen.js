@@ -135,5 +135,5 @@ export default function EnrolmentFiguresScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   year: { maxWidth: 240 },
   headline: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
-  fact: { flexGrow: 1, minWidth: 90 },
+  fact: { flexGrow: 1, flexBasis: 130 },
 });

@@ -7,11 +7,11 @@ import useFormat from '../../hooks/useFormat';
 import { premisesNameOf } from '../../utils/i18n/reports/premisesName';
 
 const COLUMNS = [
-  { key: 'submittedAt', flex: 3, title: 'fields.submittedAt' },
-  { key: 'premises', flex: 4, title: 'fields.premises' },
+  { key: 'submittedAt', flex: 3.3, title: 'fields.submittedAt' },
+  { key: 'premises', flex: 3.4, title: 'fields.premises' },
   { key: 'type', flex: 4, title: 'fields.type' },
   { key: 'total', flex: 1.4, title: 'scores.total', align: 'right' },
-  { key: 'verdict', flex: 3, title: 'list.verdictColumn' },
+  { key: 'verdict', flex: 3.3, title: 'list.verdictColumn' },
 ];
 
 export function ReportTableHeader() {

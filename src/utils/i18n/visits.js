@@ -15,7 +15,7 @@ const PLAN_LOOKS = {
   planned: { tone: 'info', icon: 'eye-off' },
   missed: { tone: 'attention', icon: 'clock' },
   waiting: { tone: 'action', icon: 'upload-cloud' },
-  done: { tone: 'good', icon: 'check' },
+  done: { tone: 'action', icon: 'check-circle' },
 };
 
 /** A planned visit's chip. One that `isWaiting` was made here, and its report is not yet sent. */

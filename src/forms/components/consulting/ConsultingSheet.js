@@ -23,7 +23,11 @@ export default function ConsultingSheet({ title, words, controls, underThings })
         </SheetPart>
       )}
       <PairsPart pairs={words.pairs} />
-      <PhotoStrip photoIds={words.photoIds} label={t('common:routes.ConsultingRecord')} />
+      {words.photoIds.length > 0 && (
+        <SheetPart title={t('fields.photos')}>
+          <PhotoStrip photoIds={words.photoIds} label={t('common:routes.ConsultingRecord')} />
+        </SheetPart>
+      )}
     </DocumentSheet>
   );
 }

@@ -92,5 +92,5 @@ export default function EnrolmentRow({ enrolment, tab, onPress }) {
 
 const styles = StyleSheet.create({
   subject: { flexShrink: 1 },
-  fact: { flexGrow: 1, flexShrink: 1, minWidth: 130 },
+  fact: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });
