@@ -68,9 +68,9 @@ function NextVisit({ premises: { nextAppointment }, inTable }) {
 
 const COLUMNS = [
   { key: 'premises', flex: 5, render: (row) => <Identity premises={row} inTable /> },
-  { key: 'status', flex: 5, render: (row) => <PremisesChips premises={row} /> },
-  { key: 'score', flex: 6, render: (row) => <Scores premises={row} /> },
-  { key: 'appointment', flex: 4, render: (row) => <NextVisit premises={row} inTable /> },
+  { key: 'status', flex: 5.3, render: (row) => <PremisesChips premises={row} /> },
+  { key: 'score', flex: 5.8, render: (row) => <Scores premises={row} /> },
+  { key: 'appointment', flex: 3.9, render: (row) => <NextVisit premises={row} inTable /> },
 ];
 
 export function PremisesTableHeader() {

@@ -7,10 +7,10 @@ import useFormat from '../../hooks/useFormat';
 import { premisesNameOf } from '../../utils/i18n/reports/premisesName';
 
 const COLUMNS = [
-  { key: 'submittedAt', flex: 3.3, title: 'fields.submittedAt' },
+  { key: 'submittedAt', flex: 3.5, title: 'fields.submittedAt' },
   { key: 'premises', flex: 3.4, title: 'fields.premises' },
   { key: 'type', flex: 4, title: 'fields.type' },
-  { key: 'total', flex: 1.4, title: 'scores.total', align: 'right' },
+  { key: 'total', flex: 1.2, title: 'scores.total', align: 'right' },
   { key: 'verdict', flex: 3.3, title: 'list.verdictColumn' },
 ];
 
