@@ -6,6 +6,7 @@ import {
   SUMMARY_FILTERS,
 } from '../../rules/summary/schemas.js';
 import { inScope } from '../access.js';
+import { byIndex } from '../db/engine.js';
 import { pageQuery } from '../http/paging.js';
 import { isOpen } from '../premises/open.js';
 import { listBehind } from './list.js';
@@ -25,16 +26,18 @@ export const figureQuery = inOrder(z.object({ ...SUMMARY_FILTERS, ...FIGURE_CHOI
 const listQuery = figureQuery.safeExtend(pageQuery.shape);
 
 async function categoriesOf(db, user) {
-  const rows = await db
-    .selectFrom('premises')
-    .select('category')
-    .distinct()
-    .where(inScope(user, 'premises'))
-    .where(isOpen)
-    .where('category', 'is not', null)
-    .orderBy('category')
-    .limit(CATEGORY_LIMIT)
-    .execute();
+  const rows = await byIndex(db, (reader) =>
+    reader
+      .selectFrom('premises')
+      .select('category')
+      .distinct()
+      .where(inScope(user, 'premises'))
+      .where(isOpen)
+      .where('category', 'is not', null)
+      .orderBy('category')
+      .limit(CATEGORY_LIMIT)
+      .execute(),
+  );
   return { items: rows.map(({ category }) => category) };
 }
 

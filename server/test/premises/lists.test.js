@@ -181,7 +181,7 @@ test("each view's condition still matches its index", async (t) => {
   const { user } = (await government()).officer;
   const indexes = {
     due: '(MaybeDue|Counted)',
-    overdue: 'MaybeDue',
+    overdue: 'ByDeadline',
     toVerify: 'ToVerify',
     toDecide: 'ToDecide',
     ineligible: 'Ineligible',
