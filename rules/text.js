@@ -4,9 +4,14 @@ const HYPHENS = /[-\u2010-\u2015\u2212]/g;
 
 export const countCharacters = (text) => Array.from(text).length;
 
+/** Whether it is all ASCII and whole Korean syllables, which need no normalising. That is slow. */
+export const isPlain = (text) => !/[^ -~가-힣]/.test(text);
+
 /** One form for text that is compared: Unicode form, width, spaces and case make no difference. */
 export const foldKey = (text) =>
-  text.normalize('NFKC').replace(BLANKS, '').normalize('NFKC').toLowerCase();
+  isPlain(text)
+    ? text.replace(BLANKS, '').toLowerCase()
+    : text.normalize('NFKC').replace(BLANKS, '').normalize('NFKC').toLowerCase();
 
 /** As `foldKey`, without hyphens: for registration numbers and both sides of a search. */
 export const foldUnhyphenated = (text) => foldKey(text).replace(HYPHENS, '');

@@ -22,30 +22,38 @@ const outranks = (one, other) =>
 const current = (candidates) =>
   candidates.reduce((best, each) => (outranks(each, best) ? each : best), candidates[0]);
 
-/** An index of premises. After changing one, `file` it again. */
-export function createMatcher(premisesList) {
+const NONE = new Set();
+
+const keysOf = (premises) =>
+  [
+    shelfKey(placeKey(premises.name, premises.address), premises),
+    premises.licenceNo && `licence ${licenceKey(premises.licenceNo)}`,
+    premises.bizRegNo && `number ${premises.bizRegNo}`,
+  ].filter(Boolean);
+
+/** An index of premises. One that is filed may be altered only through `change`. */
+export function createMatcher() {
   // Most keys have one premises, which is kept bare: a set for each would triple the memory.
   const shelves = new Map();
-  const filedUnder = new Map();
   function on(key) {
     const held = shelves.get(key);
-    return held instanceof Set ? held : new Set(held && [held]);
+    if (!held) return NONE;
+    return held instanceof Set ? held : new Set().add(held);
   }
 
   function file(premises) {
-    for (const key of filedUnder.get(premises) ?? []) {
+    for (const key of keysOf(premises)) {
+      shelves.set(key, shelves.has(key) ? on(key).add(premises) : premises);
+    }
+  }
+
+  function change(premises, changes) {
+    for (const key of keysOf(premises)) {
       if (shelves.get(key) === premises) shelves.delete(key);
       else shelves.get(key).delete(premises);
     }
-    const keys = [
-      shelfKey(placeKey(premises.name, premises.address), premises),
-      premises.licenceNo && `licence ${licenceKey(premises.licenceNo)}`,
-      premises.bizRegNo && `number ${premises.bizRegNo}`,
-    ].filter(Boolean);
-    for (const key of keys) shelves.set(key, shelves.has(key) ? on(key).add(premises) : premises);
-    filedUnder.set(premises, keys);
+    file(Object.assign(premises, changes));
   }
-  premisesList.forEach(file);
 
   const withLicence = (licenceNo) => (licenceNo ? [...on(`licence ${licenceKey(licenceNo)}`)] : []);
   const withNumber = (bizRegNo) => [...on(`number ${bizRegNo}`)];
@@ -86,7 +94,7 @@ export function createMatcher(premisesList) {
     return onlyOne(shelvesAt(values, kinds));
   }
 
-  return { file, withLicence, withNumber, byKey, byPlace, otherOwnerAt };
+  return { file, change, withLicence, withNumber, byKey, byPlace, otherOwnerAt };
 }
 
 /** The premises in these sets, if there is exactly one. */

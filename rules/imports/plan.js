@@ -56,7 +56,7 @@ function planClosings({ matcher, skip, refuse, today }, closedRows, openRows) {
   }
   // Only now, so that every closed row met the same premises. It frees their numbers for open rows.
   for (const { premises, closedOn } of closings.values()) {
-    matcher.file(Object.assign(premises, { closedOn }));
+    matcher.change(premises, { closedOn });
   }
   return [...closings.values()];
 }
@@ -93,6 +93,19 @@ function match({ matcher, touched }, values) {
   return sold && !touched.has(sold) ? { problem: ['bizRegNo', 'anotherOwner'] } : {};
 }
 
+function revise({ matcher, touched, designated }, premises, { row, values, term }) {
+  if (!touched.has(premises)) touched.set(premises, { row, before: premises, term, lastRow: row });
+  // The later row of the file holds, whichever was matched first.
+  const entry = touched.get(premises);
+  const blanksOnly = designated || row < entry.lastRow;
+  entry.lastRow = Math.max(entry.lastRow, row);
+  const changes = profileChanges(premises, values, { blanksOnly });
+  if (Object.keys(changes).every((field) => changes[field] === premises[field])) return;
+  // Copied only now, since most of a register is as it was last month.
+  if (entry.before === premises) entry.before = { ...premises };
+  matcher.change(premises, changes);
+}
+
 function planOpenRow(context, row) {
   const { matcher, touched, skip, refuse, designated, create } = context;
   const { values, term } = row;
@@ -108,15 +121,10 @@ function planOpenRow(context, row) {
     return refuse(row, 'bizRegNo', 'duplicateBizRegNo');
   }
 
-  const premises = known ?? { ...BLANK };
-  if (!touched.has(premises)) {
-    touched.set(premises, { row: row.row, before: known?.asStored, term, lastRow: 0 });
-  }
-  // The later row of the file holds, whichever was matched first.
-  const entry = touched.get(premises);
-  const blanksOnly = designated || row.row < entry.lastRow;
-  entry.lastRow = Math.max(entry.lastRow, row.row);
-  matcher.file(Object.assign(premises, profileChanges(premises, values, { blanksOnly })));
+  if (known) return revise(context, known, row);
+  const premises = { ...BLANK, ...profileChanges(BLANK, values, { blanksOnly: designated }) };
+  touched.set(premises, { row: row.row, before: null, term, lastRow: row.row });
+  matcher.file(premises);
 }
 
 function outcomes(touched) {
@@ -141,18 +149,13 @@ function outcomes(touched) {
   return lists;
 }
 
-/**
- * `rows` come from `readRow`. Each of `stored` has its profile, `closedOn`, `createdAt` and
- * `handedOverOn` (the day on which it took over), and for a list of designations its present term
- * and `decidedInApp`. Gives `{created, updated, unchanged, closed}`, with an entry for each
- * premises, and `{skipped, problems}`, with entries for rows.
- */
-export function planImport(rows, stored, { designated = false, create = true, today }) {
+function matchRows(given, stored, { designated = false, create = true, today }) {
+  const rows = [...given];
   const skipped = [];
   const problems = [];
   const context = {
     ...{ designated, create, today },
-    matcher: createMatcher(stored.map((premises) => ({ ...premises, asStored: premises }))),
+    matcher: createMatcher(),
     touched: new Map(),
     skip: ({ row, values }, reason) => skipped.push({ row, reason, values }),
     refuse: ({ row, problems: own }, field, code) =>
@@ -163,6 +166,7 @@ export function planImport(rows, stored, { designated = false, create = true, to
     refuseContested(rows.filter((row) => !row.closed && !isRevoked(row))),
   );
   const closedRows = rows.filter((row) => row.closed);
+  for (const premises of stored) context.matcher.file({ ...premises });
 
   // A list of designations is older than the register, so it closes nothing.
   for (const row of designated ? rows : []) {
@@ -175,7 +179,19 @@ export function planImport(rows, stored, { designated = false, create = true, to
     else planOpenRow(context, row);
   }
 
-  const plan = { ...outcomes(context.touched), closed, skipped, problems };
+  return { touched: context.touched, closed, skipped, problems };
+}
+
+/**
+ * `rows` come from `readRow`. Each of `stored` has its profile, `closedOn`, `createdAt` and
+ * `handedOverOn` (the day on which it took over), and for a list of designations its present term
+ * and `decidedInApp`. Both are any iterable. Gives `{created, updated, unchanged, closed}`, with an
+ * entry for each premises, and `{skipped, problems}`, with entries for rows.
+ */
+export function planImport(rows, stored, options) {
+  // A step apart, so that the rows and their index are freed before the outcomes are listed.
+  const { touched, ...others } = matchRows(rows, stored, options);
+  const plan = { ...outcomes(touched), ...others };
   for (const list of Object.values(plan)) list.sort((one, other) => one.row - other.row);
   return plan;
 }

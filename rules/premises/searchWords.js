@@ -1,6 +1,6 @@
 // How names and queries are spelt for a search. Both go through the same steps, so they meet.
 import { disassemble } from 'es-hangul';
-import { foldUnhyphenated } from '../text.js';
+import { foldUnhyphenated, isPlain } from '../text.js';
 
 // Accents, dots, apostrophes, emoji styles, and the dots that ten-key pads show for half a vowel.
 const SMALL_MARKS = /[\u0300-\u036f.'`\u00b7\u02bc\u2018\u2019\ufe0f\u119e\u11a2]/g;
@@ -15,13 +15,16 @@ const LONE_LETTERS = new Map(
 );
 
 /** Without case, width, spaces, hyphens or accents. */
-export const fold = (text) =>
-  foldUnhyphenated(text)
+export function fold(text) {
+  const folded = foldUnhyphenated(text);
+  if (isPlain(folded)) return folded.replace(SMALL_MARKS, '');
+  return folded
     .normalize('NFD')
     .replace(SMALL_MARKS, '')
     .normalize('NFC')
     .replaceAll('đ', 'd')
     .replace(/[\u1100-\u11ff]/g, (joining) => LONE_LETTERS.get(joining) ?? joining);
+}
 
 export const withoutSigns = (text) => text.replace(SIGNS, '');
 

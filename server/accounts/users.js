@@ -50,7 +50,10 @@ export const temporaryPasswordColumns = (passwordHash = '') => ({
 function newUserRow({ id = randomUUID(), loginId = `shop-${readableCode(8)}`, ...account }) {
   const { localGovId, premisesId = null, displayName, isAdmin, passwordHash } = account;
   return {
-    ...{ id, loginId, localGovId, premisesId },
+    id,
+    loginId,
+    localGovId,
+    premisesId,
     role: premisesId ? 'operator' : 'officer',
     isAdmin: isAdmin ? 1 : 0,
     isConsultant: account.isConsultant ? 1 : 0,

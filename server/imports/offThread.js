@@ -6,7 +6,7 @@ import { ApiError } from '../http/errors.js';
 const WORKER = new URL('worker.js', import.meta.url);
 
 // A file that needs more ends its own thread, and not the server.
-const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 192, maxYoungGenerationSizeMb: 16 };
+const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 168, maxYoungGenerationSizeMb: 12 };
 
 const TOO_LARGE = ['tooManyRows', 'workbookTooLarge', 'tooMuchToRead'];
 
@@ -15,10 +15,23 @@ function refuse({ code, details = {} }, language) {
   throw new ApiError(status, code, importText(code, language, details), details);
 }
 
-/** Runs one of planFile.js's jobs on a file, in a thread whose memory is freed when it ends. */
-export async function offThread(job, bytes, options) {
-  const workerData = { job, bytes, options };
-  const worker = new Worker(WORKER, { workerData, resourceLimits: RESOURCE_LIMITS, execArgv: [] });
+// A small buffer shares its memory with others, which must stay.
+const ownsItsMemory = (input) =>
+  Buffer.isBuffer(input) &&
+  input.length > Buffer.poolSize &&
+  input.length === input.buffer.byteLength;
+
+/**
+ * Runs one of worker.js's jobs, in a thread whose memory is freed when it ends. An `input` that is
+ * a large buffer moves there, and is left empty here.
+ */
+export async function offThread(job, input, options) {
+  const worker = new Worker(WORKER, {
+    workerData: { job, input, options },
+    transferList: ownsItsMemory(input) ? [input.buffer] : [],
+    resourceLimits: RESOURCE_LIMITS,
+    execArgv: [],
+  });
   try {
     const [{ result, refusal }] = await once(worker, 'message');
     return refusal ? refuse(refusal, options.language) : result;

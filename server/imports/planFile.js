@@ -1,27 +1,27 @@
-// The worker thread's jobs: each reads a file, and plans it against the premises that are `stored`.
+// Jobs for a thread: each plans what `readFile` gave against the premises that are `stored`.
 import { planImport } from '../../rules/imports/plan.js';
+import { contentsOf, toParcels } from './parcels.js';
 import { presentPlan, wordProblems } from './present.js';
-import { readFile } from './readFile.js';
 
-async function planOf(bytes, { stored, ...options }) {
-  const { file, rows } = await readFile(bytes, options);
-  return { file, plan: planImport(rows, stored, options) };
-}
+const planOf = (rows, options) => planImport(contentsOf(rows), contentsOf(options.stored), options);
 
-/** `{reply, changes}`, the latter for `storeChanges`, unless it is a dry run. */
-export async function planFile(bytes, options) {
-  const { file, plan } = await planOf(bytes, options);
-  const { closed, updated, created } = plan;
+function changesOf({ closed, updated, created }) {
   return {
-    reply: presentPlan(plan, file, options.language),
-    changes: options.dryRun ? null : { closed, updated, created },
+    counts: [created.length, updated.length, closed.length],
+    closed: toParcels(closed),
+    updated: toParcels(updated),
+    created: toParcels(created),
   };
 }
 
-export async function problemRows(bytes, options) {
-  const { language } = options;
-  const { file, plan } = await planOf(bytes, options);
-  const problems = wordProblems(plan.problems, file, language);
-  const { problemWorkbook } = await import('./writeFile.js');
-  return problemWorkbook(bytes, { encoding: file.encoding, language, problems });
+/** `{reply, changes}`, the latter for `storeChanges`, unless it is a dry run. */
+export function planFile({ file, rows }, options) {
+  const plan = planOf(rows, options);
+  return {
+    reply: presentPlan(plan, file, options.language),
+    changes: options.dryRun ? null : changesOf(plan),
+  };
 }
+
+export const allProblems = ({ file, rows }, options) =>
+  wordProblems(planOf(rows, options).problems, file, options.language);

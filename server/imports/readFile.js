@@ -4,9 +4,11 @@ import { fieldsRead, recogniseColumns } from '../../rules/imports/columns.js';
 import { IMPORT_COLUMN_LIMIT, IMPORT_ROW_LIMIT } from '../../rules/imports/limits.js';
 import { readRow } from '../../rules/imports/rows.js';
 import { isEmptyRow } from './header.js';
+import { toParcel } from './parcels.js';
 import { Unreadable } from './Unreadable.js';
 
 const HEADER_LENGTH_LIMIT = 100;
+const ROWS_PER_PARCEL = 500;
 
 const startsWith = (bytes, hex) => bytes.toString('hex', 0, hex.length / 2) === hex;
 
@@ -34,7 +36,7 @@ function columnsFor(headers, { columns: chosen, designated }) {
   return Object.fromEntries(fields.map((field) => [field, columns[field]]));
 }
 
-/** `{file, rows}`: how the file was understood, and its rows as `readRow` gives them. */
+/** `{file, rows}`: how the file was understood, and parcels of its rows as `readRow` gives them. */
 export async function readFile(bytes, options) {
   const sheet = await openSheet(bytes, options.encoding);
   const { headers, headerRow } = sheet;
@@ -54,6 +56,8 @@ export async function readFile(bytes, options) {
   const settings = { ...options, columns };
   const repeatsHeader = (cells) => headers.every((header, column) => header === cells[column]);
   const rows = [];
+  const unpacked = [];
+  let count = 0;
   await sheet.eachRow((cells, number) => {
     if (number <= headerRow || repeatsHeader(cells)) return;
     const row = readRow(cells, number, settings);
@@ -62,9 +66,9 @@ export async function readFile(bytes, options) {
     if (!isEmptyRow(cells.slice(headers.length))) {
       row.problems = [{ row: number, field: key, code: 'extraCells' }];
     }
-    // A copy, since a cell cut from the file's text would keep all of that text in memory.
-    if (rows.push(JSON.parse(JSON.stringify(row))) > IMPORT_ROW_LIMIT)
-      throw new Unreadable('tooManyRows');
+    count += 1;
+    if (count > IMPORT_ROW_LIMIT) throw new Unreadable('tooManyRows');
+    if (unpacked.push(row) === ROWS_PER_PARCEL) rows.push(toParcel(unpacked.splice(0)));
   });
-  return { file, rows };
+  return { file, rows: [...rows, toParcel(unpacked)] };
 }

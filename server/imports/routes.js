@@ -8,7 +8,7 @@ import { MEGABYTE, oneAtATime } from '../http/bodies.js';
 import { bytes } from '../http/replies.js';
 import { announceClosings } from '../premises/closing.js';
 import { importReply, progressReply } from './replies.js';
-import { planOffThread, runImport } from './run.js';
+import { previewImport, problemRows, runImport } from './run.js';
 
 const PATH = '/api/admin/premises/import';
 const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
@@ -49,8 +49,6 @@ export default async function importRoutes(app) {
 
   const progressByGovernment = new Map();
 
-  const planned = async (job, request) => (await planOffThread(job, db, request)).result;
-
   async function store(request) {
     const { localGovId } = request.user;
     const onProgress = (done, total) => progressByGovernment.set(localGovId, { done, total });
@@ -63,13 +61,11 @@ export default async function importRoutes(app) {
   }
 
   app.post(PATH, upload(fileQuery.extend({ dryRun: flag(false) }), importReply), (request) =>
-    oneAtATime(async () =>
-      request.query.dryRun ? (await planned('planFile', request)).reply : store(request),
-    ),
+    oneAtATime(() => (request.query.dryRun ? previewImport(db, request) : store(request))),
   );
 
   app.post(`${PATH}/problems`, upload(fileQuery, bytes), async (request, reply) => {
-    const workbook = await oneAtATime(() => planned('problemRows', request));
+    const workbook = await oneAtATime(() => problemRows(db, request));
     return reply.type(XLSX).send(Buffer.from(workbook));
   });
 

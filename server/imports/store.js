@@ -2,13 +2,13 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { insertOperators, renameOperators } from '../accounts/users.js';
 import { logAction } from '../admin/auditLog.js';
-import { inBatches } from '../db/batches.js';
 import { nextRevisions } from '../db/revisions.js';
 import { updateEach } from '../db/updateEach.js';
 import { closePremises } from '../premises/closing.js';
 import { officersByNeighbourhood } from '../premises/inCharge.js';
 import { newPremisesRow, profileColumns } from '../premises/profile.js';
 import { storeStandings } from '../standing/store.js';
+import { openParcel } from './parcels.js';
 
 async function designate(trx, user, entries) {
   if (entries.length === 0) return;
@@ -75,18 +75,18 @@ export async function storeChanges(trx, user, plan, onProgress) {
     [update, plan.updated],
     [create, plan.created],
   ];
-  const total = steps.reduce((sum, [, entries]) => sum + entries.length, 0);
+  const total = plan.counts.reduce((sum, count) => sum + count);
   let done = 0;
-  for (const [step, entries] of steps) {
-    for (const batch of inBatches(entries)) {
+  for (const [step, parcels] of steps) {
+    for (const parcel of parcels) {
       onProgress(done, total);
       // SQLite's calls never leave the event loop by themselves.
       await letOthersRun();
+      const batch = openParcel(parcel);
       await step(context, batch);
       done += batch.length;
     }
   }
-  const counts = [plan.created, plan.updated, plan.closed].map(({ length }) => length).join(' / ');
-  if (total > 0) await logAction(trx, user, 'premisesImported', counts);
+  if (total > 0) await logAction(trx, user, 'premisesImported', plan.counts.join(' / '));
   return context.pausedUserIds;
 }
