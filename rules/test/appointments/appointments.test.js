@@ -42,7 +42,13 @@ describe("an officer's edit", () => {
 });
 
 test('the appointment form names what is wrong with a time', () => {
-  const form = { premisesId: 'p', programme: 'cleaning', day: '2030-03-01', note: '' };
+  const form = {
+    premisesId: 'p',
+    programme: 'cleaning',
+    officerId: 'o',
+    day: '2030-03-01',
+    note: '',
+  };
   const problem = (time) =>
     appointmentFormSchema.safeParse({ ...form, time }).error?.issues[0].message;
   assert.equal(problem('14:30'), undefined);
