@@ -149,6 +149,20 @@ function outcomes(touched) {
   return lists;
 }
 
+/** Files copies. Text that the row of its licence repeats is kept once, which saves much memory. */
+function fileStored(matcher, stored, rows) {
+  const byLicence = new Map();
+  for (const { values } of rows) byLicence.set(values.licenceNo, values);
+  for (const premises of stored) {
+    const copy = { ...premises };
+    const values = byLicence.get(copy.licenceNo);
+    for (const field of values ? PROFILE_FIELDS : []) {
+      if (values[field] === copy[field]) copy[field] = values[field];
+    }
+    matcher.file(copy);
+  }
+}
+
 function matchRows(given, stored, { designated = false, create = true, today }) {
   const rows = [...given];
   const skipped = [];
@@ -166,7 +180,7 @@ function matchRows(given, stored, { designated = false, create = true, today }) 
     refuseContested(rows.filter((row) => !row.closed && !isRevoked(row))),
   );
   const closedRows = rows.filter((row) => row.closed);
-  for (const premises of stored) context.matcher.file({ ...premises });
+  fileStored(context.matcher, stored, rows);
 
   // A list of designations is older than the register, so it closes nothing.
   for (const row of designated ? rows : []) {

@@ -6,7 +6,7 @@ import { ApiError } from '../http/errors.js';
 const WORKER = new URL('worker.js', import.meta.url);
 
 // A file that needs more ends its own thread, and not the server.
-const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 168, maxYoungGenerationSizeMb: 12 };
+const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 144, maxYoungGenerationSizeMb: 12 };
 
 const TOO_LARGE = ['tooManyRows', 'workbookTooLarge', 'tooMuchToRead'];
 
