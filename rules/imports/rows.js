@@ -1,7 +1,8 @@
 // Turns one row of a file into checked values. Knows nothing of what is stored.
 import { address, bizRegNo, phone, shortText } from '../premises/schemas.js';
 import { foldKey } from '../text.js';
-import { readDay, saysNothing, tidyCell } from './cells.js';
+import { saysNothing, tidyCell } from './cells.js';
+import { readDay } from './days.js';
 
 const CLOSED = /폐업|폐쇄|취소|말소|^closed|^ceased/;
 const OPEN = /^(영업|정상|운영|휴업|open|active|operating|trading|suspended)/;

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { readDay, tidyCell } from '../../imports/cells.js';
+import { tidyCell } from '../../imports/cells.js';
+import { readDay } from '../../imports/days.js';
 import { columnLetters, headerOf, IMPORT_FIELDS, recogniseColumns } from '../../imports/columns.js';
 import { readRow } from '../../imports/rows.js';
 import { neighbourhoodOf } from '../../premises/neighbourhood.js';
