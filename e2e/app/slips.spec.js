@@ -181,6 +181,8 @@ test('a filter starts its list at the top, and a report scrolls by keys', async 
   await expect(newest).toBeInViewport();
 
   await newest.click();
+  await expect(newest).toHaveAttribute('aria-current', 'true');
+  await newest.click();
   const lastLine = main(page).getByRole('row').last();
   await lastLine.waitFor();
   await expect(main(page)).toBeFocused();

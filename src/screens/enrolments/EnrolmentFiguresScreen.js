@@ -26,7 +26,8 @@ const TILES = {
 
 function ByProgramme({ titles, rows }) {
   if (useWideScreen()) {
-    const widths = [5, 4, 4, 4, 4, 5, 4];
+    // In proportion to each column's longest word.
+    const widths = [13, 9, 7, 12, 11, 9, 12];
     const columns = titles.map((title, key) => ({ key, title, flex: widths[key] }));
     return (
       <View role="table">

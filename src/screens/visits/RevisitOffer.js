@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { revisitDay } from '../../../rules/visits/revisit.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import wholeDates from '../../components/wholeDates';
 import { usePremises } from '../../hooks/premises';
 import useFormat from '../../hooks/useFormat';
 import { usePlanAt, usePlansVisits, usePlanVisits } from '../../hooks/visits';
@@ -35,7 +36,7 @@ function Offer({ report }) {
     <Button
       variant="secondary"
       icon="calendar"
-      label={t('revisit.plan', { day })}
+      label={wholeDates(t('revisit.plan', { day }))}
       busy={plan.isPending}
       onPress={() => plan.mutate({ premisesIds: [premisesId], date }, { onError })}
     />

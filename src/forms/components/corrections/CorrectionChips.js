@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { isOverdue } from '../../../../rules/corrections/moves.js';
 import Chip from '../../../components/Chip';
 import Row from '../../../components/Row';
@@ -20,7 +21,7 @@ export default function CorrectionChips({ correction }) {
   const { status, correctBy, foundCount } = correction;
   const day = correctBy && status === 'open' && format.day(correctBy);
   return (
-    <Row>
+    <Row style={styles.chips}>
       {isOverdue(correction, format.today()) ? (
         <Chip label={t('overdue', { day })} tone="fail" icon="alert-circle" />
       ) : (
@@ -38,3 +39,8 @@ export default function CorrectionChips({ correction }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // Inside another row, they would otherwise run past its edge and not wrap.
+  chips: { maxWidth: '100%' },
+});
