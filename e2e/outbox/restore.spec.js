@@ -71,7 +71,7 @@ test('a restore refreshes the offline copy, and answers on a lost checklist are 
   const answers = completeAnswers(g.template.items, { basic: { B01: 'noncompliant' } });
   const path = await storeDraft(g, answers, { by: g.officer, templateVersion: 2 });
   await signIn(page, g.officer, '/premises');
-  await expect(page.getByText(/^Ready for work offline/)).toBeVisible();
+  await expect(page.getByRole('main').getByText(/^Ready for work offline/)).toBeVisible();
   await page.goto(`${path}?step=review`);
   await expect(page.getByText('Saved on this device and the server')).toBeVisible();
   await context.setOffline(true);
@@ -96,7 +96,7 @@ test('a restore refreshes the offline copy, and answers on a lost checklist are 
   expect(await totals(server)).toEqual([]);
 
   await page.goto('/premises');
-  await expect(page.getByText(/^Ready for work offline/)).toBeVisible();
+  await expect(page.getByRole('main').getByText(/^Ready for work offline/)).toBeVisible();
   server.fault('offline');
   await page.reload();
   await expect(page.getByText(g.premises.name).first()).toBeVisible();

@@ -48,7 +48,9 @@ test('the dashboard rounds a half up, and counts a fix without waiting for a pol
   await signIn(page, g.officer);
   await expect(shown(page, '94.1')).toBeVisible();
   await moveCorrection(g.operator, (await correctionsOf(g))[0], 'fixed');
-  await expect(main(page).getByText('To verify').locator('..')).toContainText('1');
+  await expect(main(page).getByRole('link', { name: /^With corrections to verify/ })).toContainText(
+    '1',
+  );
 });
 
 test('a blank record reopened days later is dated today, and words a bare shortfall as unmet', async ({
