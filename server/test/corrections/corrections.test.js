@@ -46,6 +46,7 @@ onEachEngine('corrections', (server) => {
     assert.deepEqual(await reportOf(g, report), {
       ...before,
       corrections: { total: 1, verified: 1, resolved: 0 },
+      mended: [{ itemCode: 'B01', status: 'verified' }],
     });
     const { lastEligible, openCorrections, correctionsToVerify } = await premisesOf(g);
     assert.deepEqual([lastEligible, openCorrections, correctionsToVerify], [false, 0, 0]);
